@@ -1,0 +1,8 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|standard-navigation|uuid)/)',
+  ],
+};

@@ -1,0 +1,60 @@
+import { v4 as uuid } from 'uuid';
+import type { Profile, Settings, Sql } from '../types';
+import { createExportRepository } from './exports';
+import { createFieldRepository } from './fields';
+import { createIncidentRepository } from './incidents';
+import { createSampleRepository } from './levelSamples';
+import { createLooseFileRepository } from './looseFiles';
+import { migrate } from './migrations';
+import { createNoticeRepository } from './notices';
+import { createSessionRepository } from './sessions';
+import { inTransaction } from './statements';
+
+export function createDatabase(sql: Sql) {
+  // With these two a commit survives a kill, without a flush to storage every second.
+  sql.execute('PRAGMA journal_mode = WAL');
+  sql.execute('PRAGMA synchronous = NORMAL');
+  sql.execute('PRAGMA foreign_keys = ON');
+  sql.execute('PRAGMA secure_delete = ON');
+  migrate(sql);
+
+  return {
+    profile: createFieldRepository<Profile>(sql, 'profile'),
+    settings: createFieldRepository<Settings>(sql, 'settings'),
+    sessions: createSessionRepository(sql),
+    samples: createSampleRepository(sql),
+    incidents: createIncidentRepository(sql),
+    exports: createExportRepository(sql),
+    notices: createNoticeRepository(sql),
+    looseFiles: createLooseFileRepository(sql),
+
+    transaction: (work: () => void) => inTransaction(sql, work),
+
+    newId(): string {
+      // Hermes has no crypto.
+      const [{ bytes }] = sql.execute<{ bytes: ArrayBuffer }>('SELECT randomblob(16) AS bytes');
+      return uuid({ random: new Uint8Array(bytes) });
+    },
+
+    removeAllRecords() {
+      const tables = [
+        'levelSamples',
+        'incidents',
+        'notices',
+        'sessions',
+        'exports',
+        'profile',
+        'settings',
+      ];
+      tables.forEach(table => sql.execute(`DELETE FROM ${table}`));
+    },
+
+    /** Gives back freed pages and empties the log, where deleted rows would linger. */
+    compact() {
+      sql.execute('VACUUM');
+      sql.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+    },
+  };
+}
+
+export type Database = ReturnType<typeof createDatabase>;

@@ -1,0 +1,2 @@
+declare function atob(base64: string): string;
+declare function btoa(bytes: string): string;
