@@ -18,6 +18,11 @@ export function createDatabase(sql: Sql) {
   sql.execute('PRAGMA secure_delete = ON');
   migrate(sql);
 
+  /** Moves the log into the database file, where it outlasts a power cut too. */
+  function checkpoint() {
+    sql.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
+
   return {
     profile: createFieldRepository<Profile>(sql, 'profile'),
     settings: createFieldRepository<Settings>(sql, 'settings'),
@@ -29,6 +34,7 @@ export function createDatabase(sql: Sql) {
     looseFiles: createLooseFileRepository(sql),
 
     transaction: (work: () => void) => inTransaction(sql, work),
+    checkpoint,
 
     newId(): string {
       // Hermes has no crypto.
@@ -52,7 +58,7 @@ export function createDatabase(sql: Sql) {
     /** Gives back freed pages and empties the log, where deleted rows would linger. */
     compact() {
       sql.execute('VACUUM');
-      sql.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+      checkpoint();
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { Sql } from '../types';
 
 /**
- * Paths that no row owns: half made, or deleted but not yet removed. Recovery removes these and
+ * Paths that no row owns: half made, or replaced but not yet removed. Recovery removes these and
  * nothing else, so it can never mistake evidence for a leftover.
  */
 export const createLooseFileRepository = (sql: Sql) => ({

@@ -7,6 +7,11 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const WALL_CLOCK_LENGTH = '2027-01-07T23:30:00.000'.length;
 
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  utcOffsetMinutes: epochMs => -new Date(epochMs).getTimezoneOffset(),
+};
+
 export const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 export function timestampOf(epochMs: number, offsetMinutes: number): Timestamp {

@@ -6,11 +6,11 @@ export const WAV_HEADER_BYTES = 44;
 export const WAV_HEAD_BYTES = 16_384;
 
 export interface WavLayout {
+  formatOffset: number | null;
   dataOffset: number;
   /** The lengths that the header declares. Both are wrong after a kill. */
   dataBytes: number;
   fileBytes: number;
-  format: { code: number; channels: number; sampleRate: number; bits: number } | null;
 }
 
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -22,7 +22,7 @@ export function readWavLayout(head: Uint8Array): WavLayout | null {
   if (tagAt(0) !== 'RIFF' || tagAt(8) !== 'WAVE') {
     return null;
   }
-  let format: WavLayout['format'] = null;
+  let formatOffset: number | null = null;
   for (let at = 12; at + 8 <= head.length;) {
     const size = view.getUint32(at + 4, true);
     if (tagAt(at) === 'data') {
@@ -30,16 +30,11 @@ export function readWavLayout(head: Uint8Array): WavLayout | null {
         dataOffset: at + 8,
         dataBytes: size,
         fileBytes: view.getUint32(4, true) + 8,
-        format,
+        formatOffset,
       };
     }
-    if (tagAt(at) === 'fmt ' && at + 24 <= head.length) {
-      format = {
-        code: view.getUint16(at + 8, true),
-        channels: view.getUint16(at + 10, true),
-        sampleRate: view.getUint32(at + 12, true),
-        bits: view.getUint16(at + 22, true),
-      };
+    if (tagAt(at) === 'fmt ') {
+      formatOffset = at + 8;
     }
     at += 8 + size + (size % 2);
   }

@@ -9,6 +9,13 @@ import type {
   Weighting,
 } from './records';
 
+/** The resident's choice of incidents. It lists those left out, so that all is the default. */
+export interface Selection {
+  range: DateRange;
+  weighting: Weighting;
+  excludedIds: string[];
+}
+
 /** What a letter, report or CSV is made from. It holds one weighting. */
 export interface Evidence {
   range: DateRange;

@@ -1,0 +1,60 @@
+import { createDatabase } from './db';
+import { countryOfLocale } from './domain/countries';
+import { DEFAULT_SETTINGS, emptyProfile } from './domain/defaults';
+import { createDeletion } from './services/deletion';
+import { createEvidence } from './services/evidence';
+import { createExporting } from './services/exporting';
+import { createIncidents } from './services/incidents';
+import { createJobs } from './services/jobs';
+import { createLiveMeter } from './services/liveMeter';
+import { createMicrophoneOwner } from './services/microphoneOwner';
+import { createMonitoring } from './services/monitoring';
+import { createPermissions } from './services/permissions';
+import { createPlayback } from './services/playback';
+import { createPreferences } from './services/preferences';
+import { recover } from './services/recovery';
+import { createSessionAudio } from './services/sessionAudio';
+import { createStores } from './store';
+import type { Device, NotificationAction } from './types';
+
+/** Builds the app on a device, once a process. It rejects when the database will not open. */
+export async function startRuntime(device: Device) {
+  const db = createDatabase(await device.openDatabase());
+  const stores = createStores(
+    db.settings.load(DEFAULT_SETTINGS),
+    db.profile.load(emptyProfile(countryOfLocale(device.info.locale))),
+  );
+  const core = { device, db, stores };
+
+  const permissions = createPermissions(core);
+  await Promise.all([recover(core), permissions.refresh()]);
+
+  const microphone = createMicrophoneOwner(device.microphone);
+  const monitoring = createMonitoring(core, microphone, permissions);
+  const jobs = createJobs(core);
+  const evidence = createEvidence(core);
+
+  return {
+    ...core,
+    permissions,
+    monitoring,
+    evidence,
+    liveMeter: createLiveMeter(core, microphone),
+    playback: createPlayback(core, microphone),
+    preferences: createPreferences(core),
+    incidents: createIncidents(core),
+    sessionAudio: createSessionAudio(core, jobs),
+    exporting: createExporting(core, evidence, jobs),
+    deletion: createDeletion(core, monitoring, jobs),
+
+    async handleNotificationAction(action: NotificationAction) {
+      if (action === 'stop') {
+        await monitoring.stop();
+      } else {
+        stores.shell.setState({ tapped: action });
+      }
+    },
+  };
+}
+
+export type Runtime = Awaited<ReturnType<typeof startRuntime>>;

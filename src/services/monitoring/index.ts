@@ -1,0 +1,126 @@
+import { FOLDERS } from '../../domain/folders';
+import { NO_FIGURES } from '../../domain/levelStats';
+import { FULL_BYTES } from '../../domain/storage';
+import { stamp } from '../../domain/time';
+import { NOT_MONITORING } from '../../store';
+import type { EndReason, NoticeKind, Session } from '../../types';
+import { closeSession } from '../closeSession';
+import type { Core } from '../core';
+import type { MicrophoneOwner } from '../microphoneOwner';
+import { dismissNotice, raiseNotice } from '../notices';
+import type { PermissionService } from '../permissions';
+import { createQueue } from '../queue';
+import { type Recording, startRecording } from './recording';
+
+/** Notices that a new start makes out of date. */
+const START_NOTICES: NoticeKind[] = [
+  'microphoneBusy',
+  'noRoomToStart',
+  'backgroundRefused',
+  'storageLow',
+];
+
+function newSession({ device, db, stores }: Core): Session {
+  const { thresholdDb, minDurationSec, calibrationOffsetDb, weighting, repeatedBursts } =
+    stores.settings.getState();
+  const id = db.newId();
+  return {
+    id,
+    startedAt: stamp(device.clock),
+    endedAt: null,
+    durationMs: 0,
+    audioUri: `${FOLDERS.audio}/${id}.wav`,
+    audioBytes: 0,
+    clipsOnly: false,
+    state: 'recording',
+    endReason: null,
+    micCorrectionDb: device.microphone.correctionDb,
+    thresholdDb,
+    minDurationSec,
+    calibrationOffsetDb,
+    weighting,
+    repeatedBursts,
+    ...NO_FIGURES,
+  };
+}
+
+/** Starts and stops the one session. It needs nothing rendered. */
+export function createMonitoring(
+  core: Core,
+  microphone: MicrophoneOwner,
+  permissions: PermissionService,
+) {
+  const { device, db, stores } = core;
+  const inTurn = createQueue();
+  let recording: Recording | null = null;
+
+  async function begin() {
+    START_NOTICES.forEach(kind => dismissNotice(core, kind));
+    await permissions.refresh();
+    if (!stores.shell.getState().granted.microphone) {
+      return;
+    }
+    if (((await device.files.freeBytes()) ?? Infinity) < FULL_BYTES) {
+      raiseNotice(core, 'noRoomToStart', null);
+      return;
+    }
+    // A full disk may have left the last session open.
+    await closeSession(core, 'databaseWriteFailed');
+    await device.files.makeFolder(FOLDERS.audio);
+    await microphone.settled();
+
+    // The row comes first, so that no audio is ever without one.
+    const session = newSession(core);
+    db.sessions.insert(session);
+    stores.live.clear();
+    try {
+      recording = await startRecording(core, microphone, session, stop);
+    } catch {
+      raiseNotice(core, 'microphoneBusy', null);
+      await device.files.remove(session.audioUri);
+      db.sessions.remove(session.id);
+      return;
+    }
+    stores.monitoring.setState({ status: 'recording', session });
+    stores.revision.bump();
+  }
+
+  /** Every way of ending comes here. It gives the saved session, or nothing if none was running. */
+  function stop(reason: EndReason = 'stopped') {
+    return inTurn(async () => {
+      const ended = recording;
+      if (!ended) {
+        await device.notifier.clearOngoing();
+        return undefined;
+      }
+      recording = null;
+      stores.monitoring.setState({ status: 'stopping' });
+      await ended.stop(reason);
+      stores.live.clear();
+      stores.monitoring.setState(NOT_MONITORING);
+      return db.sessions.find(ended.sessionId);
+    });
+  }
+
+  return {
+    /** A refusal to start is told in a notice. */
+    async start() {
+      if (stores.monitoring.getState().status !== 'idle') {
+        return;
+      }
+      stores.monitoring.setState({ status: 'starting' });
+      await inTurn(() =>
+        begin().finally(() => {
+          if (!recording) {
+            stores.monitoring.setState(NOT_MONITORING);
+          }
+        }),
+      );
+    },
+    stop,
+    /** False when an incident is being logged already. */
+    logThisNow: () => recording?.markByHand() ?? false,
+  };
+}
+
+export type Monitoring = ReturnType<typeof createMonitoring>;

@@ -1,0 +1,79 @@
+import { READ_MS } from '../../domain/audio';
+import { createDetector } from '../../domain/detector';
+import { displayedLevel } from '../../domain/level';
+import type { Detection, Session } from '../../types';
+import type { Core } from '../core';
+import { createAlerts } from './alerts';
+import { createIncidentLog } from './incidentLog';
+import { createLevelLog } from './levelLog';
+
+const STATUS_MS = 10_000;
+
+/** Takes a session's reads to its stored levels and incidents, its alerts and the live meter. */
+export function createReadLog(core: Core, session: Session, onStatusChange: () => void) {
+  const { live, monitoring, revision, settings } = core.stores;
+  const levels = createLevelLog(core, session);
+  const incidents = createIncidentLog(core, session);
+  const alerts = createAlerts(core, session);
+  let heardMs = 0;
+  let unmaskedDb = 0;
+
+  function announce() {
+    // Counted anew, since the resident may delete incidents meanwhile.
+    monitoring.setState({ incidentCount: core.db.sessions.find(session.id)?.incidentCount ?? 0 });
+    revision.bump();
+    onStatusChange();
+  }
+
+  function keep(detection: Detection) {
+    incidents.store(detection);
+    live.showIncident(detection);
+  }
+
+  const detector = createDetector(
+    { ...session, endGapSec: settings.getState().endGapSec },
+    {
+      opened(detection) {
+        keep(detection);
+        if (!detection.markedByHand) {
+          alerts.raise(detection);
+        }
+        announce();
+      },
+      grew: keep,
+      closed: () => live.setState({ loggingSinceMs: null }),
+    },
+  );
+
+  return {
+    heardMs: () => heardMs,
+    markByHand: detector.markByHand,
+
+    add(meteringDbFS: number) {
+      const masked = alerts.isSounding(heardMs);
+      const heardDb = displayedLevel(meteringDbFS, session.calibrationOffsetDb);
+      unmaskedDb = masked ? unmaskedDb : heardDb;
+      // Under the alert sound the graphs may fall, but not rise.
+      const db = Math.min(heardDb, unmaskedDb);
+      heardMs += READ_MS;
+
+      live.addRead(db, meteringDbFS);
+      levels.add(db, masked);
+      detector.push(db, masked);
+      if (heardMs % 1000 === 0) {
+        levels.store();
+        if (heardMs % STATUS_MS === 0 || heardMs === 1000) {
+          announce();
+        } else if (live.getState().loggingSinceMs !== null) {
+          revision.bump();
+        }
+      }
+    },
+
+    /** Stores the last part of a second, and whatever a failed write left over. */
+    finish() {
+      incidents.retry();
+      levels.store();
+    },
+  };
+}

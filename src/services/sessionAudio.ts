@@ -1,0 +1,72 @@
+import { BYTES_PER_MS } from '../domain/audio';
+import { planClipsOnly, sharedPartOf } from '../domain/clips';
+import { FOLDERS } from '../domain/folders';
+import { formatForFileName } from '../domain/format';
+import { totalLength } from '../domain/spans';
+import { WAV_HEADER_BYTES } from '../domain/wav';
+import type { Incident, Session } from '../types';
+import type { Core } from './core';
+import type { Jobs } from './jobs';
+import { makeWhole, removeLoose } from './looseFiles';
+import { copyWavParts } from './wavFiles';
+
+export const sharedClipsFolderOf = (sessionId: string) => `${FOLDERS.temporary}/${sessionId}`;
+
+/** Cuts clips out of a session's recording, to share one or to drop the rest. */
+export function createSessionAudio(core: Core, jobs: Jobs) {
+  const { db } = core;
+  const { files, sharer } = core.device;
+  const planFor = (sessionId: string) => planClipsOnly(db.incidents.all({ sessionId }));
+
+  return {
+    isMissing: async ({ audioUri }: Pick<Session, 'audioUri'>) =>
+      (await files.size(audioUri)) === null,
+
+    bytesOfClips: (sessionId: string) =>
+      WAV_HEADER_BYTES + totalLength(planFor(sessionId).kept) * BYTES_PER_MS,
+
+    keepOnlyClips: (sessionId: string) =>
+      jobs.run('keepClips', async onProgress => {
+        const session = db.sessions.find(sessionId);
+        if (!session || session.state === 'recording') {
+          throw new Error('Stop and save the session first.');
+        }
+        const { kept, moved } = planFor(sessionId);
+        const from = session.audioUri;
+        const to = `${FOLDERS.audio}/${db.newId()}.wav`;
+        const keptBytes = await makeWhole(
+          core,
+          to,
+          () => copyWavParts(files, { from, to, parts: kept }, onProgress),
+          audioBytes => {
+            moved.forEach(({ id, clipStartMs, clipEndMs }) =>
+              db.incidents.update(id, { clipStartMs, clipEndMs }),
+            );
+            db.sessions.update(sessionId, { audioUri: to, audioBytes, clipsOnly: true });
+            db.looseFiles.add(from);
+          },
+        );
+        db.checkpoint();
+        await removeLoose(core, from);
+        return { freedBytes: session.audioBytes - keptBytes };
+      }),
+
+    async shareClip(incident: Incident, session: Session) {
+      const folder = sharedClipsFolderOf(session.id);
+      const to = `${folder}/noise-clip-${formatForFileName(incident.startedAt)}.wav`;
+      const parts = [sharedPartOf(incident)];
+      const made = await jobs.run('shareClip', async onProgress => {
+        try {
+          await files.makeFolder(folder);
+          return await copyWavParts(files, { from: session.audioUri, to, parts }, onProgress);
+        } catch (error) {
+          await files.remove(to);
+          throw error;
+        }
+      });
+      if (made) {
+        await sharer.share(to, 'audio/wav');
+      }
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { createStore } from 'zustand/vanilla';
+import { READ_MS } from '../domain/audio';
+import { NO_FIGURES } from '../domain/levelStats';
+import type { LevelFigures, LevelSample, Span } from '../types';
+
+export const LIVE_GRAPH_MS = 60_000;
+
+export interface LiveState {
+  /** Null while the microphone is closed. */
+  read: { db: number; meteringDbFS: number } | null;
+  heardMs: number;
+  /** The reads and incidents of the last minute. */
+  history: LevelSample[];
+  incidents: Span[];
+  /** The start of the open incident. */
+  loggingSinceMs: number | null;
+  /** These change once a second. */
+  figures: LevelFigures;
+  microphoneBusy: boolean;
+}
+
+const CLOSED: LiveState = {
+  read: null,
+  heardMs: 0,
+  history: [],
+  incidents: [],
+  loggingSinceMs: null,
+  figures: NO_FIGURES,
+  microphoneBusy: false,
+};
+
+export function createLiveStore() {
+  const store = createStore(() => CLOSED);
+
+  return {
+    ...store,
+
+    clear: () => store.setState(CLOSED),
+
+    addRead: (db: number, meteringDbFS: number) =>
+      store.setState(({ heardMs, history }) => ({
+        read: { db, meteringDbFS },
+        heardMs: heardMs + READ_MS,
+        history: history.slice(-LIVE_GRAPH_MS / READ_MS).concat({ t: heardMs + READ_MS, db }),
+      })),
+
+    showIncident: ({ startMs, endMs }: Span) =>
+      store.setState(({ incidents }) => ({
+        loggingSinceMs: startMs,
+        incidents: incidents
+          .filter(shown => shown.startMs !== startMs && shown.endMs > endMs - LIVE_GRAPH_MS)
+          .concat({ startMs, endMs }),
+      })),
+  };
+}
