@@ -1,0 +1,4 @@
+import type { DateRange } from '../types';
+
+export const fileNameOf = (kind: string, { from, to }: DateRange, extension: 'pdf' | 'csv') =>
+  `noise-${kind}-${from === to ? from : `${from}-to-${to}`}.${extension}`;

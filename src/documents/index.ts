@@ -1,0 +1,4 @@
+export { buildCsv } from './csv';
+export { buildLetter } from './letter/build';
+export { addresseesOf, allLetterChoices, regionsOf } from './letter/catalogue';
+export { draftLetter, type LetterDraft, type LetterText } from './letter/draft';

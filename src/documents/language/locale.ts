@@ -1,0 +1,54 @@
+import { format } from 'date-fns/format';
+import { formatDb, formatLevel, formatOffset } from '../../domain/format';
+import { wallDateOf } from '../../domain/time';
+import type { Country, DateRange, Day, Timestamp, Weighting } from '../../types';
+import { CONVENTIONS } from './conventions';
+import { fill, type Values } from './fill';
+
+interface PluralForms {
+  one: string;
+  /** Polish only: 2–4, 22–24 and so on, but not 12–14. */
+  few?: string;
+  other: string;
+}
+
+function formFor({ one, few, other }: PluralForms, n: number) {
+  const isFew = n % 10 >= 2 && n % 10 <= 4 && (n % 100 < 12 || n % 100 > 14);
+  return n === 1 ? one : (isFew && few) || other;
+}
+
+/** A country's words and formats. Nothing here uses Intl, which differs from phone to phone. */
+export function localeOf(country: Country) {
+  const conventions = CONVENTIONS[country];
+  const { words, patterns, dateLocale, decimalMark, thousandsMark } = conventions;
+
+  const formatter = (pattern: string) => (at: Timestamp | Day) =>
+    format(wallDateOf(at), pattern, { locale: dateLocale });
+  const date = formatter(patterns.date);
+  const whole = (n: number) => String(n).replace(/\B(?=(\d{3})+$)/g, thousandsMark);
+  const withDecimalMark = (figure: string) => figure.replace('.', decimalMark);
+
+  return {
+    ...conventions,
+    date,
+    tableDate: formatter(patterns.tableDate),
+    dayAndMonth: formatter(patterns.dayAndMonth),
+    weekday: formatter('EEE'),
+    /** For sentences. Tables keep the app's 24-hour clock. */
+    time: formatter(patterns.time),
+    period: ({ from, to }: DateRange) => (from === to ? date(from) : `${date(from)} – ${date(to)}`),
+    whole,
+    withDecimalMark,
+    tenths: (db: number) => withDecimalMark(formatDb(db)),
+    level: (db: number, weighting: Weighting) => withDecimalMark(formatLevel(db, weighting)),
+    difference: (db: number) => withDecimalMark(formatOffset(db)),
+    plural: (forms: PluralForms, n: number, values: Values = {}) =>
+      fill(formFor(forms, n), { ...values, n: whole(n) }),
+    list: (items: string[]) =>
+      [items.slice(0, -1).join(', '), items[items.length - 1]]
+        .filter(Boolean)
+        .join(` ${words.and} `),
+  };
+}
+
+export type Locale = ReturnType<typeof localeOf>;

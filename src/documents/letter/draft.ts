@@ -1,0 +1,52 @@
+import { dayOf, shiftDay } from '../../domain/time';
+import type { Evidence, LetterChoice } from '../../types';
+import { fill } from '../language/fill';
+import { type Locale, localeOf } from '../language/locale';
+import { partiesOf } from '../parties';
+import { lookUp } from './catalogue';
+import { legalBasisOf } from './legalBasis';
+import { narrativeOf } from './narrative';
+
+/** What the resident may edit. The incident table has its place between opening and closing. */
+export interface LetterText {
+  subject: string;
+  opening: string;
+  closing: string;
+}
+
+export interface LetterDraft {
+  text: LetterText;
+  /** In English, for the resident. It is not printed. */
+  legalBasis: { title: string; caveat: string };
+}
+
+const CUSTOMARY_REPLY_DAYS = 14;
+
+function dateRangeOf({ incidents, range }: Evidence, { words, date }: Locale) {
+  const day = dayOf(incidents[0].startedAt);
+  return incidents.every(incident => dayOf(incident.startedAt) === day)
+    ? fill(words.letter.onDay, { day: date(day) })
+    : fill(words.letter.between, { from: date(range.from), to: date(range.to) });
+}
+
+export function draftLetter(evidence: Evidence, choice: LetterChoice): LetterDraft {
+  const { incidents, madeAt, profile } = evidence;
+  const locale = localeOf(choice.country);
+  const { template, region } = lookUp(choice);
+  const { text: legalBasisText, ...legalBasis } = legalBasisOf(choice, incidents);
+  const values = {
+    ...partiesOf(profile, choice.country, ', '),
+    dateRange: dateRangeOf(evidence, locale),
+    incidentCount: locale.whole(incidents.length),
+    incidentNoun: locale.plural(locale.words.letter.incidentNoun, incidents.length),
+    summary: narrativeOf(evidence, locale),
+    legalBasisText,
+    replyDate: locale.date(shiftDay(dayOf(madeAt), region?.replyDays ?? CUSTOMARY_REPLY_DAYS)),
+  };
+  const [opening, closing] = template.body
+    .join('\n\n')
+    .split('{incidentTable}')
+    .map(part => fill(part, values).trim());
+
+  return { text: { subject: fill(template.subject, values), opening, closing }, legalBasis };
+}

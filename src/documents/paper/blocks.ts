@@ -1,0 +1,101 @@
+import { heightOf, wrap } from './measure';
+import { type Font, FONTS, pt } from './styles';
+import { escapeHtml } from './text';
+
+/** HTML that is never split across pages. */
+export interface Piece {
+  html: string;
+  height: number;
+}
+
+/** Something that may break between its pieces: a paragraph's lines, or a table's rows. */
+export interface Block {
+  pieces: Piece[];
+  /** Goes around the pieces on each page that the block reaches. */
+  frame(html: string): string;
+  frameHeight: number;
+  keepWithNext?: boolean;
+}
+
+interface Placement {
+  /** The space below. */
+  gap?: number;
+  indent?: number;
+  minHeight?: number;
+  alignRight?: boolean;
+}
+
+/** A section sign with its number, or a figure with its unit. */
+const INSEPARABLE =
+  /§+ \d{1,4}|[+-]?\b\d[\d.,:]{0,5} (?:dB\b|Uhr\b|min\b|[hs](?=[ .])|r\.|[ap]\.?m\b)/g;
+const FACT_LABEL_WIDTH = 90;
+
+export const totalHeight = (pieces: Piece[]) => pieces.reduce((sum, { height }) => sum + height, 0);
+
+export const joined = (pieces: Piece[]) => pieces.map(({ html }) => html).join('');
+
+export const blockHeight = (block: Block) => block.frameHeight + totalHeight(block.pieces);
+
+export const keptWithNext = (block: Block): Block => ({ ...block, keepWithNext: true });
+
+export const solid = (piece: Piece): Block => ({
+  pieces: [piece],
+  frame: html => html,
+  frameHeight: 0,
+});
+
+export const space = (height: number) =>
+  keptWithNext(solid({ html: `<div style="height:${pt(height)}"></div>`, height }));
+
+/** Short texts, one under the other. Empty ones take no room. */
+export function stack(texts: [string, Font][], width: number): Piece {
+  const pieces = texts
+    .filter(([text]) => text)
+    .map(([text, font]) => ({
+      html: `<p class="${font.name}">${escapeHtml(text)}</p>`,
+      height: heightOf(text, font, width),
+    }));
+  return { html: joined(pieces), height: totalHeight(pieces) };
+}
+
+export function paragraph(
+  text: string,
+  font: Font,
+  width: number,
+  placement: Placement = {},
+): Block {
+  const { gap = 0, indent = 0, minHeight = 0, alignRight } = placement;
+  const lines = wrap(text || ' ', font, width - indent);
+  const classes = alignRight ? `${font.name} right` : font.name;
+  const style = `width:${pt(width - indent)};min-height:${pt(minHeight)};margin:0 0 ${pt(gap)} ${pt(indent)}`;
+  return {
+    pieces: lines.map(line => ({ html: escapeHtml(line), height: font.line })),
+    frame: html =>
+      `<p class="${classes}" style="${style}">${html.replace(INSEPARABLE, '<span class="together">$&</span>')}</p>`,
+    frameHeight: gap + Math.max(0, minHeight - lines.length * font.line),
+  };
+}
+
+function headline(tag: 'h1' | 'h2', font: Font, text: string, above: number, below: number) {
+  const style = `padding:${pt(above)} 0 ${pt(below)}`;
+  return keptWithNext(
+    solid({
+      html: `<${tag} class="${font.name}" style="${style}">${escapeHtml(text)}</${tag}>`,
+      height: above + font.line + below,
+    }),
+  );
+}
+
+export const title = (text: string) => headline('h1', FONTS.title, text, 0, 9);
+
+export const heading = (text: string) => headline('h2', FONTS.heading, text, 12, 3);
+
+/** Labels with their values beside them. A fact with no value is left out. */
+export const facts = (entries: [label: string, value: string][], width: number): Block[] =>
+  entries
+    .filter(([, value]) => value)
+    .map(([label, value]) => {
+      const block = paragraph(value, FONTS.body, width, { gap: 1.5, indent: FACT_LABEL_WIDTH });
+      const labelHtml = `<p class="body label">${escapeHtml(label)}</p>`;
+      return { ...block, frame: html => labelHtml + block.frame(html) };
+    });

@@ -1,0 +1,45 @@
+import { quietMsOf } from '../domain/quietHours';
+import { lengthOf } from '../domain/spans';
+import { dayOf } from '../domain/time';
+import type { Evidence, Incident, QuietWindow } from '../types';
+import { fill } from './language/fill';
+import type { Locale } from './language/locale';
+
+export const secondsOf = (ms: number) => Math.round(ms / 1000);
+
+/** Figures for at least one incident. Times are summed as printed, so that the tables add up. */
+export function totalsOf(incidents: Incident[], quietHours: QuietWindow[]) {
+  const sumOf = (msOf: (incident: Incident) => number) =>
+    incidents.reduce((sum, incident) => sum + secondsOf(msOf(incident)) * 1000, 0);
+  return {
+    totalMs: sumOf(lengthOf),
+    loudMs: sumOf(incident => incident.loudMs),
+    quietMs: sumOf(incident => quietMsOf(incident, quietHours)),
+    loudest: incidents.reduce((a, b) => (b.peakDb > a.peakDb ? b : a)),
+  };
+}
+
+/** The headline figures of a letter or report. */
+export function summaryOf({ incidents, quietHours, sessions }: Evidence) {
+  const totals = totalsOf(incidents, quietHours);
+  return {
+    ...totals,
+    count: incidents.length,
+    days: new Set(incidents.map(incident => dayOf(incident.startedAt))).size,
+    beganInQuietHours: incidents.filter(incident => incident.inQuietHours).length,
+    isIntermittent: incidents.some(incident => incident.bursts > 1),
+    backgroundDb: sessions.find(({ id }) => id === totals.loudest.sessionId)?.backgroundDb ?? null,
+  };
+}
+
+export type Summary = ReturnType<typeof summaryOf>;
+
+/** What a reader must know about the count: that it is a selection, or holds hand-marked entries. */
+export function countRemarks({ incidents, incidentsInRange }: Evidence, { words, whole }: Locale) {
+  const byHand = incidents.filter(incident => incident.markedByHand).length;
+  const counts = { n: whole(incidents.length), total: whole(incidentsInRange) };
+  return {
+    selection: incidents.length < incidentsInRange ? fill(words.selection, counts) : '',
+    handMarked: byHand > 0 ? fill(words.handMarked, { n: whole(byHand) }) : '',
+  };
+}
