@@ -1,0 +1,5 @@
+<!-- Replaces react-native-share's list. Other apps never reach the database or a night's audio. -->
+<paths>
+    <files-path name="exports" path="earwitness/exports/" />
+    <cache-path name="clips" path="temporary/" />
+</paths>
