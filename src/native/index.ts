@@ -1,0 +1,29 @@
+import { systemClock } from '../domain/time';
+import type { Device } from '../types';
+import { openDatabase } from './database';
+import { info } from './deviceInfo';
+import { files } from './files';
+import { locator } from './locator';
+import { microphone } from './microphone';
+import { notifier } from './notifier';
+import { permissions } from './permissions';
+import { player } from './player';
+import { printer } from './printer';
+import { sharer } from './sharer';
+
+export { DateWheel } from './DateWheel';
+export { bindNotificationEvents } from './notificationEvents';
+
+export const device: Device = {
+  microphone,
+  notifier,
+  locator,
+  permissions,
+  files,
+  player,
+  printer,
+  sharer,
+  clock: systemClock,
+  info,
+  openDatabase,
+};

@@ -1,0 +1,34 @@
+import { readFileSync } from 'node:fs';
+import Share from 'react-native-share';
+import { FOLDERS } from '../../src/domain/folders';
+import { sharer } from '../../src/native/sharer';
+
+jest.mock('react-native-fs', () => ({
+  DocumentDirectoryPath: '/files',
+  CachesDirectoryPath: '/cache',
+}));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+const sharePaths = readFileSync('android/app/src/main/res/xml/share_download_paths.xml', 'utf8');
+const reachable = [...sharePaths.matchAll(/<(\w+)-path .* path="(.+)"/g)].map(
+  ([, root, path]) => `file:///${root}/${path}`,
+);
+
+test('a cancelled sheet is not a failure', async () => {
+  await sharer.share('exports/1/report.pdf', 'application/pdf');
+  expect(Share.open).toHaveBeenLastCalledWith({
+    url: 'file:///files/earwitness/exports/1/report.pdf',
+    type: 'application/pdf',
+    failOnCancel: false,
+  });
+});
+
+test.each([
+  [FOLDERS.exports, true],
+  [FOLDERS.temporary, true],
+  [FOLDERS.audio, false],
+])("Android's file provider reaches %s: %s", async (folder, isReachable) => {
+  await sharer.share(`${folder}/1/file`, 'audio/wav');
+  const [{ url }] = Share.open.mock.lastCall;
+  expect(reachable.some(root => url.startsWith(root))).toBe(isReachable);
+});
