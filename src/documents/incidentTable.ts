@@ -48,7 +48,6 @@ function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<
   const levelColumn = (name: string, share: number, field: 'peakDb' | 'avgDb') => ({
     heading: `${name}\n${UNITS[weighting]}`,
     share,
-    alignRight: true,
     cell: (row: Incident) => locale.tenths(row[field]),
   });
   return [
@@ -70,7 +69,6 @@ function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<
     {
       heading: words.quiet,
       share: 57,
-      alignRight: true,
       cell(row) {
         const quietMs = quietMsOf(row, quietHours);
         const remark = row.inQuietHours ? '' : words.beganEarlier;

@@ -2,3 +2,5 @@ export { buildCsv } from './csv';
 export { buildLetter } from './letter/build';
 export { addresseesOf, allLetterChoices, regionsOf } from './letter/catalogue';
 export { draftLetter, type LetterDraft, type LetterText } from './letter/draft';
+export { buildReport } from './report/build';
+export { reportBucketMs } from './report/stretches';

@@ -8,7 +8,7 @@ import { type Block, heading, keptWithNext, paragraph, space } from './paper/blo
 import type { Sheet } from './paper/sheet';
 import { FONTS } from './paper/styles';
 import { table } from './paper/table';
-import { runsOf } from './runs';
+import { runsOf } from './grouping';
 
 /** The reference-only disclaimer, with every calibration offset used. */
 export function disclaimerOf(sessions: Session[], { words, difference, list, plural }: Locale) {

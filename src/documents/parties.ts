@@ -28,3 +28,12 @@ export function partiesOf(profile: Profile, country: Country, separator: ', ' | 
     recipientAddress: partsOf(profile.recipientAddress).join(separator),
   };
 }
+
+/** The resident's address on one line, with the unit where their country puts it. */
+export const homeOf = (profile: Profile) =>
+  inOneLine(
+    fill(LETTERS[profile.country].letterhead.sender, {
+      ...partiesOf(profile, profile.country, '\n'),
+      fullName: '',
+    }).replace(/^\s*,/, ''),
+  );

@@ -1,7 +1,7 @@
 import { type Hours, uniformHours, WEEKDAYS } from '../../domain/quietHours';
 import { shiftDay } from '../../domain/time';
 import type { QuietWindow } from '../../types';
-import { runsOf } from '../runs';
+import { runsOf } from '../grouping';
 import { fill } from './fill';
 import type { Locale } from './locale';
 

@@ -1,6 +1,6 @@
 import { heightOf, wrap } from './measure';
-import { type Font, FONTS, pt } from './styles';
-import { escapeHtml } from './text';
+import { type Font, FONTS, pt, RULE } from './styles';
+import { escapeHtml, withTiedWords } from './text';
 
 /** HTML that is never split across pages. */
 export interface Piece {
@@ -25,12 +25,10 @@ interface Placement {
   alignRight?: boolean;
 }
 
-/** A section sign with its number, or a figure with its unit. */
-const INSEPARABLE =
-  /§+ \d{1,4}|[+-]?\b\d[\d.,:]{0,5} (?:dB\b|Uhr\b|min\b|[hs](?=[ .])|r\.|[ap]\.?m\b)/g;
 const FACT_LABEL_WIDTH = 90;
+const RULED_ROW = { gutter: 18, above: 3.75, below: 6 };
 
-export const totalHeight = (pieces: Piece[]) => pieces.reduce((sum, { height }) => sum + height, 0);
+const totalHeight = (pieces: Piece[]) => pieces.reduce((sum, { height }) => sum + height, 0);
 
 export const joined = (pieces: Piece[]) => pieces.map(({ html }) => html).join('');
 
@@ -70,8 +68,7 @@ export function paragraph(
   const style = `width:${pt(width - indent)};min-height:${pt(minHeight)};margin:0 0 ${pt(gap)} ${pt(indent)}`;
   return {
     pieces: lines.map(line => ({ html: escapeHtml(line), height: font.line })),
-    frame: html =>
-      `<p class="${classes}" style="${style}">${html.replace(INSEPARABLE, '<span class="together">$&</span>')}</p>`,
+    frame: html => `<p class="${classes}" style="${style}">${withTiedWords(html)}</p>`,
     frameHeight: gap + Math.max(0, minHeight - lines.length * font.line),
   };
 }
@@ -99,3 +96,16 @@ export const facts = (entries: [label: string, value: string][], width: number):
       const labelHtml = `<p class="body label">${escapeHtml(label)}</p>`;
       return { ...block, frame: html => labelHtml + block.frame(html) };
     });
+
+/** Stacks of short texts side by side, each under a rule: figures, or lines to sign on. */
+export function ruledRow(columns: [string, Font][][], width: number): Block {
+  const { gutter, above, below } = RULED_ROW;
+  const columnWidth = (width + gutter) / columns.length - gutter;
+  const stacks = columns.map(texts => stack(texts, columnWidth));
+  const style = `width:${pt(columnWidth)};padding:${pt(above)} 0 ${pt(below)}`;
+  const cells = stacks.map(({ html }) => `<div class="ruled" style="${style}">${html}</div>`);
+  return solid({
+    html: `<div class="row">${cells.join('')}</div>`,
+    height: RULE + above + Math.max(...stacks.map(({ height }) => height)) + below,
+  });
+}

@@ -1,4 +1,4 @@
-import { runsOf } from '../runs';
+import { runsOf } from '../grouping';
 import { type Block, joined, type Piece } from './blocks';
 
 interface Placed extends Piece {

@@ -21,8 +21,8 @@ export const FONTS = {
   title: { name: 'title', size: 20, line: 24, bold: true, color: INK.accent },
   figure: { name: 'figure', size: 15, line: 18, bold: true },
   heading: { name: 'heading', size: 10.5, line: 15, bold: true, color: INK.accent },
-  subject: { name: 'subject', size: 10.5, line: 13.5, bold: true },
-  letter: { name: 'letter', size: 10, line: 13.5 },
+  subject: { name: 'subject', size: 11, line: 14.25, bold: true },
+  letter: { name: 'letter', size: 10.5, line: 13.5 },
   body: { name: 'body', size: 9, line: 12 },
   column: { name: 'column', size: 7, line: 9, bold: true },
   cell: { name: 'cell', size: 7.5, line: 9.75 },
@@ -49,7 +49,7 @@ ${Object.values(FONTS).map(fontRule).join('\n')}
 .page{position:relative;page-break-inside:avoid}
 .page+.page{page-break-before:always}
 footer{position:absolute;display:flex;justify-content:space-between}
-.together{white-space:nowrap}
+.tied{white-space:nowrap}
 .label{float:left;color:${INK.muted}}
 .row{display:flex;justify-content:space-between}
 .ruled{border-top:${RULE}pt solid ${INK.muted}}

@@ -18,3 +18,14 @@ export function limitLines(text: string, maxLines: number, separator: string) {
   const rest = lines.splice(maxLines - 1).join(separator);
   return [...lines, rest].join('\n').trim();
 }
+
+const SECTION_NUMBER = /(?:§|\bart\.|\bAbs\.) \d{1,4}/;
+const FIGURE_WITH_UNIT = /[+−]?\b\d[\d.,:]{0,5} (?:(?:dB|Uhr|min|[ap]\.?m)\b|[hs](?=[ .])|r\.)/;
+const POLISH_SHORT_WORD = /(?<=[ (])(?:[iouwzWZ]|ul\.) [A-Za-ząćęłńóśźż]{1,15}/;
+const TIED = new RegExp(
+  [SECTION_NUMBER, FIGURE_WITH_UNIT, POLISH_SHORT_WORD].map(({ source }) => source).join('|'),
+  'g',
+);
+
+/** Keeps on one line what a typesetter would, and leaves the spaces as they were typed. */
+export const withTiedWords = (html: string) => html.replace(TIED, '<span class="tied">$&</span>');

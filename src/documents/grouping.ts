@@ -12,3 +12,13 @@ export function runsOf<Item>(items: Item[], keyOf: (item: Item) => unknown) {
   }
   return runs;
 }
+
+export function groupedBy<Item>(items: Item[], keyOf: (item: Item) => string) {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item)) ?? [];
+    group.push(item);
+    groups.set(keyOf(item), group);
+  }
+  return groups;
+}

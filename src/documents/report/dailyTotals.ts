@@ -1,0 +1,60 @@
+import { formatDuration } from '../../domain/format';
+import { DAY_MS, dayOf, periodOf, shiftDay } from '../../domain/time';
+import type { Evidence } from '../../types';
+import { groupedBy } from '../grouping';
+import { type Block, heading, keptWithNext, paragraph } from '../paper/blocks';
+import type { Sheet } from '../paper/sheet';
+import { FONTS } from '../paper/styles';
+import { NOTHING, table } from '../paper/table';
+import { totalsOf } from '../summary';
+import { timeBySlot } from './coverage';
+
+function monitoredDays({ incidents, quietHours, range, sessions }: Evidence) {
+  const byDay = groupedBy(incidents, incident => dayOf(incident.startedAt));
+  return Array.from(timeBySlot(sessions.map(periodOf), range, DAY_MS))
+    .sort(([a], [b]) => a - b)
+    .map(([index, monitoredMs]) => {
+      const day = shiftDay(range.from, index);
+      const own = byDay.get(day);
+      return {
+        day,
+        monitoredMs,
+        count: own?.length ?? 0,
+        totals: own && totalsOf(own, quietHours),
+      };
+    });
+}
+
+type MonitoredDay = ReturnType<typeof monitoredDays>[number];
+
+const figure = (name: string, valueOf: (day: MonitoredDay) => string | undefined) => ({
+  heading: name,
+  share: 1,
+  alignRight: true,
+  cell: (day: MonitoredDay) => valueOf(day) ?? NOTHING,
+});
+
+export function dailyTotals(evidence: Evidence, { locale, width }: Sheet): Block[] {
+  const { report: words, table: tableWords } = locale.words;
+  const columns = [
+    {
+      heading: tableWords.date,
+      share: 1,
+      cell: ({ day }: MonitoredDay) => `${locale.weekday(day)} ${locale.tableDate(day)}`,
+    },
+    figure(words.monitored, ({ monitoredMs }) => formatDuration(monitoredMs)),
+    figure(words.incidents, ({ count }) => locale.whole(count)),
+    figure(words.total, ({ totals }) => totals && formatDuration(totals.totalMs)),
+    figure(words.loudTime, ({ totals }) => totals && formatDuration(totals.loudMs)),
+    figure(tableWords.quiet, ({ totals }) => totals && formatDuration(totals.quietMs)),
+    figure(
+      words.loudest,
+      ({ totals }) => totals && locale.level(totals.loudest.peakDb, evidence.weighting),
+    ),
+  ];
+  return [
+    heading(words.daily),
+    keptWithNext(paragraph(words.dailyHelp, FONTS.body, width, { gap: 3 })),
+    table(columns, monitoredDays(evidence), width),
+  ];
+}

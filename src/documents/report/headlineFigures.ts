@@ -1,0 +1,76 @@
+import { formatDuration } from '../../domain/format';
+import type { Evidence } from '../../types';
+import { fill } from '../language/fill';
+import type { Locale } from '../language/locale';
+import { type Block, ruledRow } from '../paper/blocks';
+import type { Sheet } from '../paper/sheet';
+import { FONTS } from '../paper/styles';
+import { countRemarks, summaryOf } from '../summary';
+import { dayCountOf, monitoredMsOf } from './coverage';
+
+function figuresOf(evidence: Evidence, locale: Locale) {
+  const { quietHours, range, sessions, weighting } = evidence;
+  const { difference, level, plural, whole } = locale;
+  const { report: words } = locale.words;
+  const { loudest, backgroundDb, ...summary } = summaryOf(evidence);
+  return [
+    [
+      {
+        name: words.incidents,
+        value: whole(summary.count),
+        remark: Object.values(countRemarks(evidence, locale)).filter(Boolean).join('\n'),
+      },
+      {
+        name: words.days,
+        value: whole(summary.days),
+        remark: plural(words.ofDays, dayCountOf(range)),
+      },
+      {
+        name: words.loudest,
+        value: level(loudest.peakDb, weighting),
+        remark:
+          backgroundDb === null
+            ? ''
+            : fill(words.background, {
+                background: level(backgroundDb, weighting),
+                difference: difference(loudest.peakDb - backgroundDb),
+              }),
+      },
+    ],
+    [
+      {
+        name: words.total,
+        value: formatDuration(summary.totalMs),
+        remark:
+          summary.loudMs < summary.totalMs
+            ? fill(words.loudFor, { loud: formatDuration(summary.loudMs) })
+            : '',
+      },
+      {
+        name: words.quiet,
+        value: formatDuration(summary.quietMs),
+        remark:
+          quietHours.length > 0
+            ? plural(words.beganInQuiet, summary.beganInQuietHours)
+            : words.noQuietHours,
+      },
+      {
+        name: words.monitored,
+        value: formatDuration(monitoredMsOf(evidence)),
+        remark: plural(words.sessions, sessions.length),
+      },
+    ],
+  ];
+}
+
+export const headlineFigures = (evidence: Evidence, { locale, width }: Sheet): Block[] =>
+  figuresOf(evidence, locale).map(figures =>
+    ruledRow(
+      figures.map(({ name, value, remark }) => [
+        [name, FONTS.cell],
+        [value, FONTS.figure],
+        [remark, FONTS.aside],
+      ]),
+      width,
+    ),
+  );

@@ -1,0 +1,29 @@
+import { bucketMsFor } from '../../domain/plot';
+import { totalLength } from '../../domain/spans';
+import { periodOf } from '../../domain/time';
+import type { Evidence, Incident, Session, Span } from '../../types';
+import { groupedBy } from '../grouping';
+import { spansInRange } from './coverage';
+
+/** The part of a session that the graph shows, counted from the session's start. */
+export interface Stretch extends Span {
+  session: Session;
+  incidents: Incident[];
+}
+
+/** More than the graph is points wide, and few enough for a phone's printer. */
+const GRAPH_POINTS = 600;
+
+/** What lies in the range, and the whole of an incident that runs past its last midnight. */
+export function stretchesOf({ sessions, incidents, range }: Evidence): Stretch[] {
+  const bySession = groupedBy(incidents, incident => incident.sessionId);
+  return sessions.flatMap(session => {
+    const own = bySession.get(session.id) ?? [];
+    const spans = [...spansInRange(periodOf(session), range), ...own];
+    const endMs = spans.reduce((latest, span) => Math.max(latest, span.endMs), 0);
+    return spans.length > 0 ? { session, incidents: own, startMs: spans[0].startMs, endMs } : [];
+  });
+}
+
+export const reportBucketMs = (evidence: Evidence) =>
+  bucketMsFor(totalLength(stretchesOf(evidence)), GRAPH_POINTS);

@@ -1,0 +1,94 @@
+import { formatClock, formatClockSeconds } from '../../domain/format';
+import type { Frame, Plot } from '../../domain/plot';
+import { lengthOf } from '../../domain/spans';
+import { HOUR_MS, MINUTE_MS, periodOf, timeWithin, wallMsOf } from '../../domain/time';
+import type { Timestamp } from '../../types';
+import { INK } from '../paper/styles';
+import type { Stretch } from './stretches';
+import { label, labelWidth, shape } from './svg';
+
+/** A stretch with its place in the graph. */
+export interface Strip extends Stretch {
+  frame: Frame;
+  plot: Plot;
+}
+
+interface Mark {
+  text: string;
+  x: number;
+}
+
+export const AXIS_HEIGHT = 24;
+const MIN_TICK_SPACING = 24;
+const TICK_STEPS_MS = [
+  ...[1, 5, 15, 30].map(seconds => seconds * 1000),
+  ...[1, 2, 5, 10, 15, 30].map(minutes => minutes * MINUTE_MS),
+  ...[1, 2, 3, 4, 6].map(hours => hours * HOUR_MS),
+];
+
+/** Round clock times, where a strip is wide enough for them. */
+function clockMarks(strip: Strip): Mark[] {
+  const period = periodOf(strip.session);
+  const stepMs = TICK_STEPS_MS.find(
+    ms => (ms / lengthOf(strip)) * strip.frame.width >= MIN_TICK_SPACING,
+  );
+  if (!stepMs || strip.frame.width < MIN_TICK_SPACING) {
+    return [];
+  }
+  const format = stepMs < MINUTE_MS ? formatClockSeconds : formatClock;
+  const wallMs = wallMsOf(timeWithin(period, strip.startMs));
+  const firstMs = strip.startMs + Math.ceil(wallMs / stepMs) * stepMs - wallMs;
+  const marks: Mark[] = [];
+  for (let ms = firstMs; ms < strip.endMs; ms += stepMs) {
+    marks.push({ text: format(timeWithin(period, ms)), x: strip.plot.x(ms) });
+  }
+  return marks;
+}
+
+/** Leaves out a mark that would repeat or touch the one before it. */
+function thinned(marks: Mark[]) {
+  const kept: Mark[] = [];
+  for (const mark of marks) {
+    const last = kept[kept.length - 1];
+    if (!last || (mark.text !== last.text && mark.x > last.x + labelWidth(last.text) + 4)) {
+      kept.push(mark);
+    }
+  }
+  return kept;
+}
+
+/** Clock times, and under them the dates on which strips begin. */
+export function timeAxis(
+  strips: Strip[],
+  top: number,
+  right: number,
+  dateOf: (at: Timestamp) => string,
+) {
+  const tick = (x: number, length: number) =>
+    shape('line', {
+      x1: x,
+      x2: x,
+      y1: top,
+      y2: top + length,
+      stroke: INK.muted,
+      'stroke-width': 0.4,
+    });
+  const times = thinned(strips.flatMap(clockMarks)).filter(
+    ({ text, x }) => x + labelWidth(text) / 2 < right,
+  );
+  const dates = thinned(
+    strips.map(({ session, startMs, frame }) => ({
+      text: dateOf(timeWithin(periodOf(session), startMs)),
+      x: frame.left,
+    })),
+  ).filter(({ text, x }) => x + labelWidth(text) < right);
+
+  return [
+    ...times.map(({ text, x }) => tick(x, 2.5) + label(text, x, top + 7, 'middle')),
+    ...dates.map(({ text, x }) =>
+      times.length > 0
+        ? label(text, x, top + 17, 'start', INK.text)
+        : tick(x, 11) + label(text, x + 2, top + 8, 'start', INK.text),
+    ),
+  ];
+}
