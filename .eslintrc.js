@@ -48,6 +48,9 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['android/', 'ios/', '!.*.js'],
+  rules: {
+    'react-hooks/exhaustive-deps': ['error', { additionalHooks: '^use(Paged)?Query$' }],
+  },
   overrides: [
     ...importRules,
     {

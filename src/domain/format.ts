@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
-import type { DateRange, Day, Timestamp, Weighting } from '../types';
+import type { DateRange, Day, QuietWindow, SessionRules, Timestamp, Weighting } from '../types';
 import { UNITS } from './level';
+import { type Hours, uniformHours } from './quietHours';
 import { twoDigits, wallDateOf } from './time';
 
 const inRecordedTime = (pattern: string) => (at: Timestamp | Day) =>
@@ -41,10 +42,25 @@ export function formatTimer(ms: number) {
   return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds)}`;
 }
 
-export const formatDb = (db: number | null) => db?.toFixed(1) ?? '–';
+export const formatDb = (db: number) => db.toFixed(1);
 
-export const formatLevel = (db: number, weighting: Weighting) =>
-  `${formatDb(db)} ${UNITS[weighting]}`;
+export const formatLevel = (db: number | null, weighting: Weighting) =>
+  db === null ? '–' : `${formatDb(db)} ${UNITS[weighting]}`;
+
+export const formatThreshold = ({
+  thresholdDb,
+  weighting,
+}: Pick<SessionRules, 'thresholdDb' | 'weighting'>) => `${thresholdDb} ${UNITS[weighting]}`;
+
+export const formatHours = ({ start, end }: Hours) => `${start}–${end}`;
+
+export function formatQuietHours(windows: QuietWindow[]) {
+  const hours = uniformHours(windows);
+  if (hours) {
+    return `${formatHours(hours)} every day`;
+  }
+  return windows.length > 0 ? 'Set day by day' : 'None';
+}
 
 export const formatOffset = (db: number) =>
   `${db < 0 ? '−' : ''}${db > 0 ? '+' : ''}${formatDb(Math.abs(db))} dB`;

@@ -12,7 +12,17 @@ export const tidyText = (typed: string) =>
 /** In code points, so that an emoji counts once and is never cut in half. */
 export const noteLength = (note: string) => [...note].length;
 
-export const limitNote = (note: string) => [...note].slice(0, MAX_NOTE_LENGTH).join('');
+/** Cuts an overlong note at the end of what was just typed or pasted, so that no older text goes. */
+export function fitNote(typed: string, previous: string) {
+  const [now, before] = [[...typed], [...previous]];
+  const excess = Math.max(0, now.length - MAX_NOTE_LENGTH);
+  let tail = 0;
+  while (tail < before.length && now[now.length - 1 - tail] === before[before.length - 1 - tail]) {
+    tail += 1;
+  }
+  now.splice(now.length - tail - excess, excess);
+  return now.join('');
+}
 
 /** Reads `62.5`, `62,5`, ` 62,5 dB(A) ` and full-width digits alike. NaN for anything else. */
 export function parseLevel(typed: string) {

@@ -1,5 +1,5 @@
 import { stamp } from '../domain/time';
-import { limitNote, tidyText } from '../domain/typedText';
+import { tidyText } from '../domain/typedText';
 import type { Incident, NoiseType } from '../types';
 import type { Core } from './core';
 
@@ -11,7 +11,7 @@ export function createIncidents({ device, db, stores }: Core) {
   }
 
   return {
-    setNote: (id: string, typed: string) => annotate([id], { note: limitNote(tidyText(typed)) }),
+    setNote: (id: string, typed: string) => annotate([id], { note: tidyText(typed) }),
 
     setType: (ids: string[], noiseType: NoiseType) => annotate(ids, { noiseType }),
 

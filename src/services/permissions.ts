@@ -18,7 +18,8 @@ export function createPermissions({ device: { permissions }, stores: { shell } }
         KINDS.map(async kind => remember(kind, await permissions.check(kind).catch(() => false))),
       );
     },
-    request: async (kind: PermissionKind) => remember(kind, await permissions.request(kind)),
+    request: async (kind: PermissionKind) =>
+      remember(kind, await permissions.request(kind).catch(() => false)),
     openSettings: () => permissions.openSettings(),
   };
 }

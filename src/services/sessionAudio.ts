@@ -19,9 +19,6 @@ export function createSessionAudio(core: Core, jobs: Jobs) {
   const planFor = (sessionId: string) => planClipsOnly(db.incidents.all({ sessionId }));
 
   return {
-    isMissing: async ({ audioUri }: Pick<Session, 'audioUri'>) =>
-      (await files.size(audioUri)) === null,
-
     bytesOfClips: (sessionId: string) =>
       WAV_HEADER_BYTES + totalLength(planFor(sessionId).kept) * BYTES_PER_MS,
 

@@ -1,5 +1,4 @@
-import { formatClock, formatLevel } from '../../domain/format';
-import { UNITS } from '../../domain/level';
+import { formatClock, formatLevel, formatThreshold } from '../../domain/format';
 import { epochMsOf, stamp } from '../../domain/time';
 import type { Detection, Session } from '../../types';
 import type { Core } from '../core';
@@ -9,7 +8,6 @@ const ALERT_SOUND_MS = 1500;
 
 /** Raises the threshold alert. Its times are audio times, counted from the session's start. */
 export function createAlerts({ device, stores }: Core, session: Session) {
-  const { thresholdDb, weighting } = session;
   let raisedAtMs = -Infinity;
   let soundsUntilMs = 0;
 
@@ -21,8 +19,8 @@ export function createAlerts({ device, stores }: Core, session: Session) {
       raisedAtMs = nowMs;
       const began = formatClock(stamp(device.clock, epochMsOf(session.startedAt) + startMs));
       const alert = {
-        title: `Noise at ${formatLevel(peakDb, weighting)}`,
-        body: `Reached your threshold of ${thresholdDb} ${UNITS[weighting]} at ${began}.`,
+        title: `Noise at ${formatLevel(peakDb, session.weighting)}`,
+        body: `Reached your threshold of ${formatThreshold(session)} at ${began}.`,
       };
       const showInApp = () => stores.shell.setState({ alert });
       if (!stores.shell.getState().granted.notifications) {

@@ -1,0 +1,60 @@
+import { formatClock, formatDb, formatDuration, formatLevel } from '../../domain/format';
+import { UNITS } from '../../domain/level';
+import { lengthOf } from '../../domain/spans';
+import type { Incident } from '../../types';
+import { Badge, Caption, Fill, Icon, Row, Text, Tick, Tile } from '../ui';
+import { describeBursts, NOISE_TYPES } from './wording';
+
+interface Props {
+  incident: Incident;
+  /** Set only while the list is selecting. */
+  selected?: boolean;
+  onPress(): void;
+}
+
+export function IncidentRow({ incident, selected, onPress }: Props) {
+  const { startedAt, peakDb, weighting, inQuietHours, markedByHand } = incident;
+  const kindAndLength = `${NOISE_TYPES[incident.noiseType].label} · ${formatDuration(lengthOf(incident))}`;
+  const bursts = describeBursts(incident);
+  const isLocated = incident.lat !== null;
+  const isSelecting = selected !== undefined;
+  const spoken = [
+    `Incident at ${formatClock(startedAt)}`,
+    `peak ${formatLevel(peakDb, weighting)}`,
+    kindAndLength,
+    bursts,
+    inQuietHours && 'in quiet hours',
+    markedByHand && 'marked by hand',
+    isLocated ? 'with location' : 'no location',
+  ];
+
+  return (
+    <Tile
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      stripe={isSelecting ? undefined : markedByHand ? 'near' : 'over'}
+      onPress={onPress}
+    >
+      {isSelecting && <Tick checked={selected} />}
+      <Fill>
+        <Row wrap>
+          <Text size="lead" weight="semibold">
+            {formatClock(startedAt)}
+          </Text>
+          {inQuietHours && <Badge label="Quiet hours" icon="moon" color="quietHours" />}
+        </Row>
+        <Row>
+          <Caption>{kindAndLength}</Caption>
+          {isLocated && <Icon name="location-dot" size={11} color="muted" />}
+          {incident.note !== '' && <Icon name="pen" size={10} color="muted" />}
+        </Row>
+        {bursts && <Caption>{bursts}</Caption>}
+        {markedByHand && <Caption color="nearText">Marked by hand</Caption>}
+      </Fill>
+      <Text size="lead" weight="semibold">
+        {formatDb(peakDb)} <Caption>{UNITS[weighting]}</Caption>
+      </Text>
+    </Tile>
+  );
+}

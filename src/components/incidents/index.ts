@@ -1,0 +1,2 @@
+export * from './IncidentRow';
+export * from './wording';

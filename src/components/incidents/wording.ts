@@ -1,0 +1,23 @@
+import { countOf, formatDuration } from '../../domain/format';
+import type { Incident, NoiseType } from '../../types';
+import type { IconName, Option } from '../ui';
+
+export const NOISE_TYPES: Record<NoiseType, { label: string; icon: IconName }> = {
+  music: { label: 'Music', icon: 'music' },
+  voices: { label: 'Voices', icon: 'comments' },
+  footsteps: { label: 'Footsteps', icon: 'shoe-prints' },
+  banging: { label: 'Banging', icon: 'hand-fist' },
+  construction: { label: 'Construction', icon: 'helmet-safety' },
+  traffic: { label: 'Traffic', icon: 'car' },
+  dog: { label: 'Dog', icon: 'dog' },
+  other: { label: 'Other', icon: 'volume-high' },
+};
+
+export const NOISE_TYPE_OPTIONS = Object.entries(NOISE_TYPES).map(([value, look]) => ({
+  value,
+  ...look,
+})) as Option<NoiseType>[];
+
+/** Keeps intermittent noise from passing as continuous. Null for a single burst. */
+export const describeBursts = ({ bursts, loudMs }: Incident) =>
+  bursts > 1 ? `${countOf(bursts, 'burst')}, loud for ${formatDuration(loudMs)}` : null;

@@ -1,0 +1,53 @@
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE, usePalette } from '../../theme';
+
+/** A screen's ground, clear of the system's bars and of the keyboard. */
+export function Page({ aboveTabs, children }: PropsWithChildren<{ aboveTabs?: boolean }>) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const clearance = {
+    paddingTop: top,
+    paddingBottom: aboveTabs ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    // Edge-to-edge Android no longer resizes for the keyboard. On iOS the scroll view makes room.
+    <KeyboardAvoidingView
+      enabled={Platform.OS === 'android'}
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: usePalette().page }]}
+    >
+      <View style={[styles.fill, clearance]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export const Content = ({ children }: PropsWithChildren) => (
+  <ScrollView
+    tabIndex={0}
+    automaticallyAdjustKeyboardInsets
+    keyboardDismissMode="interactive"
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={styles.content}
+  >
+    {children}
+  </ScrollView>
+);
+
+/** The main actions, which stay in reach under the scrolling content. */
+export const Footer = ({ children }: PropsWithChildren) => (
+  <View style={styles.footer}>{children}</View>
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.md },
+  footer: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
+});

@@ -1,0 +1,3 @@
+export * from './Header';
+export * from './Logo';
+export * from './Page';

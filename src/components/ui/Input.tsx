@@ -1,0 +1,41 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { FONTS, TEXT_SIZES, TOUCH_SIZE, usePalette, useScheme } from '../../theme';
+import { Text } from './Text';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ style, ...props }: InputProps) {
+  const palette = usePalette();
+  return (
+    <TextInput
+      keyboardAppearance={useScheme()}
+      placeholderTextColor={palette.muted}
+      {...props}
+      style={[styles.input, { color: palette.text }, style]}
+    />
+  );
+}
+
+/** Several lines. An unseen copy of the text gives the box its height, so that it never scrolls. */
+export const GrowingInput = ({ style, ...props }: InputProps) => (
+  <View>
+    <Text aria-hidden style={[styles.unseen, style]}>
+      {props.value || props.placeholder}{' '}
+    </Text>
+    <Input {...props} multiline style={[StyleSheet.absoluteFill, styles.lines, style]} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  input: {
+    padding: 0,
+    fontFamily: FONTS.regular,
+    fontSize: TEXT_SIZES.body.fontSize,
+    includeFontPadding: false,
+  },
+  lines: { lineHeight: TEXT_SIZES.body.lineHeight, verticalAlign: 'top' },
+  unseen: { minHeight: TOUCH_SIZE, opacity: 0 },
+});

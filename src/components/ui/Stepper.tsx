@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { Limits } from '../../domain/defaults';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Slider } from './Slider';
+import { Caption, Text } from './Text';
+
+interface Props {
+  label: string;
+  help: string;
+  limits: Limits;
+  value: number;
+  format(value: number): string;
+  onChange(value: number): void;
+}
+
+/** A slider with − and + for exact steps. It reports a value once the finger lifts. */
+export function Stepper({ label, help, limits, value, format, onChange }: Props) {
+  const [sliding, setSliding] = useState<number | null>(null);
+  const name = label.toLowerCase();
+
+  function settle(next: number) {
+    setSliding(null);
+    onChange(next);
+  }
+
+  return (
+    <View>
+      <Row spread>
+        <Text weight="medium">{label}</Text>
+        <Text size="lead" weight="semibold" color="accent">
+          {format(sliding ?? value)}
+        </Text>
+      </Row>
+      <Caption>{help}</Caption>
+      <Row>
+        <IconButton
+          label={`Lower ${name}`}
+          icon="minus"
+          disabled={value <= limits.min}
+          onPress={() => settle(value - limits.step)}
+        />
+        <Slider
+          label={label}
+          limits={limits}
+          value={value}
+          valueText={format(value)}
+          onSlide={setSliding}
+          onRelease={settle}
+        />
+        <IconButton
+          label={`Raise ${name}`}
+          icon="plus"
+          disabled={value >= limits.max}
+          onPress={() => settle(value + limits.step)}
+        />
+      </Row>
+    </View>
+  );
+}

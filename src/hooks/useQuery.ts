@@ -1,0 +1,12 @@
+import { type DependencyList, useMemo } from 'react';
+import type { Database } from '../db';
+import { useRuntime } from './useRuntime';
+import { useStore } from './useStore';
+
+/** Reads from the database, and again whenever the records change. */
+export function useQuery<Result>(read: (db: Database) => Result, dependencies: DependencyList) {
+  const { db } = useRuntime();
+  const revision = useStore('revision', count => count);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- The rule checks each caller instead.
+  return useMemo(() => read(db), [db, revision, ...dependencies]);
+}

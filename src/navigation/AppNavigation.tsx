@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAppPresence, useStore } from '../hooks';
+import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
+import { IncidentScreen } from '../screens/incidents/IncidentScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { LetterScreen } from '../screens/reports/LetterScreen';
+import type { Routes } from '../screens/routes';
+import { SessionScreen } from '../screens/sessions/SessionScreen';
+import { NightTipsScreen } from '../screens/settings/NightTipsScreen';
+import { QuietHoursScreen } from '../screens/settings/QuietHoursScreen';
+import { usePalette } from '../theme';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function AppNavigation() {
+  const isOnboarded = useStore('settings', settings => settings.disclaimerAccepted);
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: usePalette().page },
+  };
+  useAppPresence();
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Incident" component={IncidentScreen} />
+            <Stack.Screen name="Session" component={SessionScreen} />
+            <Stack.Screen name="Letter" component={LetterScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="QuietHours" component={QuietHoursScreen} />
+            <Stack.Screen name="Calibration" component={CalibrationScreen} />
+            <Stack.Screen name="NightTips" component={NightTipsScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,82 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { Content } from '../../components/layout';
+import { Card, Figures, type PointProps, Points, Stepper } from '../../components/ui';
+import { OFFSET_LIMITS } from '../../domain/defaults';
+import { formatLevel, formatOffset } from '../../domain/format';
+import { displayedLevel } from '../../domain/level';
+import { useRuntime, useSettings, useStore } from '../../hooks';
+import { MicrophoneProblem } from '../common/MicrophoneProblem';
+import { StackPage } from '../common/StackPage';
+import { useSaveSettings } from '../common/useSave';
+import { useMeterRules } from '../meter/useMeterRules';
+import { ReferenceCard } from './ReferenceCard';
+
+const ADVICE: PointProps[] = [
+  {
+    icon: 'ruler',
+    title: 'Side by side',
+    text: 'Put the two microphones together, uncovered, a metre or so from the sound.',
+  },
+  {
+    icon: 'fan',
+    title: 'Use a steady sound',
+    text: 'A fan or vacuum cleaner at 60 to 80 dB works well. Speech and music vary too much.',
+  },
+  {
+    icon: 'wave-square',
+    title: 'Match the weighting',
+    text: 'Set the other meter to A for dB(A), and to C or Z for flat dB.',
+  },
+];
+
+function Readings({ offsetDb }: { offsetDb: number }) {
+  const { weighting } = useMeterRules();
+  const read = useStore('live', live => live.read);
+  const levelWith = (offset: number) =>
+    formatLevel(read && displayedLevel(read.meteringDbFS, offset), weighting);
+
+  return (
+    <Figures
+      figures={[
+        { label: 'Raw reading', value: levelWith(0) },
+        { label: 'Corrected reading', value: levelWith(offsetDb) },
+      ]}
+    />
+  );
+}
+
+export function CalibrationScreen() {
+  const { calibrationOffsetDb } = useSettings();
+  const saveSettings = useSaveSettings();
+  const setOffset = (db: number) => saveSettings({ calibrationOffsetDb: db, calibrated: true });
+  useFocusEffect(useRuntime().liveMeter.watch);
+
+  return (
+    <StackPage title="Calibration">
+      <Content>
+        <MicrophoneProblem />
+        <Readings offsetDb={calibrationOffsetDb} />
+        <Card
+          title="Set by hand"
+          action={{
+            label: 'Reset',
+            onPress: () => saveSettings({ calibrationOffsetDb: 0, calibrated: false }),
+          }}
+        >
+          <Stepper
+            label="Offset"
+            help="It applies to new sessions only. Stored levels never change."
+            limits={OFFSET_LIMITS}
+            value={calibrationOffsetDb}
+            format={formatOffset}
+            onChange={setOffset}
+          />
+        </Card>
+        <ReferenceCard onOffset={setOffset} />
+        <Card title="How to calibrate well">
+          <Points points={ADVICE} />
+        </Card>
+      </Content>
+    </StackPage>
+  );
+}

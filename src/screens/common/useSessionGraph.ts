@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { bucketMsFor } from '../../domain/plot';
+import { periodOf, timeWithin } from '../../domain/time';
+import { useRuntime } from '../../hooks';
+import type { Session, Span, Timestamp } from '../../types';
+
+const GRAPH_POINTS = 300;
+const HALF_SAMPLE_MS = 500;
+
+/** What a graph needs to draw part of a session. Stored samples never change, so it reads once. */
+export function useSessionGraph(
+  session: Session,
+  { startMs, endMs }: Span,
+  formatTime: (at: Timestamp) => string,
+) {
+  const { db } = useRuntime();
+  const { id, thresholdDb } = session;
+  const levels = useMemo(() => {
+    const time = { startMs, endMs };
+    const maxima = db.samples.maxima(id, time, bucketMsFor(endMs - startMs, GRAPH_POINTS));
+    return { time, samples: maxima.map(sample => ({ ...sample, t: sample.t + HALF_SAMPLE_MS })) };
+  }, [db, id, startMs, endMs]);
+  const timeLabels = [startMs, (startMs + endMs) / 2, endMs].map(ms =>
+    formatTime(timeWithin(periodOf(session), ms)),
+  );
+
+  return { ...levels, timeLabels, thresholdDb };
+}

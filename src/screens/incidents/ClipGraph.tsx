@@ -1,0 +1,21 @@
+import { LevelGraph } from '../../components/charts';
+import { clipInSession } from '../../domain/clips';
+import { formatClockSeconds } from '../../domain/format';
+import { useStore } from '../../hooks';
+import { useSessionGraph } from '../common/useSessionGraph';
+import type { IncidentProps } from './props';
+
+export function ClipGraph({ incident, session }: IncidentProps) {
+  const clip = clipInSession(incident, session.durationMs);
+  const graph = useSessionGraph(session, clip, formatClockSeconds);
+  const positionMs = useStore('playback', playback => playback.positionMs);
+
+  return (
+    <LevelGraph
+      {...graph}
+      label="Graph of the incident"
+      incidents={[incident]}
+      playheadMs={positionMs > 0 ? clip.startMs + positionMs : undefined}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { Content } from '../../components/layout';
+import { Figures, IconButton } from '../../components/ui';
+import { formatDayAndClock, formatDuration, formatLevel } from '../../domain/format';
+import { lengthOf } from '../../domain/spans';
+import { useQuery } from '../../hooks';
+import { DeletedPage } from '../common/DeletedPage';
+import { StackPage } from '../common/StackPage';
+import type { ScreenProps } from '../routes';
+import { AnnotationCard } from './AnnotationCard';
+import { IncidentFacts } from './IncidentFacts';
+import { RecordingCard } from './RecordingCard';
+import { useDeleteIncidents } from './useDeleteIncidents';
+
+export function IncidentScreen({ route, navigation }: ScreenProps<'Incident'>) {
+  const { id } = route.params;
+  const incident = useQuery(db => db.incidents.find(id), [id]);
+  const session = useQuery(db => incident && db.sessions.find(incident.sessionId), [incident]);
+  const [askToDelete, dialog] = useDeleteIncidents([id], navigation.goBack);
+
+  if (!incident || !session) {
+    return <DeletedPage title="Incident" />;
+  }
+  return (
+    <StackPage
+      title={formatDayAndClock(incident.startedAt)}
+      action={
+        <IconButton label="Delete incident" icon="trash-can" color="over" onPress={askToDelete} />
+      }
+    >
+      <Content>
+        <Figures
+          figures={[
+            { label: 'Peak', value: formatLevel(incident.peakDb, incident.weighting) },
+            { label: 'Average', value: formatLevel(incident.avgDb, incident.weighting) },
+            { label: 'Duration', value: formatDuration(lengthOf(incident)) },
+          ]}
+        />
+        <RecordingCard incident={incident} session={session} />
+        <AnnotationCard key={id} incident={incident} />
+        <IncidentFacts incident={incident} session={session} />
+      </Content>
+      {dialog}
+    </StackPage>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { Chip, type Option, OptionSheet } from '../../components/ui';
+import { countOf, formatDayAndClock } from '../../domain/format';
+import { type RangeChoice, RECENT_DAYS } from '../../domain/ranges';
+import { lastDays } from '../../domain/time';
+import { usePagedQuery, useToday } from '../../hooks';
+import type { Session } from '../../types';
+
+export function DateFilter({
+  value,
+  onChange,
+}: {
+  value: RangeChoice;
+  onChange(value: RangeChoice): void;
+}) {
+  const [open, setOpen] = useState(false);
+  const today = useToday();
+  const options: Option<RangeChoice>[] = [
+    { value: 'all', label: 'All dates' },
+    ...RECENT_DAYS.map(days => ({ value: days, label: `Last ${days} days` })),
+    {
+      value: typeof value === 'object' ? value : lastDays(today, RECENT_DAYS[0]),
+      label: 'Other dates',
+    },
+  ];
+  const chosen = options.find(option => option.value === value) ?? options[0];
+
+  return (
+    <>
+      <Chip
+        label={chosen.label}
+        icon="calendar"
+        chosen={value !== 'all'}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <OptionSheet
+          title="Filter by date"
+          options={options}
+          value={value}
+          onChoose={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface SessionFilterProps {
+  session: Session | undefined;
+  onChange(sessionId: string | undefined): void;
+}
+
+function SessionSheet({ session, onChange, onClose }: SessionFilterProps & { onClose(): void }) {
+  const [sessions, loadMore] = usePagedQuery((db, limit) => db.sessions.newest(limit), []);
+  const options = [
+    { value: undefined, label: 'All sessions' },
+    ...sessions.map(({ id, startedAt, incidentCount }) => ({
+      value: id,
+      label: formatDayAndClock(startedAt),
+      detail: countOf(incidentCount, 'incident'),
+    })),
+  ];
+  return (
+    <OptionSheet
+      title="Filter by session"
+      options={options}
+      value={session?.id}
+      onChoose={onChange}
+      onClose={onClose}
+      onEndReached={loadMore}
+    />
+  );
+}
+
+export function SessionFilter({ session, onChange }: SessionFilterProps) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        label={session ? formatDayAndClock(session.startedAt) : 'All sessions'}
+        icon="microphone"
+        chosen={!!session}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <SessionSheet session={session} onChange={onChange} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}

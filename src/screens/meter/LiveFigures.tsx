@@ -1,0 +1,22 @@
+import { Figures } from '../../components/ui';
+import { formatLevel } from '../../domain/format';
+import { useStore } from '../../hooks';
+import { useMeterRules } from './useMeterRules';
+
+export function LiveFigures() {
+  const { weighting } = useMeterRules();
+  const { peakDb, avgDb, backgroundDb } = useStore('live', live => live.figures);
+  const incidents = useStore('monitoring', state => state.session && String(state.incidentCount));
+
+  return (
+    <Figures
+      figures={[
+        { label: 'Peak', value: formatLevel(peakDb, weighting) },
+        { label: 'Average', value: formatLevel(avgDb, weighting) },
+        incidents
+          ? { label: 'Incidents', value: incidents }
+          : { label: 'Background', value: formatLevel(backgroundDb, weighting) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { Content } from '../../components/layout';
+import { Caption, Card, LinkButton, NoticeCard, Row } from '../../components/ui';
+import { useIsMonitoring, useRuntime, useSettings } from '../../hooks';
+import { MicrophoneProblem } from '../common/MicrophoneProblem';
+import { NIGHT_TIPS } from '../common/nightTips';
+import { Notices } from '../common/Notices';
+import { TabPage } from '../common/TabPage';
+import { useSaveSettings } from '../common/useSave';
+import { useAppNavigation } from '../routes';
+import { LiveFigures } from './LiveFigures';
+import { LiveGraph } from './LiveGraph';
+import { MeterControls } from './MeterControls';
+import { Readout } from './Readout';
+
+export function MeterScreen() {
+  const navigation = useAppNavigation();
+  const saveSettings = useSaveSettings();
+  const { calibrated, nightTipsSeen } = useSettings();
+  const isMonitoring = useIsMonitoring();
+  useFocusEffect(useRuntime().liveMeter.watch);
+
+  return (
+    <TabPage title="Earwitness">
+      <Content>
+        <MicrophoneProblem />
+        <Notices />
+        <Readout />
+        <LiveFigures />
+        {isMonitoring && !nightTipsSeen && (
+          <NoticeCard
+            edge="accent"
+            title="Leaving it on overnight?"
+            body={NIGHT_TIPS.map(({ title }) => `${title}.`).join(' ')}
+            actions={[
+              { label: 'Got it', onPress: () => saveSettings({ nightTipsSeen: true }) },
+              { label: 'Tell me more', onPress: () => navigation.navigate('NightTips') },
+            ]}
+          />
+        )}
+        <Card title="Last 60 seconds">
+          <LiveGraph />
+        </Card>
+        {!calibrated && !isMonitoring && (
+          <Row spread>
+            <Caption>This phone is not calibrated yet.</Caption>
+            <LinkButton label="Calibrate" onPress={() => navigation.navigate('Calibration')} />
+          </Row>
+        )}
+      </Content>
+      <MeterControls />
+    </TabPage>
+  );
+}

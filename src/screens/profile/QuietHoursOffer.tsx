@@ -1,0 +1,31 @@
+import { NoticeCard, showToast } from '../../components/ui';
+import { COUNTRIES } from '../../domain/countries';
+import { formatHours, formatQuietHours } from '../../domain/format';
+import { everyDay, sameHours, uniformHours } from '../../domain/quietHours';
+import { useSettings } from '../../hooks';
+import type { Country } from '../../types';
+import { useSaveSettings } from '../common/useSave';
+
+export function QuietHoursOffer({ country }: { country: Country }) {
+  const { quietHours } = useSettings();
+  const saveSettings = useSaveSettings();
+  const customary = COUNTRIES[country].customaryQuietHours;
+  const own = uniformHours(quietHours);
+
+  async function accept() {
+    if (await saveSettings({ quietHours: everyDay(customary) })) {
+      showToast('done', `Quiet hours set to ${formatHours(customary)}`);
+    }
+  }
+
+  return (
+    !(own && sameHours(own, customary)) && (
+      <NoticeCard
+        edge="quietHours"
+        title={`Quiet hours here are usually ${formatHours(customary)}`}
+        body={`Yours: ${formatQuietHours(quietHours)}.`}
+        actions={[{ label: `Use ${formatHours(customary)}`, onPress: accept }]}
+      />
+    )
+  );
+}

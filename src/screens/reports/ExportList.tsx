@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  attempt,
+  Caption,
+  CardBand,
+  CardSlice,
+  Fill,
+  IconButton,
+  Point,
+  Row,
+  Text,
+  Tile,
+} from '../../components/ui';
+import type { ListedExport } from '../../db/exports';
+import { countOf, formatDayAndClock, formatRange } from '../../domain/format';
+import { usePagedQuery, useRuntime } from '../../hooks';
+import { SPACE } from '../../theme';
+import type { ExportKind } from '../../types';
+import { useConfirm } from '../common/useConfirm';
+
+const NAMES: Record<ExportKind, string> = {
+  pdfReport: 'PDF report',
+  letter: 'Letter',
+  csv: 'CSV file',
+};
+
+function ExportRow({ record }: { record: ListedExport }) {
+  const { exporting } = useRuntime();
+  const [ask, dialog] = useConfirm();
+  const name = NAMES[record.kind];
+  const range = formatRange({ from: record.rangeFrom, to: record.rangeTo });
+
+  const askToDelete = () =>
+    ask({
+      title: 'Delete this export?',
+      body: `${name} for ${range}. Your incidents are kept.`,
+      confirmLabel: 'Delete',
+      onConfirm: () => attempt('Could not delete the file', () => exporting.remove(record.id)),
+    });
+
+  return (
+    <Tile stripe="accent">
+      <Fill>
+        <Text weight="semibold">
+          {name} <Caption>· {countOf(record.incidentCount, 'incident')}</Caption>
+        </Text>
+        <Caption>{range}</Caption>
+        <Caption>Made {formatDayAndClock(record.createdAt)}</Caption>
+      </Fill>
+      <Row style={styles.buttons}>
+        <IconButton
+          label={`Share ${name}`}
+          icon="share-nodes"
+          color="accent"
+          onPress={() => attempt('Could not share the file', () => exporting.share(record))}
+        />
+        <IconButton label={`Delete ${name}`} icon="trash-can" color="over" onPress={askToDelete} />
+      </Row>
+      {dialog}
+    </Tile>
+  );
+}
+
+/** The Exports card, under the rest of the screen, which scrolls with it. */
+export function ExportList({ header }: { header: ReactNode }) {
+  const [records, loadMore] = usePagedQuery((db, limit) => db.exports.newest(limit), []);
+
+  return (
+    <FlatList
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <CardBand title="Exports" />
+        </View>
+      }
+      ListEmptyComponent={
+        <CardSlice first last>
+          <Point
+            icon="folder-open"
+            title="No exports yet"
+            text="Each file that you make is kept here."
+          />
+        </CardSlice>
+      }
+      data={records}
+      onEndReached={loadMore}
+      renderItem={({ item, index }) => (
+        <CardSlice first={index === 0} last={index === records.length - 1}>
+          <ExportRow record={item} />
+        </CardSlice>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: SPACE.md },
+  header: { gap: SPACE.md },
+  buttons: { columnGap: 0, marginHorizontal: -SPACE.xs },
+});

@@ -1,0 +1,42 @@
+import { useMemo, useState } from 'react';
+import { rangeOf, type RangeChoice, RECENT_DAYS } from '../../domain/ranges';
+import { lastDays } from '../../domain/time';
+import { useQuery, useStore, useToday } from '../../hooks';
+import type { Selection, Weighting } from '../../types';
+
+/** The dates, unit and incidents that the next document is made from. */
+export function useSelection() {
+  const today = useToday();
+  const usualWeighting = useStore('settings', settings => settings.weighting);
+  const [dates, setDates] = useState<RangeChoice>(RECENT_DAYS[0]);
+  const [wantedWeighting, setWeighting] = useState<Weighting>();
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+
+  const range = useQuery(
+    db => rangeOf(dates, today) ?? db.incidents.extent() ?? lastDays(today, 1),
+    [dates, today],
+  );
+  const inRange = useQuery(db => db.incidents.starts({ range }), [range]);
+  const weightings = [...new Set(inRange.map(incident => incident.weighting))];
+  const weighting = weightings.length === 1 ? weightings[0] : (wantedWeighting ?? usualWeighting);
+
+  const selection: Selection = useMemo(
+    () => ({ range, weighting, excludedIds }),
+    [range, weighting, excludedIds],
+  );
+  const excluded = new Set(excludedIds);
+  const availableIds = inRange.filter(each => each.weighting === weighting).map(({ id }) => id);
+
+  return {
+    selection,
+    dates,
+    availableIds,
+    chosenCount: availableIds.filter(id => !excluded.has(id)).length,
+    hasBothUnits: weightings.length > 1,
+    setDates,
+    setWeighting,
+    setExcludedIds,
+  };
+}
+
+export type SelectionState = ReturnType<typeof useSelection>;

@@ -1,0 +1,35 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { Selection } from '../types';
+
+/** Each new one opens the incidents afresh: all of them, or one session's, ready to select. */
+export interface ListOpening {
+  selectFromSessionId?: string;
+}
+
+export type TabRoutes = {
+  Meter: undefined;
+  Incidents: { opening: ListOpening } | undefined;
+  Reports: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Onboarding: undefined;
+  Incident: { id: string };
+  Session: { id: string };
+  Letter: { selection: Selection };
+  /** With a selection, the profile is on the way to a letter. */
+  Profile: { thenLetter: Selection } | undefined;
+  QuietHours: undefined;
+  Calibration: undefined;
+  NightTips: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();

@@ -1,0 +1,51 @@
+import { attempt, Caption, Card, Progress, showToast } from '../../components/ui';
+import type { CountedSession } from '../../db/sessions';
+import { countOf, formatBytes } from '../../domain/format';
+import { useJobProgress, useQuery, useRuntime } from '../../hooks';
+import { useConfirm } from '../common/useConfirm';
+
+export function AudioCard({ session }: { session: CountedSession }) {
+  const { id, audioBytes, incidentCount } = session;
+  const { sessionAudio } = useRuntime();
+  const [ask, dialog] = useConfirm();
+  const progress = useJobProgress('keepClips');
+  const spareBytes = audioBytes - useQuery(() => sessionAudio.bytesOfClips(id), [sessionAudio, id]);
+
+  async function keepOnlyClips() {
+    const result = await sessionAudio.keepOnlyClips(id);
+    if (result) {
+      showToast('done', `${formatBytes(result.freedBytes)} freed`);
+    }
+  }
+
+  const action = {
+    label: 'Keep only the clips',
+    disabled: progress !== null,
+    onPress: () =>
+      ask({
+        title: `Free ${formatBytes(spareBytes)}?`,
+        body:
+          incidentCount > 0
+            ? `The graph and the audio of ${countOf(incidentCount, 'incident')} are kept. The rest of this session’s audio is deleted for good.`
+            : 'This session has no incidents, so all of its audio is deleted for good. The graph is kept.',
+        confirmLabel: 'Free the space',
+        onConfirm: () => attempt('Could not free the space', keepOnlyClips),
+      }),
+  };
+
+  return (
+    <Card title="Audio" action={spareBytes > 0 ? action : undefined}>
+      {progress === null ? (
+        <Caption>
+          {session.clipsOnly ? 'Only the clips are kept, in' : 'The whole recording takes'}{' '}
+          {formatBytes(audioBytes)}.
+          {spareBytes > 0 &&
+            ` You can free ${formatBytes(spareBytes)} and keep every incident’s clip.`}
+        </Caption>
+      ) : (
+        <Progress label="Copying the clips" share={progress} />
+      )}
+      {dialog}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+import { attempt, Button, EmptyState, IconButton, showToast } from '../../components/ui';
+import { countOf, formatBytes, formatDayAndClock, formatThreshold } from '../../domain/format';
+import { useIsMonitoring, useQuery, useRuntime } from '../../hooks';
+import { DeletedPage } from '../common/DeletedPage';
+import { IncidentList } from '../common/IncidentList';
+import { StackPage } from '../common/StackPage';
+import { useConfirm } from '../common/useConfirm';
+import type { ScreenProps } from '../routes';
+import { AudioCard } from './AudioCard';
+import { SessionOverview } from './SessionOverview';
+
+export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
+  const { id } = route.params;
+  const { deletion } = useRuntime();
+  const [ask, dialog] = useConfirm();
+  const session = useQuery(db => db.sessions.find(id), [id]);
+  const filter = useMemo(() => ({ sessionId: id }), [id]);
+  const isRecording = useIsMonitoring() && session?.state === 'recording';
+
+  if (!session) {
+    return <DeletedPage title="Session" />;
+  }
+
+  const askToDelete = () =>
+    ask({
+      title: 'Delete this session?',
+      body: `Its audio (${formatBytes(session.audioBytes)}), its graph and ${countOf(session.incidentCount, 'incident')} are deleted for good.`,
+      confirmLabel: 'Delete',
+      async onConfirm() {
+        navigation.goBack();
+        if (await attempt('Could not delete the session', () => deletion.removeSession(id))) {
+          showToast('done', 'Session deleted');
+        }
+      },
+    });
+
+  const selectSeveral = () =>
+    navigation.popTo('Tabs', {
+      screen: 'Incidents',
+      params: { opening: { selectFromSessionId: id } },
+    });
+
+  return (
+    <StackPage
+      title={`Session · ${formatDayAndClock(session.startedAt)}`}
+      action={
+        !isRecording && (
+          <IconButton label="Delete session" icon="trash-can" color="over" onPress={askToDelete} />
+        )
+      }
+    >
+      <IncidentList
+        filter={filter}
+        onPress={incidentId => navigation.navigate('Incident', { id: incidentId })}
+        empty={
+          <EmptyState
+            icon="moon"
+            title="No incidents"
+            help={`The threshold was ${formatThreshold(session)}, held for ${session.minDurationSec} s.`}
+          />
+        }
+        header={
+          <>
+            <SessionOverview session={session} />
+            {session.state !== 'recording' && <AudioCard session={session} />}
+            {session.incidentCount > 1 && (
+              <Button
+                label="Label or delete several"
+                icon="check-double"
+                kind="outlined"
+                onPress={selectSeveral}
+              />
+            )}
+          </>
+        }
+      />
+      {dialog}
+    </StackPage>
+  );
+}

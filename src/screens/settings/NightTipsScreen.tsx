@@ -1,0 +1,26 @@
+import { Content } from '../../components/layout';
+import { Card, Point, Points } from '../../components/ui';
+import { NIGHT_TIPS } from '../common/nightTips';
+import { StackPage } from '../common/StackPage';
+
+export const NightTipsScreen = () => (
+  <StackPage title="Setting up for the night">
+    <Content>
+      <Card title="Before you sleep">
+        <Points points={NIGHT_TIPS} />
+      </Card>
+      <Card title="In the morning">
+        <Point
+          icon="tag"
+          title="Review while you remember"
+          text="Stop & save, listen, label what you heard, and delete any noise of your own."
+        />
+        <Point
+          icon="calendar-check"
+          title="Keep going for two weeks"
+          text="Landlords and authorities look for a pattern. Keep only the clips of each night to save space."
+        />
+      </Card>
+    </Content>
+  </StackPage>
+);

@@ -1,0 +1,68 @@
+import { Content } from '../../components/layout';
+import { Caption, Card, LinkTile, Points } from '../../components/ui';
+import { COUNTRIES } from '../../domain/countries';
+import { formatOffset, formatQuietHours } from '../../domain/format';
+import { useProfile, useRuntime, useSettings } from '../../hooks';
+import { Notices } from '../common/Notices';
+import { TabPage } from '../common/TabPage';
+import { DISCLAIMER, PRIVACY, SPEECH_WARNING } from '../common/texts';
+import { useAppNavigation } from '../routes';
+import { SettingsForm } from './SettingsForm';
+import { StorageCard } from './StorageCard';
+
+export function SettingsScreen() {
+  const { device } = useRuntime();
+  const { navigate } = useAppNavigation();
+  const { fullName, country } = useProfile();
+  const { quietHours, calibrated, calibrationOffsetDb } = useSettings();
+
+  return (
+    <TabPage title="Settings">
+      <Content>
+        <Notices />
+        <Card title="You and your home">
+          <LinkTile
+            icon="user"
+            title="Profile"
+            text={
+              fullName
+                ? `${fullName} · ${COUNTRIES[country].name}`
+                : 'Fills in your letters and reports'
+            }
+            onPress={() => navigate('Profile')}
+          />
+          <LinkTile
+            icon="moon"
+            title="Quiet hours"
+            text={formatQuietHours(quietHours)}
+            onPress={() => navigate('QuietHours')}
+          />
+        </Card>
+        <SettingsForm />
+        <Card title="This phone">
+          <LinkTile
+            icon="sliders"
+            title="Calibration"
+            text={
+              calibrated
+                ? `Offset ${formatOffset(calibrationOffsetDb)}`
+                : 'Match it to a trusted meter'
+            }
+            onPress={() => navigate('Calibration')}
+          />
+          <LinkTile
+            icon="bed"
+            title="Setting up for the night"
+            text="So that nothing cuts a session short"
+            onPress={() => navigate('NightTips')}
+          />
+        </Card>
+        <StorageCard />
+        <Card title="About">
+          <Points points={[DISCLAIMER, SPEECH_WARNING, PRIVACY]} />
+        </Card>
+        <Caption centered>Earwitness {device.info.appVersion}</Caption>
+      </Content>
+    </TabPage>
+  );
+}
