@@ -1,0 +1,127 @@
+import { createDatabase } from '../../src/db';
+import { BYTES_PER_MS, READ_MS } from '../../src/domain/audio';
+import { clipAround, planClipsOnly } from '../../src/domain/clips';
+import { COUNTRIES } from '../../src/domain/countries';
+import { DEFAULT_SETTINGS } from '../../src/domain/defaults';
+import { FOLDERS } from '../../src/domain/folders';
+import { everyDay, isInQuietHours } from '../../src/domain/quietHours';
+import { totalLength } from '../../src/domain/spans';
+import { dayOf, HOUR_MS, MINUTE_MS, stamp, wallMsOf } from '../../src/domain/time';
+import { WAV_HEADER_BYTES } from '../../src/domain/wav';
+import type { Clock, Day, Profile, Settings, Sql } from '../../src/types';
+import { LATEST_OFFSET_DB, planSessions, type SessionPlan } from './diary';
+import { measure } from './measure';
+import { HAND_MARK_NOTE, HOME, NOTES, PROFILES } from './people';
+import { createRandom, type Random } from './random';
+import { wavOf } from './sounds';
+
+export const SAMPLE_NIGHTS = 21;
+
+export interface SampleOptions {
+  clock: Clock;
+  seed?: number;
+  nights?: number;
+  /** An average: weekends have more. */
+  incidentsPerNight?: number;
+  /** The morning on which the last night ends. */
+  endDay?: Day;
+  profile?: Profile;
+  /** Without this no audio is made, and the sessions' files are missing. */
+  writeAudio?(path: string, wav: Uint8Array): void;
+}
+
+/** Yesterday until 08:00, so that no sample night ends in the future. */
+export const latestMorning = (clock: Clock): Day => dayOf(stamp(clock, clock.now() - 8 * HOUR_MS));
+
+const locationNearHome = (random: Random) =>
+  random.chance(0.85)
+    ? {
+        lat: Number((HOME.lat + random.between(-1e-4, 1e-4)).toFixed(6)),
+        lon: Number((HOME.lon + random.between(-1e-4, 1e-4)).toFixed(6)),
+        accuracyM: random.whole(8, 30),
+      }
+    : { lat: null, lon: null, accuracyM: null };
+
+/** Fills an empty database with a resident who is past onboarding, and their nights. */
+export function seedSample(sql: Sql, options: SampleOptions) {
+  const { clock, seed = 1, nights = SAMPLE_NIGHTS, incidentsPerNight = 4, writeAudio } = options;
+  const { endDay = latestMorning(clock), profile = PROFILES.US } = options;
+  const database = createDatabase(sql);
+  const random = createRandom(seed);
+  const settings: Settings = {
+    ...DEFAULT_SETTINGS,
+    calibrationOffsetDb: LATEST_OFFSET_DB,
+    calibrated: true,
+    repeatedBursts: true,
+    locationEnabled: true,
+    quietHours: everyDay(COUNTRIES[profile.country].customaryQuietHours),
+    disclaimerAccepted: true,
+    nightTipsSeen: true,
+  };
+
+  function addSession(plan: SessionPlan) {
+    const id = database.newId();
+    const wallMs = wallMsOf(plan.day) + Math.round(plan.startHour * HOUR_MS);
+    const startMs = wallMs - clock.utcOffsetMinutes(wallMs) * MINUTE_MS;
+    const at = (ms: number) => stamp(clock, startMs + ms);
+    const durationMs = plan.reads * READ_MS;
+    const audioUri = `${FOLDERS.audio}/${id}.wav`;
+    const heard = measure(plan, settings, random);
+    const clips = heard.detections.map(detection => ({ ...detection, ...clipAround(detection) }));
+    const { kept, moved } = plan.clipsOnly
+      ? planClipsOnly(clips)
+      : { kept: [{ startMs: 0, endMs: durationMs }], moved: clips };
+
+    database.sessions.insert({
+      ...heard.figures,
+      id,
+      startedAt: at(0),
+      endedAt: at(durationMs),
+      durationMs,
+      audioUri,
+      audioBytes: WAV_HEADER_BYTES + totalLength(kept) * BYTES_PER_MS,
+      clipsOnly: plan.clipsOnly,
+      state: plan.endReason === 'stopped' ? 'saved' : 'interrupted',
+      endReason: plan.endReason,
+      thresholdDb: settings.thresholdDb,
+      minDurationSec: settings.minDurationSec,
+      weighting: settings.weighting,
+      repeatedBursts: settings.repeatedBursts,
+      calibrationOffsetDb: plan.calibrationOffsetDb,
+      micCorrectionDb: 0,
+    });
+    // One statement a session: row by row, a year takes minutes.
+    sql.execute(
+      `INSERT INTO levelSamples
+       SELECT (SELECT serial FROM sessions WHERE id = ?), key * 1000, value FROM json_each(?)`,
+      [id, `[${heard.tenthsBySecond.join()}]`],
+    );
+    moved.forEach((clip, index) => {
+      const source = heard.sourceOf(clip);
+      const isReviewed = plan.reviewed || index === 0;
+      const note = isReviewed && random.chance(0.35) ? random.pick(NOTES[source]) : '';
+      database.incidents.insert({
+        ...clip,
+        ...locationNearHome(random),
+        id: database.newId(),
+        sessionId: id,
+        startedAt: at(clip.startMs),
+        endedAt: at(clip.endMs),
+        inQuietHours: isInQuietHours(at(clip.startMs), settings.quietHours),
+        noiseType: isReviewed ? source : 'other',
+        note: clip.markedByHand ? HAND_MARK_NOTE : note,
+        createdAt: at(clip.startMs),
+        updatedAt: at(clip.endMs),
+      });
+    });
+    writeAudio?.(audioUri, wavOf(kept.flatMap(heard.soundOf)));
+  }
+
+  database.transaction(() => {
+    database.profile.save(profile);
+    database.settings.save(settings);
+  });
+  for (const plan of planSessions({ nights, incidentsPerNight, endDay }, random)) {
+    database.transaction(() => addSession(plan));
+  }
+}

@@ -1,0 +1,98 @@
+import { READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio';
+import { WAV_HEADER_BYTES, wavHeader } from '../../src/domain/wav';
+import { createRandom } from './random';
+
+const LOOP_READS = 32;
+const FADE_SAMPLES = 32;
+const FULL_SCALE = { db: 100, amplitude: 32768 };
+const BASS_LINE_HZ = [110, 110, 131, 110, 98, 98, 147, 131];
+const VOWEL_FORMANTS_HZ = [700, 400, 550, 320, 620, 480, 760];
+
+const sine = (hz: number, seconds: number) => Math.sin(2 * Math.PI * hz * seconds);
+const decay = (seconds: number, period: number, rate: number) =>
+  Math.exp(-(seconds % period) * rate);
+const swell = (seconds: number) => Math.abs(sine(2, seconds));
+const stepThrough = (values: number[], position: number) =>
+  values[Math.floor(position) % values.length];
+
+/** Harmonics of a pitch, strongest near the formant. */
+function throat(pitchHz: number, formantHz: number, seconds: number) {
+  let sum = 0;
+  for (let hz = pitchHz; hz < 2 * formantHz; hz += pitchHz) {
+    sum += sine(hz, seconds) / (1 + ((hz - formantHz) / 180) ** 2);
+  }
+  return sum;
+}
+
+/** Each gives the wave at `t` seconds, at any scale, from low-passed noise and oscillators. */
+const TIMBRES = {
+  room: (_t, rumble) => rumble,
+  /** 1 kHz reads the same in both weightings. */
+  tone: t => sine(1000, t),
+  music: (t, rumble) =>
+    throat(stepThrough(BASS_LINE_HZ, t * 2), 200, t % 0.25) * decay(t, 0.25, 9) +
+    3 * sine(62, t % 0.5) * decay(t, 0.5, 14) +
+    3 * rumble * decay(t + 0.5, 1, 25),
+  voices: t =>
+    swell(t) *
+    throat(
+      stepThrough([125, 125, 210, 125, 210, 210], t),
+      stepThrough(VOWEL_FORMANTS_HZ, t * 4),
+      t + 0.015 * sine(1.25, t),
+    ),
+  footsteps: (t, rumble) => (sine(85, t % 0.25) + 2 * rumble) * decay(t, 0.25, 26),
+  banging: (t, rumble) => (sine(190, t % 0.25) + 4 * rumble) * decay(t, 0.25, 18),
+  dog: (t, rumble) => (throat(390, 850, t - 0.006 * sine(4, t)) + 2 * rumble) * swell(t) ** 3,
+} satisfies Record<string, (t: number, rumble: number) => number>;
+
+export type Timbre = keyof typeof TIMBRES;
+
+/** What is heard during one 250 ms read. */
+export interface SoundRead {
+  timbre: Timbre;
+  db: number;
+}
+
+const loops: Partial<Record<Timbre, Float32Array[]>> = {};
+
+/** Eight seconds of a timbre, cut into reads that each have an RMS of 1. */
+function loopOf(timbre: Timbre) {
+  const random = createRandom(1);
+  let rumble = 0;
+  return Array.from({ length: LOOP_READS }, (_, read) => {
+    const wave = new Float32Array(READ_SAMPLES).map((_zero, at) => {
+      rumble += 0.15 * (random.between(-1, 1) - rumble);
+      return TIMBRES[timbre]((read * READ_SAMPLES + at) / SAMPLE_RATE, rumble);
+    });
+    const rms = Math.sqrt(wave.reduce((sum, value) => sum + value * value, 0) / READ_SAMPLES);
+    return wave.map(value => value / rms);
+  });
+}
+
+/** PCM that meters at the given levels, flat and uncalibrated. They must stay below 80 dB. */
+export function synthesise(reads: SoundRead[]): Int16Array {
+  const pcm = new Int16Array(reads.length * READ_SAMPLES);
+  let previousGain = 0;
+  reads.forEach(({ timbre, db }, read) => {
+    const wave = (loops[timbre] ??= loopOf(timbre))[read % LOOP_READS];
+    const gain = FULL_SCALE.amplitude * 10 ** ((db - FULL_SCALE.db) / 20);
+    const [start, fromGain] = [read * READ_SAMPLES, previousGain];
+    // A sudden change of gain would click.
+    for (let at = 0; at < FADE_SAMPLES; at++) {
+      pcm[start + at] = wave[at] * (fromGain + ((gain - fromGain) * at) / FADE_SAMPLES);
+    }
+    for (let at = FADE_SAMPLES; at < wave.length; at++) {
+      pcm[start + at] = wave[at] * gain;
+    }
+    previousGain = gain;
+  });
+  return pcm;
+}
+
+export function wavOf(reads: SoundRead[]): Uint8Array {
+  const pcm = synthesise(reads);
+  const wav = new Uint8Array(WAV_HEADER_BYTES + pcm.byteLength);
+  wav.set(wavHeader(pcm.byteLength));
+  wav.set(new Uint8Array(pcm.buffer), WAV_HEADER_BYTES);
+  return wav;
+}
