@@ -1,0 +1,42 @@
+import { version } from '../../../package.json';
+import { systemClock } from '../../../src/domain/time';
+import type { Device, Files } from '../../../src/types';
+import { usePhone } from '../phoneState';
+import { openDatabase } from './database';
+import { locator } from './locator';
+import { createMicrophone } from './microphone';
+import { notifier } from './notifier';
+import { permissions } from './permissions';
+import { createPlayer } from './player';
+import { createSharer } from './sharer';
+import type { Store } from './store';
+
+export function createBrowserDevice(store: Store) {
+  const { remote } = store;
+  const files: Files = {
+    makeFolder: remote('makeFolder'),
+    list: remote('list'),
+    size: remote('size'),
+    read: remote('read'),
+    overwriteStart: remote('overwriteStart'),
+    append: remote('append'),
+    writeText: remote('writeText'),
+    remove: remote('remove'),
+    clearTemporary: remote('clearTemporary'),
+    freeBytes: async () => usePhone.getState().freeBytes ?? remote('freeBytes')(),
+  };
+
+  return {
+    microphone: createMicrophone(files),
+    notifier,
+    locator,
+    permissions,
+    files,
+    player: createPlayer(store),
+    printer: { print: remote('print') },
+    sharer: createSharer(store),
+    clock: systemClock,
+    info: { model: 'Web browser', appVersion: version, locale: navigator.language },
+    openDatabase: () => openDatabase(store),
+  } satisfies Device;
+}

@@ -1,0 +1,78 @@
+import { wavHeader } from '../../../src/domain/wav';
+import type { Capture, CaptureFault, Files } from '../../../src/types';
+import { usePhone } from '../phoneState';
+import { openAudioInput } from './audioInput';
+import { base64Of } from './base64';
+import { createMixer } from './mixer';
+
+/** Like the phone, it writes each chunk before reporting it, and the lengths only at the end. */
+async function beginCapture({ wavPath, onChunk, onFault }: Capture, files: Files) {
+  const mixer = createMixer();
+  let writes = Promise.resolve();
+  let dataBytes = 0;
+  let hasFailed = false;
+
+  function fail(fault: CaptureFault) {
+    hasFailed = true;
+    onFault(fault);
+  }
+
+  function write(base64: string, onWritten?: () => void) {
+    writes = writes.then(async () => {
+      if (!hasFailed) {
+        const appended = wavPath ? files.append(wavPath, base64) : Promise.resolve();
+        await appended.then(onWritten, () => fail('write_failed')).catch(reportError);
+      }
+    });
+  }
+
+  function take(pcm: Int16Array) {
+    const base64 = base64Of(mixer.mix(pcm));
+    write(base64, () => {
+      dataBytes += pcm.byteLength;
+      onChunk(base64);
+    });
+  }
+
+  const input = await openAudioInput(take, () => fail('read_failed'));
+  write(base64Of(wavHeader(0)));
+
+  async function finish() {
+    input.close();
+    await writes;
+    if (wavPath) {
+      const header = base64Of(wavHeader(dataBytes));
+      await files.overwriteStart(wavPath, header).catch(() => fail('write_failed'));
+    }
+  }
+
+  return { hasHardware: input.hasHardware, mixer, fail, finish };
+}
+
+export function createMicrophone(files: Files) {
+  let running: Awaited<ReturnType<typeof beginCapture>> | null = null;
+
+  return {
+    correctionDb: 0,
+
+    async start(capture: Capture) {
+      if (running) {
+        throw new Error('The microphone is busy.');
+      }
+      running = await beginCapture(capture, files);
+      usePhone.setState({ microphone: running.hasHardware ? 'live' : 'testSoundsOnly' });
+    },
+
+    async stop() {
+      const finishing = running?.finish();
+      running = null;
+      usePhone.setState({ microphone: 'closed' });
+      await finishing;
+    },
+
+    mixIn: (pcm: Int16Array) => running?.mixer.add(pcm),
+    interrupt: () => running?.fail('interrupted'),
+  };
+}
+
+export type BrowserMicrophone = ReturnType<typeof createMicrophone>;

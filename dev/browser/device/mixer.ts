@@ -1,0 +1,28 @@
+import { READ_SAMPLES } from '../../../src/domain/audio';
+import { clamp } from '../../../src/domain/level';
+
+/** Adds test sounds to the microphone's stream. */
+export function createMixer() {
+  let sounds: { start: number; pcm: Int16Array }[] = [];
+  let position = 0;
+
+  return {
+    /** The sound begins with the next read, so that it meters at exactly its level and length. */
+    add(pcm: Int16Array) {
+      sounds.push({ start: Math.ceil(position / READ_SAMPLES) * READ_SAMPLES, pcm });
+    },
+
+    mix(chunk: Int16Array) {
+      const mixed = chunk.map((heard, at) => {
+        const added = sounds.reduce(
+          (sum, { start, pcm }) => sum + (pcm[position + at - start] ?? 0),
+          0,
+        );
+        return clamp(heard + added, -32768, 32767);
+      });
+      position += chunk.length;
+      sounds = sounds.filter(({ start, pcm }) => start + pcm.length > position);
+      return mixed;
+    },
+  };
+}

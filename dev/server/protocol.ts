@@ -1,0 +1,20 @@
+/** `POST /device/STORE/CALL` takes a JSON array of arguments; `GET /device/STORE/PATH` is a file. */
+export const DEVICE_ROUTE = '/device';
+
+export const DATABASE_FILE = 'earwitness.db';
+
+/** Sent over Vite's socket, whose closing then tells the server that the sample's page is gone. */
+export const SAMPLE_IN_USE = 'earwitness:sample-in-use';
+
+export interface SampleRequest {
+  nowMs: number;
+  timeZone: string;
+}
+
+export interface DatabasePatch {
+  /** Names the page load that opened the database. */
+  writer: string;
+  revision: number;
+  fileBytes: number;
+  blocks: { position: number; base64: string }[];
+}
