@@ -2,7 +2,8 @@ import { READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio';
 import { WAV_HEADER_BYTES, wavHeader } from '../../src/domain/wav';
 import { createRandom } from './random';
 
-const LOOP_READS = 32;
+const LOOP_READS = 16;
+const SAMPLE_SECONDS = 1 / SAMPLE_RATE;
 const FADE_SAMPLES = 32;
 const FULL_SCALE = { db: 100, amplitude: 32768 };
 const BASS_LINE_HZ = [110, 110, 131, 110, 98, 98, 147, 131];
@@ -19,7 +20,8 @@ const stepThrough = (values: number[], position: number) =>
 function throat(pitchHz: number, formantHz: number, seconds: number) {
   let sum = 0;
   for (let hz = pitchHz; hz < 2 * formantHz; hz += pitchHz) {
-    sum += sine(hz, seconds) / (1 + ((hz - formantHz) / 180) ** 2);
+    const distance = (hz - formantHz) / 180;
+    sum += sine(hz, seconds) / (1 + distance * distance);
   }
   return sum;
 }
@@ -36,7 +38,7 @@ const TIMBRES = {
   voices: t =>
     swell(t) *
     throat(
-      stepThrough([125, 125, 210, 125, 210, 210], t),
+      stepThrough([125, 140, 210, 190], t),
       stepThrough(VOWEL_FORMANTS_HZ, t * 4),
       t + 0.015 * sine(1.25, t),
     ),
@@ -55,16 +57,19 @@ export interface SoundRead {
 
 const loops: Partial<Record<Timbre, Float32Array[]>> = {};
 
-/** Eight seconds of a timbre, cut into reads that each have an RMS of 1. */
+/** Four seconds of a timbre, cut into reads that each have an RMS of 1. */
 function loopOf(timbre: Timbre) {
   const random = createRandom(1);
   let rumble = 0;
   return Array.from({ length: LOOP_READS }, (_, read) => {
-    const wave = new Float32Array(READ_SAMPLES).map((_zero, at) => {
+    const wave = new Float32Array(READ_SAMPLES);
+    let squares = 0;
+    for (let at = 0; at < wave.length; at++) {
       rumble += 0.15 * (random.between(-1, 1) - rumble);
-      return TIMBRES[timbre]((read * READ_SAMPLES + at) / SAMPLE_RATE, rumble);
-    });
-    const rms = Math.sqrt(wave.reduce((sum, value) => sum + value * value, 0) / READ_SAMPLES);
+      wave[at] = TIMBRES[timbre]((read * wave.length + at) * SAMPLE_SECONDS, rumble);
+      squares += wave[at] * wave[at];
+    }
+    const rms = Math.sqrt(squares / wave.length);
     return wave.map(value => value / rms);
   });
 }

@@ -52,6 +52,14 @@ body {
   height: 100%;
 }
 
+/* The first sample of a run takes a few seconds to generate. */
+#app:empty::before {
+  content: 'Starting…';
+  margin: auto;
+  color: var(--quiet);
+  font: 14px/21px Poppins-Regular;
+}
+
 @media (min-width: 600px) {
   :root {
     --frame-height: min(844px, 100dvh - 40px);
