@@ -13,5 +13,11 @@ export default defineConfig({
     // react-native-toast-message publishes JSX in .js files.
     rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
   },
-  server: { host: '127.0.0.1', cors: false, warmup: { clientFiles: ['./browser/main.tsx'] } },
+  server: {
+    host: '127.0.0.1',
+    cors: false,
+    // Leaves out the data folder, which only the device plugin serves.
+    fs: { allow: ['.', '../src', '../assets', '../node_modules', '../package.json'] },
+    warmup: { clientFiles: ['./browser/main.tsx'] },
+  },
 });
