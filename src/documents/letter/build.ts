@@ -55,6 +55,7 @@ function enclosureOf(evidence: Evidence, sheet: Sheet): Block[] {
   const usedIds = new Set(incidents.map(incident => incident.sessionId));
   const sessions = evidence.sessions.filter(session => usedIds.has(session.id));
   return [
+    heading(words.letter.enclosureTitle),
     paragraph(scope.filter(Boolean).join(' · '), FONTS.body, sheet.width, { gap: 3 }),
     ...incidentTable(evidence, sheet, {
       maxRows: MAX_ROWS,
@@ -69,19 +70,18 @@ export function buildLetter(evidence: Evidence, choice: LetterChoice, text: Lett
   const locale = localeOf(choice.country);
   const sheet = sheetOf(locale, MARGINS);
   const { letter: words } = locale.words;
-  const enclosure = `${locale.enclosureLabel} ${words.enclosureTitle}`;
   const letter = [
     ...letterheadOf(evidence, choice.country, sheet),
     ...openingOf(text, choice.country, sheet),
     ...paragraphsOf(words.reference, sheet),
     ...closingOf(text.closing, evidence.profile.fullName, sheet),
-    paragraph(enclosure, FONTS.letter, sheet.width),
+    paragraph(`${locale.enclosureLabel} ${words.enclosureTitle}`, FONTS.letter, sheet.width),
   ];
   return {
     fileName: fileNameOf(`letter-${lookUp(choice).template.id}`, evidence.range, 'pdf'),
     job: printJobOf(sheet, `${words.name} · ${locale.date(evidence.madeAt)}`, [
       letter,
-      [heading(enclosure), ...enclosureOf(evidence, sheet)],
+      enclosureOf(evidence, sheet),
     ]),
   };
 }

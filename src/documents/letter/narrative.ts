@@ -1,6 +1,6 @@
 import { formatDuration } from '../../domain/format';
 import { uniformHours } from '../../domain/quietHours';
-import type { Evidence, Incident, QuietWindow } from '../../types';
+import type { Evidence, Incident } from '../../types';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { hoursText } from '../language/quietHoursText';
@@ -21,39 +21,39 @@ export function kindsOf(incidents: Incident[], { words, list }: Locale) {
   return list(ranked.map(([name]) => name));
 }
 
-function quietSentence(summary: Summary, windows: QuietWindow[], locale: Locale) {
+function quietSentence(summary: Summary, hours: string, { words, plural }: Locale) {
   const { count, beganInQuietHours, quietMs } = summary;
-  const { letter: words } = locale.words;
-  const uniform = uniformHours(windows);
-  const hours = uniform ? hoursText(uniform, locale) : words.seeEnclosure;
   if (beganInQuietHours === 0) {
-    return quietMs > 0 && fill(words.ranIntoQuiet, { hours, time: formatDuration(quietMs) });
+    return quietMs > 0 && fill(words.letter.ranIntoQuiet, { hours, time: formatDuration(quietMs) });
   }
-  if (beganInQuietHours === count) {
-    return fill(count === 1 ? words.single.quiet : words.allQuiet, { hours });
-  }
-  return locale.plural(words.quiet, beganInQuietHours, { hours });
+  return beganInQuietHours < count
+    ? plural(words.letter.quiet, beganInQuietHours, { hours })
+    : count > 1 && fill(words.letter.allQuiet, { hours });
 }
 
-/** The chosen incidents in a few sentences. */
+/** The chosen incidents in a few sentences. A single one has its time and quiet hours in the first. */
 export function narrativeOf(evidence: Evidence, locale: Locale) {
   const { letter: words } = locale.words;
   const summary = summaryOf(evidence);
   const { loudest, backgroundDb } = summary;
+  const isSingle = summary.count === 1;
+  const uniform = uniformHours(evidence.quietHours);
+  const hours = uniform ? hoursText(uniform, locale) : words.seeEnclosure;
+  const time = locale.time(loudest.startedAt);
   const total = formatDuration(summary.totalMs);
   const kinds = kindsOf(evidence.incidents, locale);
 
   return sentences([
-    summary.count === 1
-      ? fill(words.single.extent, { total })
+    isSingle
+      ? fill(words.single, { time, total, hours: loudest.inQuietHours ? hours : '' })
       : locale.plural(words.extent, summary.days, { total }),
     summary.isIntermittent && fill(words.pauses, { loud: formatDuration(summary.loudMs) }),
-    quietSentence(summary, evidence.quietHours, locale),
+    quietSentence(summary, hours, locale),
     kinds && fill(words.kinds, { kinds }),
     fill(words.loudest, {
       peak: locale.level(loudest.peakDb, evidence.weighting),
-      date: locale.date(loudest.startedAt),
-      time: locale.time(loudest.startedAt),
+      date: isSingle ? '' : locale.date(loudest.startedAt),
+      time,
       background: backgroundDb === null ? '' : locale.level(backgroundDb, evidence.weighting),
     }),
   ]);

@@ -42,6 +42,13 @@ export const solid = (piece: Piece): Block => ({
   frameHeight: 0,
 });
 
+/** Keeps blocks on one page, unless they are taller than a page. */
+export function together(blocks: Block[], pageHeight: number): Block[] {
+  const height = blocks.reduce((sum, block) => sum + blockHeight(block), 0);
+  const html = blocks.map(block => block.frame(joined(block.pieces))).join('\n');
+  return height <= pageHeight ? [solid({ html, height })] : blocks;
+}
+
 export const space = (height: number) =>
   keptWithNext(solid({ html: `<div style="height:${pt(height)}"></div>`, height }));
 

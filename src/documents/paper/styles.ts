@@ -11,10 +11,11 @@ export const INK = {
   text: '#000',
   muted: '#505050',
   rule: '#c4c4c4',
-  blank: '#e6e6e6',
+  blank: '#e9e9e9',
   paper: '#fff',
   accent: '#17456b',
-  tint: '#d5e3ef',
+  /** Tints of the accent, from the palest. */
+  tints: ['#dbe7f1', '#b4cce1', '#84a9c9', '#3f709b'],
 };
 
 export const FONTS = {
@@ -29,7 +30,7 @@ export const FONTS = {
   aside: { name: 'aside', size: 7, line: 9, color: INK.muted },
 } satisfies Record<string, Font>;
 
-export const CELL_PADDING = { x: 3, y: 2.25 };
+export const CELL_PADDING = { x: 3, y: 1.5 };
 export const RULE = 0.75;
 
 export const mm = (millimetres: number) => (millimetres * 72) / 25.4;

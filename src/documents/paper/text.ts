@@ -19,11 +19,11 @@ export function limitLines(text: string, maxLines: number, separator: string) {
   return [...lines, rest].join('\n').trim();
 }
 
-const SECTION_NUMBER = /(?:§|\bart\.|\bAbs\.) \d{1,4}/;
+const NUMBERED_PART = /(?:§|\b(?:art|Abs|lok)\.) \d{1,4}/;
 const FIGURE_WITH_UNIT = /[+−]?\b\d[\d.,:]{0,5} (?:(?:dB|Uhr|min|[ap]\.?m)\b|[hs](?=[ .])|r\.)/;
 const POLISH_SHORT_WORD = /(?<=[ (])(?:[iouwzWZ]|ul\.) [A-Za-ząćęłńóśźż]{1,15}/;
 const TIED = new RegExp(
-  [SECTION_NUMBER, FIGURE_WITH_UNIT, POLISH_SHORT_WORD].map(({ source }) => source).join('|'),
+  [NUMBERED_PART, FIGURE_WITH_UNIT, POLISH_SHORT_WORD].map(({ source }) => source).join('|'),
   'g',
 );
 

@@ -2,7 +2,7 @@ import type { ReportEvidence } from '../../types';
 import { fileNameOf } from '../fileName';
 import { incidentTable } from '../incidentTable';
 import { localeOf } from '../language/locale';
-import { heading } from '../paper/blocks';
+import { heading, together } from '../paper/blocks';
 import { printJobOf, sheetOf } from '../paper/sheet';
 import { dayCountOf } from './coverage';
 import { dailyTotals } from './dailyTotals';
@@ -29,8 +29,7 @@ export function buildReport(evidence: ReportEvidence) {
       cutNotice: words.longest,
       withLocationAndNote: true,
     }),
-    ...method(evidence, sheet),
-    ...declaration(evidence, sheet),
+    ...together([...method(evidence, sheet), ...declaration(evidence, sheet)], sheet.height),
   ];
   return {
     fileName: fileNameOf('report', range, 'pdf'),

@@ -23,14 +23,14 @@ import { box, drawing, label, legend, LEGEND_HEIGHT } from './svg';
 export const MAX_GRID_DAYS = 14;
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-const ROW_HEIGHT = 11;
-const NAME_WIDTH = 44;
-const TOTAL_WIDTH = 48;
+const ROW_HEIGHT = { week: 17, fortnight: 11 };
+const NAME_WIDTH = 46;
+const TOTAL_WIDTH = 50;
 /** From the least noise to the most. Each keeps its figure legible in monochrome. */
 const SHADES = [
-  { fill: '#bcd2e5', text: INK.text },
-  { fill: '#84a9c9', text: INK.text },
-  { fill: '#3f709b', text: INK.paper },
+  { fill: INK.tints[1], text: INK.text },
+  { fill: INK.tints[2], text: INK.text },
+  { fill: INK.tints[3], text: INK.paper },
   { fill: INK.accent, text: INK.paper },
 ];
 
@@ -73,26 +73,27 @@ export function hourGrid(evidence: Evidence, { locale, width }: Sheet): Block[] 
   const isFolded = dayCountOf(evidence.range) > MAX_GRID_DAYS;
   const rows = rowsOf(evidence, locale, isFolded);
   const mostMs = Math.max(...rows.map(row => Math.max(...row.noiseMs)));
+  const rowHeight = rows.length > WEEKDAYS.length ? ROW_HEIGHT.fortnight : ROW_HEIGHT.week;
   const cellWidth = (width - NAME_WIDTH - TOTAL_WIDTH) / HOURS.length;
   const leftOf = (hour: number) => NAME_WIDTH + hour * cellWidth;
 
   const body = rows.flatMap(({ name, noiseMs, monitoredMs }, index) => {
-    const top = (index + 1) * ROW_HEIGHT;
+    const top = (index + 1) * rowHeight;
     const totalMs = monitoredMs.reduce((sum, ms) => sum + ms);
     return [
-      label(name, 0, top + ROW_HEIGHT / 2, 'start', INK.text),
+      label(name, 0, top + rowHeight / 2, 'start', INK.text),
       ...HOURS.map(hour => {
-        const frame = { left: leftOf(hour), top, width: cellWidth, height: ROW_HEIGHT };
+        const frame = { left: leftOf(hour), top, width: cellWidth, height: rowHeight };
         return noiseMs[hour] > 0
           ? noisyTile(frame, noiseMs[hour], mostMs)
           : tile(monitoredMs[hour] > 0 ? INK.paper : INK.blank)(frame);
       }),
-      label(totalMs > 0 ? formatDuration(totalMs) : NOTHING, width, top + ROW_HEIGHT / 2, 'end'),
+      label(totalMs > 0 ? formatDuration(totalMs) : NOTHING, width, top + rowHeight / 2, 'end'),
     ];
   });
 
   const name = isFolded ? words.gridByWeekday : words.gridByDay;
-  const bottom = (rows.length + 1) * ROW_HEIGHT;
+  const bottom = (rows.length + 1) * rowHeight;
   const key = legend(
     [
       [tile(SHADES[2].fill), words.minutes],
@@ -104,8 +105,8 @@ export function hourGrid(evidence: Evidence, { locale, width }: Sheet): Block[] 
   return [
     heading(name),
     drawing(name, width, bottom + LEGEND_HEIGHT, [
-      ...HOURS.map(hour => label(twoDigits(hour), leftOf(hour + 0.5), ROW_HEIGHT / 2, 'middle')),
-      label(words.monitoredShort, width, ROW_HEIGHT / 2, 'end'),
+      ...HOURS.map(hour => label(twoDigits(hour), leftOf(hour + 0.5), rowHeight / 2, 'middle')),
+      label(words.monitoredShort, width, rowHeight / 2, 'end'),
       ...body,
       ...key,
     ]),

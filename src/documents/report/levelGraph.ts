@@ -2,22 +2,14 @@ import { createPlot, type Frame, type LevelScale, levelScaleOf } from '../../dom
 import { quietSpansOf } from '../../domain/quietHours';
 import { lengthOf, totalLength } from '../../domain/spans';
 import { periodOf } from '../../domain/time';
-import type { LevelSample, ReportEvidence } from '../../types';
+import type { ReportEvidence } from '../../types';
 import { runsOf } from '../grouping';
 import type { Sheet } from '../paper/sheet';
 import { INK } from '../paper/styles';
 import { dayCountOf } from './coverage';
+import { incidentDots, incidentSwatch, peaksOf, samplesIn, TRACE, traceOf } from './levelTrace';
 import { type Stretch, stretchesOf } from './stretches';
-import {
-  type Attributes,
-  box,
-  label,
-  legend,
-  LEGEND_HEIGHT,
-  type LegendEntry,
-  rule,
-  shape,
-} from './svg';
+import { type Attributes, box, label, legend, LEGEND_HEIGHT, type LegendEntry, rule } from './svg';
 import { AXIS_HEIGHT, type Strip, timeAxis } from './timeAxis';
 
 const INSET = { left: 17, top: 5, right: 2 };
@@ -25,17 +17,10 @@ const MAX_GAP_WIDTH = 7;
 /** Gaps take at most this share of the width, and so does the room that keeps short sessions visible. */
 const MAX_SPARE_SHARE = 0.14;
 const QUIET_BAR_HEIGHT = 2.5;
-const DOT_RADIUS = 1.3;
 const DAYS_THAT_NEED_YEARS = 300;
 
-const TRACE = { fill: 'none', stroke: INK.accent, 'stroke-width': 0.5, 'stroke-linejoin': 'round' };
 const THRESHOLD = { stroke: INK.text, 'stroke-width': 0.7, 'stroke-dasharray': '3 2' };
 const QUIET_BAR = { stroke: INK.accent, 'stroke-width': QUIET_BAR_HEIGHT };
-
-const dot = (cx: number, cy: number) => shape('circle', { cx, cy, r: DOT_RADIUS });
-
-const peaksOf = ({ incidents }: Stretch): LevelSample[] =>
-  incidents.map(({ peakMs, peakDb }) => ({ t: peakMs, db: peakDb }));
 
 /** Sessions stand side by side with the time between them shortened, or nights would be slivers. */
 function stripsOf(stretches: Stretch[], area: Frame, scale: LevelScale): Strip[] {
@@ -49,33 +34,11 @@ function stripsOf(stretches: Stretch[], area: Frame, scale: LevelScale): Strip[]
   });
 }
 
-/** The samples in a stretch. The first and last stand for their buckets, and so reach its edges. */
-function samplesIn(
-  { session, startMs, endMs }: Stretch,
-  { levels }: ReportEvidence,
-): LevelSample[] {
-  const samples = levels[session.id].filter(({ t }) => t >= startMs && t < endMs);
-  return samples.length === 0
-    ? []
-    : [
-        { t: startMs, db: samples[0].db },
-        ...samples.slice(1, -1),
-        { t: endMs, db: samples[samples.length - 1].db },
-      ];
-}
-
-function traceOf(strip: Strip, evidence: ReportEvidence) {
-  const { line, area } = strip.plot.trace(samplesIn(strip, evidence));
-  const barY = strip.frame.top + strip.frame.height + QUIET_BAR_HEIGHT / 2;
-  const quietBars = quietSpansOf(periodOf(strip.session), evidence.quietHours)
-    .map(span => strip.plot.band(span))
-    .map(({ x, width }) => rule(x, barY, width, QUIET_BAR));
-  return [
-    shape('path', { d: area, fill: INK.tint }),
-    shape('path', { d: line, ...TRACE }),
-    ...quietBars,
-  ];
-}
+const quietBars = ({ session, frame, plot }: Strip, { quietHours }: ReportEvidence) =>
+  quietSpansOf(periodOf(session), quietHours).map(span => {
+    const { x, width } = plot.band(span);
+    return rule(x, frame.top + frame.height + QUIET_BAR_HEIGHT / 2, width, QUIET_BAR);
+  });
 
 const gapsBetween = (strips: Strip[]) =>
   strips.slice(1).map(({ frame }, index) => {
@@ -97,16 +60,6 @@ const thresholdLines = (strips: Strip[]) =>
     return rule(first.frame.left, first.plot.y(first.session.thresholdDb), width, THRESHOLD);
   });
 
-/** Of incidents too close together to tell apart, the loudest gets the dot. */
-function incidentDots(strips: Strip[]) {
-  const points = strips.flatMap(strip =>
-    peaksOf(strip).map(({ t, db }) => ({ x: strip.plot.x(t), y: strip.plot.y(db) })),
-  );
-  return runsOf(points, ({ x }) => Math.round(x / DOT_RADIUS))
-    .map(({ items }) => items.reduce((a, b) => (b.y < a.y ? b : a)))
-    .map(({ x, y }) => dot(x, y));
-}
-
 function legendEntries({ sessions, weighting }: ReportEvidence, { locale }: Sheet): LegendEntry[] {
   const { report: words, settings } = locale.words;
   const [{ thresholdDb }] = sessions;
@@ -115,7 +68,7 @@ function legendEntries({ sessions, weighting }: ReportEvidence, { locale }: Shee
     rule(at.left, at.top + at.height / 2, at.width, style);
   return [
     [line(TRACE), words.level],
-    [at => dot(at.left + at.width / 2, at.top + at.height / 2), words.incidentPeak],
+    [incidentSwatch, words.incidentPeak],
     [
       line(THRESHOLD),
       `${settings.threshold} ${isOneThreshold ? locale.level(thresholdDb, weighting) : ''}`,
@@ -148,6 +101,7 @@ export function levelGraph(evidence: ReportEvidence, sheet: Sheet, height: numbe
     ...gapsBetween(strips),
     ...levelAxis(strips[0], area, scale),
     ...strips.flatMap(strip => traceOf(strip, evidence)),
+    ...strips.flatMap(strip => quietBars(strip, evidence)),
     ...thresholdLines(strips),
     ...incidentDots(strips),
     ...timeAxis(strips, axisTop, width, dateOf),

@@ -50,7 +50,7 @@ export function drawing(name: string, width: number, height: number, shapes: str
   const attributes = {
     role: 'img',
     'aria-label': escapeHtml(name),
-    class: FONTS.aside.name,
+    'font-size': FONTS.aside.size,
     width: pt(width),
     height: pt(height),
     viewBox: `0 0 ${width} ${height}`,

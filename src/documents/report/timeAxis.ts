@@ -19,7 +19,7 @@ interface Mark {
 }
 
 export const AXIS_HEIGHT = 24;
-const MIN_TICK_SPACING = 24;
+const MIN_TICK_SPACING = 23;
 const TICK_STEPS_MS = [
   ...[1, 5, 15, 30].map(seconds => seconds * 1000),
   ...[1, 2, 5, 10, 15, 30].map(minutes => minutes * MINUTE_MS),
