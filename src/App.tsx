@@ -1,5 +1,5 @@
 import { type ComponentType, type PropsWithChildren, useEffect, useState } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Page } from './components/layout';
 import { Toasts } from './components/ui';
@@ -13,6 +13,9 @@ import type { ColorScheme, DateWheelProps } from './types';
 function Themed({ chosen, children }: PropsWithChildren<{ chosen?: ColorScheme | null }>) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = chosen ?? system;
+  // The keyboard and the system's pickers follow this.
+  useEffect(() => Appearance.setColorScheme(chosen ?? 'unspecified'), [chosen]);
+
   return (
     <SchemeContext value={scheme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />

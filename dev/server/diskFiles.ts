@@ -1,5 +1,5 @@
 import { existsSync, statSync } from 'node:fs';
-import { appendFile, mkdir, open, readdir, rm, statfs, writeFile } from 'node:fs/promises';
+import { appendFile, mkdir, open, rm, statfs, writeFile } from 'node:fs/promises';
 import { FOLDERS } from '../../src/domain/folders';
 import type { Files } from '../../src/types';
 import { fileInStore, Refusal } from './guards';
@@ -16,7 +16,6 @@ export function createDiskFiles(folder: string): Files {
     async makeFolder(path) {
       await mkdir(onDisk(path), { recursive: true });
     },
-    list: async path => (existsSync(onDisk(path)) ? readdir(onDisk(path)) : []),
     async read(path, position, length) {
       if (!(position >= 0 && length > 0 && position + length <= ((await size(path)) ?? 0))) {
         throw new Refusal(416, `${length} bytes at ${position} are not inside ${path}.`);

@@ -28,7 +28,7 @@ export function createMemoryFiles(): MemoryFiles {
       throw new Error(`No such folder: ${posix.dirname(path)}`);
     }
     const file = pieces.get(path) ?? [];
-    file.push(Buffer.from(bytes));
+    file.push(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
     pieces.set(path, file);
   }
 
@@ -50,7 +50,6 @@ export function createMemoryFiles(): MemoryFiles {
         folders.add(folder);
       }
     },
-    list: async () => [],
     size: async path => (pieces.has(path) ? bytesOf(path).length : null),
     async read(path, position, length) {
       const bytes = bytesOf(path);

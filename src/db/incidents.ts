@@ -81,7 +81,7 @@ export function createIncidentRepository(sql: Sql) {
 
     dayTotals: (filter: IncidentFilter) =>
       summarise<DayTotal>(
-        'day, count(*) AS count, sum(endMs - startMs) AS totalMs',
+        'day, count(*) AS count, 1000 * sum(round((endMs - startMs) / 1000.0)) AS totalMs',
         filter,
         'GROUP BY day ORDER BY day DESC',
       ),

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { lengthOf } from '../domain/spans';
+import { secondsOf } from '../domain/time';
 import type { Evidence, Incident, Timestamp } from '../types';
 import { fileNameOf } from './fileName';
-import { secondsOf } from './summary';
 
 /** Without it, Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';

@@ -4,3 +4,4 @@ export { addresseesOf, allLetterChoices, regionsOf } from './letter/catalogue';
 export { draftLetter, type LetterDraft, type LetterText } from './letter/draft';
 export { buildReport } from './report/build';
 export { reportBucketMs } from './report/stretches';
+export { totalsOf } from './summary';

@@ -1,13 +1,11 @@
 import { quietMsOf } from '../domain/quietHours';
 import { lengthOf } from '../domain/spans';
-import { dayOf } from '../domain/time';
+import { dayOf, secondsOf } from '../domain/time';
 import type { Evidence, Incident, QuietWindow } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';
 
-export const secondsOf = (ms: number) => Math.round(ms / 1000);
-
-/** Figures for at least one incident. Times are summed as printed, so that the tables add up. */
+/** Figures for at least one incident. */
 export function totalsOf(incidents: Incident[], quietHours: QuietWindow[]) {
   const sumOf = (msOf: (incident: Incident) => number) =>
     incidents.reduce((sum, incident) => sum + secondsOf(msOf(incident)) * 1000, 0);

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import type { DateRange, Day, QuietWindow, SessionRules, Timestamp, Weighting } from '../types';
 import { UNITS } from './level';
 import { type Hours, uniformHours } from './quietHours';
-import { twoDigits, wallDateOf } from './time';
+import { secondsOf, twoDigits, wallDateOf } from './time';
 
 const inRecordedTime = (pattern: string) => (at: Timestamp | Day) =>
   format(wallDateOf(at), pattern);
@@ -29,10 +29,15 @@ const partsOf = (seconds: number) => ({
   seconds: seconds % 60,
 });
 
+export function formatMinutes(ms: number) {
+  const { hours, minutes } = partsOf(secondsOf(ms));
+  return hours > 0 ? `${hours} h ${twoDigits(minutes)} min` : `${minutes} min`;
+}
+
 export function formatDuration(ms: number) {
-  const { hours, minutes, seconds } = partsOf(Math.round(ms / 1000));
+  const { hours, minutes, seconds } = partsOf(secondsOf(ms));
   if (hours > 0) {
-    return `${hours} h ${twoDigits(minutes)} min`;
+    return formatMinutes(ms);
   }
   return minutes > 0 ? `${minutes} min ${twoDigits(seconds)} s` : `${seconds} s`;
 }

@@ -9,7 +9,7 @@ export const NOTICES: Record<NoticeKind, Message> = {
   },
   call: {
     title: 'A call interrupted monitoring',
-    body: `A call or an alarm took over the microphone. ${KEPT}`,
+    body: `A call, an alarm or another app took over the microphone. ${KEPT}`,
   },
   microphoneLost: {
     title: 'The microphone stopped',

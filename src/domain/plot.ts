@@ -25,6 +25,8 @@ export function levelScaleOf(samples: LevelSample[], thresholdsDb: number[]): Le
   return { minDb: Math.max(0, Math.floor(low / 10) * 10), maxDb: Math.ceil(high / 10) * 10 };
 }
 
+export const SCREEN_GRAPH_POINTS = 300;
+
 /** Whole seconds to a point, so that a stretch of time fits in `maxPoints`. */
 export const bucketMsFor = (lengthMs: number, maxPoints: number) =>
   Math.max(1, Math.ceil(lengthMs / maxPoints / 1000)) * 1000;

@@ -12,6 +12,9 @@ export const systemClock: Clock = {
   utcOffsetMinutes: epochMs => -new Date(epochMs).getTimezoneOffset(),
 };
 
+/** A duration as screens and documents give it. Totals add these up, so that tables add up too. */
+export const secondsOf = (ms: number) => Math.round(ms / 1000);
+
 export const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 export function timestampOf(epochMs: number, offsetMinutes: number): Timestamp {

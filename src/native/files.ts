@@ -20,7 +20,6 @@ const exists = (path: string) => fs.exists(absolutePathOf(path));
 
 export const files: Files = {
   makeFolder: path => fs.mkdir(absolutePathOf(path)),
-  list: async folder => ((await exists(folder)) ? fs.readdir(absolutePathOf(folder)) : []),
   size: async path => ((await exists(path)) ? (await fs.stat(absolutePathOf(path))).size : null),
   read: (path, position, length) => fs.read(absolutePathOf(path), length, position, 'base64'),
   overwriteStart: (path, base64) => fs.write(absolutePathOf(path), base64, 0, 'base64'),

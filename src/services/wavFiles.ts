@@ -19,9 +19,10 @@ export async function inspectWav(files: Files, path: string) {
   const head = fromBase64(size ? await files.read(path, 0, Math.min(size, WAV_HEAD_BYTES)) : '');
   const layout = readWavLayout(head);
   const header = layout ? head.subarray(0, layout.dataOffset) : wavHeader(0);
-  const room = Math.max(0, (size ?? 0) - header.length);
+  const afterHeader = Math.max(0, (size ?? 0) - header.length);
+  const room = afterHeader - (afterHeader % BYTES_PER_SAMPLE);
   const isFinished = layout?.fileBytes === size && layout.dataBytes > 0 && layout.dataBytes <= room;
-  const dataBytes = isFinished ? layout.dataBytes : room - (room % BYTES_PER_SAMPLE);
+  const dataBytes = isFinished ? layout.dataBytes : room;
 
   return {
     exists: size !== null,

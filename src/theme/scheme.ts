@@ -7,6 +7,8 @@ export const SchemeContext = createContext<ColorScheme>('light');
 
 export const useScheme = () => useContext(SchemeContext);
 
+export const useOtherScheme = (): ColorScheme => (useScheme() === 'dark' ? 'light' : 'dark');
+
 export const usePalette = () => PALETTES[useScheme()];
 
 /** Builds a style sheet for each scheme, and returns the hook that picks one. */

@@ -70,8 +70,6 @@ export interface Permissions {
 export interface Files {
   /** Makes the parents too. An existing folder is fine. */
   makeFolder(path: string): Promise<void>;
-  /** The names in a folder; none when it is missing. */
-  list(folder: string): Promise<string[]>;
   /** Null when the file is missing. */
   size(path: string): Promise<number | null>;
   /** Base64. The range is not empty and lies inside the file. */

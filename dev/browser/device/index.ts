@@ -15,7 +15,6 @@ export function createBrowserDevice(store: Store) {
   const { remote } = store;
   const files: Files = {
     makeFolder: remote('makeFolder'),
-    list: remote('list'),
     size: remote('size'),
     read: remote('read'),
     overwriteStart: remote('overwriteStart'),

@@ -37,9 +37,9 @@ export const Content = ({ children }: PropsWithChildren) => (
 );
 
 /** The main actions, which stay in reach under the scrolling content. */
-export const Footer = ({ children }: PropsWithChildren) => (
-  <View style={styles.footer}>{children}</View>
-);
+export function Footer({ children }: PropsWithChildren) {
+  return <View style={[styles.footer, { borderColor: usePalette().outline }]}>{children}</View>;
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.md,
+    paddingVertical: 10,
+    borderTopWidth: 1,
   },
 });

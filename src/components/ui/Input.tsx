@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { FONTS, TEXT_SIZES, TOUCH_SIZE, usePalette, useScheme } from '../../theme';
+import { FONTS, TEXT_SIZES, TOUCH_SIZE, usePalette } from '../../theme';
 import { Text } from './Text';
 
 export interface InputProps extends TextInputProps {
@@ -11,7 +11,6 @@ export function Input({ style, ...props }: InputProps) {
   const palette = usePalette();
   return (
     <TextInput
-      keyboardAppearance={useScheme()}
       placeholderTextColor={palette.muted}
       {...props}
       style={[styles.input, { color: palette.text }, style]}

@@ -18,5 +18,11 @@ export const LinkButton = ({ label, disabled, onPress }: Action) => (
 );
 
 const styles = StyleSheet.create({
-  link: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  link: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

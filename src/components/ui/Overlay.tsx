@@ -24,7 +24,7 @@ export function Overlay({
   const { top, bottom } = useSafeAreaInsets();
   const frame = {
     justifyContent: place,
-    paddingTop: top + SPACE.xl,
+    paddingTop: top + 2 * SPACE.xl,
     paddingBottom: bottom + SPACE.sm,
   };
   return (
@@ -45,7 +45,10 @@ export function Overlay({
           style={StyleSheet.absoluteFill}
           tabIndex={-1}
         />
-        <View onAccessibilityEscape={onClose} style={styles.panel}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, place === 'center' && styles.dialog]}
+        >
           {children}
         </View>
       </View>
@@ -55,6 +58,7 @@ export function Overlay({
 
 const useStyles = themedStyles(palette => ({
   scrim: { flex: 1, paddingHorizontal: SPACE.sm, backgroundColor: palette.scrim },
+  dialog: { marginHorizontal: SPACE.md, backgroundColor: palette.dialog },
   panel: {
     flexShrink: 1,
     overflow: 'hidden',

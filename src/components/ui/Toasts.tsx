@@ -1,9 +1,16 @@
+import type { PropsWithChildren } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { type ColorRole, RADIUS, SPACE, themedStyles } from '../../theme';
+import {
+  type ColorRole,
+  RADIUS,
+  SchemeContext,
+  SPACE,
+  themedStyles,
+  useOtherScheme,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { Fill } from './Row';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -56,30 +63,42 @@ function ToastCard({ text1, text2, props: { icon, color }, onPress }: ToastConfi
     <View role="status" style={styles.frame}>
       <Touchable onPress={() => onPress()} style={styles.card}>
         <Icon name={icon} size={20} color={color} />
-        <Fill>
+        <View style={styles.words}>
           <Text weight="semibold">{text1}</Text>
           {!!text2 && <Caption>{text2}</Caption>}
-        </Fill>
+        </View>
       </Touchable>
     </View>
   );
 }
 
-const CONFIG: ToastConfig = { message: params => params.isVisible && <ToastCard {...params} /> };
+/** In the other scheme's colours, a toast stands out from the cards beneath it. */
+function Inverted({ children }: PropsWithChildren) {
+  return <SchemeContext value={useOtherScheme()}>{children}</SchemeContext>;
+}
+
+const CONFIG: ToastConfig = {
+  message: params =>
+    params.isVisible && (
+      <Inverted>
+        <ToastCard {...params} />
+      </Inverted>
+    ),
+};
 
 /** Toasts appear under the header, so that they never cover its buttons. */
 export const Toasts = () => <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 64} />;
 
 const useStyles = themedStyles(palette => ({
-  frame: { alignSelf: 'stretch', paddingHorizontal: SPACE.md },
+  frame: { maxWidth: '90%' },
+  words: { flexShrink: 1 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    padding: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
     borderRadius: RADIUS.row,
-    borderWidth: 1,
-    borderColor: palette.controlOutline,
     backgroundColor: palette.tile,
   },
 }));

@@ -65,7 +65,7 @@ export function CalibrationScreen() {
         >
           <Stepper
             label="Offset"
-            help="It applies to new sessions only. Stored levels never change."
+            help="For new sessions only: old levels never change."
             limits={OFFSET_LIMITS}
             value={calibrationOffsetDb}
             format={formatOffset}

@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { Page, TabHeader } from '../../components/layout';
 import { IconButton } from '../../components/ui';
-import { useScheme } from '../../theme';
+import { useOtherScheme } from '../../theme';
 import { RecordingTimer } from './RecordingTimer';
 import { useSaveSettings } from './useSave';
 
 export function TabPage({ title, children }: PropsWithChildren<{ title: string }>) {
   const saveSettings = useSaveSettings();
-  const other = useScheme() === 'dark' ? 'light' : 'dark';
+  const other = useOtherScheme();
 
   return (
     <Page aboveTabs>

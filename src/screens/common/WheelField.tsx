@@ -75,4 +75,4 @@ export function WheelField({ mode, label, title, value, maximum, onChange }: Pro
   );
 }
 
-const styles = StyleSheet.create({ wheel: { alignItems: 'center', paddingVertical: SPACE.sm } });
+const styles = StyleSheet.create({ wheel: { alignItems: 'center', padding: SPACE.md } });

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Caption, Icon, Row, Slider, Touchable } from '../../components/ui';
 import { clipInFile } from '../../domain/clips';
 import { formatTimer } from '../../domain/format';
@@ -17,8 +16,6 @@ export function ClipPlayer({ incident, session }: IncidentProps) {
   const [slidingMs, setSlidingMs] = useState<number | null>(null);
   const clipMs = lengthOf(clipInFile(incident));
   const shownMs = slidingMs ?? positionMs;
-
-  useFocusEffect(useCallback(() => playback.reset, [playback]));
 
   function seek(ms: number) {
     setSlidingMs(null);

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { attempt, Caption, Card, Icon, Progress, Text, Tile } from '../../components/ui';
 import { clipInFile, MAX_SHARED_CLIP_MS } from '../../domain/clips';
 import { lengthOf } from '../../domain/spans';
@@ -9,13 +10,14 @@ import { ClipPlayer } from './ClipPlayer';
 import type { IncidentProps } from './props';
 
 export function RecordingCard({ incident, session }: IncidentProps) {
-  const { device, sessionAudio } = useRuntime();
+  const { device, playback, sessionAudio } = useRuntime();
   const isMonitoring = useIsMonitoring();
   const progress = useJobProgress('shareClip');
   const [hasFile, setHasFile] = useState(true);
   const clipMs = lengthOf(clipInFile(incident));
   const hasAudio = hasFile && clipMs > 0;
 
+  useFocusEffect(useCallback(() => playback.reset, [playback]));
   useEffect(() => {
     device.files.size(session.audioUri).then(size => setHasFile(size !== null));
   }, [device, session.audioUri]);

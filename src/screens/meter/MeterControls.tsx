@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Footer } from '../../components/layout';
 import { attempt, Button, ButtonRow, Caption, showToast, SwitchRow } from '../../components/ui';
-import { countOf, formatDuration } from '../../domain/format';
+import { countOf, formatDuration, formatMinutes } from '../../domain/format';
 import { recordableMs } from '../../domain/storage';
 import { HOUR_MS } from '../../domain/time';
 import { useFreeBytes, useRuntime, useStore } from '../../hooks';
@@ -17,7 +17,7 @@ function RoomLeft() {
     roomMs < LONG_NIGHT_MS && (
       <Caption color="nearText" weight="medium">
         {roomMs > 0
-          ? `Storage has room for about ${formatDuration(roomMs)} of audio.`
+          ? `Storage has room for about ${formatMinutes(roomMs)} of audio.`
           : 'Storage is too full to record.'}
       </Caption>
     )

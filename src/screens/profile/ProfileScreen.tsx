@@ -62,7 +62,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
             control={control}
             name="address"
             label="Address"
-            hint="Street and town on lines of their own, as on an envelope."
+            hint="Line by line, as on an envelope."
             multiline
           />
           <ProfileField
@@ -71,6 +71,10 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
             label="Flat or unit"
             hint="Optional, such as “Flat 4B” or “Apt 12”."
           />
+        </Card>
+        <Card title="Where you live">
+          <CountryFields profile={profile} onChange={saveProfile} />
+          <QuietHoursOffer country={profile.country} />
         </Card>
         <Card title="The noise">
           <ProfileField
@@ -96,10 +100,6 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
             hint="Needed if you post the letter."
             multiline
           />
-        </Card>
-        <Card title="Where you live">
-          <CountryFields profile={profile} onChange={saveProfile} />
-          <QuietHoursOffer country={profile.country} />
         </Card>
       </Content>
       <Footer>

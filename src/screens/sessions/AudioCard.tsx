@@ -37,7 +37,7 @@ export function AudioCard({ session }: { session: CountedSession }) {
     <Card title="Audio" action={spareBytes > 0 ? action : undefined}>
       {progress === null ? (
         <Caption>
-          {session.clipsOnly ? 'Only the clips are kept, in' : 'The whole recording takes'}{' '}
+          {session.clipsOnly ? 'Only the clips are kept. They take' : 'The whole recording takes'}{' '}
           {formatBytes(audioBytes)}.
           {spareBytes > 0 &&
             ` You can free ${formatBytes(spareBytes)} and keep every incident’s clip.`}

@@ -7,12 +7,12 @@ import {
   formatDuration,
   formatLevel,
 } from '../../domain/format';
+import { totalsOf } from '../../documents';
 import { NOTICES } from '../../domain/notices';
 import { quietSpansOf } from '../../domain/quietHours';
-import { totalLength } from '../../domain/spans';
 import { MINUTE_MS, periodOf } from '../../domain/time';
-import { useQuery, useStore } from '../../hooks';
-import type { Session } from '../../types';
+import { useQuery, useRuntime, useStore } from '../../hooks';
+import type { Incident, Session } from '../../types';
 import { useSessionGraph } from '../common/useSessionGraph';
 import { useAppNavigation } from '../routes';
 
@@ -21,13 +21,19 @@ const SHORT_SESSION_MS = 10 * MINUTE_MS;
 /** The whole night at a glance. */
 export function SessionOverview({ session }: { session: Session }) {
   const { id, startedAt, endedAt, durationMs, weighting, endReason } = session;
+  const { playback } = useRuntime();
   const navigation = useAppNavigation();
   const incidents = useQuery(db => db.incidents.all({ sessionId: id }), [id]);
   const quietHours = useStore('settings', settings => settings.quietHours);
   const quietSpans = quietSpansOf(periodOf(session), quietHours);
   const formatTime = durationMs < SHORT_SESSION_MS ? formatClockSeconds : formatClock;
   const graph = useSessionGraph(session, { startMs: 0, endMs: durationMs }, formatTime);
-  const [loudest] = [...incidents].sort((a, b) => b.peakDb - a.peakDb);
+  const totals = incidents.length > 0 && totalsOf(incidents, quietHours);
+
+  function hear(loudest: Incident) {
+    navigation.navigate('Incident', { id: loudest.id });
+    playback.play(loudest, session);
+  }
 
   return (
     <>
@@ -52,9 +58,9 @@ export function SessionOverview({ session }: { session: Session }) {
         />
         {incidents.length + quietSpans.length > 0 && (
           <Row wrap>
-            {loudest && (
+            {totals && (
               <Badge
-                label={`${countOf(incidents.length, 'incident')} · ${formatDuration(totalLength(incidents))}`}
+                label={`${countOf(incidents.length, 'incident')} · ${formatDuration(totals.totalMs)}`}
                 icon="square"
                 color="over"
               />
@@ -62,12 +68,12 @@ export function SessionOverview({ session }: { session: Session }) {
             {quietSpans.length > 0 && <Badge label="Quiet hours" icon="minus" color="quietHours" />}
           </Row>
         )}
-        {incidents.length > 1 && (
+        {totals && incidents.length > 1 && (
           <LinkTile
             icon="play"
             title="Hear the loudest"
-            text={`${formatLevel(loudest.peakDb, weighting)} at ${formatClock(loudest.startedAt)}`}
-            onPress={() => navigation.navigate('Incident', { id: loudest.id })}
+            text={`${formatLevel(totals.loudest.peakDb, weighting)} at ${formatClock(totals.loudest.startedAt)}`}
+            onPress={() => hear(totals.loudest)}
           />
         )}
       </Card>

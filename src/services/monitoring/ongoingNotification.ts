@@ -1,4 +1,4 @@
-import { countOf, formatLevel, formatTimer } from '../../domain/format';
+import { countOf, formatLevel, formatMinutes } from '../../domain/format';
 import { epochMsOf } from '../../domain/time';
 import type { Session } from '../../types';
 import type { Core } from '../core';
@@ -23,7 +23,7 @@ export function createOngoingNotification(
       const level = read ? formatLevel(read.db, session.weighting) : 'Listening';
       await notifier.showOngoing({
         title: 'Monitoring noise',
-        body: `${formatTimer(elapsedMs)} · ${level} · ${countOf(incidentCount, 'incident')}`,
+        body: `${formatMinutes(elapsedMs)} · ${level} · ${countOf(incidentCount, 'incident')}`,
         startedAtMs: epochMsOf(session.startedAt),
         withLocation,
       });

@@ -1,0 +1,138 @@
+import initSqlJs from 'sql.js';
+import { createMemoryFiles } from '../../dev/standIns/memoryFiles';
+import { connectSqlJs } from '../../dev/standIns/sqlJs';
+import { startRuntime } from '../../src/runtime';
+import { createFakeMicrophone } from './microphone';
+import { createProcess } from './process';
+import { script, toneAt } from './signals';
+
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+afterEach(() => jest.clearAllTimers());
+
+const zoneFormats = {};
+
+function offsetIn(timeZone, epochMs) {
+  zoneFormats[timeZone] ??= new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
+  const offset = zoneFormats[timeZone].format(epochMs).split('GMT')[1] || 'Z';
+  return 0 - Date.parse(`1970-01-01T00:00${offset}`) / 60_000;
+}
+
+function createFakePlayer(files) {
+  const player = {
+    playing: null,
+    async play(path, fromMs) {
+      files.bytesOf(path);
+      const since = Date.now();
+      player.playing = { path, fromMs };
+      return {
+        positionMs: async () => fromMs + Date.now() - since,
+        release: () => (player.playing = null),
+      };
+    },
+  };
+  return player;
+}
+
+function createFakeNotifier() {
+  const notifier = {
+    ongoing: null,
+    alerts: [],
+    notices: [],
+    showOngoing: async message => (notifier.ongoing = message),
+    clearOngoing: async () => (notifier.ongoing = null),
+    showAlert: async (message, withSound) => notifier.alerts.push({ ...message, withSound }),
+    showNotice: async message => notifier.notices.push(message),
+  };
+  return notifier;
+}
+
+/** A phone whose files and database outlast its processes. Time passes only with its audio. */
+export async function createPhone({
+  now = '2027-01-07T23:30:00+01:00',
+  timeZone = 'Europe/Berlin',
+  refused = [],
+  ...recorder
+} = {}) {
+  jest.setSystemTime(new Date(now));
+  const files = createMemoryFiles();
+  const sql = connectSqlJs(new (await initSqlJs()).Database());
+  const isGranted = async kind => !phone.refused.includes(kind);
+
+  const parts = {
+    files,
+    microphone: createFakeMicrophone(files, recorder),
+    notifier: createFakeNotifier(),
+    player: createFakePlayer(files),
+    locator: { locate: jest.fn(async () => ({ lat: 52.52, lon: -13.405, accuracyM: 12 })) },
+    permissions: { check: isGranted, request: jest.fn(isGranted), openSettings: jest.fn() },
+    printer: { print: ({ html }, path) => files.writeText(path, html) },
+    sharer: { share: jest.fn(async () => {}) },
+  };
+
+  function endProcess() {
+    phone.process?.kill();
+    // Clearing the timers also turns the clock back.
+    const killedAt = Date.now();
+    jest.clearAllTimers();
+    jest.setSystemTime(killedAt);
+    parts.microphone.die();
+    // An open transaction dies with its process.
+    sql.execute('SAVEPOINT killed');
+    sql.execute('ROLLBACK');
+  }
+
+  const phone = {
+    ...parts,
+    sql,
+    timeZone,
+    refused,
+
+    /** Kills the running process, if there is one. Gives nothing if the new one dies too. */
+    launch(callsToLive) {
+      endProcess();
+      const process = (phone.process = createProcess(callsToLive));
+      const device = {
+        ...Object.fromEntries(
+          Object.entries(parts).map(([name, part]) => [name, process.guard(part)]),
+        ),
+        clock: { now: () => Date.now(), utcOffsetMinutes: ms => offsetIn(phone.timeZone, ms) },
+        info: { model: 'Test phone', appVersion: '1.0.0', locale: 'en-GB' },
+        openDatabase: async () =>
+          process.guard(sql, () => {
+            throw new Error('Killed');
+          }),
+      };
+      return Promise.race([process.died, startRuntime(device)]);
+    },
+
+    wait: ms => jest.advanceTimersByTimeAsync(ms),
+
+    /** Plays pairs of level and seconds into the microphone. */
+    async hear(...sounds) {
+      for (const db of script(...sounds)) {
+        jest.advanceTimersByTime(250);
+        parts.microphone.deliver(toneAt(db));
+        await null;
+      }
+      await phone.wait(0);
+    },
+  };
+  return phone;
+}
+
+export async function startMonitoring({ settings = {}, ...options } = {}) {
+  const phone = await createPhone(options);
+  const app = await phone.launch();
+  app.preferences.saveSettings(settings);
+  await app.monitoring.start();
+  return { phone, app };
+}
+
+/** Records and saves one session. */
+export async function record(phone, app, ...sounds) {
+  await app.monitoring.start();
+  await phone.hear(...sounds);
+  return app.monitoring.stop();
+}
+
+export const noticesOf = app => app.stores.shell.getState().notices.map(({ kind }) => kind);

@@ -1,0 +1,51 @@
+import { migrate } from '../../src/db/migrations';
+import { createPhone, record, startMonitoring } from '../fakes/phone';
+
+const countIn = (phone, table) => phone.sql.execute(`SELECT count(*) AS n FROM ${table}`)[0].n;
+
+test('deleting an incident keeps the audio; deleting its session removes only that session’s', async () => {
+  const phone = await createPhone();
+  const app = await phone.launch();
+  const kept = await record(phone, app, [70, 3]);
+  const doomed = await record(phone, app, [70, 3], [35, 6], [70, 3]);
+  const [first, second] = app.db.incidents.all({ sessionId: doomed.id });
+  app.incidents.remove([first.id]);
+  await app.sessionAudio.shareClip(second, doomed);
+  expect(phone.files.paths()).toHaveLength(3);
+
+  await app.deletion.removeSession(doomed.id);
+
+  expect(phone.files.paths()).toEqual([kept.audioUri]);
+  expect(['sessions', 'incidents', 'levelSamples'].map(table => countIn(phone, table))).toEqual([
+    1, 1, 3,
+  ]);
+});
+
+test('the recording session can be neither deleted nor cut', async () => {
+  const { app } = await startMonitoring();
+  const { id } = app.db.sessions.findRecording();
+  await expect(app.deletion.removeSession(id)).rejects.toThrow(/Stop and save/);
+  await expect(app.sessionAudio.keepOnlyClips(id)).rejects.toThrow(/Stop and save/);
+});
+
+test('settings, profile and notes outlast the process, as typed', async () => {
+  const { phone, app } = await startMonitoring();
+  await phone.hear([70, 3]);
+  const text = 'O\'Brien\n"); DROP TABLE incidents; -- Łódź 🐕';
+  app.incidents.setNote(app.db.incidents.all({})[0].id, ` ${text} `);
+  app.preferences.saveProfile({ fullName: text });
+  app.preferences.saveSettings({ thresholdDb: 61, quietHours: [] });
+
+  const next = await phone.launch();
+  expect(next.db.incidents.all({})).toMatchObject([{ note: text, inQuietHours: false }]);
+  expect(next.stores.profile.getState().fullName).toBe(text);
+  expect(next.stores.settings.getState()).toMatchObject({ thresholdDb: 61, minDurationSec: 2 });
+});
+
+test('a failed migration changes nothing, and a later one goes on from there', async () => {
+  const { sql } = await createPhone();
+  const first = ['CREATE TABLE kept (a)', 'INSERT INTO kept VALUES (1)'];
+  expect(() => migrate(sql, [first, ['DELETE FROM kept', 'NOT SQL']])).toThrow();
+  migrate(sql, [first, ['ALTER TABLE kept ADD b DEFAULT 2']]);
+  expect(sql.execute('SELECT * FROM kept')).toEqual([{ a: 1, b: 2 }]);
+});
