@@ -53,6 +53,7 @@ module.exports = {
   },
   overrides: [
     ...importRules,
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['src/**', 'index.js'],
       rules: {

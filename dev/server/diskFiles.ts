@@ -1,4 +1,4 @@
-import { existsSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { appendFile, mkdir, open, rm, statfs, writeFile } from 'node:fs/promises';
 import { FOLDERS } from '../../src/domain/folders';
 import type { Files } from '../../src/types';

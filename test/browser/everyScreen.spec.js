@@ -1,0 +1,54 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './fixtures';
+import { tourFreshInstall, tourSampleData } from './tours';
+
+/** Controls under 44 points or past the screen's edge. A switch or slider counts with its row. */
+function findBadTargets() {
+  const roles = ['button', 'tab', 'radio', 'checkbox', 'slider'].map(role => `[role=${role}]`);
+  const targetOf = control =>
+    ({ switch: control.parentElement.parentElement, slider: control.parentElement })[
+      control.role
+    ] ?? control;
+
+  return [...document.querySelectorAll([...roles, 'input', 'textarea', 'select'].join())]
+    .filter(control => control.checkVisibility())
+    .filter(control => {
+      const { width, height, left, right } = targetOf(control).getBoundingClientRect();
+      return Math.min(width, height) < 43.5 || left < 0 || right > innerWidth;
+    })
+    .map(control => control.ariaLabel ?? control.textContent);
+}
+
+const inspect = page => async screen => {
+  await page.waitForTimeout(700);
+  await page.screenshot({ path: test.info().outputPath(`${screen}.png`) });
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // A toast may be caught as it fades.
+    .exclude('[role=status]')
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
+  expect.soft([...serious, ...(await page.evaluate(findBadTargets))], screen).toEqual([]);
+};
+
+for (const [colorScheme, viewport] of [
+  ['light', { width: 320, height: 640 }],
+  ['dark', { width: 430, height: 932 }],
+]) {
+  test.describe(`every screen is accessible, ${colorScheme} at ${viewport.width} points`, () => {
+    test.use({ colorScheme, viewport });
+    test.slow();
+
+    test('on a fresh install', async ({ page, openApp }) => {
+      await openApp({ refuse: ['microphone', 'notifications'] });
+      await tourFreshInstall(page, inspect(page));
+    });
+
+    test('after three weeks', async ({ page, openApp }) => {
+      await openApp({ sample: true });
+      await tourSampleData(page, inspect(page));
+    });
+  });
+}
