@@ -1,16 +1,9 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createServer } from 'vite';
-import { devicePlugin } from './devicePlugin';
+import { serveDevEntry } from './serve.mts';
 
 const { port } = parseArgs({ options: { port: { type: 'string' } } }).values;
 
-const server = await createServer({
-  configFile: 'dev/vite.config.mts',
-  plugins: [devicePlugin(resolve(process.env.EARWITNESS_DATA || '.dev-data'))],
-  server: port ? { port: Number(port), strictPort: true } : {},
-});
-await server.listen();
+const server = await serveDevEntry(process.env.EARWITNESS_DATA || '.dev-data', port);
 server.printUrls();
 console.log(`  ➜  Sample:  ${server.resolvedUrls?.local[0]}?sample`);
 

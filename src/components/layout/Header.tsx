@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
-import { Fill, IconButton, Row, Text } from '../ui';
+import { Caption, Fill, IconButton, Row, Text } from '../ui';
 import { Logo } from './Logo';
 
 export const TabHeader = ({ title, children }: PropsWithChildren<{ title: string }>) => {
@@ -27,14 +27,16 @@ export const TabHeader = ({ title, children }: PropsWithChildren<{ title: string
 
 export function BackHeader({
   title,
+  kind,
   onBack,
   children,
-}: PropsWithChildren<{ title: string; onBack(): void }>) {
+}: PropsWithChildren<{ title: string; kind?: string; onBack(): void }>) {
   const styles = useStyles();
   return (
     <Row style={styles.bar}>
       <IconButton label="Back" icon="chevron-left" onPress={onBack} />
       <Fill>
+        {kind && <Caption centered>{kind}</Caption>}
         <Text role="heading" size="lead" weight="medium" centered maxFontSizeMultiplier={1.3}>
           {title}
         </Text>

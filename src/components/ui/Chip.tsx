@@ -1,4 +1,4 @@
-import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
+import { RADIUS, themedStyles, TOUCH_SIZE } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -29,9 +29,9 @@ export function Chip({ label, icon, chosen, onPress }: Props) {
 const useStyles = themedStyles(palette => ({
   target: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   chip: {
-    columnGap: 6,
+    columnGap: 5,
     minHeight: 38,
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: palette.outline,

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Caption, Text } from './Text';
 
@@ -8,10 +8,12 @@ export interface Figure {
   value: string;
 }
 
+const NARROW_WIDTH = 375;
 const UNIT = /( [a-z][a-z()]*)/i;
 
 export function Figures({ figures }: { figures: Figure[] }) {
   const styles = useStyles();
+  const size = useWindowDimensions().width < NARROW_WIDTH ? 'lead' : 'heading';
   return (
     <View style={styles.row}>
       {figures.map(({ label, value }) => (
@@ -23,7 +25,7 @@ export function Figures({ figures }: { figures: Figure[] }) {
           style={styles.box}
         >
           <Caption>{label}</Caption>
-          <Text size="heading" weight="semibold">
+          <Text size={size} weight="semibold">
             {value
               .split(UNIT)
               .map((part, index) => (index % 2 ? <Caption key={index}>{part}</Caption> : part))}

@@ -18,7 +18,12 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             onPress={() => chosen || onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <Text weight="medium" color={chosen ? 'onFill' : 'text'} centered>
+            <Text
+              size={options.length > 3 ? 'caption' : 'body'}
+              weight="medium"
+              color={chosen ? 'onFill' : 'text'}
+              centered
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Limits } from '../../domain/defaults';
+import { SPACE } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Slider } from './Slider';
@@ -26,7 +27,7 @@ export function Stepper({ label, help, limits, value, format, onChange }: Props)
   }
 
   return (
-    <View>
+    <View style={styles.block}>
       <Row spread>
         <Text weight="medium">{label}</Text>
         <Text size="lead" weight="semibold" color="accent">
@@ -59,3 +60,5 @@ export function Stepper({ label, help, limits, value, format, onChange }: Props)
     </View>
   );
 }
+
+const styles = StyleSheet.create({ block: { gap: SPACE.xs } });

@@ -11,6 +11,7 @@ import {
   useOtherScheme,
 } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { Fill } from './Row';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -63,10 +64,10 @@ function ToastCard({ text1, text2, props: { icon, color }, onPress }: ToastConfi
     <View role="status" style={styles.frame}>
       <Touchable onPress={() => onPress()} style={styles.card}>
         <Icon name={icon} size={20} color={color} />
-        <View style={styles.words}>
+        <Fill>
           <Text weight="semibold">{text1}</Text>
           {!!text2 && <Caption>{text2}</Caption>}
-        </View>
+        </Fill>
       </Touchable>
     </View>
   );
@@ -90,14 +91,12 @@ const CONFIG: ToastConfig = {
 export const Toasts = () => <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 64} />;
 
 const useStyles = themedStyles(palette => ({
-  frame: { maxWidth: '90%' },
-  words: { flexShrink: 1 },
+  frame: { alignSelf: 'stretch', paddingHorizontal: SPACE.sm },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
+    padding: SPACE.lg,
     borderRadius: RADIUS.row,
     backgroundColor: palette.tile,
   },

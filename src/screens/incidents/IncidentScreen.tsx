@@ -22,6 +22,7 @@ export function IncidentScreen({ route, navigation }: ScreenProps<'Incident'>) {
   }
   return (
     <StackPage
+      kind="Incident"
       title={formatDayAndClock(incident.startedAt)}
       action={
         <IconButton label="Delete incident" icon="trash-can" color="over" onPress={askToDelete} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Content, Footer, Logo, Page } from '../../components/layout';
 import { Button, IconDisc, LinkButton, Points, Row, Text } from '../../components/ui';
 import { useRuntime } from '../../hooks';
-import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
+import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { useSaveSettings } from '../common/useSave';
 import { STEPS } from './steps';
 
@@ -59,12 +59,10 @@ export function OnboardingScreen() {
         </View>
       </Content>
       <Footer>
+        {step.optional && (
+          <LinkButton label="Not now" disabled={asking} onPress={() => advance(false)} />
+        )}
         <Button label={step.button} busy={asking} onPress={agree} />
-        <View style={styles.skip}>
-          {step.optional && (
-            <LinkButton label="Not now" disabled={asking} onPress={() => advance(false)} />
-          )}
-        </View>
       </Footer>
     </Page>
   );
@@ -85,5 +83,4 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.tile,
   },
-  skip: { alignItems: 'center', minHeight: TOUCH_SIZE },
 }));

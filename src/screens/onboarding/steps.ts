@@ -16,7 +16,7 @@ interface Step {
 export const STEPS: Step[] = [
   {
     title: 'Earwitness',
-    lead: 'Turn sleepless nights into a record that gets a reply.',
+    lead: 'Turn sleepless nights into evidence that you can send.',
     points: [
       {
         icon: 'gauge-high',

@@ -43,7 +43,8 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
 
   return (
     <StackPage
-      title={`Session · ${formatDayAndClock(session.startedAt)}`}
+      kind="Session"
+      title={formatDayAndClock(session.startedAt)}
       action={
         !isRecording && (
           <IconButton label="Delete session" icon="trash-can" color="over" onPress={askToDelete} />
