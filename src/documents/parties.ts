@@ -3,8 +3,8 @@ import { fill } from './language/fill';
 import { LETTERS } from './letter/catalogue';
 import { linesOf } from './paper/text';
 
-/** `4`, `4B` or `B12`: it needs a word in front to read as part of an address. */
-const BARE_UNIT = /^(?:\d+[a-z]?|[a-z]\d*)$/i;
+/** `4`, `4B`, `4-B`, `2/1` or `B12`: it needs a word in front to read as part of an address. */
+const BARE_UNIT = /^(?:\d+(?:[ -]?[a-z]|[-/.]\d+)?|[a-z](?:-?\d+)?)$/i;
 
 /** Many people end each line of an address with a comma, which would double when lines are joined. */
 const partsOf = (text: string) => linesOf(text.replace(/,[ \t]*$/gm, ''));

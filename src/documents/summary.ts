@@ -17,6 +17,9 @@ export function totalsOf(incidents: Incident[], quietHours: QuietWindow[]) {
   };
 }
 
+const handMarkedCount = (incidents: Incident[]) =>
+  incidents.filter(incident => incident.markedByHand).length;
+
 /** The headline figures of a letter or report. */
 export function summaryOf({ incidents, quietHours, sessions }: Evidence) {
   const totals = totalsOf(incidents, quietHours);
@@ -25,6 +28,7 @@ export function summaryOf({ incidents, quietHours, sessions }: Evidence) {
     count: incidents.length,
     days: new Set(incidents.map(incident => dayOf(incident.startedAt))).size,
     beganInQuietHours: incidents.filter(incident => incident.inQuietHours).length,
+    byHand: handMarkedCount(incidents),
     isIntermittent: incidents.some(incident => incident.bursts > 1),
     backgroundDb: sessions.find(({ id }) => id === totals.loudest.sessionId)?.backgroundDb ?? null,
   };
@@ -34,7 +38,7 @@ export type Summary = ReturnType<typeof summaryOf>;
 
 /** What a reader must know about the count: that it is a selection, or holds hand-marked entries. */
 export function countRemarks({ incidents, incidentsInRange }: Evidence, { words, whole }: Locale) {
-  const byHand = incidents.filter(incident => incident.markedByHand).length;
+  const byHand = handMarkedCount(incidents);
   const counts = { n: whole(incidents.length), total: whole(incidentsInRange) };
   return {
     selection: incidents.length < incidentsInRange ? fill(words.selection, counts) : '',

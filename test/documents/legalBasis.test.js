@@ -1,4 +1,5 @@
 import { addresseesOf, allLetterChoices, draftLetter, regionsOf } from '../../src/documents';
+import { HOUR_MS } from '../../src/domain/time';
 import { evidenceOf, incidentIn, nightsOfNoise, sessionAt } from './evidence';
 
 const CITATION = /§|\bAct\b|\bCode\b|\bart\.|\bsections? \d|ILCS|\bch\.|statutory nuisance/;
@@ -41,6 +42,7 @@ test.each([
   ['AU/SA/authority', 'section 17 of the Local Nuisance and Litter Control Act 2016'],
   ['CA/BC/landlord', 'section 28 of British Columbia’s Residential Tenancy Act'],
   ['US/TX/HOA', 'Tex. Prop. Code ch. 209'],
+  ['US/WA/HOA', 'chapter 64.32, 64.34 or 64.38'],
   ['US/TX/municipal', 'Tex. Penal Code § 42.01(a)(5)'],
 ])('%s cites %s', (name, citation) => expect(draftOf(name).closing).toContain(citation));
 
@@ -77,7 +79,8 @@ test('no letter about traffic cites a law', () => {
 test.each([
   ['GB/EAW/authority', ['traffic', 'traffic', 'other'], 'highway or roads authority instead'],
   ['AU/SA/authority', ['music', 'voices', 'other'], 'writing to the police instead'],
-  ['AU/SA/landlord', ['music'], 'the police'],
+  ['AU/SA/landlord', ['music'], 'the police as well'],
+  ['PL//landlord', ['construction'], 'urząd gminy'],
   ['AU/ACT/authority', ['dog'], 'animal management'],
   ['DE//authority', ['construction'], 'Umweltamt'],
 ])('%s gives way for %j and says where to turn', (name, noiseTypes, body) => {
@@ -103,6 +106,23 @@ test.each(['DC', 'VT'])('the night law of %s is not cited for noise at noon', re
   });
   expect(text.closing).not.toMatch(CITATION);
   expect(legalBasis.caveat).toContain('only the night');
+});
+
+test('daytime noise and excluded noise count together against a night law', () => {
+  const evening = sessionAt('2027-01-06T20:00:00.000-05:00', 4 * HOUR_MS);
+  const incidents = [
+    incidentIn(evening, 0, 9000),
+    incidentIn(evening, 2.5 * HOUR_MS, 9000, { noiseType: 'traffic' }),
+    incidentIn(evening, 3 * HOUR_MS, 9000),
+  ];
+  const closingOf = chosen =>
+    draftLetter(evidenceOf([evening], chosen), {
+      country: 'US',
+      region: 'DC',
+      addressee: 'municipal',
+    }).text.closing;
+  expect(closingOf(incidents)).not.toMatch(CITATION);
+  expect(closingOf(incidents.slice(1))).toMatch(CITATION);
 });
 
 test('a landlord has 14 days to reply, or 10 in Quebec, and an authority no deadline', () => {

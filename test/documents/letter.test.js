@@ -91,14 +91,16 @@ describe('the summary', () => {
     loudMs: 2 * MINUTE_MS,
   });
   const profile = fullProfile('US');
+  const openingIn = (country, incidents) =>
+    openingOf(evidenceOf([night], incidents, { profile: fullProfile(country) }));
 
   test('gives count, days, time, pauses, quiet hours, kinds and the loudest', () => {
     expect(openingOf(evidenceOf([night], [party, barking], { profile }))).toContain(
       '2 noise incidents that I logged between January 1, 2027 and January 7, 2027. ' +
-        'They occurred on 2 separate days and together lasted 4 h 20 min. ' +
-        'Without the pauses between bursts, that is 4 h 12 min of noise. ' +
-        'One incident began during what I treat as quiet hours (10:00 p.m. to 6:00 a.m.). ' +
-        'What I heard included music and barking. The highest reading was 81.2 dB, against a ' +
+        'They occurred on 2 separate days and together lasted about 4 hours and 20 minutes. ' +
+        'At times the noise came in bursts, and the loud spells alone add up to about 4 hours and 12 minutes. ' +
+        'One of the incidents began during what I treat as quiet hours (10:00 p.m. to 6:00 a.m.). ' +
+        'What I heard included music and barking. The highest level logged was 81.2 dB, against a ' +
         'background of 33.5 dB, in the incident that began at 9:50 p.m. on January 5, 2027.',
     );
   });
@@ -106,9 +108,60 @@ describe('the summary', () => {
   test('counts the quiet hours that an earlier incident ran into', () => {
     const opening = openingOf(evidenceOf([night], [party]));
     expect(opening).toContain(
-      '1 noise incident that I logged on 5 January 2027. It began at 21:50 and',
+      'one noise incident that I logged on 5 January 2027. It began at 21:50 and',
     );
-    expect(opening).toContain('ran on for 4 h 00 min into');
+    expect(opening).toContain('ran on for about 4 hours into');
+  });
+
+  test.each([
+    [0.25, 'less than a second', 'weniger als eine Sekunde', 'niecałą sekundę'],
+    [1, 'one second', 'eine Sekunde', 'jedną sekundę'],
+    [5, '5 seconds', '5 Sekunden', '5 sekund'],
+    [22, '22 seconds', '22 Sekunden', '22 sekundy'],
+    [60, 'about one minute', 'etwa eine Minute', 'około jednej minuty'],
+    [3194, 'about 53 minutes', 'etwa 53 Minuten', 'około 53 minut'],
+    [3590, 'about one hour', 'etwa eine Stunde', 'około jednej godziny'],
+    [
+      7320,
+      'about 2 hours and 2 minutes',
+      'etwa 2 Stunden und 2 Minuten',
+      'około 2 godzin i 2 minut',
+    ],
+  ])('puts %d s into words', (seconds, english, german, polish) => {
+    const incidents = [incidentIn(night, 0, seconds * 1000)];
+    expect(openingIn('GB', incidents)).toContain(`lasted ${english}.`);
+    expect(openingIn('DE', incidents)).toContain(`dauerte ${german}.`);
+    expect(openingIn('PL', incidents)).toContain(`trwało ${polish}.`);
+  });
+
+  test('spells out a count of one', () => {
+    expect(openingIn('DE', [party])).toContain('um eine Störung, die');
+    expect(openingIn('PL', [party])).toContain('obejmuje jedno zdarzenie z dnia');
+  });
+
+  test('mentions short pauses without giving the same time twice', () => {
+    const opening = openingIn('GB', [{ ...barking, loudMs: 10 * MINUTE_MS - 4000 }]);
+    expect(opening).toContain('lasted about 10 minutes. At times the noise came in bursts. ');
+  });
+
+  test('says what was marked by hand, and not how long that noise lasted', () => {
+    const marks = [6, 7].map(hour =>
+      incidentIn(night, hour * HOUR_MS, 10_000, { markedByHand: true, bursts: 0, loudMs: 0 }),
+    );
+    expect(openingIn('GB', [party, ...marks])).toContain('I marked 2 of them by hand.');
+    for (const country of ['GB', 'DE', 'PL']) {
+      for (const opening of [openingIn(country, marks), openingIn(country, [marks[0]])]) {
+        expect(opening).toMatch(/by hand|von Hand|ręcznie/);
+        expect(opening).not.toMatch(/lasted|dauerte|trwał/i);
+        expect(opening).not.toMatch(BROKEN_TEXT);
+      }
+    }
+  });
+
+  test('does not present the one named kind as the main one', () => {
+    const incidents = [party, ...[6, 7].map(hour => incidentIn(night, hour * HOUR_MS, 4000))];
+    expect(openingIn('DE', incidents)).toContain('unter anderem Musik');
+    expect(openingIn('PL', incidents)).toContain('między innymi muzykę');
   });
 
   test('is silent on what is not known', () => {
@@ -121,18 +174,12 @@ describe('the summary', () => {
   });
 });
 
-test.each([
-  '1 zdarzenie',
-  '2 zdarzenia',
-  '5 zdarzeń',
-  '12 zdarzeń',
-  '21 zdarzeń',
-  '22 zdarzenia',
-  '112 zdarzeń',
-])('Polish counts %s', phrase =>
-  expect(openingOf(nightsOfNoise(parseInt(phrase, 10), { country: 'PL' }))).toContain(
-    `obejmuje ${phrase} z`,
-  ),
+test.each(['2 zdarzenia', '5 zdarzeń', '12 zdarzeń', '21 zdarzeń', '22 zdarzenia', '112 zdarzeń'])(
+  'Polish counts %s',
+  phrase =>
+    expect(openingOf(nightsOfNoise(parseInt(phrase, 10), { country: 'PL' }))).toContain(
+      `obejmuje ${phrase} z`,
+    ),
 );
 
 test.each([
@@ -151,6 +198,18 @@ test.each([
   );
   expect(job.widthPt).toBe(widthPt);
   phrases.forEach(phrase => expect(textOf(job.html)).toContain(phrase));
+});
+
+test.each([
+  ['GB', '4B', 'Flat 4B, 12'],
+  ['GB', '2/1', 'Flat 2/1, 12'],
+  ['US', '4-B', 'Lane, Unit 4-B, and'],
+  ['DE', '4 b', '12, Wohnung 4 b)'],
+  ['DE', '2. OG', '12, 2. OG)'],
+  ['PL', '4B', '5, lok. 4B)'],
+])('in %s the unit %s reads as part of the address', (country, unit, phrase) => {
+  const profile = { ...bareProfile(country), unit };
+  expect(openingOf(nightsOfNoise(1, { profile }))).toContain(phrase);
 });
 
 test('commas at the ends of address lines do not double', () => {

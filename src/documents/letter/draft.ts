@@ -37,10 +37,11 @@ export function draftLetter(evidence: Evidence, choice: LetterChoice): LetterDra
   const values = {
     ...partiesOf(profile, choice.country, ', '),
     dateRange: dateRangeOf(evidence, locale),
-    incidentCount: locale.whole(incidents.length),
+    incidentCount: locale.plural(locale.words.letter.count, incidents.length),
     incidentNoun: locale.plural(locale.words.letter.incidentNoun, incidents.length),
     summary: narrativeOf(evidence, locale),
     legalBasisText,
+    today: locale.date(madeAt),
     replyDate: locale.date(shiftDay(dayOf(madeAt), region?.replyDays ?? CUSTOMARY_REPLY_DAYS)),
   };
   const [opening, closing] = template.body

@@ -1,5 +1,5 @@
 import { everyDay, quietMsOf } from '../../domain/quietHours';
-import type { Country, Incident, LetterChoice } from '../../types';
+import type { Incident, LetterChoice } from '../../types';
 import { fill } from '../language/fill';
 import { localeOf } from '../language/locale';
 import { type Law, LETTERS, lookUp } from './catalogue';
@@ -9,32 +9,38 @@ import { kindsOf, sentences } from './narrative';
 const APP_LOCALE = localeOf('GB');
 
 /** Whether a law has to give way for these incidents, and what to tell the resident. */
-function fitOf(law: Law, incidents: Incident[], country: Country) {
+function fitOf(law: Law, incidents: Incident[], { country, addressee }: LetterChoice) {
   const isMost = (some: Incident[]) => some.length * 2 > incidents.length;
-  const excluded = incidents.filter(({ noiseType }) => law.excludes.includes(noiseType));
+  const isExcluded = ({ noiseType }: Incident) => law.excludes.includes(noiseType);
+  const excluded = incidents.filter(isExcluded);
   const kinds = kindsOf(excluded, APP_LOCALE);
   const bodies = excluded.flatMap(
     ({ noiseType }) => LETTERS[country].writeInstead[noiseType] ?? [],
   );
-  const instead = APP_LOCALE.list(Array.from(new Set(bodies)));
+  // A lease or covenant can reach noise that the law leaves out, so that letter is still worth sending.
+  const how = addressee === 'landlord' || addressee === 'HOA' ? 'as well' : 'instead';
+  const others = APP_LOCALE.list(Array.from(new Set(bodies)));
 
   if (isMost(excluded)) {
     return {
       givesWay: true,
-      remark: `Most of these incidents are ${kinds}, which the usual legal basis does not cover, so the letter uses general wording. Consider writing to ${instead} instead.`,
+      remark: `Most of these incidents are ${kinds}, which the usual legal basis does not cover, so the letter uses general wording. Consider writing to ${others} ${how}.`,
     };
   }
   const nights = law.night && everyDay(law.night);
-  if (nights && isMost(incidents.filter(incident => quietMsOf(incident, nights) === 0))) {
+  if (
+    nights &&
+    isMost(incidents.filter(incident => isExcluded(incident) || quietMsOf(incident, nights) === 0))
+  ) {
     return {
       givesWay: true,
       remark:
-        'Most of these incidents were in the daytime and the usual legal basis covers only the night, so the letter uses general wording.',
+        'The usual legal basis covers only the night, and most of these incidents fall outside it, so the letter uses general wording.',
     };
   }
   return {
     givesWay: false,
-    remark: kinds && `This basis does not cover the ${kinds} in your log: take that to ${instead}.`,
+    remark: kinds && `This law does not cover the ${kinds} in your log. For that, try ${others}.`,
   };
 }
 
@@ -55,7 +61,7 @@ export function legalBasisOf(choice: LetterChoice, incidents: Incident[]) {
         : 'The letter uses general wording until you choose where you live.',
     );
   }
-  const { givesWay, remark } = fitOf(law, incidents, choice.country);
+  const { givesWay, remark } = fitOf(law, incidents, choice);
   if (givesWay) {
     return general(remark);
   }

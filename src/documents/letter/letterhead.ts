@@ -44,7 +44,7 @@ const windowEnvelope: Layout = ({ sender, recipient, date }, { width, margins })
 const polish: Layout = ({ sender, recipient, date }, { width }) => [
   paragraph(date, FONT, width, { alignRight: true }),
   paragraph(sender, FONT, width, { gap: FONT.line }),
-  paragraph(recipient, FONT, width, { gap: 2 * FONT.line, indent: 0.55 * width }),
+  paragraph(recipient, FONT, width, { gap: 2 * FONT.line, indent: 0.5 * width }),
 ];
 
 const stacked =

@@ -1,6 +1,6 @@
-import { formatDuration } from '../../domain/format';
 import { uniformHours } from '../../domain/quietHours';
 import type { Evidence, Incident } from '../../types';
+import { durationText } from '../language/durationText';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { hoursText } from '../language/quietHoursText';
@@ -21,10 +21,40 @@ export function kindsOf(incidents: Incident[], { words, list }: Locale) {
   return list(ranked.map(([name]) => name));
 }
 
-function quietSentence(summary: Summary, hours: string, { words, plural }: Locale) {
+/** An entry marked by hand shows that there was noise, but not when it began or how long it lasted. */
+function extentSentence(summary: Summary, hours: string, locale: Locale) {
+  const { letter: words } = locale.words;
+  const { byHand, count, days, loudest, totalMs } = summary;
+  const total = durationText(totalMs, locale);
+  if (count === 1) {
+    return fill(byHand > 0 ? words.singleByHand : words.single, {
+      time: locale.time(loudest.startedAt),
+      total,
+      hours: loudest.inQuietHours ? hours : '',
+    });
+  }
+  return byHand === count
+    ? locale.plural(words.extentByHand, days, { total })
+    : sentences([
+        locale.plural(words.extent, days, { total }),
+        byHand > 0 && locale.plural(words.someByHand, byHand),
+      ]);
+}
+
+/** Leaves the loud time out where it rounds to the total. */
+function pausesSentence({ loudMs, totalMs }: Summary, locale: Locale) {
+  const loud = durationText(loudMs, locale);
+  return fill(locale.words.letter.pauses, {
+    loud: loud === durationText(totalMs, locale) ? '' : loud,
+  });
+}
+
+function quietSentence(summary: Summary, hours: string, locale: Locale) {
+  const { words, plural } = locale;
   const { count, beganInQuietHours, quietMs } = summary;
   if (beganInQuietHours === 0) {
-    return quietMs > 0 && fill(words.letter.ranIntoQuiet, { hours, time: formatDuration(quietMs) });
+    const time = durationText(quietMs, locale);
+    return quietMs > 0 && fill(words.letter.ranIntoQuiet, { hours, time });
   }
   return beganInQuietHours < count
     ? plural(words.letter.quiet, beganInQuietHours, { hours })
@@ -36,24 +66,19 @@ export function narrativeOf(evidence: Evidence, locale: Locale) {
   const { letter: words } = locale.words;
   const summary = summaryOf(evidence);
   const { loudest, backgroundDb } = summary;
-  const isSingle = summary.count === 1;
   const uniform = uniformHours(evidence.quietHours);
   const hours = uniform ? hoursText(uniform, locale) : words.seeEnclosure;
-  const time = locale.time(loudest.startedAt);
-  const total = formatDuration(summary.totalMs);
   const kinds = kindsOf(evidence.incidents, locale);
 
   return sentences([
-    isSingle
-      ? fill(words.single, { time, total, hours: loudest.inQuietHours ? hours : '' })
-      : locale.plural(words.extent, summary.days, { total }),
-    summary.isIntermittent && fill(words.pauses, { loud: formatDuration(summary.loudMs) }),
+    extentSentence(summary, hours, locale),
+    summary.isIntermittent && pausesSentence(summary, locale),
     quietSentence(summary, hours, locale),
     kinds && fill(words.kinds, { kinds }),
     fill(words.loudest, {
       peak: locale.level(loudest.peakDb, evidence.weighting),
-      date: isSingle ? '' : locale.date(loudest.startedAt),
-      time,
+      date: summary.count === 1 ? '' : locale.date(loudest.startedAt),
+      time: locale.time(loudest.startedAt),
       background: backgroundDb === null ? '' : locale.level(backgroundDb, evidence.weighting),
     }),
   ]);

@@ -19,7 +19,7 @@ export function limitLines(text: string, maxLines: number, separator: string) {
   return [...lines, rest].join('\n').trim();
 }
 
-const NUMBERED_PART = /(?:§|\b(?:art|Abs|lok)\.) \d{1,4}/;
+const NUMBERED_PART = /(?:§|\b(?:art|ust|Abs|lok)\.|\bsections?) \d{1,4}/;
 const FIGURE_WITH_UNIT = /[+−]?\b\d[\d.,:]{0,5} (?:(?:dB|Uhr|min|[ap]\.?m)\b|[hs](?=[ .])|r\.)/;
 const POLISH_SHORT_WORD = /(?<=[ (])(?:[iouwzWZ]|ul\.) [A-Za-ząćęłńóśźż]{1,15}/;
 const TIED = new RegExp(
