@@ -39,7 +39,10 @@ function settingsTable(sessions: Session[], { locale, width }: Sheet) {
       {
         heading: words.period,
         share: 96,
-        cell: ({ first, last }) => `${moment(first.startedAt)}\n${moment(periodOf(last).endedAt)}`,
+        cell: ({ first, last }) => [
+          `${moment(first.startedAt)}\n${moment(periodOf(last).endedAt)}`,
+          last.endedAt ? '' : words.stillRecording,
+        ],
       },
       { heading: words.sessions, share: 52, cell: run => String(run.items.length) },
       {

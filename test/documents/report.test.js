@@ -96,6 +96,17 @@ test('each threshold and offset is printed with the sessions that used it', () =
   expect(pagesOf(html)[0]).toContain('Calibration offsets used: 0.0 dB and +5.0 dB.');
 });
 
+test('an offset that returns gets a row of its own each time', () => {
+  const evidence = nightsOfNoise(6);
+  evidence.sessions[2].calibrationOffsetDb = 5;
+  const rows = rowsOf(htmlOf(evidence)).slice(-3);
+  expect(rows.map(cells => `${cells[1]}: ${cells.at(-1)}`)).toEqual([
+    '2: 0.0 dB',
+    '1: +5.0 dB',
+    '3: 0.0 dB',
+  ]);
+});
+
 test('quiet hours are printed day by day where they differ', () => {
   const quietHours = [1, 2, 3, 4, 5].map(weekday => ({
     weekday,
@@ -125,6 +136,52 @@ describe('hours monitored', () => {
       'Hours monitored\n9 h 00 min',
     );
   });
+
+  test('can be less than the total time, and page one says why', () => {
+    const range = { from: '2027-01-05', to: '2027-01-05' };
+    expect(textOf(htmlOf(evidenceOf([night], [party], { range })))).toContain(
+      'Total time\n4 h 10 min\nincludes 2 h 00 min after the period ended',
+    );
+    expect(textOf(htmlOf(oneNight()))).not.toContain('after the period');
+  });
+
+  test('leave out sessions with no time in the range, and their offsets', () => {
+    const unused = { calibrationOffsetDb: 9 };
+    const endsAtMidnight = sessionAt('2026-12-31T23:00:00.000-06:00', HOUR_MS, unused);
+    const empty = sessionAt('2027-01-03T12:00:00.000-06:00', 0, unused);
+    const text = textOf(htmlOf(evidenceOf([endsAtMidnight, empty, night], [party])));
+    expect(text).toContain('9 h 00 min\nin 1 session\n');
+    expect(text).not.toContain('+9.0');
+  });
+});
+
+test('a session that still records is marked, and its newest incident has a day in the totals', () => {
+  const running = { ...night, endedAt: null, durationMs: 130 * MINUTE_MS - 500 };
+  const justAfterMidnight = incidentIn(night, 130 * MINUTE_MS, 2000);
+  const range = { from: '2026-12-01', to: '2027-01-07' };
+  const rows = rowsOf(
+    htmlOf({ ...evidenceOf([night], [justAfterMidnight], { range }), sessions: [running] }),
+  );
+  expect([rows[1][0], rows[1][2]]).toEqual(['Wed 6 Jan 2027', '1']);
+  expect(rows.at(-1)[0]).toContain('still recording');
+});
+
+test('an entry marked in a session of no length still draws', () => {
+  const empty = sessionAt(night.startedAt, 0);
+  const mark = incidentIn(empty, 0, 0, { markedByHand: true, bursts: 0 });
+  expect(htmlOf(evidenceOf([empty], [mark]))).not.toMatch(/NaN|Infinity/);
+});
+
+test('a report of hand-marked entries gives no loud time', () => {
+  expect(textOf(htmlOf(evidenceOf([night], [hum])))).not.toContain('loud for');
+});
+
+test('a day that may have been measured in the other weighting is never just "not monitored"', () => {
+  const range = { from: '2026-12-01', to: '2027-01-07' };
+  const text = textOf(htmlOf(oneNight({ range, incidentsInRange: 9 })));
+  expect(text).not.toMatch(/not monitored(?! for this report)/i);
+  expect(text).toContain('only the sessions measured with the weighting shown');
+  expect(text).toContain('Only the incidents chosen for it are counted');
 });
 
 describe('the hour grid', () => {

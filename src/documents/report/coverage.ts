@@ -36,6 +36,11 @@ export const spansInRange = (period: Period, range: DateRange): Span[] =>
 export const monitoredMsOf = ({ sessions, range }: Evidence) =>
   totalLength(sessions.flatMap(session => spansInRange(periodOf(session), range)));
 
+/** An incident counts in full on the day it began, so the last one can outlast the range. */
+export const overrunMsOf = ({ incidents, range }: Evidence) =>
+  totalLength(incidents.flatMap(clockPartsOf)) -
+  totalLength(incidents.flatMap(incident => spansInRange(incident, range)));
+
 /** The periods' time in each hour or day of the range, by its index. Empty slots are absent. */
 export function timeBySlot(periods: Period[], range: DateRange, slotMs: number) {
   const slots = new Map<number, number>();

@@ -11,14 +11,20 @@ import { timeBySlot } from './coverage';
 
 function monitoredDays({ incidents, quietHours, range, sessions }: Evidence) {
   const byDay = groupedBy(incidents, incident => dayOf(incident.startedAt));
-  return Array.from(timeBySlot(sessions.map(periodOf), range, DAY_MS))
-    .sort(([a], [b]) => a - b)
-    .map(([index, monitoredMs]) => {
-      const day = shiftDay(range.from, index);
+  const monitored = new Map(
+    Array.from(timeBySlot(sessions.map(periodOf), range, DAY_MS), ([index, ms]) => [
+      shiftDay(range.from, index),
+      ms,
+    ]),
+  );
+  // The stored length of a session that still records can lag behind its newest incident.
+  return Array.from(new Set([...monitored.keys(), ...byDay.keys()]))
+    .sort()
+    .map(day => {
       const own = byDay.get(day);
       return {
         day,
-        monitoredMs,
+        monitoredMs: monitored.get(day) ?? 0,
         count: own?.length ?? 0,
         totals: own && totalsOf(own, quietHours),
       };

@@ -1,4 +1,5 @@
 import { formatDuration } from '../../domain/format';
+import { secondsOf } from '../../domain/time';
 import type { Evidence } from '../../types';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
@@ -6,19 +7,22 @@ import { type Block, ruledRow } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
 import { countRemarks, summaryOf } from '../summary';
-import { dayCountOf, monitoredMsOf } from './coverage';
+import { dayCountOf, monitoredMsOf, overrunMsOf } from './coverage';
+
+const lines = (parts: (string | false)[]) => parts.filter(Boolean).join('\n');
 
 function figuresOf(evidence: Evidence, locale: Locale) {
   const { quietHours, range, sessions, weighting } = evidence;
   const { difference, level, plural, whole } = locale;
   const { report: words } = locale.words;
   const { loudest, backgroundDb, ...summary } = summaryOf(evidence);
+  const overrunMs = overrunMsOf(evidence);
   return [
     [
       {
         name: words.incidents,
         value: whole(summary.count),
-        remark: Object.values(countRemarks(evidence, locale)).filter(Boolean).join('\n'),
+        remark: lines(Object.values(countRemarks(evidence, locale))),
       },
       {
         name: words.days,
@@ -41,10 +45,12 @@ function figuresOf(evidence: Evidence, locale: Locale) {
       {
         name: words.total,
         value: formatDuration(summary.totalMs),
-        remark:
-          summary.loudMs < summary.totalMs
-            ? fill(words.loudFor, { loud: formatDuration(summary.loudMs) })
-            : '',
+        remark: lines([
+          summary.loudMs > 0 &&
+            summary.loudMs < summary.totalMs &&
+            fill(words.loudFor, { loud: formatDuration(summary.loudMs) }),
+          secondsOf(overrunMs) > 0 && fill(words.overrun, { time: formatDuration(overrunMs) }),
+        ]),
       },
       {
         name: words.quiet,

@@ -25,7 +25,8 @@ const QUIET_BAR = { stroke: INK.accent, 'stroke-width': QUIET_BAR_HEIGHT };
 /** Sessions stand side by side with the time between them shortened, or nights would be slivers. */
 function stripsOf(stretches: Stretch[], area: Frame, scale: LevelScale): Strip[] {
   const gap = Math.min(MAX_GAP_WIDTH, (area.width * MAX_SPARE_SHARE) / stretches.length);
-  const widthPerMs = (area.width - gap * (2 * stretches.length - 1)) / totalLength(stretches);
+  const widthPerMs =
+    (area.width - gap * (2 * stretches.length - 1)) / Math.max(1, totalLength(stretches));
   let left = area.left;
   return stretches.map(stretch => {
     const frame = { ...area, left, width: gap + lengthOf(stretch) * widthPerMs };
