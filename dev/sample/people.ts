@@ -62,7 +62,9 @@ export const PROFILES: Record<Country, Profile> = {
   },
 };
 
-const AUTHORITIES: Record<Country, [name: string, address: string]> = {
+type Recipient = [name: string, address: string];
+
+const AUTHORITIES: Record<Country, Recipient> = {
   US: ['City Code Enforcement Department', '200 Old Courthouse Square\nAustin, TX 78701'],
   GB: ['Environmental Health, City Council', '1 Aldermans Court\nLeeds\nLS1 9ZX'],
   AU: ['Environmental Health, City Council', '1 Old Chambers Place\nSydney NSW 2000'],
@@ -71,9 +73,16 @@ const AUTHORITIES: Record<Country, [name: string, address: string]> = {
   PL: ['Straż Miejska w Łodzi', 'ul. Starego Ratusza 1\n90-002 Łódź'],
 };
 
+/** Where a council is not the body that enforces. */
+const REGIONAL_AUTHORITIES: Partial<Record<string, Recipient>> = {
+  'AU-ACT': ['Environment Protection Authority', '1 Old Survey Circuit\nCanberra ACT 2601'],
+  'AU-NT': ['Northern Territory Police', '1 Old Telegraph Lane\nDarwin NT 0800'],
+};
+
 /** The country's resident, with a recipient who suits the letter. */
-export function profileFor({ country, addressee }: LetterChoice): Profile {
-  const [recipientName, recipientAddress] = AUTHORITIES[country];
+export function profileFor({ country, region, addressee }: LetterChoice): Profile {
+  const [recipientName, recipientAddress] =
+    REGIONAL_AUTHORITIES[`${country}-${region}`] ?? AUTHORITIES[country];
   return addressee === 'authority' || addressee === 'municipal'
     ? { ...PROFILES[country], recipientName, recipientAddress }
     : PROFILES[country];
