@@ -17,7 +17,7 @@ import { wavOf } from './sounds';
 
 export const SAMPLE_NIGHTS = 21;
 
-export interface SampleOptions {
+interface SampleOptions {
   clock: Clock;
   seed?: number;
   nights?: number;
@@ -89,6 +89,7 @@ export function seedSample(sql: Sql, options: SampleOptions) {
       repeatedBursts: settings.repeatedBursts,
       calibrationOffsetDb: plan.calibrationOffsetDb,
       micCorrectionDb: 0,
+      silences: [],
     });
     // One statement a session: row by row, a year takes minutes.
     sql.execute(

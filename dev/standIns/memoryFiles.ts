@@ -2,7 +2,7 @@ import { posix } from 'node:path';
 import { FOLDERS } from '../../src/domain/folders';
 import type { Files } from '../../src/types';
 
-export interface MemoryFiles extends Files {
+interface MemoryFiles extends Files {
   bytesOf(path: string): Buffer;
   appendBytes(path: string, bytes: Uint8Array): void;
   paths(): string[];

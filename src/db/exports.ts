@@ -4,8 +4,7 @@ import { insertRow } from './statements';
 export type ListedExport = Omit<Export, 'incidentIds'> & { incidentCount: number };
 
 export const createExportRepository = (sql: Sql) => ({
-  insert: (record: Export) =>
-    insertRow(sql, 'exports', { ...record, incidentIds: JSON.stringify(record.incidentIds) }),
+  insert: (record: Export) => insertRow(sql, 'exports', { ...record }),
 
   newest: (limit: number) =>
     sql.execute<ListedExport>(

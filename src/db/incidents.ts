@@ -8,7 +8,7 @@ export interface IncidentFilter {
   weighting?: Weighting;
 }
 
-export interface DayTotal {
+interface DayTotal {
   day: Day;
   count: number;
   totalMs: number;

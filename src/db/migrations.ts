@@ -23,6 +23,7 @@ const MIGRATIONS: string[][] = [
       micCorrectionDb REAL NOT NULL,
       weighting TEXT NOT NULL,
       repeatedBursts INTEGER NOT NULL,
+      silences TEXT NOT NULL,
       peakDb REAL,
       avgDb REAL,
       backgroundDb REAL

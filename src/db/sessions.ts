@@ -12,12 +12,17 @@ export function createSessionRepository(sql: Sql) {
       .execute<Stored<CountedSession>>(
         `SELECT id, startedAt, endedAt, durationMs, audioUri, audioBytes, clipsOnly, state,
            endReason, thresholdDb, minDurationSec, calibrationOffsetDb, micCorrectionDb, weighting,
-           repeatedBursts, peakDb, avgDb, backgroundDb,
+           repeatedBursts, silences, peakDb, avgDb, backgroundDb,
            (SELECT count(*) FROM incidents WHERE sessionId = sessions.id) AS incidentCount
          FROM sessions ${clauses}`,
         params,
       )
-      .map(row => ({ ...row, clipsOnly: !!row.clipsOnly, repeatedBursts: !!row.repeatedBursts }));
+      .map(row => ({
+        ...row,
+        clipsOnly: !!row.clipsOnly,
+        repeatedBursts: !!row.repeatedBursts,
+        silences: JSON.parse(row.silences),
+      }));
 
   return {
     insert: (session: Session) => insertRow(sql, 'sessions', { ...session }),

@@ -1,15 +1,22 @@
 import type { Sql, SqlValue } from '../types';
 
-type Columns = Record<string, SqlValue | boolean>;
+type Columns = Record<string, SqlValue | boolean | unknown[]>;
 
-/** A record as SQLite returns it: booleans come back as numbers. */
-export type Stored<T> = { [Key in keyof T]: T[Key] extends boolean ? number : T[Key] };
+/** A record as SQLite holds it: booleans as numbers, and lists as JSON. */
+export type Stored<T> = {
+  [Key in keyof T]: T[Key] extends boolean ? number : T[Key] extends unknown[] ? string : T[Key];
+};
 
 /** Matches any number of ids, bound as one JSON array. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 const valuesOf = (columns: Columns) =>
-  Object.values(columns).map(value => (typeof value === 'boolean' ? Number(value) : value));
+  Object.values(columns).map(value => {
+    if (Array.isArray(value)) {
+      return JSON.stringify(value);
+    }
+    return typeof value === 'boolean' ? Number(value) : value;
+  });
 
 export function insertRow(sql: Sql, table: string, columns: Columns) {
   const names = Object.keys(columns);

@@ -6,7 +6,7 @@ import { MINUTE_MS } from './time';
 const CLIP_MARGIN_MS = 3000;
 export const MAX_SHARED_CLIP_MS = 5 * MINUTE_MS;
 
-export type ClipPlace = Pick<Incident, 'clipStartMs' | 'clipEndMs'>;
+type ClipPlace = Pick<Incident, 'clipStartMs' | 'clipEndMs'>;
 
 /** The end is cut to the audio when the session closes, since its length is not known before. */
 export const clipAround = ({ startMs, endMs }: Span): ClipPlace => ({

@@ -4,14 +4,14 @@ import { energyMean, energyOf } from './level';
 
 const CHAIN_MIN_BURSTS = 3;
 const CHAIN_MIN_SPAN_MS = 2000;
-export const HAND_MARK_MS = 10_000;
+const HAND_MARK_MS = 10_000;
 
 type DetectorRules = Pick<
   Settings,
   'thresholdDb' | 'minDurationSec' | 'endGapSec' | 'repeatedBursts'
 >;
 
-export interface DetectorListener {
+interface DetectorListener {
   opened(detection: Detection): void;
   grew(detection: Detection): void;
   closed(): void;
@@ -123,10 +123,15 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
       if (stretch?.open || reads.length === 0) {
         return false;
       }
-      const marked = { ...stretchFrom(reads[0].startMs), endMs: nowMs, markedByHand: true };
-      reads.forEach(read => absorb(marked, read));
-      stretch = marked;
-      report(marked);
+      // Noise that began earlier and has not yet qualified is taken in whole.
+      if (!stretch || stretch.startMs >= reads[0].startMs) {
+        const fresh = stretchFrom(reads[0].startMs);
+        reads.forEach(read => absorb(fresh, read));
+        stretch = fresh;
+      }
+      stretch.endMs = nowMs;
+      stretch.markedByHand = true;
+      report(stretch);
       return true;
     },
   };

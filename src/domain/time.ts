@@ -17,7 +17,7 @@ export const secondsOf = (ms: number) => Math.round(ms / 1000);
 
 export const twoDigits = (value: number) => String(value).padStart(2, '0');
 
-export function timestampOf(epochMs: number, offsetMinutes: number): Timestamp {
+function timestampOf(epochMs: number, offsetMinutes: number): Timestamp {
   const wall = new Date(epochMs + offsetMinutes * MINUTE_MS).toISOString();
   const minutes = Math.abs(offsetMinutes);
   const offset = `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;

@@ -5,7 +5,7 @@ export const WAV_HEADER_BYTES = 44;
 /** Enough of a file's start to hold any header: iOS pads its own to about 4 KB. */
 export const WAV_HEAD_BYTES = 16_384;
 
-export interface WavLayout {
+interface WavLayout {
   formatOffset: number | null;
   dataOffset: number;
   /** The lengths that the header declares. Both are wrong after a kill. */

@@ -29,23 +29,23 @@ export function createDeletion({ device, db, stores }: Core, monitoring: Monitor
       stores.revision.bump();
     },
 
-    async removeEverything() {
-      await monitoring.stop();
-      await jobs.finished();
-      await files.remove(FOLDERS.audio);
-      await files.remove(FOLDERS.exports);
-      await files.clearTemporary();
+    removeEverything: () =>
+      monitoring.whileStopped(async () => {
+        await jobs.finished();
+        await files.remove(FOLDERS.audio);
+        await files.remove(FOLDERS.exports);
+        await files.clearTemporary();
 
-      const { disclaimerAccepted } = stores.settings.getState();
-      db.transaction(() => {
-        db.removeAllRecords();
-        db.settings.save({ disclaimerAccepted });
-      });
-      stores.settings.setState({ ...DEFAULT_SETTINGS, disclaimerAccepted });
-      stores.profile.setState(emptyProfile(countryOfLocale(device.info.locale)));
-      stores.shell.setState({ notices: [], alert: null });
-      stores.revision.bump();
-      db.compact();
-    },
+        const { disclaimerAccepted } = stores.settings.getState();
+        db.transaction(() => {
+          db.removeAllRecords();
+          db.settings.save({ disclaimerAccepted });
+        });
+        stores.settings.setState({ ...DEFAULT_SETTINGS, disclaimerAccepted });
+        stores.profile.setState(emptyProfile(countryOfLocale(device.info.locale)));
+        stores.shell.setState({ notices: [], alert: null });
+        stores.revision.bump();
+        db.compact();
+      }),
   };
 }

@@ -10,6 +10,17 @@ export function createIncidents({ device, db, stores }: Core) {
     stores.revision.bump();
   }
 
+  /** With its row gone, the rest of that noise would be logged nowhere. */
+  function isBeingLogged(id: string) {
+    const { loggingSinceMs } = stores.live.getState();
+    const incident = loggingSinceMs !== null && db.incidents.find(id);
+    return (
+      incident &&
+      incident.startMs === loggingSinceMs &&
+      incident.sessionId === stores.monitoring.getState().session?.id
+    );
+  }
+
   return {
     setNote: (id: string, typed: string) => annotate([id], { note: tidyText(typed) }),
 
@@ -17,6 +28,9 @@ export function createIncidents({ device, db, stores }: Core) {
 
     /** The session's audio stays. */
     remove(ids: string[]) {
+      if (ids.some(isBeingLogged)) {
+        throw new Error('The latest incident is still being logged. Try again when it has ended.');
+      }
       db.incidents.remove(ids);
       stores.revision.bump();
     },

@@ -5,7 +5,7 @@ import type { LevelFigures, LevelSample, Span } from '../types';
 
 export const LIVE_GRAPH_MS = 60_000;
 
-export interface LiveState {
+interface LiveState {
   /** Null while the microphone is closed. */
   read: { db: number; meteringDbFS: number } | null;
   heardMs: number;

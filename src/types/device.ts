@@ -76,7 +76,7 @@ export interface Files {
   read(path: string, position: number, length: number): Promise<string>;
   /** Replaces the first bytes of an existing file and keeps the rest. */
   overwriteStart(path: string, base64: string): Promise<void>;
-  /** Makes the file when it is missing. */
+  /** Makes the file when it is missing. Once added to, the file outlasts a power cut. */
   append(path: string, base64: string): Promise<void>;
   /** UTF-8. */
   writeText(path: string, text: string): Promise<void>;

@@ -115,6 +115,8 @@ export interface Session extends SessionRules, LevelFigures {
   state: SessionState;
   endReason: EndReason | null;
   micCorrectionDb: number;
+  /** Where the microphone gave exact zeros for ten seconds or more. This time was not monitored. */
+  silences: Span[];
 }
 
 /** The loudest read of the second that starts `t` ms into its session. */

@@ -20,6 +20,7 @@ export function sessionAt(startedAt, durationMs, overrides) {
     minDurationSec: 2,
     calibrationOffsetDb: 0,
     micCorrectionDb: 12.35,
+    silences: [],
     weighting: 'flat',
     repeatedBursts: false,
     backgroundDb: 33.5,

@@ -44,6 +44,11 @@ test('page one gives the parties and the headline figures', () => {
   ].forEach(text => expect(page).toContain(text));
 });
 
+test('time with a blocked microphone is not counted as monitored', () => {
+  const blocked = { ...night, silences: [{ startMs: 6.5 * HOUR_MS, endMs: 8.5 * HOUR_MS }] };
+  expect(textOf(htmlOf(evidenceOf([blocked], [party])))).toContain('Hours monitored\n7 h 00 min');
+});
+
 test('the table shows bursts, hand-marked entries and time in quiet hours', () => {
   expect(incidentRowsOf(htmlOf(oneNight())).map(cells => cells.join('|'))).toEqual([
     '1|5 Jan 2027|21:50:00|02:00:00|4 h 10 min|81.2|62.5|4 h 00 min\nbegan earlier|Other|30.26720, -97.74310',

@@ -63,6 +63,14 @@ test('ten seconds of zeros raise a notice, and recording goes on', async () => {
   expect(noticesOf(app)).toEqual([]);
   await phone.hear([0, 0.25]);
   expect([statusOf(app), noticesOf(app)]).toEqual(['recording', ['microphoneSilent']]);
+  expect(phone.notifier.notices).toEqual([NOTICES.microphoneSilent]);
+
+  await phone.hear([0, 5], [35, 1]);
+  expect(await app.monitoring.stop()).toMatchObject({
+    avgDb: 35,
+    backgroundDb: 35,
+    silences: [{ startMs: 10_750, endMs: 25_750 }],
+  });
 });
 
 test('buffers queued behind a busy thread are no stall', async () => {
@@ -73,6 +81,22 @@ test('buffers queued behind a busy thread are no stall', async () => {
   await phone.hear([35, 20]);
   expect(statusOf(app)).toBe('recording');
 });
+
+test.each([
+  [90, 90, 'recording'],
+  [30, 0, 'recording'],
+  [90, 0, 'idle'],
+])(
+  'after %d s with frozen timers and %d s of queued audio, it is %s',
+  async (gap, queued, status) => {
+    const { phone, app } = await startMonitoring();
+    await phone.hear([35, 1]);
+    jest.setSystemTime(Date.now() + gap * 1000);
+    phone.microphone.deliver(pcmOf(script([35, queued])));
+    await phone.hear([35, 3]);
+    expect(statusOf(app)).toBe(status);
+  },
+);
 
 test('an incident whose first write fails is stored by the stop that follows', async () => {
   const { phone, app } = await startMonitoring();
@@ -86,7 +110,7 @@ test('an incident whose first write fails is stored by the stop that follows', a
   ]);
 });
 
-test('a database that takes no more writes stops the session, and the next start closes it', async () => {
+test('a database that takes no more writes stops the session, which closes once it does', async () => {
   const { phone, app } = await startMonitoring();
   await phone.hear([70, 3]);
   phone.sql.execute('PRAGMA query_only = ON');
@@ -95,6 +119,9 @@ test('a database that takes no more writes stops the session, and the next start
   expect(phone.notifier).toMatchObject({ ongoing: null, notices: [NOTICES.databaseWriteFailed] });
 
   phone.sql.execute('PRAGMA query_only = OFF');
+  app.stores.shell.setState({ inFront: true });
+  await phone.wait(0);
+  expect(app.db.sessions.findRecording()).toBeUndefined();
   await record(phone, app, [35, 1]);
   expect(app.db.sessions.newest(9)).toMatchObject([
     { endReason: 'stopped' },

@@ -141,6 +141,13 @@ describe('Log this now', () => {
     expect(phone.notifier.alerts).toEqual([]);
   });
 
+  test('takes in the whole of a noise that has not yet lasted long enough', async () => {
+    const { phone, app } = await startMonitoring({ settings: { minDurationSec: 30 } });
+    await phone.hear([90, 10], [70, 15]);
+    app.monitoring.logThisNow();
+    expect(app.db.incidents.all({})).toMatchObject([{ startMs: 0, endMs: 25_000, peakDb: 90 }]);
+  });
+
   test('does not reach into the incident before', async () => {
     const { phone, app } = await startMonitoring();
     await phone.hear([70, 4], quiet(6));

@@ -28,6 +28,26 @@ test('the recording session can be neither deleted nor cut', async () => {
   await expect(app.sessionAudio.keepOnlyClips(id)).rejects.toThrow(/Stop and save/);
 });
 
+test('an incident cannot be deleted until it has ended', async () => {
+  const { phone, app } = await startMonitoring();
+  await phone.hear([70, 3]);
+  const [{ id }] = app.db.incidents.all({});
+  expect(() => app.incidents.remove([id])).toThrow(/still being logged/);
+  await phone.hear([35, 5]);
+  app.incidents.remove([id]);
+  expect(countIn(phone, 'incidents')).toBe(0);
+});
+
+test('a session started during Delete all data begins after it, and is kept', async () => {
+  const { phone, app } = await startMonitoring();
+  await app.monitoring.stop();
+  phone.files.clearTemporary = () => new Promise(resolve => setTimeout(resolve, 500));
+  await Promise.all([app.deletion.removeEverything(), app.monitoring.start(), phone.wait(600)]);
+  await phone.hear([70, 3]);
+  const { audioUri, incidentCount } = await app.monitoring.stop();
+  expect([phone.files.paths(), incidentCount]).toEqual([[audioUri], 1]);
+});
+
 test('settings, profile and notes outlast the process, as typed', async () => {
   const { phone, app } = await startMonitoring();
   await phone.hear([70, 3]);

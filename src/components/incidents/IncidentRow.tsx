@@ -2,7 +2,7 @@ import { formatClock, formatDb, formatDuration, formatLevel } from '../../domain
 import { UNITS } from '../../domain/level';
 import { lengthOf } from '../../domain/spans';
 import type { Incident } from '../../types';
-import { Badge, Caption, Fill, Icon, Row, Text, Tick, Tile } from '../ui';
+import { Tag, Caption, Fill, Icon, Row, Text, Tick, Tile } from '../ui';
 import { describeBursts, NOISE_TYPES } from './wording';
 
 interface Props {
@@ -42,7 +42,7 @@ export function IncidentRow({ incident, selected, onPress }: Props) {
           <Text size="lead" weight="semibold">
             {formatClock(startedAt)}
           </Text>
-          {inQuietHours && <Badge label="Quiet hours" icon="moon" color="quietHours" />}
+          {inQuietHours && <Tag label="Quiet hours" icon="moon" color="quietHours" />}
         </Row>
         <Row>
           <Caption>{kindAndLength}</Caption>

@@ -39,7 +39,6 @@ export function Button({ label, icon, kind = 'primary', disabled, busy, onPress 
 
 const useStyles = themedStyles(palette => ({
   button: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Caption, Text } from './Text';
 
-export interface Figure {
+interface Figure {
   label: string;
   /** Numbers and their units, such as `61.5 dB` or `2 min 05 s`. The units are set small. */
   value: string;

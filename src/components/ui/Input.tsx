@@ -3,11 +3,11 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FONTS, TEXT_SIZES, TOUCH_SIZE, usePalette } from '../../theme';
 import { Text } from './Text';
 
-export interface InputProps extends TextInputProps {
+export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Input({ style, ...props }: InputProps) {
+export function BareInput({ style, ...props }: BareInputProps) {
   const palette = usePalette();
   return (
     <TextInput
@@ -19,12 +19,12 @@ export function Input({ style, ...props }: InputProps) {
 }
 
 /** Several lines. An unseen copy of the text gives the box its height, so that it never scrolls. */
-export const GrowingInput = ({ style, ...props }: InputProps) => (
+export const GrowingInput = ({ style, ...props }: BareInputProps) => (
   <View>
     <Text aria-hidden style={[styles.unseen, style]}>
       {props.value || props.placeholder}{' '}
     </Text>
-    <Input {...props} multiline style={[StyleSheet.absoluteFill, styles.lines, style]} />
+    <BareInput {...props} multiline style={[StyleSheet.absoluteFill, styles.lines, style]} />
   </View>
 );
 

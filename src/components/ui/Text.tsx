@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorRole, FONTS, TEXT_SIZES, usePalette } from '../../theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   size?: keyof typeof TEXT_SIZES;
   weight?: keyof typeof FONTS;
   color?: ColorRole;

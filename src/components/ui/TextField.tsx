@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../theme';
 import { Field, type FieldProps, useControlStyles } from './Field';
-import { GrowingInput, Input, type InputProps } from './Input';
+import { GrowingInput, BareInput, type BareInputProps } from './Input';
 
-export type TextFieldProps = FieldProps & Omit<InputProps, 'style'>;
+export type TextFieldProps = FieldProps & Omit<BareInputProps, 'style'>;
 
 export function TextField({ label, hint, error, counter, ...input }: TextFieldProps) {
   const control = useControlStyles();
-  const Control = input.multiline ? GrowingInput : Input;
+  const Control = input.multiline ? GrowingInput : BareInput;
 
   return (
     <Field label={label} hint={hint} error={error} counter={counter}>

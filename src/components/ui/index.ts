@@ -1,4 +1,3 @@
-export * from './Badge';
 export * from './Button';
 export * from './ButtonRow';
 export * from './Card';
@@ -27,6 +26,7 @@ export * from './Slider';
 export * from './SteadyDigits';
 export * from './Stepper';
 export * from './SwitchRow';
+export * from './Tag';
 export * from './Text';
 export * from './TextField';
 export * from './Tick';

@@ -5,9 +5,10 @@ import {
   epochMsOf,
   type Period,
   periodOf,
+  timeWithin,
   wallMsOf,
 } from '../../domain/time';
-import type { DateRange, Evidence, Span } from '../../types';
+import type { DateRange, Evidence, Session, Span } from '../../types';
 
 export const dayCountOf = ({ from, to }: DateRange) => (wallMsOf(to) - wallMsOf(from)) / DAY_MS + 1;
 
@@ -33,8 +34,22 @@ function partsInRange(period: Period, range: DateRange) {
 export const spansInRange = (period: Period, range: DateRange): Span[] =>
   mergeSpans(partsInRange(period, range));
 
+/** A session without the stretches in which its microphone was blocked. */
+export function monitoredPeriodsOf(session: Session): Period[] {
+  const whole = periodOf(session);
+  const starts = [
+    whole.startedAt,
+    ...session.silences.map(({ endMs }) => timeWithin(whole, endMs)),
+  ];
+  const ends = [
+    ...session.silences.map(({ startMs }) => timeWithin(whole, startMs)),
+    whole.endedAt,
+  ];
+  return starts.map((startedAt, index) => ({ startedAt, endedAt: ends[index] }));
+}
+
 export const monitoredMsOf = ({ sessions, range }: Evidence) =>
-  totalLength(sessions.flatMap(session => spansInRange(periodOf(session), range)));
+  totalLength(sessions.flatMap(monitoredPeriodsOf).flatMap(period => spansInRange(period, range)));
 
 /** An incident counts in full on the day it began, so the last one can outlast the range. */
 export const overrunMsOf = ({ incidents, range }: Evidence) =>

@@ -1,5 +1,5 @@
 import { formatDuration } from '../../domain/format';
-import { DAY_MS, dayOf, periodOf, shiftDay } from '../../domain/time';
+import { DAY_MS, dayOf, shiftDay } from '../../domain/time';
 import type { Evidence } from '../../types';
 import { groupedBy } from '../grouping';
 import { type Block, heading, keptWithNext, paragraph } from '../paper/blocks';
@@ -7,12 +7,12 @@ import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
 import { NOTHING, table } from '../paper/table';
 import { totalsOf } from '../summary';
-import { timeBySlot } from './coverage';
+import { monitoredPeriodsOf, timeBySlot } from './coverage';
 
 function monitoredDays({ incidents, quietHours, range, sessions }: Evidence) {
   const byDay = groupedBy(incidents, incident => dayOf(incident.startedAt));
   const monitored = new Map(
-    Array.from(timeBySlot(sessions.map(periodOf), range, DAY_MS), ([index, ms]) => [
+    Array.from(timeBySlot(sessions.flatMap(monitoredPeriodsOf), range, DAY_MS), ([index, ms]) => [
       shiftDay(range.from, index),
       ms,
     ]),

@@ -5,7 +5,6 @@ import {
   HOUR_MS,
   MINUTE_MS,
   type Period,
-  periodOf,
   shiftDay,
   twoDigits,
   wallDateOf,
@@ -16,7 +15,7 @@ import { type Block, heading } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { INK } from '../paper/styles';
 import { NOTHING } from '../paper/table';
-import { dayCountOf, timeBySlot } from './coverage';
+import { dayCountOf, monitoredPeriodsOf, timeBySlot } from './coverage';
 import { box, drawing, label, legend, LEGEND_HEIGHT } from './svg';
 
 /** A longer range is folded into weekdays, which is what an officer plans a visit by. */
@@ -43,7 +42,7 @@ function rowsOf({ range, incidents, sessions }: Evidence, locale: Locale, isFold
     });
     return (row: number) => cells.slice(row * HOURS.length, (row + 1) * HOURS.length);
   }
-  const [noiseIn, monitoredIn] = [tally(incidents), tally(sessions.map(periodOf))];
+  const [noiseIn, monitoredIn] = [tally(incidents), tally(sessions.flatMap(monitoredPeriodsOf))];
 
   const rows = Array.from({ length: rowCount }, (_, row) => {
     const day = shiftDay(range.from, row);

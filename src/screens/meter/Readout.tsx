@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { LevelBar } from '../../components/charts';
-import { Badge, type BadgeProps, Fill, Row, SteadyDigits, Text } from '../../components/ui';
+import { Tag, type TagProps, Fill, Row, SteadyDigits, Text } from '../../components/ui';
 import { formatDb, formatDuration, formatLevel } from '../../domain/format';
 import { UNITS, type Zone, zoneOf } from '../../domain/level';
 import { useStore } from '../../hooks';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { useMeterRules } from './useMeterRules';
 
-const STATUS: Record<Zone | 'off', BadgeProps> = {
+const STATUS: Record<Zone | 'off', TagProps> = {
   off: { label: 'Not listening', icon: 'microphone-slash', color: 'muted' },
   calm: { label: 'Below threshold', icon: 'circle-check', color: 'accent' },
   near: { label: 'Near threshold', icon: 'circle-exclamation', color: 'nearText' },
@@ -26,7 +26,7 @@ export function Readout() {
 
   return (
     <View style={styles.panel}>
-      <Badge large {...status} label={status.label + logging} />
+      <Tag large {...status} label={status.label + logging} />
       <Row
         accessible
         role="img"

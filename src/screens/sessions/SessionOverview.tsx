@@ -1,5 +1,5 @@
 import { LevelGraph } from '../../components/charts';
-import { Badge, Card, Figures, LinkTile, NoticeCard, Row } from '../../components/ui';
+import { Tag, Card, Figures, LinkTile, NoticeCard, Row } from '../../components/ui';
 import {
   countOf,
   formatClock,
@@ -59,13 +59,13 @@ export function SessionOverview({ session }: { session: Session }) {
         {incidents.length + quietSpans.length > 0 && (
           <Row wrap>
             {totals && (
-              <Badge
+              <Tag
                 label={`${countOf(incidents.length, 'incident')} · ${formatDuration(totals.totalMs)}`}
                 icon="square"
                 color="over"
               />
             )}
-            {quietSpans.length > 0 && <Badge label="Quiet hours" icon="minus" color="quietHours" />}
+            {quietSpans.length > 0 && <Tag label="Quiet hours" icon="minus" color="quietHours" />}
           </Row>
         )}
         {totals && incidents.length > 1 && (

@@ -1,4 +1,4 @@
-import { Badge, Caption, Fill, Icon, Row, Text, Tile } from '../../components/ui';
+import { Tag, Caption, Fill, Icon, Row, Text, Tile } from '../../components/ui';
 import type { CountedSession } from '../../db/sessions';
 import { countOf, formatBytes, formatClock, formatDay, formatDuration } from '../../domain/format';
 import { dayOf } from '../../domain/time';
@@ -24,9 +24,9 @@ export function SessionRow({ session, today, onPress }: Props) {
       <Fill>
         <Row wrap>
           <Text weight="semibold">{formatDay(dayOf(startedAt), today)}</Text>
-          {state === 'recording' && <Badge label="Recording" icon="circle" color="over" />}
+          {state === 'recording' && <Tag label="Recording" icon="circle" color="over" />}
           {state === 'interrupted' && (
-            <Badge label="Interrupted" icon="triangle-exclamation" color="nearText" />
+            <Tag label="Interrupted" icon="triangle-exclamation" color="nearText" />
           )}
         </Row>
         <Caption>

@@ -40,6 +40,7 @@ function newSession({ device, db, stores }: Core): Session {
     calibrationOffsetDb,
     weighting,
     repeatedBursts,
+    silences: [],
     ...NO_FIGURES,
   };
 }
@@ -64,8 +65,7 @@ export function createMonitoring(
       raiseNotice(core, 'noRoomToStart', null);
       return;
     }
-    // A full disk may have left the last session open.
-    await closeSession(core, 'databaseWriteFailed');
+    await closeLeftover();
     await device.files.makeFolder(FOLDERS.audio);
     await microphone.settled();
 
@@ -86,21 +86,33 @@ export function createMonitoring(
   }
 
   /** Every way of ending comes here. It gives the saved session, or nothing if none was running. */
-  function stop(reason: EndReason = 'stopped') {
-    return inTurn(async () => {
-      const ended = recording;
-      if (!ended) {
-        await device.notifier.clearOngoing();
-        return undefined;
-      }
-      recording = null;
-      stores.monitoring.setState({ status: 'stopping' });
-      await ended.stop(reason);
-      stores.live.clear();
-      stores.monitoring.setState(NOT_MONITORING);
-      return db.sessions.find(ended.sessionId);
-    });
+  async function end(reason: EndReason) {
+    const ended = recording;
+    if (!ended) {
+      await device.notifier.clearOngoing();
+      return undefined;
+    }
+    recording = null;
+    stores.monitoring.setState({ status: 'stopping' });
+    await ended.stop(reason);
+    stores.live.clear();
+    stores.monitoring.setState(NOT_MONITORING);
+    return db.sessions.find(ended.sessionId);
   }
+
+  const stop = (reason: EndReason = 'stopped') => inTurn(() => end(reason));
+
+  /** A full disk may have left the last session open. */
+  async function closeLeftover() {
+    if (!recording) {
+      await closeSession(core, 'databaseWriteFailed');
+    }
+  }
+
+  // The resident may have made room, in the app or outside it.
+  const tryClosingLeftover = () => inTurn(closeLeftover).catch(() => {});
+  stores.revision.subscribe(tryClosingLeftover);
+  stores.shell.subscribe((now, before) => now.inFront && !before.inFront && tryClosingLeftover());
 
   return {
     /** A refusal to start is told in a notice. */
@@ -118,6 +130,8 @@ export function createMonitoring(
       );
     },
     stop,
+    /** Stops, and lets no session start until the task is done. */
+    whileStopped: (task: () => Promise<void>) => inTurn(() => end('stopped').then(task)),
     /** False when an incident is being logged already. */
     logThisNow: () => recording?.markByHand() ?? false,
   };

@@ -1,7 +1,9 @@
 import { BYTES_PER_MS, READ_MS } from '../../domain/audio';
 import { createLevelStats } from '../../domain/levelStats';
-import type { Session } from '../../types';
+import type { Session, Span } from '../../types';
 import type { Core } from '../core';
+
+const SILENCE_MS = 10_000;
 
 /** Stores each second's loudest read, and keeps the session's row up to date with it. */
 export function createLevelLog({ db, stores }: Core, session: Session) {
@@ -9,12 +11,27 @@ export function createLevelLog({ db, stores }: Core, session: Session) {
   let heardMs = 0;
   let storedMs = 0;
   let loudestDb = 0;
+  let zerosSinceMs = 0;
+  let silences: Span[] = [];
+
+  function followSilence(allZeros: boolean) {
+    if (!allZeros) {
+      zerosSinceMs = heardMs;
+    } else if (heardMs - zerosSinceMs >= SILENCE_MS) {
+      const earlier = silences.filter(({ startMs }) => startMs < zerosSinceMs);
+      silences = [...earlier, { startMs: zerosSinceMs, endMs: heardMs }];
+    }
+  }
 
   return {
-    add(levelDb: number, masked: boolean) {
+    wasSilenced: () => silences.length > 0,
+
+    add(levelDb: number, { masked, allZeros }: { masked: boolean; allZeros: boolean }) {
       heardMs += READ_MS;
       loudestDb = Math.max(loudestDb, levelDb);
-      if (!masked) {
+      followSilence(allZeros);
+      // A blocked microphone would otherwise pass for a background of 0 dB.
+      if (!masked && !allZeros) {
         stats.add(levelDb);
       }
     },
@@ -28,6 +45,7 @@ export function createLevelLog({ db, stores }: Core, session: Session) {
         db.samples.insert(session.id, { t: storedMs, db: loudestDb });
         db.sessions.update(session.id, {
           ...figures,
+          silences,
           durationMs: heardMs,
           audioBytes: heardMs * BYTES_PER_MS,
         });

@@ -1,6 +1,7 @@
 import { READ_MS } from '../../domain/audio';
 import { createDetector } from '../../domain/detector';
 import { displayedLevel } from '../../domain/level';
+import type { Read } from '../../domain/reads';
 import type { Detection, Session } from '../../types';
 import type { Core } from '../core';
 import { createAlerts } from './alerts';
@@ -47,9 +48,10 @@ export function createReadLog(core: Core, session: Session, onStatusChange: () =
 
   return {
     heardMs: () => heardMs,
+    wasSilenced: levels.wasSilenced,
     markByHand: detector.markByHand,
 
-    add(meteringDbFS: number) {
+    add({ meteringDbFS, allZeros }: Read) {
       const masked = alerts.isSounding(heardMs);
       const heardDb = displayedLevel(meteringDbFS, session.calibrationOffsetDb);
       unmaskedDb = masked ? unmaskedDb : heardDb;
@@ -58,7 +60,7 @@ export function createReadLog(core: Core, session: Session, onStatusChange: () =
       heardMs += READ_MS;
 
       live.addRead(db, meteringDbFS);
-      levels.add(db, masked);
+      levels.add(db, { masked, allZeros });
       detector.push(db, masked);
       if (heardMs % 1000 === 0) {
         levels.store();

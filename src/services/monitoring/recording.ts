@@ -42,9 +42,9 @@ export async function startRecording(
       if (logFailed) {
         return;
       }
-      watchdog.onRead(log.heardMs(), read.allZeros);
       try {
-        log.add(read.meteringDbFS);
+        log.add(read);
+        watchdog.onRead(log.heardMs(), log.wasSilenced());
       } catch {
         logFailed = true;
         end('databaseWriteFailed');

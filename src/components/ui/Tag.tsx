@@ -4,14 +4,14 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export interface BadgeProps {
+export interface TagProps {
   label: string;
   icon: IconName;
   color: ColorRole;
   large?: boolean;
 }
 
-export function Badge({ label, icon, color, large }: BadgeProps) {
+export function Tag({ label, icon, color, large }: TagProps) {
   const backgroundColor = tint(usePalette()[color]);
   return (
     <Row style={[styles.badge, large && styles.large, { backgroundColor }]}>
