@@ -49,7 +49,7 @@ export async function startRuntime(device: Device) {
 
     async handleNotificationAction(action: NotificationAction) {
       if (action === 'stop') {
-        await monitoring.stop();
+        await monitoring.stopAndSave();
       } else {
         stores.shell.setState({ tapped: action });
       }

@@ -8,7 +8,7 @@ export const createExportRepository = (sql: Sql) => ({
 
   newest: (limit: number) =>
     sql.execute<ListedExport>(
-      `SELECT id, kind, fileUri, fileBytes, rangeFrom, rangeTo, createdAt,
+      `SELECT id, kind, fileUri, fileBytes, rangeFrom, rangeTo, createdAt, recipientName,
          json_array_length(incidentIds) AS incidentCount
        FROM exports ORDER BY serial DESC LIMIT ?`,
       [limit],

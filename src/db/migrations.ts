@@ -74,6 +74,7 @@ const MIGRATIONS: string[][] = [
       rangeFrom TEXT NOT NULL,
       rangeTo TEXT NOT NULL,
       createdAt TEXT NOT NULL,
+      recipientName TEXT,
       incidentIds TEXT NOT NULL
     )`,
     `CREATE TABLE notices (

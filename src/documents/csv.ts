@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { lengthOf } from '../domain/spans';
-import { secondsOf } from '../domain/time';
+import { secondsOf, shownEndOf } from '../domain/time';
 import type { Evidence, Incident, Timestamp } from '../types';
 import { fileNameOf } from './fileName';
 
@@ -19,7 +19,7 @@ const coordinate = (degrees: number | null) =>
 const COLUMNS: Record<string, (incident: Incident) => string | number | boolean | null> = {
   id: incident => incident.id,
   start: incident => toTheSecond(incident.startedAt),
-  end: incident => toTheSecond(incident.endedAt),
+  end: incident => toTheSecond(shownEndOf(incident)),
   duration_s: incident => secondsOf(lengthOf(incident)),
   peak_db: incident => incident.peakDb.toFixed(1),
   avg_db: incident => incident.avgDb.toFixed(1),

@@ -2,6 +2,7 @@ import { formatClockSeconds, formatDuration } from '../domain/format';
 import { UNITS } from '../domain/level';
 import { quietMsOf } from '../domain/quietHours';
 import { lengthOf } from '../domain/spans';
+import { shownEndOf } from '../domain/time';
 import type { Evidence, Incident } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';
@@ -58,7 +59,7 @@ function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<
       cell: row => locale.tableDate(row.startedAt),
     },
     { heading: words.start, share: 39, cell: row => formatClockSeconds(row.startedAt) },
-    { heading: words.end, share: 39, cell: row => formatClockSeconds(row.endedAt) },
+    { heading: words.end, share: 39, cell: row => formatClockSeconds(shownEndOf(row)) },
     {
       heading: words.duration,
       share: 116,

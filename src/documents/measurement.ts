@@ -1,5 +1,5 @@
 import { formatClockSeconds } from '../domain/format';
-import { periodOf } from '../domain/time';
+import { periodOf, shownEndOf } from '../domain/time';
 import type { QuietWindow, Session, Timestamp } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';
@@ -40,7 +40,7 @@ function settingsTable(sessions: Session[], { locale, width }: Sheet) {
         heading: words.period,
         share: 96,
         cell: ({ first, last }) => [
-          `${moment(first.startedAt)}\n${moment(periodOf(last).endedAt)}`,
+          `${moment(first.startedAt)}\n${moment(shownEndOf(periodOf(last)))}`,
           last.endedAt ? '' : words.stillRecording,
         ],
       },

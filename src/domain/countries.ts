@@ -28,7 +28,6 @@ export const letterChoiceOf = (profile: Profile): LetterChoice =>
 /** The profile fields that remember each part of a letter choice. */
 export const countryFields = (country: Country): Partial<Profile> => ({
   country,
-  usState: null,
   region: null,
 });
 

@@ -31,6 +31,13 @@ export const SCREEN_GRAPH_POINTS = 300;
 export const bucketMsFor = (lengthMs: number, maxPoints: number) =>
   Math.max(1, Math.ceil(lengthMs / maxPoints / 1000)) * 1000;
 
+/** Puts each stored sample in the middle of its second, and carries the outer two to the edges. */
+export const spreadOver = (samples: LevelSample[], { startMs, endMs }: Span): LevelSample[] => [
+  ...samples.slice(0, 1).map(({ db }) => ({ t: startMs, db })),
+  ...samples.map(({ t, db }) => ({ t: clamp(t + 500, startMs, endMs), db })),
+  ...samples.slice(-1).map(({ db }) => ({ t: endMs, db })),
+];
+
 const toHundredths = (value: number) => Math.round(value * 100) / 100;
 
 /** Places times and levels in a frame, for the screen and for paper alike. */

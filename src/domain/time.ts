@@ -77,6 +77,10 @@ export function clockPartsOf({ startedAt, endedAt }: Period) {
   ];
 }
 
+/** The end as it is shown: the start plus the rounded duration, so that the three agree. */
+export const shownEndOf = (period: Period) =>
+  timeWithin(period, secondsOf(epochMsOf(period.endedAt) - epochMsOf(period.startedAt)) * 1000);
+
 /** The recorded local time `ms` into a period. */
 export function timeWithin(period: Period, ms: number): Timestamp {
   const [before, after] = clockPartsOf(period);

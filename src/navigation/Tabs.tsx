@@ -5,14 +5,14 @@ import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import type { TabRoutes } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { BottomBar } from './BottomBar';
-import { useAlertsAndTaps } from './useAlertsAndTaps';
+import { useMonitoringEvents } from './useMonitoringEvents';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const renderBar = (props: BottomTabBarProps) => <BottomBar {...props} />;
 
 export function Tabs() {
-  useAlertsAndTaps();
+  useMonitoringEvents();
 
   return (
     <Tab.Navigator tabBar={renderBar} screenOptions={{ headerShown: false }}>

@@ -3,7 +3,7 @@ import { stateAfter } from '../domain/notices';
 import { epochMsOf, periodOf, stamp } from '../domain/time';
 import type { Clock, EndReason, Session } from '../types';
 import type { Core } from './core';
-import { raiseNotice } from './notices';
+import { dismissNotice, raiseNotice } from './notices';
 import { inspectWav } from './wavFiles';
 
 function endTimeOf(session: Session, clock: Clock) {
@@ -40,5 +40,8 @@ export async function closeSession(core: Core, reason: EndReason) {
       raiseNotice(core, reason, session.id, endedAt);
     }
   });
+  if (reason === 'storageFull') {
+    dismissNotice(core, 'storageLow');
+  }
   stores.revision.bump();
 }

@@ -21,7 +21,7 @@ export function createExporting(core: Core, evidenceService: EvidenceService, jo
 
   const make = (
     kind: ExportKind,
-    { range, incidents }: Evidence,
+    { range, incidents, profile }: Evidence,
     build: (onProgress: (share: number) => void) => Promise<Built>,
   ) =>
     jobs.run(kind, async onProgress => {
@@ -47,6 +47,7 @@ export function createExporting(core: Core, evidenceService: EvidenceService, jo
           rangeFrom: range.from,
           rangeTo: range.to,
           incidentIds: incidents.map(incident => incident.id),
+          recipientName: kind === 'letter' ? profile.recipientName : null,
           createdAt: stamp(clock),
         };
       }

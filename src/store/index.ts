@@ -34,6 +34,8 @@ interface ShellState {
   alert: Message | null;
   /** A tapped notification, until the navigator has followed it. */
   tapped: Exclude<NotificationAction, 'stop'> | null;
+  /** The session that Stop & save has just ended, until the resident has been shown it. */
+  savedSessionId: string | null;
 }
 
 interface PlaybackState {
@@ -62,6 +64,7 @@ export function createStores(settings: Settings, profile: Profile) {
       notices: [],
       alert: null,
       tapped: null,
+      savedSessionId: null,
     })),
     playback: createStore<PlaybackState>(() => ({ playing: false, positionMs: 0, failed: false })),
     job: createStore<JobState>(() => ({ kind: null, progress: 0 })),

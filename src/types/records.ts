@@ -168,6 +168,8 @@ export interface Export {
   rangeFrom: Day;
   rangeTo: Day;
   incidentIds: string[];
+  /** Only a letter has one. */
+  recipientName: string | null;
   createdAt: Timestamp;
 }
 

@@ -96,7 +96,7 @@ describe('the summary', () => {
 
   test('gives count, days, time, pauses, quiet hours, kinds and the loudest', () => {
     expect(openingOf(evidenceOf([night], [party, barking], { profile }))).toContain(
-      '2 noise incidents that I logged between January 1, 2027 and January 7, 2027. ' +
+      '2 noise incidents that I logged between January 5, 2027 and January 6, 2027. ' +
         'They occurred on 2 separate days and together lasted about 4 hours and 20 minutes. ' +
         'At times the noise came in bursts, and the loud spells alone add up to about 4 hours and 12 minutes. ' +
         'One of the incidents began during what I treat as quiet hours (10:00 p.m. to 6:00 a.m.). ' +

@@ -9,6 +9,7 @@ import {
   setAppState,
   show,
   tap,
+  tapAtOnce,
   wait,
 } from './resident';
 
@@ -38,6 +39,13 @@ test('onboarding asks for each permission in turn, on the first launch only', as
   screen.unmount();
   await show(phone.launch());
   expect(button('Start monitoring')).toBeEnabled();
+});
+
+test('a double tap cannot accept the disclaimer unseen', async () => {
+  await openApp({ settings: { disclaimerAccepted: false } });
+  await tap('Get started');
+  await tapAtOnce('I understand and accept');
+  expect(screen.getByText('Readings are for reference only')).toBeVisible();
 });
 
 test('Acceptance check 1, denied microphone', async () => {
@@ -75,7 +83,7 @@ test('a night from Start to its saved session', async () => {
   const { app, hear } = await openApp();
   await flip('Also log barking, footsteps and banging', true);
   await tap('Start monitoring');
-  await tap('Stop & save');
+  await tapAtOnce('Stop & save');
   expect(app.stores.monitoring.getState().status).toBe('recording');
   await tap('Got it');
   expect(screen.queryByText('Leaving it on overnight?')).toBeNull();
@@ -106,6 +114,17 @@ test('tapping an alert notification opens the incidents', async () => {
   expect(screen.getByText('No incidents yet')).toBeVisible();
 });
 
+test('a session saved from the notification is shown on return to the app', async () => {
+  const { app, hear } = await openApp();
+  await tap('Start monitoring');
+  await setAppState('background');
+  await hear([70, 3]);
+  await act(() => app.handleNotificationAction('stop'));
+  await setAppState('active');
+  expect(screen.getByText('3 s with 1 incident')).toBeOnTheScreen();
+  expect(incidentRows()).toHaveLength(1);
+});
+
 test('before Start it says how many hours fit, when they are under ten', async () => {
   const { phone } = await openApp();
   expect(screen.queryByText(/Storage has room/)).toBeNull();
@@ -132,4 +151,15 @@ test('a database from a newer release is left alone, and the error is shown', as
   await wait();
   expect(screen.getByText(/newer version of Earwitness/)).toBeVisible();
   expect(phone.sql.execute('SELECT json FROM profile')).toEqual([{ json: '"Kept"' }]);
+});
+
+test.each([
+  ['openIncidents', 'All dates'],
+  ['stop', 'Delete session'],
+])('%s from a notification is followed when the screens first appear', async (action, name) => {
+  const { phone, app } = await startMonitoring({ settings: { disclaimerAccepted: true } });
+  await phone.hear([70, 3]);
+  await app.handleNotificationAction(action);
+  await show(Promise.resolve(app));
+  expect(button(name)).toBeVisible();
 });

@@ -114,6 +114,7 @@ test('edits to a letter are exported, and dropped only after a question', async 
   await tap('Export letter');
   expect(sharedText()).toContain('Dear &lt;b&gt;all&lt;/b&gt; &amp; {today} $&amp;');
 
+  await type(OPENING, 'Dear <b>all</b>, once more');
   for (const leave of [
     () => tap('Back'),
     () => choose('Council'),

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Modal, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
+import { DOUBLE_TAP_MS } from '../../src/components/ui';
 import { createPhone, record } from '../fakes/phone';
 
 const METRICS = {
@@ -60,7 +61,16 @@ async function fire(element, ...event) {
   await wait(10);
 }
 
-export const press = element => fire(element, 'press');
+const isGuarded = element =>
+  !!element && (element.props.pointerEvents === 'box-only' || isGuarded(element.parent));
+
+/** As a person does, it takes a moment over a control that has only just appeared. */
+export async function press(element) {
+  await wait(isGuarded(element) ? DOUBLE_TAP_MS : 0);
+  await fire(element, 'press');
+}
+
+export const tapAtOnce = name => fire(button(name), 'press');
 export const tap = name => press(screen.getAllByRole('button', { name }).at(-1));
 export const choose = name => press(screen.getByRole('radio', { name }));
 export const openTab = name => press(screen.getByRole('tab', { name }));

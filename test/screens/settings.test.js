@@ -8,6 +8,7 @@ import {
   openTab,
   slide,
   tap,
+  tapAtOnce,
   turnWheel,
   type,
 } from './resident';
@@ -112,6 +113,8 @@ test('Acceptance check 12, delete all data', async () => {
 
   await openTab('Settings');
   await tap('Delete all data');
+  await tapAtOnce('Delete all');
+  expect(phone.files.paths()).toHaveLength(4);
   await tap('Delete all');
 
   expect([phone.files.paths(), databaseHasSecrets(), phone.notifier.ongoing]).toEqual([

@@ -51,6 +51,9 @@ async function beginCapture({ wavPath, onChunk, onFault }: Capture, files: Files
 
 export function createMicrophone(files: Files) {
   let running: Awaited<ReturnType<typeof beginCapture>> | null = null;
+  usePhone.subscribe(
+    ({ refused }) => refused.includes('microphone') && running?.fail('read_failed'),
+  );
 
   return {
     correctionDb: 0,

@@ -20,6 +20,7 @@ import { Caption, Row } from '../ui';
 const AXIS_WIDTH = 28;
 const TOP = 8;
 const QUIET_STRIP = 4;
+const ROUND_LEVELS = [10, 40, 70, 100];
 
 interface Props {
   label: string;
@@ -33,12 +34,12 @@ interface Props {
   height?: number;
 }
 
-/** Rules in even steps from the threshold, so that no label collides with its own. */
+/** The threshold, and the round levels whose labels keep clear of its own. */
 function rulesOf({ minDb, maxDb }: LevelScale, thresholdDb: number) {
-  const step = maxDb - minDb > 70 ? 25 : 15;
-  return [-3, -2, -1, 0, 1, 2, 3]
-    .map(steps => thresholdDb + steps * step)
-    .filter(db => db >= minDb + 5 && db < maxDb);
+  const labelDb = (maxDb - minDb) / 7;
+  const fits = (db: number) =>
+    db >= minDb + labelDb / 2 && db <= maxDb && Math.abs(db - thresholdDb) >= labelDb;
+  return [thresholdDb, ...ROUND_LEVELS.filter(fits)];
 }
 
 function Drawing({

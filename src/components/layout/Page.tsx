@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, usePalette } from '../../theme';
+import { TapGuard } from '../ui';
 
 /** A screen's ground, clear of the system's bars and of the keyboard. */
 export function Page({ aboveTabs, children }: PropsWithChildren<{ aboveTabs?: boolean }>) {
@@ -36,9 +37,11 @@ export const Content = ({ children }: PropsWithChildren) => (
   </ScrollView>
 );
 
-/** The main actions, which stay in reach under the scrolling content. */
+/** The main actions, which stay in reach under the scrolling content. Key it when they change. */
 export function Footer({ children }: PropsWithChildren) {
-  return <View style={[styles.footer, { borderColor: usePalette().outline }]}>{children}</View>;
+  return (
+    <TapGuard style={[styles.footer, { borderColor: usePalette().outline }]}>{children}</TapGuard>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { TapGuard } from './TapGuard';
 
 export interface OverlayProps {
   title: string;
@@ -38,7 +39,7 @@ export function Overlay({
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <View style={[styles.scrim, frame]}>
+      <TapGuard style={[styles.scrim, frame]}>
         <Pressable
           accessible={false}
           onPress={onClose}
@@ -51,7 +52,7 @@ export function Overlay({
         >
           {children}
         </View>
-      </View>
+      </TapGuard>
     </Modal>
   );
 }

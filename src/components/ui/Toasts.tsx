@@ -36,6 +36,7 @@ export function showToast(
   AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
   Toast.show({
     type: 'message',
+    position: tone === 'done' ? 'bottom' : 'top',
     text1: title,
     text2: body,
     props: TONES[tone],
@@ -87,8 +88,11 @@ const CONFIG: ToastConfig = {
     ),
 };
 
-/** Toasts appear under the header, so that they never cover its buttons. */
-export const Toasts = () => <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 64} />;
+/** Toasts keep clear of the buttons in the header, the footer and the tab bar. */
+export function Toasts() {
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast config={CONFIG} topOffset={top + 64} bottomOffset={bottom + 150} />;
+}
 
 const useStyles = themedStyles(palette => ({
   frame: { alignSelf: 'stretch', paddingHorizontal: SPACE.sm },

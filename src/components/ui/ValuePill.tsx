@@ -1,15 +1,21 @@
+import { StyleSheet } from 'react-native';
 import { useControlStyles } from './Field';
 import { Icon, type IconName } from './Icon';
-import { Fill, Row } from './Row';
+import { Row } from './Row';
 import { Text } from './Text';
 
 /** The face of a control that opens a picker. */
 export const ValuePill = ({ text, icon }: { text: string; icon?: IconName }) => (
-  <Row aria-hidden style={useControlStyles().pill}>
+  <Row aria-hidden style={[useControlStyles().pill, styles.snug]}>
     {icon && <Icon name={icon} size={14} color="accent" />}
-    <Fill>
-      <Text weight="medium">{text}</Text>
-    </Fill>
+    <Text weight="medium" style={styles.text}>
+      {text}
+    </Text>
     <Icon name="chevron-down" size={12} />
   </Row>
 );
+
+const styles = StyleSheet.create({
+  snug: { columnGap: 6, paddingRight: 10 },
+  text: { flexGrow: 1 },
+});

@@ -27,6 +27,7 @@ export * from './SteadyDigits';
 export * from './Stepper';
 export * from './SwitchRow';
 export * from './Tag';
+export * from './TapGuard';
 export * from './Text';
 export * from './TextField';
 export * from './Tick';

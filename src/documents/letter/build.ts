@@ -15,7 +15,7 @@ import { letterheadOf } from './letterhead';
 const MARGINS = { top: mm(18), left: mm(25), right: mm(20) };
 const PARAGRAPH_GAP = 9;
 const SIGNATURE_ROOM = 27;
-const MAX_ROWS = 20;
+export const MAX_LETTER_ROWS = 20;
 const SUBJECT_AFTER_SALUTATION: Country[] = ['GB', 'AU'];
 const SALUTATION = /^\s*(?:Dear .*|.{1,60},) *\r?\n/;
 
@@ -58,7 +58,7 @@ function enclosureOf(evidence: Evidence, sheet: Sheet): Block[] {
     heading(words.letter.enclosureTitle),
     paragraph(scope.filter(Boolean).join(' · '), FONTS.body, sheet.width, { gap: 3 }),
     ...incidentTable(evidence, sheet, {
-      maxRows: MAX_ROWS,
+      maxRows: MAX_LETTER_ROWS,
       cutNotice: words.letter.longest,
       withLocationAndNote: false,
     }),

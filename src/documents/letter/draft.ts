@@ -16,17 +16,21 @@ export interface LetterText {
 
 export interface LetterDraft {
   text: LetterText;
+  /** The paragraph that stands for the enclosed table, with the disclaimer. It cannot be edited. */
+  reference: string;
   /** In English, for the resident. It is not printed. */
   legalBasis: { title: string; caveat: string };
 }
 
 const CUSTOMARY_REPLY_DAYS = 14;
 
-function dateRangeOf({ incidents, range }: Evidence, { words, date }: Locale) {
-  const day = dayOf(incidents[0].startedAt);
-  return incidents.every(incident => dayOf(incident.startedAt) === day)
-    ? fill(words.letter.onDay, { day: date(day) })
-    : fill(words.letter.between, { from: date(range.from), to: date(range.to) });
+function dateRangeOf({ incidents }: Evidence, { words, date }: Locale) {
+  const [from, to] = [incidents[0], incidents[incidents.length - 1]].map(({ startedAt }) =>
+    date(startedAt),
+  );
+  return from === to
+    ? fill(words.letter.onDay, { day: from })
+    : fill(words.letter.between, { from, to });
 }
 
 export function draftLetter(evidence: Evidence, choice: LetterChoice): LetterDraft {
@@ -49,5 +53,9 @@ export function draftLetter(evidence: Evidence, choice: LetterChoice): LetterDra
     .split('{incidentTable}')
     .map(part => fill(part, values).trim());
 
-  return { text: { subject: fill(template.subject, values), opening, closing }, legalBasis };
+  return {
+    text: { subject: fill(template.subject, values), opening, closing },
+    reference: locale.words.letter.reference,
+    legalBasis,
+  };
 }

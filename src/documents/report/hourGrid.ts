@@ -60,10 +60,10 @@ const tile = (fill: string) => (frame: Frame) =>
   box(frame, { fill, stroke: INK.rule, 'stroke-width': 0.4 });
 
 function noisyTile(frame: Frame, noiseMs: number, mostMs: number) {
-  const { fill, text } = SHADES[Math.ceil((noiseMs / mostMs) * SHADES.length) - 1];
-  const minutes = String(Math.ceil(noiseMs / MINUTE_MS));
+  const [minutes, most] = [noiseMs, mostMs].map(ms => Math.ceil(ms / MINUTE_MS));
+  const { fill, text } = SHADES[Math.ceil((minutes / most) * SHADES.length) - 1];
   const [x, y] = [frame.left + frame.width / 2, frame.top + frame.height / 2];
-  return tile(fill)(frame) + label(minutes, x, y, 'middle', text);
+  return tile(fill)(frame) + label(String(minutes), x, y, 'middle', text);
 }
 
 /** Minutes of noise in each hour. An hour without noise is told apart from one without monitoring. */

@@ -1,4 +1,4 @@
-import type { Frame } from '../../domain/plot';
+import { type Frame, spreadOver } from '../../domain/plot';
 import type { LevelSample, ReportEvidence, Span } from '../../types';
 import { runsOf } from '../grouping';
 import { INK } from '../paper/styles';
@@ -23,7 +23,7 @@ const loudestOf = <Sample extends LevelSample>(samples: Sample[]) =>
   samples.reduce((a, b) => (b.db > a.db ? b : a));
 
 const within = (samples: LevelSample[], { startMs, endMs }: Span) =>
-  samples.filter(({ t }) => t >= startMs && t < endMs);
+  samples.filter(({ t }) => t + 1000 > startMs && t < endMs);
 
 export const samplesIn = (stretch: Stretch, { levels }: ReportEvidence) =>
   within(levels[stretch.session.id], stretch);
@@ -33,24 +33,22 @@ export const peaksOf = ({ incidents }: Stretch): LevelSample[] =>
 
 /** A session's levels, shaded darker during its incidents. A sliver is one bar, up to its loudest. */
 export function traceOf(strip: Strip, evidence: ReportEvidence) {
-  const { plot, frame, incidents, startMs, endMs } = strip;
+  const { plot, frame, incidents } = strip;
   const samples = samplesIn(strip, evidence);
   if (samples.length === 0) {
     return [];
   }
   const shown = frame.width < SLIVER_WIDTH ? [loudestOf(samples)] : samples;
-  // The first and last samples stand for their buckets, and so reach the edges.
-  const { line, area } = plot.trace([
-    { ...shown[0], t: startMs },
-    ...shown.slice(1, -1),
-    { ...shown[shown.length - 1], t: endMs },
-  ]);
+  const { line, area } = plot.trace(spreadOver(shown, strip));
   return [
     shape('path', { d: area, fill: LEVEL_FILL }),
     ...incidents
       .filter(incident => plot.band(incident).width >= SLIVER_WIDTH)
       .map(incident =>
-        shape('path', { d: plot.trace(within(samples, incident)).area, fill: INCIDENT_FILL }),
+        shape('path', {
+          d: plot.trace(spreadOver(within(samples, incident), incident)).area,
+          fill: INCIDENT_FILL,
+        }),
       ),
     shape('path', { d: line, ...TRACE }),
   ];

@@ -7,12 +7,15 @@ import { OFFSET_LIMITS } from '../../domain/defaults';
 import { formatDb, formatOffset } from '../../domain/format';
 import { referenceSchema } from '../../domain/formRules';
 import { parseLevel } from '../../domain/typedText';
-import { useRuntime, useStore } from '../../hooks';
+import { useRuntime, useSettings, useStore } from '../../hooks';
 import { compareWithReference, type Comparison, REFERENCE_MS } from '../../services/calibration';
+import { useMeterRules } from '../meter/useMeterRules';
 
 export function ReferenceCard({ onOffset }: { onOffset(db: number): Promise<boolean> }) {
   const runtime = useRuntime();
   const isListening = useStore('live', live => live.read !== null);
+  const { weighting } = useSettings();
+  const isOtherWeighting = useMeterRules().weighting !== weighting;
   const [heardMs, setHeardMs] = useState<number | null>(null);
   const cancel = useRef<() => void>(undefined);
   const { control, handleSubmit, setError } = useForm({
@@ -55,7 +58,11 @@ export function ReferenceCard({ onOffset }: { onOffset(db: number): Promise<bool
     <Card title="Match a trusted meter">
       <TextField
         label="Level on the trusted meter"
-        hint="Earwitness listens for five seconds and sets the offset."
+        hint={
+          isOtherWeighting
+            ? 'Stop monitoring first: the running session uses the other weighting.'
+            : 'Earwitness listens for five seconds and sets the offset.'
+        }
         inputMode="decimal"
         value={field.value}
         error={fieldState.error?.message}
@@ -70,7 +77,7 @@ export function ReferenceCard({ onOffset }: { onOffset(db: number): Promise<bool
       <Button
         label="Measure for 5 s"
         icon="stopwatch"
-        disabled={!isListening}
+        disabled={!isListening || isOtherWeighting}
         busy={heardMs !== null}
         onPress={measure}
       />

@@ -60,5 +60,5 @@ export function CountryFields({
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start', rowGap: SPACE.md },
-  half: { flexGrow: 1, flexBasis: 160 },
+  half: { flexGrow: 1, minWidth: 160, maxWidth: '100%' },
 });

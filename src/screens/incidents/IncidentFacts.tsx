@@ -8,6 +8,7 @@ import {
   formatThreshold,
 } from '../../domain/format';
 import { quietMsOf } from '../../domain/quietHours';
+import { shownEndOf } from '../../domain/time';
 import { useStore } from '../../hooks';
 import type { Incident } from '../../types';
 import { useAppNavigation } from '../routes';
@@ -37,7 +38,7 @@ export function IncidentFacts({ incident, session }: IncidentProps) {
       <Facts
         facts={{
           Date: formatDate(incident.startedAt),
-          'Start – end': `${formatClockSeconds(incident.startedAt)} – ${formatClockSeconds(incident.endedAt)}`,
+          'Start – end': `${formatClockSeconds(incident.startedAt)} – ${formatClockSeconds(shownEndOf(incident))}`,
           Logged: incident.markedByHand && 'Marked by hand',
           Pattern: describeBursts(incident) ?? (!incident.markedByHand && 'Continuous'),
           'In quiet hours': quietMs > 0 ? formatDuration(quietMs) : 'No',

@@ -26,7 +26,12 @@ export function Readout() {
 
   return (
     <View style={styles.panel}>
-      <Tag large {...status} label={status.label + logging} />
+      <Tag
+        large
+        {...status}
+        icon={logging ? 'record-vinyl' : status.icon}
+        label={status.label + logging}
+      />
       <Row
         accessible
         role="img"

@@ -58,7 +58,7 @@ export function OnboardingScreen() {
           )}
         </View>
       </Content>
-      <Footer>
+      <Footer key={index}>
         {step.optional && (
           <LinkButton label="Not now" disabled={asking} onPress={() => advance(false)} />
         )}

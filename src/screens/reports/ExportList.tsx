@@ -45,6 +45,7 @@ function ExportRow({ record }: { record: ListedExport }) {
         <Text weight="semibold">
           {name} <Caption>· {countOf(record.incidentCount, 'incident')}</Caption>
         </Text>
+        {!!record.recipientName && <Caption numberOfLines={1}>To {record.recipientName}</Caption>}
         <Caption>{range}</Caption>
         <Caption>Made {formatDayAndClock(record.createdAt)}</Caption>
       </Fill>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Caption, Divider, GrowingInput, Icon, Row } from '../../components/ui';
-import type { LetterText } from '../../documents';
+import { homeOf, type LetterText, MAX_LETTER_ROWS } from '../../documents';
 import { countOf } from '../../domain/format';
 import { FONTS, RADIUS, SPACE, themedStyles } from '../../theme';
 import type { Evidence } from '../../types';
@@ -8,43 +8,59 @@ import type { Evidence } from '../../types';
 interface Props {
   evidence: Evidence;
   text: LetterText;
+  reference: string;
   onChange(text: LetterText): void;
 }
 
-const inOneLine = (...parts: string[]) =>
-  parts
-    .flatMap(part => part.split('\n'))
-    .filter(Boolean)
-    .join(', ');
-
-export function LetterEditor({ evidence: { profile, incidents }, text, onChange }: Props) {
+export function LetterEditor({
+  evidence: { profile, incidents },
+  text,
+  reference,
+  onChange,
+}: Props) {
   const styles = useStyles();
   const bind = (part: keyof LetterText) => ({
     value: text[part],
     onChangeText: (typed: string) => onChange({ ...text, [part]: typed }),
   });
 
+  const counted = countOf(incidents.length, 'incident');
+
   return (
     <>
-      <View>
-        <Caption>From: {inOneLine(profile.fullName, profile.unit, profile.address)}</Caption>
-        <Caption>To: {inOneLine(profile.recipientName, profile.recipientAddress)}</Caption>
-      </View>
+      <Caption>
+        From: {profile.fullName}, {homeOf(profile)}
+      </Caption>
       <Divider />
-      <Row>
-        <Icon name="pen" size={11} color="accent" />
-        <Caption color="accent">Tap the text to edit it.</Caption>
-      </Row>
-      <GrowingInput aria-label="Subject" style={styles.subject} {...bind('subject')} />
-      <GrowingInput aria-label="Letter text before the table" {...bind('opening')} />
-      <Row style={styles.table}>
-        <Icon name="table-list" size={14} color="muted" />
-        <Caption size="body">Table of {countOf(incidents.length, 'incident')}</Caption>
-      </Row>
-      <GrowingInput aria-label="Letter text after the table" {...bind('closing')} />
+      <GrowingInput
+        aria-label="Subject"
+        placeholder="Subject"
+        style={styles.subject}
+        {...bind('subject')}
+      />
+      <GrowingInput
+        aria-label="Letter text before the table"
+        placeholder="Your greeting and complaint"
+        {...bind('opening')}
+      />
+      <View style={styles.table}>
+        <Row>
+          <Icon name="table-list" size={14} color="muted" />
+          <Caption size="body" weight="medium">
+            Table of {incidents.length > MAX_LETTER_ROWS && `the ${MAX_LETTER_ROWS} longest of `}
+            {counted}
+          </Caption>
+        </Row>
+        <Caption>{reference}</Caption>
+      </View>
+      <GrowingInput
+        aria-label="Letter text after the table"
+        placeholder="Your request and sign-off"
+        {...bind('closing')}
+      />
       <Divider />
       <Caption>
-        The PDF adds the addresses, the date, room to sign, the reference-only disclaimer and your
+        The PDF adds the addresses, the date and room to sign. It encloses the table and your
         calibration offset.
       </Caption>
     </>
@@ -54,6 +70,7 @@ export function LetterEditor({ evidence: { profile, incidents }, text, onChange 
 const useStyles = themedStyles(palette => ({
   subject: { fontFamily: FONTS.semibold },
   table: {
+    gap: SPACE.xs,
     padding: SPACE.md,
     borderStyle: 'dashed',
     borderWidth: 1,

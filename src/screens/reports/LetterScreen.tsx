@@ -22,6 +22,7 @@ export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Let
   const progress = useJobProgress('letter');
   const [ask, dialog] = useConfirm();
   const [edited, setEdited] = useState<LetterText | null>(null);
+  const [exported, setExported] = useState<LetterText | null>(null);
   // Read once, so that a running session cannot make the table disagree with an edited text.
   const [gathered] = useState(() => runtime.evidence.gather(params.selection));
 
@@ -49,7 +50,7 @@ export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Let
     }
   }
 
-  usePreventRemove(edited !== null, ({ data }) =>
+  usePreventRemove(edited !== null && edited !== exported, ({ data }) =>
     dropEdits(() => navigation.dispatch(data.action)),
   );
 
@@ -57,7 +58,11 @@ export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Let
     if (!letterProfileSchema.safeParse(profile).success) {
       dropEdits(() => navigation.navigate('Profile', { thenLetter: params.selection }));
     } else if (text) {
-      makeAndShare(() => runtime.exporting.makeLetter(evidence, choice, text));
+      makeAndShare(async () => {
+        const made = await runtime.exporting.makeLetter(evidence, choice, text);
+        setExported(made && text);
+        return made;
+      });
     }
   }
 
@@ -77,12 +82,18 @@ export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Let
             onChange={changes => dropEdits(() => saveProfile(changes))}
           />
         </Card>
-        {text && (
+        {draft && text && (
           <Card
             title="Letter"
+            summary={edited ? undefined : 'Tap the text to edit'}
             action={edited ? { label: 'Reset text', onPress: dropEdits } : undefined}
           >
-            <LetterEditor evidence={evidence} text={text} onChange={setEdited} />
+            <LetterEditor
+              evidence={evidence}
+              text={text}
+              reference={draft.reference}
+              onChange={setEdited}
+            />
           </Card>
         )}
       </Content>
@@ -91,7 +102,7 @@ export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Let
         <Button
           label="Export letter"
           icon="file-pdf"
-          disabled={!text}
+          disabled={!text?.opening.trim()}
           busy={progress !== null}
           onPress={exportLetter}
         />

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Caption, Fill, NoticeCard, Segmented, Text, Tile } from '../../components/ui';
 import { addresseesOf, type LetterDraft } from '../../documents';
 import { addresseeFields, letterChoiceOf } from '../../domain/countries';
@@ -14,6 +15,10 @@ interface Props {
 export function TemplateChoice({ profile, legalBasis, onChange }: Props) {
   const { country, region, addressee } = letterChoiceOf(profile);
 
+  const [opened] = useState({ addressee, recipientName: profile.recipientName });
+  const mayBeWrong =
+    addressee !== opened.addressee && profile.recipientName === opened.recipientName;
+
   return (
     <>
       <CountryFields profile={profile} onChange={onChange} />
@@ -23,14 +28,25 @@ export function TemplateChoice({ profile, legalBasis, onChange }: Props) {
         value={addressee}
         onChange={next => onChange(addresseeFields(next))}
       />
+      <Text weight="medium">
+        <Caption size="body">Addressed to </Caption>
+        {profile.recipientName}
+      </Text>
+      {mayBeWrong && (
+        <Caption role="alert" color="nearText">
+          Is that still the right recipient? Edit profile changes the name and address.
+        </Caption>
+      )}
       {legalBasis ? (
-        <Tile stripe="accent">
-          <Fill>
-            <Caption>Legal basis</Caption>
-            <Text weight="semibold">{legalBasis.title}</Text>
-            <Caption>{legalBasis.caveat} This is not legal advice.</Caption>
-          </Fill>
-        </Tile>
+        <>
+          <Tile stripe="accent">
+            <Fill>
+              <Caption>Legal basis</Caption>
+              <Text weight="semibold">{legalBasis.title}</Text>
+            </Fill>
+          </Tile>
+          <Caption>{legalBasis.caveat} This is not legal advice.</Caption>
+        </>
       ) : (
         <NoticeCard title="Choose your state" body="The letter refers to your state’s law." />
       )}

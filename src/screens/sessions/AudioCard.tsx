@@ -19,7 +19,7 @@ export function AudioCard({ session }: { session: CountedSession }) {
   }
 
   const action = {
-    label: 'Keep only the clips',
+    label: session.clipsOnly ? 'Free the rest' : 'Keep only the clips',
     disabled: progress !== null,
     onPress: () =>
       ask({
@@ -39,8 +39,7 @@ export function AudioCard({ session }: { session: CountedSession }) {
         <Caption>
           {session.clipsOnly ? 'Only the clips are kept. They take' : 'The whole recording takes'}{' '}
           {formatBytes(audioBytes)}.
-          {spareBytes > 0 &&
-            ` You can free ${formatBytes(spareBytes)} and keep every incident’s clip.`}
+          {spareBytes > 0 && ` You can free ${formatBytes(spareBytes)} that no incident uses.`}
         </Caption>
       ) : (
         <Progress label="Copying the clips" share={progress} />

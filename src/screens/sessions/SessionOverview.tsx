@@ -10,7 +10,7 @@ import {
 import { totalsOf } from '../../documents';
 import { NOTICES } from '../../domain/notices';
 import { quietSpansOf } from '../../domain/quietHours';
-import { MINUTE_MS, periodOf } from '../../domain/time';
+import { MINUTE_MS, periodOf, shownEndOf } from '../../domain/time';
 import { useQuery, useRuntime, useStore } from '../../hooks';
 import type { Incident, Session } from '../../types';
 import { useSessionGraph } from '../common/useSessionGraph';
@@ -46,7 +46,7 @@ export function SessionOverview({ session }: { session: Session }) {
         ]}
       />
       <Card
-        title={`${formatTime(startedAt)} – ${endedAt ? formatTime(endedAt) : 'still recording'}`}
+        title={`${formatTime(startedAt)} – ${endedAt ? formatTime(shownEndOf({ startedAt, endedAt })) : 'still recording'}`}
         summary={formatDuration(durationMs)}
       >
         <LevelGraph

@@ -1,7 +1,7 @@
 import { Tag, Caption, Fill, Icon, Row, Text, Tile } from '../../components/ui';
 import type { CountedSession } from '../../db/sessions';
 import { countOf, formatBytes, formatClock, formatDay, formatDuration } from '../../domain/format';
-import { dayOf } from '../../domain/time';
+import { dayOf, shownEndOf } from '../../domain/time';
 import type { ColorRole } from '../../theme';
 import type { Day, SessionState } from '../../types';
 
@@ -30,7 +30,8 @@ export function SessionRow({ session, today, onPress }: Props) {
           )}
         </Row>
         <Caption>
-          {formatClock(startedAt)} – {endedAt ? formatClock(endedAt) : 'now'} ·{' '}
+          {formatClock(startedAt)} –{' '}
+          {endedAt ? formatClock(shownEndOf({ startedAt, endedAt })) : 'now'} ·{' '}
           {formatDuration(session.durationMs)}
         </Caption>
         <Caption>

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { attempt, Button, EmptyState, IconButton, showToast } from '../../components/ui';
 import { countOf, formatBytes, formatDayAndClock, formatThreshold } from '../../domain/format';
 import { useIsMonitoring, useQuery, useRuntime } from '../../hooks';
+import type { Session } from '../../types';
 import { DeletedPage } from '../common/DeletedPage';
 import { IncidentList } from '../common/IncidentList';
 import { StackPage } from '../common/StackPage';
@@ -9,6 +10,19 @@ import { useConfirm } from '../common/useConfirm';
 import type { ScreenProps } from '../routes';
 import { AudioCard } from './AudioCard';
 import { SessionOverview } from './SessionOverview';
+
+function NoIncidents(session: Session) {
+  const { peakDb, thresholdDb, minDurationSec, repeatedBursts } = session;
+  const threshold = formatThreshold(session);
+  const forShortSounds = repeatedBursts
+    ? 'shorten the minimum duration in Settings'
+    : 'switch on “Also log barking, footsteps and banging” before you start';
+  const help =
+    (peakDb ?? 0) < thresholdDb
+      ? `Nothing reached ${threshold}. If noise did bother you, lower the threshold in Settings.`
+      : `Nothing stayed above ${threshold} for ${minDurationSec}\u00a0s without a break. To log short sounds, ${forShortSounds}.`;
+  return <EmptyState icon="moon" title="No incidents" help={help} />;
+}
 
 export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
   const { id } = route.params;
@@ -54,13 +68,7 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
       <IncidentList
         filter={filter}
         onPress={incidentId => navigation.navigate('Incident', { id: incidentId })}
-        empty={
-          <EmptyState
-            icon="moon"
-            title="No incidents"
-            help={`The threshold was ${formatThreshold(session)}, held for ${session.minDurationSec} s.`}
-          />
-        }
+        empty={<NoIncidents {...session} />}
         header={
           <>
             <SessionOverview session={session} />

@@ -130,6 +130,13 @@ export function createMonitoring(
       );
     },
     stop,
+    /** The resident's own stop, from the Meter or the notification. */
+    async stopAndSave() {
+      const session = await stop();
+      if (session?.endReason === 'stopped') {
+        stores.shell.setState({ savedSessionId: session.id });
+      }
+    },
     /** Stops, and lets no session start until the task is done. */
     whileStopped: (task: () => Promise<void>) => inTurn(() => end('stopped').then(task)),
     /** False when an incident is being logged already. */
