@@ -1,7 +1,11 @@
 import { reportBucketMs } from '../documents';
+import { bucketMsFor } from '../domain/plot';
 import { stamp } from '../domain/time';
 import type { Evidence, ReportEvidence, Selection } from '../types';
 import type { Core } from './core';
+
+/** With fewer, one bang would draw a short session among long ones as loud throughout. */
+const MIN_SESSION_POINTS = 8;
 
 /** Reading sessions back to back would freeze the screen, and hold up a running session's buffers. */
 const letOthersRun = () => new Promise<void>(resolve => setTimeout(resolve, 0));
@@ -31,7 +35,8 @@ export const createEvidence = ({ device, db, stores }: Core) => ({
     const levels: ReportEvidence['levels'] = {};
     for (const [index, { id, durationMs }] of evidence.sessions.entries()) {
       await letOthersRun();
-      levels[id] = db.samples.maxima(id, { startMs: 0, endMs: durationMs }, bucketMs);
+      const ownBucketMs = Math.min(bucketMs, bucketMsFor(durationMs, MIN_SESSION_POINTS));
+      levels[id] = db.samples.maxima(id, { startMs: 0, endMs: durationMs }, ownBucketMs);
       onProgress?.((index + 1) / evidence.sessions.length);
     }
     const { model, appVersion } = device.info;

@@ -16,6 +16,6 @@ export const ValuePill = ({ text, icon }: { text: string; icon?: IconName }) => 
 );
 
 const styles = StyleSheet.create({
-  snug: { columnGap: 6, paddingRight: 10 },
+  snug: { columnGap: 6, paddingHorizontal: 13 },
   text: { flexGrow: 1 },
 });

@@ -38,8 +38,10 @@ export function traceOf(strip: Strip, evidence: ReportEvidence) {
   if (samples.length === 0) {
     return [];
   }
-  const shown = frame.width < SLIVER_WIDTH ? [loudestOf(samples)] : samples;
-  const { line, area } = plot.trace(spreadOver(shown, strip));
+  const bar = () => [strip.startMs, strip.endMs].map(t => ({ ...loudestOf(samples), t }));
+  const { line, area } = plot.trace(
+    frame.width < SLIVER_WIDTH ? bar() : spreadOver(samples, strip),
+  );
   return [
     shape('path', { d: area, fill: LEVEL_FILL }),
     ...incidents

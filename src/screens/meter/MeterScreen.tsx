@@ -27,9 +27,6 @@ export function MeterScreen() {
         <Notices />
         <Readout />
         <LiveFigures />
-        <Card title="Last 60 seconds">
-          <LiveGraph />
-        </Card>
         {isMonitoring && !nightTipsSeen && (
           <NoticeCard
             edge="accent"
@@ -41,6 +38,9 @@ export function MeterScreen() {
             ]}
           />
         )}
+        <Card title="Last 60 seconds">
+          <LiveGraph />
+        </Card>
         {!calibrated && !isMonitoring && (
           <Row spread>
             <Caption>This phone is not calibrated yet.</Caption>

@@ -29,7 +29,7 @@ export function Readout() {
       <Tag
         large
         {...status}
-        icon={logging ? 'record-vinyl' : status.icon}
+        icon={logging ? 'circle-dot' : status.icon}
         label={status.label + logging}
       />
       <Row
