@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { bucketMsFor, SCREEN_GRAPH_POINTS, spreadOver } from '../../domain/plot';
-import { periodOf, timeWithin } from '../../domain/time';
+import { periodOf, secondsOf, timeWithin } from '../../domain/time';
 import { useRuntime } from '../../hooks';
 import type { Session, Span, Timestamp } from '../../types';
 
@@ -17,8 +17,9 @@ export function useSessionGraph(
     const maxima = db.samples.maxima(id, time, bucketMsFor(endMs - startMs, SCREEN_GRAPH_POINTS));
     return { time, samples: spreadOver(maxima, time) };
   }, [db, id, startMs, endMs]);
-  const timeLabels = [startMs, (startMs + endMs) / 2, endMs].map(ms =>
-    formatTime(timeWithin(periodOf(session), ms)),
+  const shownMs = secondsOf(endMs - startMs) * 1000;
+  const timeLabels = [0, shownMs / 2, shownMs].map(ms =>
+    formatTime(timeWithin(periodOf(session), startMs + ms)),
   );
 
   return { ...levels, timeLabels, thresholdDb };
