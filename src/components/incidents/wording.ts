@@ -18,6 +18,8 @@ export const NOISE_TYPE_OPTIONS = Object.entries(NOISE_TYPES).map(([value, look]
   ...look,
 })) as Option<NoiseType>[];
 
+const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
+
 /** Keeps intermittent noise from passing as continuous. Null for a single burst. */
 export const describeBursts = ({ bursts, loudMs }: Incident) =>
-  bursts > 1 ? `${countOf(bursts, 'burst')}, loud for ${formatDuration(loudMs)}` : null;
+  bursts > 1 ? `${countOf(bursts, 'burst')}, loud for ${unbroken(formatDuration(loudMs))}` : null;
