@@ -1,12 +1,12 @@
 /** What each part of src/ may import besides itself. */
-const ENGINE = ['types', 'domain', 'documents', 'db', 'store', 'services', 'runtime'];
+const ENGINE = ['types', 'domain', 'documents', 'database', 'store', 'services', 'runtime'];
 const LAYERS = {
   types: [],
   domain: ['types'],
   documents: ['types', 'domain'],
-  db: ['types', 'domain'],
+  database: ['types', 'domain'],
   store: ['types', 'domain'],
-  services: ['types', 'domain', 'documents', 'db', 'store'],
+  services: ['types', 'domain', 'documents', 'database', 'store'],
   runtime: ENGINE,
   native: ['types', 'domain'],
   theme: ['types', 'domain'],

@@ -6,7 +6,7 @@ import { Toasts } from './components/ui';
 import { DateWheelContext, RuntimeContext, useStore } from './hooks';
 import { AppNavigation } from './navigation/AppNavigation';
 import type { Runtime } from './runtime';
-import { LaunchFailure } from './screens/onboarding/LaunchFailure';
+import { LaunchFailure } from './screens/storage/LaunchFailure';
 import { SchemeContext } from './theme';
 import type { ColorScheme, DateWheelProps } from './types';
 

@@ -1,4 +1,4 @@
-import { shiftDay, wallDateOf } from '../../src/domain/time';
+import { shiftDay, wallDateOf } from '../../src/domain/time/timestamps';
 import type { Day, EndReason } from '../../src/types';
 import { disturbanceLevels, PATTERNS, readsIn, type Source } from './levels';
 import type { Random } from './random';

@@ -1,4 +1,4 @@
-import { READ_MS } from '../../src/domain/audio';
+import { READ_MS } from '../../src/domain/audio/pcm';
 import type { Random } from './random';
 
 export const readsIn = (seconds: number) => Math.round((seconds * 1000) / READ_MS);

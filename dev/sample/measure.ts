@@ -1,6 +1,6 @@
-import { READ_MS } from '../../src/domain/audio';
-import { createDetector } from '../../src/domain/detector';
-import { createLevelStats } from '../../src/domain/levelStats';
+import { READ_MS } from '../../src/domain/audio/pcm';
+import { createDetector } from '../../src/domain/metering/detector';
+import { createLevelStats } from '../../src/domain/metering/levelStats';
 import type { Detection, Settings, Span } from '../../src/types';
 import type { SessionPlan } from './diary';
 import { readsIn, roomLevels } from './levels';

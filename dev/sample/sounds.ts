@@ -1,5 +1,5 @@
-import { READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio';
-import { WAV_HEADER_BYTES, wavHeader } from '../../src/domain/wav';
+import { READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio/pcm';
+import { WAV_HEADER_BYTES, wavHeader } from '../../src/domain/audio/wav';
 import { createRandom } from './random';
 
 const LOOP_READS = 16;

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { SAMPLE_RATE } from '../../src/domain/audio';
-import { readWavLayout } from '../../src/domain/wav';
+import { SAMPLE_RATE } from '../../src/domain/audio/pcm';
+import { readWavLayout } from '../../src/domain/audio/wav';
 import { startRuntime } from '../../src/runtime';
 import { createHeadlessDevice } from '../standIns/headlessDevice';
 

@@ -7,8 +7,8 @@ import {
   buildReport,
   draftLetter,
 } from '../../src/documents';
-import { COUNTRY_CODES } from '../../src/domain/countries';
-import { lastDays } from '../../src/domain/time';
+import { COUNTRY_CODES } from '../../src/domain/profile/countries';
+import { lastDays } from '../../src/domain/time/timestamps';
 import { startRuntime } from '../../src/runtime';
 import type { Country } from '../../src/types';
 import { latestMorning, SAMPLE_NIGHTS, seedSample } from '../sample';

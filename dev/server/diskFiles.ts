@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 import { appendFile, mkdir, open, rm, statfs, writeFile } from 'node:fs/promises';
-import { FOLDERS } from '../../src/domain/folders';
+import { FOLDERS } from '../../src/domain/storage/folders';
 import type { Files } from '../../src/types';
 import { fileInStore, Refusal } from './guards';
 

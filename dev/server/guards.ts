@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
-import { FOLDERS } from '../../src/domain/folders';
+import { FOLDERS } from '../../src/domain/storage/folders';
 
 export class Refusal extends Error {
   status: number;

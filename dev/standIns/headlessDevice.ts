@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 import { version } from '../../package.json';
-import { systemClock } from '../../src/domain/time';
+import { systemClock } from '../../src/domain/time/timestamps';
 import type { Capture, Device } from '../../src/types';
 import { createMemoryFiles } from './memoryFiles';
 import { connectSqlJs } from './sqlJs';

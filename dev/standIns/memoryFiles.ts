@@ -1,5 +1,5 @@
 import { posix } from 'node:path';
-import { FOLDERS } from '../../src/domain/folders';
+import { FOLDERS } from '../../src/domain/storage/folders';
 import type { Files } from '../../src/types';
 
 interface MemoryFiles extends Files {

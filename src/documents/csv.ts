@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { lengthOf } from '../domain/spans';
-import { secondsOf, shownEndOf } from '../domain/time';
+import { lengthOf } from '../domain/time/spans';
+import { secondsOf, shownEndOf } from '../domain/time/timestamps';
 import type { Evidence, Incident, Timestamp } from '../types';
 import { fileNameOf } from './fileName';
 

@@ -1,8 +1,8 @@
-import { formatClockSeconds, formatDuration } from '../domain/format';
-import { UNITS } from '../domain/level';
-import { quietMsOf } from '../domain/quietHours';
-import { lengthOf } from '../domain/spans';
-import { shownEndOf } from '../domain/time';
+import { formatClockSeconds, formatDuration } from '../domain/text/format';
+import { UNITS } from '../domain/metering/level';
+import { quietMsOf } from '../domain/hours/quietHours';
+import { lengthOf } from '../domain/time/spans';
+import { shownEndOf } from '../domain/time/timestamps';
 import type { Evidence, Incident } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';

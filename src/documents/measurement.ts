@@ -1,5 +1,5 @@
-import { formatClockSeconds } from '../domain/format';
-import { periodOf, shownEndOf } from '../domain/time';
+import { formatClockSeconds } from '../domain/text/format';
+import { periodOf, shownEndOf } from '../domain/time/timestamps';
 import type { QuietWindow, Session, Timestamp } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';
@@ -8,7 +8,7 @@ import { type Block, heading, keptWithNext, paragraph, space } from './paper/blo
 import type { Sheet } from './paper/sheet';
 import { FONTS } from './paper/styles';
 import { table } from './paper/table';
-import { runsOf } from './grouping';
+import { runsOf } from '../domain/lists/grouping';
 
 /** The reference-only disclaimer, with every calibration offset used. */
 export function disclaimerOf(sessions: Session[], { words, difference, list, plural }: Locale) {

@@ -1,6 +1,6 @@
-import { quietMsOf } from '../domain/quietHours';
-import { lengthOf } from '../domain/spans';
-import { dayOf, secondsOf } from '../domain/time';
+import { quietMsOf } from '../domain/hours/quietHours';
+import { lengthOf } from '../domain/time/spans';
+import { dayOf, secondsOf } from '../domain/time/timestamps';
 import type { Evidence, Incident, QuietWindow } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';

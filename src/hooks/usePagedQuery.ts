@@ -1,5 +1,5 @@
 import { type DependencyList, useState } from 'react';
-import type { Database } from '../db';
+import type { Database } from '../database';
 import { useQuery } from './useQuery';
 
 const PAGE_SIZE = 50;

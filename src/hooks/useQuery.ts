@@ -1,5 +1,5 @@
 import { type DependencyList, useMemo } from 'react';
-import type { Database } from '../db';
+import type { Database } from '../database';
 import { useRuntime } from './useRuntime';
 import { useStore } from './useStore';
 

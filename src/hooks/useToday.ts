@@ -1,4 +1,4 @@
-import { dayOf, stamp } from '../domain/time';
+import { dayOf, stamp } from '../domain/time/timestamps';
 import { useRuntime } from './useRuntime';
 import { useStore } from './useStore';
 

@@ -1,6 +1,6 @@
 import { getFreeDiskStorage } from 'react-native-device-info';
 import * as fs from 'react-native-fs';
-import { FOLDERS } from '../domain/folders';
+import { FOLDERS } from '../domain/storage/folders';
 import type { Files } from '../types';
 import { absolutePathOf } from './paths';
 

@@ -1,4 +1,4 @@
-import { systemClock } from '../domain/time';
+import { systemClock } from '../domain/time/timestamps';
 import type { Device } from '../types';
 import { openDatabase } from './database';
 import { info } from './deviceInfo';

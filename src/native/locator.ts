@@ -1,5 +1,5 @@
 import Geolocation, { type GeoPosition } from 'react-native-geolocation-service';
-import { MINUTE_MS } from '../domain/time';
+import { MINUTE_MS } from '../domain/time/timestamps';
 import type { Locator } from '../types';
 
 /** A monitoring phone lies still, and a new fix indoors often takes too long. */

@@ -1,5 +1,5 @@
 import AudioRecord from 'react-native-audio-record';
-import { BYTES_PER_SAMPLE, SAMPLE_RATE } from '../domain/audio';
+import { BYTES_PER_SAMPLE, SAMPLE_RATE } from '../domain/audio/pcm';
 import type { Microphone } from '../types';
 import { APP_FOLDER } from './paths';
 

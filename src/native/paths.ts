@@ -1,5 +1,5 @@
 import { CachesDirectoryPath, DocumentDirectoryPath } from 'react-native-fs';
-import { FOLDERS } from '../domain/folders';
+import { FOLDERS } from '../domain/storage/folders';
 
 /**
  * Holds the database, audio and exports, inside the documents directory.

@@ -1,6 +1,6 @@
 import { moveFile, read, stat, unlink } from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
-import { MINUTE_MS } from '../domain/time';
+import { MINUTE_MS } from '../domain/time/timestamps';
 import type { PdfPrinter, PrintJob } from '../types';
 import { absolutePathOf } from './paths';
 

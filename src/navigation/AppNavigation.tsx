@@ -5,11 +5,11 @@ import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
 import { IncidentScreen } from '../screens/incidents/IncidentScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
-import { LetterScreen } from '../screens/reports/LetterScreen';
+import { LetterScreen } from '../screens/letter/LetterScreen';
 import type { Routes } from '../screens/routes';
 import { SessionScreen } from '../screens/sessions/SessionScreen';
 import { NightTipsScreen } from '../screens/settings/NightTipsScreen';
-import { QuietHoursScreen } from '../screens/settings/QuietHoursScreen';
+import { QuietHoursScreen } from '../screens/hours/QuietHoursScreen';
 import { usePalette } from '../theme';
 import { Tabs } from './Tabs';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { showToast } from '../components/ui';
-import { countOf, formatDuration } from '../domain/format';
+import { countOf, formatDuration } from '../domain/text/format';
 import { useRuntime } from '../hooks';
 import { useAppNavigation } from '../screens/routes';
 

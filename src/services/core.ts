@@ -1,4 +1,4 @@
-import type { Database } from '../db';
+import type { Database } from '../database';
 import type { Stores } from '../store';
 import type { Device } from '../types';
 

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { READ_MS } from '../domain/audio';
-import { NO_FIGURES } from '../domain/levelStats';
+import { READ_MS } from '../domain/audio/pcm';
+import { NO_FIGURES } from '../domain/metering/levelStats';
 import type { LevelFigures, LevelSample, Span } from '../types';
 
 export const LIVE_GRAPH_MS = 60_000;

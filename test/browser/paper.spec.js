@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { extractText } from 'unpdf';
 import { buildReport } from '../../src/documents';
-import { COUNTRY_CODES, letterChoiceOf } from '../../src/domain/countries';
+import { COUNTRY_CODES, letterChoiceOf } from '../../src/domain/profile/countries';
 import { letterFor, nightsOfNoise } from '../documents/evidence';
 import { fullProfile } from '../documents/profiles';
 

@@ -1,6 +1,12 @@
 import { buildLetter, draftLetter, reportBucketMs } from '../../src/documents';
-import { everyDay, isInQuietHours } from '../../src/domain/quietHours';
-import { HOUR_MS, lastDays, periodOf, shiftDay, timeWithin } from '../../src/domain/time';
+import { everyDay, isInQuietHours } from '../../src/domain/hours/quietHours';
+import {
+  HOUR_MS,
+  lastDays,
+  periodOf,
+  shiftDay,
+  timeWithin,
+} from '../../src/domain/time/timestamps';
 import { fullProfile } from './profiles';
 
 const TODAY = '2027-01-07';

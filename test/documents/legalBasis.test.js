@@ -1,5 +1,5 @@
 import { addresseesOf, allLetterChoices, draftLetter, regionsOf } from '../../src/documents';
-import { HOUR_MS } from '../../src/domain/time';
+import { HOUR_MS } from '../../src/domain/time/timestamps';
 import { evidenceOf, incidentIn, nightsOfNoise, sessionAt } from './evidence';
 
 const CITATION = /§|\bAct\b|\bCode\b|\bart\.|\bsections? \d|ILCS|\bch\.|statutory nuisance/;

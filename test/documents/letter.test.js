@@ -1,6 +1,6 @@
 import { allLetterChoices, draftLetter } from '../../src/documents';
-import { COUNTRY_CODES, letterChoiceOf } from '../../src/domain/countries';
-import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
+import { COUNTRY_CODES, letterChoiceOf } from '../../src/domain/profile/countries';
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/timestamps';
 import { evidenceOf, incidentIn, letterFor, nightsOfNoise, sessionAt } from './evidence';
 import { bareProfile, fullProfile, TYPED_FIELDS } from './profiles';
 import { BROKEN_TEXT, incidentRowsOf, pagesOf, textOf } from './reading';

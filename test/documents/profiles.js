@@ -1,4 +1,4 @@
-import { emptyProfile } from '../../src/domain/defaults';
+import { emptyProfile } from '../../src/domain/settings/defaults';
 
 export const TYPED_FIELDS = [
   'fullName',

@@ -1,7 +1,7 @@
 import { buildCsv, buildReport, reportBucketMs } from '../../src/documents';
-import { COUNTRY_CODES, letterChoiceOf } from '../../src/domain/countries';
-import { emptyProfile } from '../../src/domain/defaults';
-import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
+import { COUNTRY_CODES, letterChoiceOf } from '../../src/domain/profile/countries';
+import { emptyProfile } from '../../src/domain/settings/defaults';
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/timestamps';
 import { evidenceOf, incidentIn, letterFor, nightsOfNoise, sessionAt } from './evidence';
 import { BROKEN_TEXT, incidentRowsOf, pagesOf, rowsOf, textOf } from './reading';
 

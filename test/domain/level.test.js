@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { displayedLevel, zoneOf } from '../../src/domain/level';
-import { createLevelStats } from '../../src/domain/levelStats';
-import { createReadCutter } from '../../src/domain/reads';
+import { displayedLevel, zoneOf } from '../../src/domain/metering/level';
+import { createLevelStats } from '../../src/domain/metering/levelStats';
+import { createReadCutter } from '../../src/domain/metering/reads';
 import { script, sine, toneAt } from '../fakes/signals';
 
 function levelsOf(pcm, { weighting = 'flat', correctionDb = 0 } = {}) {

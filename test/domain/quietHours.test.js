@@ -1,5 +1,5 @@
-import { everyDay, isInQuietHours, quietMsOf } from '../../src/domain/quietHours';
-import { HOUR_MS, timeWithin } from '../../src/domain/time';
+import { everyDay, isInQuietHours, quietMsOf } from '../../src/domain/hours/quietHours';
+import { HOUR_MS, timeWithin } from '../../src/domain/time/timestamps';
 
 const NIGHTS = everyDay({ start: '22:00', end: '06:00' });
 const only = (weekday, start = '22:00', end = '06:00') => [{ weekday, start, end }];

@@ -1,4 +1,4 @@
-import { fitNote, noteLength, parseLevel, tidyText } from '../../src/domain/typedText';
+import { fitNote, noteLength, parseLevel, tidyText } from '../../src/domain/text/typedText';
 
 test.each(['62.5', '62,5', ' 62,50 ', '62.5dB', '62,5\u00a0dB(A)', '62.5 dba', '６２．５'])(
   '%j is 62.5',

@@ -1,4 +1,4 @@
-import { READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio';
+import { READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio/pcm';
 
 export const QUIET_DB = 35;
 

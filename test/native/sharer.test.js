@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import Share from 'react-native-share';
-import { FOLDERS } from '../../src/domain/folders';
+import { FOLDERS } from '../../src/domain/storage/folders';
 import { sharer } from '../../src/native/sharer';
 
 jest.mock('react-native-fs', () => ({

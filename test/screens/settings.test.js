@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { DEFAULT_SETTINGS } from '../../src/domain/defaults';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings/defaults';
 import {
   choose,
   flip,

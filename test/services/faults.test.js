@@ -1,4 +1,4 @@
-import { NOTICES } from '../../src/domain/notices';
+import { NOTICES } from '../../src/domain/sessions/notices';
 import { createPhone, noticesOf, record, startMonitoring } from '../fakes/phone';
 import { pcmOf, script } from '../fakes/signals';
 import { msIn } from '../fakes/wavBytes';

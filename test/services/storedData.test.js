@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { migrate } from '../../src/db/migrations';
+import { migrate } from '../../src/database/migrations';
 import { createPhone, record, startMonitoring } from '../fakes/phone';
 
 const countIn = (phone, table) => phone.sql.execute(`SELECT count(*) AS n FROM ${table}`)[0].n;

@@ -1,6 +1,6 @@
 import { format } from 'date-fns';
 import { useEffect, useState } from 'react';
-import { formatTimer } from '../../../src/domain/format';
+import { formatTimer } from '../../../src/domain/text/format';
 import type { NotificationAction } from '../../../src/types';
 import { type PostedMessage, usePhone } from '../phoneState';
 import { Icon } from './Icon';

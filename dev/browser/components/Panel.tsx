@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { READ_MS } from '../../../src/domain/audio';
+import { READ_MS } from '../../../src/domain/audio/pcm';
 import type { NotificationAction } from '../../../src/types';
 import { type SoundRead, synthesise } from '../../sample/sounds';
 import type { BrowserMicrophone } from '../device/microphone';

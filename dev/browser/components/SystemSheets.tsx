@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
-import { formatBytes } from '../../../src/domain/format';
+import { formatBytes } from '../../../src/domain/text/format';
 import { type SharedFile, usePhone } from '../phoneState';
 import { Icon } from './Icon';
 import { PermissionSwitches } from './PermissionSwitches';

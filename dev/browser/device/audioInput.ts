@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '../../../src/domain/audio';
+import { SAMPLE_RATE } from '../../../src/domain/audio/pcm';
 import workletUrl from './pcmTap.worklet.js?url';
 
 const UNPROCESSED = { autoGainControl: false, echoCancellation: false, noiseSuppression: false };

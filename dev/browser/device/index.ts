@@ -1,5 +1,5 @@
 import { version } from '../../../package.json';
-import { systemClock } from '../../../src/domain/time';
+import { systemClock } from '../../../src/domain/time/timestamps';
 import type { Device, Files } from '../../../src/types';
 import { usePhone } from '../phoneState';
 import { openDatabase } from './database';

@@ -1,4 +1,4 @@
-import { wavHeader } from '../../../src/domain/wav';
+import { wavHeader } from '../../../src/domain/audio/wav';
 import type { Capture, CaptureFault, Files } from '../../../src/types';
 import { usePhone } from '../phoneState';
 import { openAudioInput } from './audioInput';

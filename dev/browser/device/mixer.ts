@@ -1,5 +1,5 @@
-import { READ_SAMPLES } from '../../../src/domain/audio';
-import { clamp } from '../../../src/domain/level';
+import { READ_SAMPLES } from '../../../src/domain/audio/pcm';
+import { clamp } from '../../../src/domain/metering/level';
 
 /** Adds test sounds to the microphone's stream. */
 export function createMixer() {

@@ -1,6 +1,6 @@
-import { formatClock, formatDb, formatDuration, formatLevel } from '../../domain/format';
-import { UNITS } from '../../domain/level';
-import { lengthOf } from '../../domain/spans';
+import { formatClock, formatDb, formatDuration, formatLevel } from '../../domain/text/format';
+import { UNITS } from '../../domain/metering/level';
+import { lengthOf } from '../../domain/time/spans';
 import type { Incident } from '../../types';
 import { Tag, Caption, Fill, Icon, Row, Text, Tick, Tile } from '../ui';
 import { describeBursts, NOISE_TYPES } from './wording';

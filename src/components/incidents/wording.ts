@@ -1,4 +1,4 @@
-import { countOf, formatDuration } from '../../domain/format';
+import { countOf, formatDuration } from '../../domain/text/format';
 import type { Incident, NoiseType } from '../../types';
 import type { IconName, Option } from '../ui';
 

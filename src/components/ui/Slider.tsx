@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
-import type { Limits } from '../../domain/defaults';
+import type { Limits } from '../../domain/settings/defaults';
 import { TOUCH_SIZE, usePalette } from '../../theme';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Limits } from '../../domain/defaults';
+import type { Limits } from '../../domain/settings/defaults';
 import { SPACE } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';

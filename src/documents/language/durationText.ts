@@ -1,4 +1,4 @@
-import { secondsOf } from '../../domain/time';
+import { secondsOf } from '../../domain/time/timestamps';
 import { fill } from './fill';
 import type { Locale } from './locale';
 

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import { formatDb, formatLevel, formatOffset } from '../../domain/format';
-import { wallDateOf } from '../../domain/time';
+import { formatDb, formatLevel, formatOffset } from '../../domain/text/format';
+import { wallDateOf } from '../../domain/time/timestamps';
 import type { Country, DateRange, Day, Timestamp, Weighting } from '../../types';
 import { CONVENTIONS } from './conventions';
 import { fill, type Values } from './fill';

@@ -1,7 +1,7 @@
-import { type Hours, uniformHours, WEEKDAYS } from '../../domain/quietHours';
-import { shiftDay } from '../../domain/time';
+import { type Hours, uniformHours, WEEKDAYS } from '../../domain/hours/quietHours';
+import { shiftDay } from '../../domain/time/timestamps';
 import type { QuietWindow } from '../../types';
-import { runsOf } from '../grouping';
+import { runsOf } from '../../domain/lists/grouping';
 import { fill } from './fill';
 import type { Locale } from './locale';
 

@@ -1,4 +1,4 @@
-import { dayOf, shiftDay } from '../../domain/time';
+import { dayOf, shiftDay } from '../../domain/time/timestamps';
 import type { Evidence, LetterChoice } from '../../types';
 import { fill } from '../language/fill';
 import { type Locale, localeOf } from '../language/locale';

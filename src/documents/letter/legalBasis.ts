@@ -1,4 +1,4 @@
-import { everyDay, quietMsOf } from '../../domain/quietHours';
+import { everyDay, quietMsOf } from '../../domain/hours/quietHours';
 import type { Incident, LetterChoice } from '../../types';
 import { fill } from '../language/fill';
 import { localeOf } from '../language/locale';

@@ -1,4 +1,4 @@
-import { uniformHours } from '../../domain/quietHours';
+import { uniformHours } from '../../domain/hours/quietHours';
 import type { Evidence, Incident } from '../../types';
 import { durationText } from '../language/durationText';
 import { fill } from '../language/fill';

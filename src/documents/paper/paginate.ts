@@ -1,4 +1,4 @@
-import { runsOf } from '../grouping';
+import { runsOf } from '../../domain/lists/grouping';
 import { type Block, joined, type Piece } from './blocks';
 
 interface Placed extends Piece {

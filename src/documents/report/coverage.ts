@@ -1,4 +1,4 @@
-import { mergeSpans, totalLength } from '../../domain/spans';
+import { mergeSpans, totalLength } from '../../domain/time/spans';
 import {
   clockPartsOf,
   DAY_MS,
@@ -7,7 +7,7 @@ import {
   periodOf,
   timeWithin,
   wallMsOf,
-} from '../../domain/time';
+} from '../../domain/time/timestamps';
 import type { DateRange, Evidence, Session, Span } from '../../types';
 
 export const dayCountOf = ({ from, to }: DateRange) => (wallMsOf(to) - wallMsOf(from)) / DAY_MS + 1;

@@ -1,7 +1,7 @@
-import { formatDuration } from '../../domain/format';
-import { DAY_MS, dayOf, shiftDay } from '../../domain/time';
+import { formatDuration } from '../../domain/text/format';
+import { DAY_MS, dayOf, shiftDay } from '../../domain/time/timestamps';
 import type { Evidence } from '../../types';
-import { groupedBy } from '../grouping';
+import { groupedBy } from '../../domain/lists/grouping';
 import { type Block, heading, keptWithNext, paragraph } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';

@@ -1,5 +1,5 @@
-import { formatDuration } from '../../domain/format';
-import { secondsOf } from '../../domain/time';
+import { formatDuration } from '../../domain/text/format';
+import { secondsOf } from '../../domain/time/timestamps';
 import type { Evidence } from '../../types';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';

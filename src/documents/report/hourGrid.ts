@@ -1,6 +1,6 @@
-import { formatDuration } from '../../domain/format';
-import type { Frame } from '../../domain/plot';
-import { WEEKDAYS } from '../../domain/quietHours';
+import { formatDuration } from '../../domain/text/format';
+import type { Frame } from '../../domain/charts/plot';
+import { WEEKDAYS } from '../../domain/hours/quietHours';
 import {
   HOUR_MS,
   MINUTE_MS,
@@ -8,7 +8,7 @@ import {
   shiftDay,
   twoDigits,
   wallDateOf,
-} from '../../domain/time';
+} from '../../domain/time/timestamps';
 import type { Evidence } from '../../types';
 import type { Locale } from '../language/locale';
 import { type Block, heading } from '../paper/blocks';

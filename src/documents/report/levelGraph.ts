@@ -1,9 +1,9 @@
-import { createPlot, type Frame, type LevelScale, levelScaleOf } from '../../domain/plot';
-import { quietSpansOf } from '../../domain/quietHours';
-import { lengthOf, totalLength } from '../../domain/spans';
-import { periodOf } from '../../domain/time';
+import { createPlot, type Frame, type LevelScale, levelScaleOf } from '../../domain/charts/plot';
+import { quietSpansOf } from '../../domain/hours/quietHours';
+import { lengthOf, totalLength } from '../../domain/time/spans';
+import { periodOf } from '../../domain/time/timestamps';
 import type { ReportEvidence } from '../../types';
-import { runsOf } from '../grouping';
+import { runsOf } from '../../domain/lists/grouping';
 import type { Sheet } from '../paper/sheet';
 import { INK } from '../paper/styles';
 import { dayCountOf } from './coverage';

@@ -1,6 +1,6 @@
-import { type Frame, spreadOver } from '../../domain/plot';
+import { type Frame, spreadOver } from '../../domain/charts/plot';
 import type { LevelSample, ReportEvidence, Span } from '../../types';
-import { runsOf } from '../grouping';
+import { runsOf } from '../../domain/lists/grouping';
 import { INK } from '../paper/styles';
 import type { Stretch } from './stretches';
 import { box, shape } from './svg';

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '../../domain/defaults';
+import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import type { ReportEvidence } from '../../types';
 import { fill } from '../language/fill';
 import { measurementBlocks } from '../measurement';

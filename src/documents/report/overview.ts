@@ -1,4 +1,4 @@
-import { clamp, UNITS } from '../../domain/level';
+import { clamp, UNITS } from '../../domain/metering/level';
 import type { ReportEvidence } from '../../types';
 import { fill } from '../language/fill';
 import { disclaimerOf } from '../measurement';

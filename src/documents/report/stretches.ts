@@ -1,8 +1,8 @@
-import { bucketMsFor } from '../../domain/plot';
-import { totalLength } from '../../domain/spans';
-import { periodOf } from '../../domain/time';
+import { bucketMsFor } from '../../domain/charts/plot';
+import { totalLength } from '../../domain/time/spans';
+import { periodOf } from '../../domain/time/timestamps';
 import type { Evidence, Incident, Session, Span } from '../../types';
-import { groupedBy } from '../grouping';
+import { groupedBy } from '../../domain/lists/grouping';
 import { spansInRange } from './coverage';
 
 /** The part of a session that the graph shows, counted from the session's start. */

@@ -1,4 +1,4 @@
-import type { Frame } from '../../domain/plot';
+import type { Frame } from '../../domain/charts/plot';
 import { solid } from '../paper/blocks';
 import { widthOf } from '../paper/measure';
 import { FONTS, INK, pt } from '../paper/styles';

@@ -1,7 +1,7 @@
-import { formatClock, formatClockSeconds } from '../../domain/format';
-import type { Frame, Plot } from '../../domain/plot';
-import { lengthOf } from '../../domain/spans';
-import { HOUR_MS, MINUTE_MS, periodOf, timeWithin, wallMsOf } from '../../domain/time';
+import { formatClock, formatClockSeconds } from '../../domain/text/format';
+import type { Frame, Plot } from '../../domain/charts/plot';
+import { lengthOf } from '../../domain/time/spans';
+import { HOUR_MS, MINUTE_MS, periodOf, timeWithin, wallMsOf } from '../../domain/time/timestamps';
 import type { Timestamp } from '../../types';
 import { INK } from '../paper/styles';
 import type { Stretch } from './stretches';

@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { Content } from '../../components/layout';
 import { Card, Figures, type PointProps, Points, Stepper } from '../../components/ui';
-import { OFFSET_LIMITS } from '../../domain/defaults';
-import { formatLevel, formatOffset } from '../../domain/format';
-import { displayedLevel } from '../../domain/level';
+import { OFFSET_LIMITS } from '../../domain/settings/defaults';
+import { formatLevel, formatOffset } from '../../domain/text/format';
+import { displayedLevel } from '../../domain/metering/level';
 import { useRuntime, useSettings, useStore } from '../../hooks';
-import { MicrophoneProblem } from '../common/MicrophoneProblem';
-import { StackPage } from '../common/StackPage';
-import { useSaveSettings } from '../common/useSave';
+import { MicrophoneProblem } from '../notices/MicrophoneProblem';
+import { StackPage } from '../pages/StackPage';
+import { useSaveSettings } from '../forms/useSave';
 import { useMeterRules } from '../meter/useMeterRules';
 import { ReferenceCard } from './ReferenceCard';
 

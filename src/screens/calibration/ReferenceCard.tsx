@@ -3,12 +3,16 @@ import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button, Card, Progress, showToast, TextField } from '../../components/ui';
-import { OFFSET_LIMITS } from '../../domain/defaults';
-import { formatDb, formatOffset } from '../../domain/format';
-import { referenceSchema } from '../../domain/formRules';
-import { parseLevel } from '../../domain/typedText';
+import { OFFSET_LIMITS } from '../../domain/settings/defaults';
+import { formatDb, formatOffset } from '../../domain/text/format';
+import { referenceSchema } from '../../domain/profile/formRules';
+import { parseLevel } from '../../domain/text/typedText';
 import { useRuntime, useSettings, useStore } from '../../hooks';
-import { compareWithReference, type Comparison, REFERENCE_MS } from '../../services/calibration';
+import {
+  compareWithReference,
+  type Comparison,
+  REFERENCE_MS,
+} from '../../services/meter/calibration';
 import { useMeterRules } from '../meter/useMeterRules';
 
 export function ReferenceCard({ onOffset }: { onOffset(db: number): Promise<boolean> }) {

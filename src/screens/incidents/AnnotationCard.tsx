@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { NOISE_TYPE_OPTIONS } from '../../components/incidents';
 import { attempt, Card, SelectField, TextField } from '../../components/ui';
-import { fitNote, MAX_NOTE_LENGTH, noteLength } from '../../domain/typedText';
+import { fitNote, MAX_NOTE_LENGTH, noteLength } from '../../domain/text/typedText';
 import { useRuntime } from '../../hooks';
 import type { Incident } from '../../types';
 

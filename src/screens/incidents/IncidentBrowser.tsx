@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Chip, EmptyState, Row } from '../../components/ui';
-import { rangeOf, type RangeChoice } from '../../domain/ranges';
+import { rangeOf, type RangeChoice } from '../../domain/time/ranges';
 import { useQuery, useToday } from '../../hooks';
-import { IncidentList, toggled } from '../common/IncidentList';
-import { RangeFields } from '../common/RangeFields';
+import { IncidentList, toggled } from './IncidentList';
+import { RangeFields } from '../forms/RangeFields';
 import { type ListOpening, useAppNavigation } from '../routes';
 import { DateFilter, SessionFilter } from './filters';
 import { SelectionBar } from './SelectionBar';

@@ -6,9 +6,9 @@ import {
   formatDuration,
   formatOffset,
   formatThreshold,
-} from '../../domain/format';
-import { quietMsOf } from '../../domain/quietHours';
-import { shownEndOf } from '../../domain/time';
+} from '../../domain/text/format';
+import { quietMsOf } from '../../domain/hours/quietHours';
+import { shownEndOf } from '../../domain/time/timestamps';
 import { useStore } from '../../hooks';
 import type { Incident } from '../../types';
 import { useAppNavigation } from '../routes';

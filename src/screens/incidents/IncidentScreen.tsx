@@ -1,14 +1,14 @@
 import { Content } from '../../components/layout';
 import { Figures, IconButton } from '../../components/ui';
-import { formatDayAndClock, formatDuration, formatLevel } from '../../domain/format';
-import { lengthOf } from '../../domain/spans';
+import { formatDayAndClock, formatDuration, formatLevel } from '../../domain/text/format';
+import { lengthOf } from '../../domain/time/spans';
 import { useQuery } from '../../hooks';
-import { DeletedPage } from '../common/DeletedPage';
-import { StackPage } from '../common/StackPage';
+import { DeletedPage } from '../pages/DeletedPage';
+import { StackPage } from '../pages/StackPage';
 import type { ScreenProps } from '../routes';
 import { AnnotationCard } from './AnnotationCard';
 import { IncidentFacts } from './IncidentFacts';
-import { RecordingCard } from './RecordingCard';
+import { RecordingCard } from '../playback/RecordingCard';
 import { useDeleteIncidents } from './useDeleteIncidents';
 
 export function IncidentScreen({ route, navigation }: ScreenProps<'Incident'>) {

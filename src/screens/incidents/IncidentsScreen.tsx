@@ -1,8 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import { Segmented } from '../../components/ui';
-import { Notices } from '../common/Notices';
-import { TabPage } from '../common/TabPage';
+import { Notices } from '../notices/Notices';
+import { TabPage } from '../pages/TabPage';
 import type { TabRoutes } from '../routes';
 import { SessionList } from '../sessions/SessionList';
 import { IncidentBrowser } from './IncidentBrowser';

@@ -13,8 +13,8 @@ import {
   showToast,
   Text,
 } from '../../components/ui';
-import type { IncidentFilter } from '../../db/incidents';
-import { countOf } from '../../domain/format';
+import type { IncidentFilter } from '../../database/incidents';
+import { countOf } from '../../domain/text/format';
 import { useRuntime } from '../../hooks';
 import type { NoiseType } from '../../types';
 import { useDeleteIncidents } from './useDeleteIncidents';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Chip, type Option, OptionSheet } from '../../components/ui';
-import { countOf, formatDayAndClock } from '../../domain/format';
-import { type RangeChoice, RECENT_DAYS } from '../../domain/ranges';
-import { lastDays } from '../../domain/time';
+import { countOf, formatDayAndClock } from '../../domain/text/format';
+import { type RangeChoice, RECENT_DAYS } from '../../domain/time/ranges';
+import { lastDays } from '../../domain/time/timestamps';
 import { usePagedQuery, useToday } from '../../hooks';
 import type { Session } from '../../types';
 

@@ -1,7 +1,7 @@
 import { attempt, showToast } from '../../components/ui';
-import { countOf } from '../../domain/format';
+import { countOf } from '../../domain/text/format';
 import { useRuntime } from '../../hooks';
-import { useConfirm } from '../common/useConfirm';
+import { useConfirm } from '../forms/useConfirm';
 
 export function useDeleteIncidents(ids: string[], onDeleted: () => void) {
   const { incidents } = useRuntime();

@@ -1,5 +1,5 @@
 import { Figures } from '../../components/ui';
-import { formatLevel } from '../../domain/format';
+import { formatLevel } from '../../domain/text/format';
 import { useStore } from '../../hooks';
 import { useMeterRules } from './useMeterRules';
 

@@ -1,10 +1,10 @@
 import { Footer } from '../../components/layout';
 import { attempt, Button, ButtonRow, Caption, showToast, SwitchRow } from '../../components/ui';
-import { formatMinutes } from '../../domain/format';
-import { recordableMs } from '../../domain/storage';
-import { HOUR_MS } from '../../domain/time';
+import { formatMinutes } from '../../domain/text/format';
+import { recordableMs } from '../../domain/storage/limits';
+import { HOUR_MS } from '../../domain/time/timestamps';
 import { useFreeBytes, useRuntime, useStore } from '../../hooks';
-import { useSaveSettings } from '../common/useSave';
+import { useSaveSettings } from '../forms/useSave';
 
 const LONG_NIGHT_MS = 10 * HOUR_MS;
 

@@ -4,7 +4,7 @@ import { Content, Footer, Logo, Page } from '../../components/layout';
 import { Button, IconDisc, LinkButton, Points, Row, Text } from '../../components/ui';
 import { useRuntime } from '../../hooks';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
-import { useSaveSettings } from '../common/useSave';
+import { useSaveSettings } from '../forms/useSave';
 import { STEPS } from './steps';
 
 export function OnboardingScreen() {

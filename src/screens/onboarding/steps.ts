@@ -1,6 +1,6 @@
 import type { IconName, PointProps } from '../../components/ui';
 import type { PermissionKind } from '../../types';
-import { DISCLAIMER, PRIVACY, SPEECH_WARNING } from '../common/texts';
+import { DISCLAIMER, PRIVACY, SPEECH_WARNING } from '../settings/texts';
 
 interface Step {
   /** The first step shows the logo instead. */

@@ -1,8 +1,8 @@
 import { type Control, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../../components/ui';
-import type { ProfileText } from '../../domain/formRules';
-import { tidyText } from '../../domain/typedText';
-import { useSaveProfile } from '../common/useSave';
+import type { ProfileText } from '../../domain/profile/formRules';
+import { tidyText } from '../../domain/text/typedText';
+import { useSaveProfile } from '../forms/useSave';
 
 type Props = TextFieldProps & { control: Control<ProfileText>; name: keyof ProfileText };
 

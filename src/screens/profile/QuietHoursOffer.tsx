@@ -1,10 +1,10 @@
 import { NoticeCard, showToast } from '../../components/ui';
-import { COUNTRIES } from '../../domain/countries';
-import { formatHours, formatQuietHours } from '../../domain/format';
-import { everyDay, sameHours, uniformHours } from '../../domain/quietHours';
+import { COUNTRIES } from '../../domain/profile/countries';
+import { formatHours, formatQuietHours } from '../../domain/text/format';
+import { everyDay, sameHours, uniformHours } from '../../domain/hours/quietHours';
 import { useSettings } from '../../hooks';
 import type { Country } from '../../types';
-import { useSaveSettings } from '../common/useSave';
+import { useSaveSettings } from '../forms/useSave';
 
 export function QuietHoursOffer({ country }: { country: Country }) {
   const { quietHours } = useSettings();

@@ -12,12 +12,12 @@ import {
   Text,
   Tile,
 } from '../../components/ui';
-import type { ListedExport } from '../../db/exports';
-import { countOf, formatDayAndClock, formatRange } from '../../domain/format';
+import type { ListedExport } from '../../database/exports';
+import { countOf, formatDayAndClock, formatRange } from '../../domain/text/format';
 import { usePagedQuery, useRuntime } from '../../hooks';
 import { SPACE } from '../../theme';
 import type { ExportKind } from '../../types';
-import { useConfirm } from '../common/useConfirm';
+import { useConfirm } from '../forms/useConfirm';
 
 const NAMES: Record<ExportKind, string> = {
   pdfReport: 'PDF report',

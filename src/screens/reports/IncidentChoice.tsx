@@ -8,9 +8,9 @@ import {
   Segmented,
   Sheet,
 } from '../../components/ui';
-import { countOf } from '../../domain/format';
-import { IncidentList, toggled } from '../common/IncidentList';
-import { WEIGHTING_OPTIONS } from '../common/texts';
+import { countOf } from '../../domain/text/format';
+import { IncidentList, toggled } from '../incidents/IncidentList';
+import { WEIGHTING_OPTIONS } from '../settings/texts';
 import type { SelectionState } from './useSelection';
 
 export function IncidentChoice({

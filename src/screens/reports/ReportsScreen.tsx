@@ -1,8 +1,8 @@
 import { Card, type Option, Segmented } from '../../components/ui';
-import { type RangeChoice, RECENT_DAYS } from '../../domain/ranges';
-import { Notices } from '../common/Notices';
-import { RangeFields } from '../common/RangeFields';
-import { TabPage } from '../common/TabPage';
+import { type RangeChoice, RECENT_DAYS } from '../../domain/time/ranges';
+import { Notices } from '../notices/Notices';
+import { RangeFields } from '../forms/RangeFields';
+import { TabPage } from '../pages/TabPage';
 import { ExportList } from './ExportList';
 import { IncidentChoice } from './IncidentChoice';
 import { MakeCard } from './MakeCard';

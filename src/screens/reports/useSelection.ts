@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { rangeOf, type RangeChoice, RECENT_DAYS } from '../../domain/ranges';
-import { lastDays } from '../../domain/time';
+import { rangeOf, type RangeChoice, RECENT_DAYS } from '../../domain/time/ranges';
+import { lastDays } from '../../domain/time/timestamps';
 import { useQuery, useStore, useToday } from '../../hooks';
 import type { Selection, Weighting } from '../../types';
 

@@ -1,8 +1,8 @@
 import { attempt, Caption, Card, Progress, showToast } from '../../components/ui';
-import type { CountedSession } from '../../db/sessions';
-import { countOf, formatBytes } from '../../domain/format';
+import type { CountedSession } from '../../database/sessions';
+import { countOf, formatBytes } from '../../domain/text/format';
 import { useJobProgress, useQuery, useRuntime } from '../../hooks';
-import { useConfirm } from '../common/useConfirm';
+import { useConfirm } from '../forms/useConfirm';
 
 export function AudioCard({ session }: { session: CountedSession }) {
   const { id, audioBytes, incidentCount } = session;

@@ -6,14 +6,14 @@ import {
   formatClockSeconds,
   formatDuration,
   formatLevel,
-} from '../../domain/format';
+} from '../../domain/text/format';
 import { totalsOf } from '../../documents';
-import { NOTICES } from '../../domain/notices';
-import { quietSpansOf } from '../../domain/quietHours';
-import { MINUTE_MS, periodOf, shownEndOf } from '../../domain/time';
+import { NOTICES } from '../../domain/sessions/notices';
+import { quietSpansOf } from '../../domain/hours/quietHours';
+import { MINUTE_MS, periodOf, shownEndOf } from '../../domain/time/timestamps';
 import { useQuery, useRuntime, useStore } from '../../hooks';
 import type { Incident, Session } from '../../types';
-import { useSessionGraph } from '../common/useSessionGraph';
+import { useSessionGraph } from './useSessionGraph';
 import { useAppNavigation } from '../routes';
 
 const SHORT_SESSION_MS = 10 * MINUTE_MS;

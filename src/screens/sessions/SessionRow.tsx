@@ -1,7 +1,13 @@
 import { Tag, Caption, Fill, Icon, Row, Text, Tile } from '../../components/ui';
-import type { CountedSession } from '../../db/sessions';
-import { countOf, formatBytes, formatClock, formatDay, formatDuration } from '../../domain/format';
-import { dayOf, shownEndOf } from '../../domain/time';
+import type { CountedSession } from '../../database/sessions';
+import {
+  countOf,
+  formatBytes,
+  formatClock,
+  formatDay,
+  formatDuration,
+} from '../../domain/text/format';
+import { dayOf, shownEndOf } from '../../domain/time/timestamps';
 import type { ColorRole } from '../../theme';
 import type { Day, SessionState } from '../../types';
 

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { attempt, Button, EmptyState, IconButton, showToast } from '../../components/ui';
-import { countOf, formatBytes, formatDayAndClock, formatThreshold } from '../../domain/format';
+import { countOf, formatBytes, formatDayAndClock, formatThreshold } from '../../domain/text/format';
 import { useIsMonitoring, useQuery, useRuntime } from '../../hooks';
 import type { Session } from '../../types';
-import { DeletedPage } from '../common/DeletedPage';
-import { IncidentList } from '../common/IncidentList';
-import { StackPage } from '../common/StackPage';
-import { useConfirm } from '../common/useConfirm';
+import { DeletedPage } from '../pages/DeletedPage';
+import { IncidentList } from '../incidents/IncidentList';
+import { StackPage } from '../pages/StackPage';
+import { useConfirm } from '../forms/useConfirm';
 import type { ScreenProps } from '../routes';
 import { AudioCard } from './AudioCard';
 import { SessionOverview } from './SessionOverview';

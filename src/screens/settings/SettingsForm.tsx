@@ -10,12 +10,12 @@ import {
   SwitchRow,
   Text,
 } from '../../components/ui';
-import { MIN_DURATION_LIMITS, THRESHOLD_LIMITS } from '../../domain/defaults';
-import { formatThreshold } from '../../domain/format';
+import { MIN_DURATION_LIMITS, THRESHOLD_LIMITS } from '../../domain/settings/defaults';
+import { formatThreshold } from '../../domain/text/format';
 import { useIsMonitoring, useRuntime, useSettings } from '../../hooks';
 import type { Settings } from '../../types';
-import { WEIGHTING_OPTIONS } from '../common/texts';
-import { useSaveSettings } from '../common/useSave';
+import { WEIGHTING_OPTIONS } from './texts';
+import { useSaveSettings } from '../forms/useSave';
 import { PermissionHint } from './PermissionHint';
 
 /** Binds a control that saves at once. It keeps its old value when saving fails. */

@@ -1,14 +1,14 @@
 import { Content } from '../../components/layout';
 import { Caption, Card, LinkTile, Points } from '../../components/ui';
-import { COUNTRIES } from '../../domain/countries';
-import { formatOffset, formatQuietHours } from '../../domain/format';
+import { COUNTRIES } from '../../domain/profile/countries';
+import { formatOffset, formatQuietHours } from '../../domain/text/format';
 import { useProfile, useRuntime, useSettings } from '../../hooks';
-import { Notices } from '../common/Notices';
-import { TabPage } from '../common/TabPage';
-import { DISCLAIMER, PRIVACY, SPEECH_WARNING } from '../common/texts';
+import { Notices } from '../notices/Notices';
+import { TabPage } from '../pages/TabPage';
+import { DISCLAIMER, PRIVACY, SPEECH_WARNING } from './texts';
 import { useAppNavigation } from '../routes';
 import { SettingsForm } from './SettingsForm';
-import { StorageCard } from './StorageCard';
+import { StorageCard } from '../storage/StorageCard';
 
 export function SettingsScreen() {
   const { device } = useRuntime();

@@ -1,5 +1,5 @@
-import { formatClock, formatLevel, formatThreshold } from '../../domain/format';
-import { epochMsOf, stamp } from '../../domain/time';
+import { formatClock, formatLevel, formatThreshold } from '../../domain/text/format';
+import { epochMsOf, stamp } from '../../domain/time/timestamps';
 import type { Detection, Session } from '../../types';
 import type { Core } from '../core';
 

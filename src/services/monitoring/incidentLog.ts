@@ -1,6 +1,6 @@
-import { clipAround } from '../../domain/clips';
-import { isInQuietHours } from '../../domain/quietHours';
-import { epochMsOf, stamp } from '../../domain/time';
+import { clipAround } from '../../domain/audio/clips';
+import { isInQuietHours } from '../../domain/hours/quietHours';
+import { epochMsOf, stamp } from '../../domain/time/timestamps';
 import type { Detection, Session } from '../../types';
 import type { Core } from '../core';
 

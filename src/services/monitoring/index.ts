@@ -1,14 +1,14 @@
-import { FOLDERS } from '../../domain/folders';
-import { NO_FIGURES } from '../../domain/levelStats';
-import { FULL_BYTES } from '../../domain/storage';
-import { stamp } from '../../domain/time';
+import { FOLDERS } from '../../domain/storage/folders';
+import { NO_FIGURES } from '../../domain/metering/levelStats';
+import { FULL_BYTES } from '../../domain/storage/limits';
+import { stamp } from '../../domain/time/timestamps';
 import { NOT_MONITORING } from '../../store';
 import type { EndReason, NoticeKind, Session } from '../../types';
-import { closeSession } from '../closeSession';
+import { closeSession } from './closeSession';
 import type { Core } from '../core';
-import type { MicrophoneOwner } from '../microphoneOwner';
-import { dismissNotice, raiseNotice } from '../notices';
-import type { PermissionService } from '../permissions';
+import type { MicrophoneOwner } from '../meter/microphoneOwner';
+import { dismissNotice, raiseNotice } from './notices';
+import type { PermissionService } from '../settings/permissions';
 import { createQueue } from '../queue';
 import { type Recording, startRecording } from './recording';
 

@@ -1,5 +1,5 @@
-import { BYTES_PER_MS, READ_MS } from '../../domain/audio';
-import { createLevelStats } from '../../domain/levelStats';
+import { BYTES_PER_MS, READ_MS } from '../../domain/audio/pcm';
+import { createLevelStats } from '../../domain/metering/levelStats';
 import type { Session, Span } from '../../types';
 import type { Core } from '../core';
 

@@ -1,5 +1,5 @@
-import { countOf, formatLevel, formatMinutes } from '../../domain/format';
-import { epochMsOf } from '../../domain/time';
+import { countOf, formatLevel, formatMinutes } from '../../domain/text/format';
+import { epochMsOf } from '../../domain/time/timestamps';
 import type { Session } from '../../types';
 import type { Core } from '../core';
 import { createQueue } from '../queue';

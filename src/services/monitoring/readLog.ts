@@ -1,7 +1,7 @@
-import { READ_MS } from '../../domain/audio';
-import { createDetector } from '../../domain/detector';
-import { displayedLevel } from '../../domain/level';
-import type { Read } from '../../domain/reads';
+import { READ_MS } from '../../domain/audio/pcm';
+import { createDetector } from '../../domain/metering/detector';
+import { displayedLevel } from '../../domain/metering/level';
+import type { Read } from '../../domain/metering/reads';
 import type { Detection, Session } from '../../types';
 import type { Core } from '../core';
 import { createAlerts } from './alerts';

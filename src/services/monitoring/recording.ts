@@ -1,10 +1,10 @@
-import { NOTICES } from '../../domain/notices';
-import { createReadCutter } from '../../domain/reads';
+import { NOTICES } from '../../domain/sessions/notices';
+import { createReadCutter } from '../../domain/metering/reads';
 import type { Capture, CaptureFault, EndReason, Session } from '../../types';
-import { closeSession } from '../closeSession';
+import { closeSession } from './closeSession';
 import type { Core } from '../core';
-import type { MicrophoneOwner } from '../microphoneOwner';
-import { raiseNotice } from '../notices';
+import type { MicrophoneOwner } from '../meter/microphoneOwner';
+import { raiseNotice } from './notices';
 import { createOngoingNotification } from './ongoingNotification';
 import { createReadLog } from './readLog';
 import { createWatchdog } from './watchdog';

@@ -1,9 +1,9 @@
-import { READ_MS } from '../../domain/audio';
-import { NOTICES } from '../../domain/notices';
-import { FULL_BYTES, LOW_SPACE_BYTES, MAX_SESSION_MS } from '../../domain/storage';
+import { READ_MS } from '../../domain/audio/pcm';
+import { NOTICES } from '../../domain/sessions/notices';
+import { FULL_BYTES, LOW_SPACE_BYTES, MAX_SESSION_MS } from '../../domain/storage/limits';
 import type { EndReason, NoticeKind, Session } from '../../types';
 import type { Core } from '../core';
-import { raiseNotice } from '../notices';
+import { raiseNotice } from './notices';
 import { watchForStall } from './stallWatch';
 
 const SPACE_CHECK_MS = 30_000;

@@ -1,0 +1,70 @@
+import type { QuietWindow, Span, Timestamp } from '../../types';
+import { mergeSpans, totalLength } from '../time/spans';
+import {
+  clockPartsOf,
+  DAY_MS,
+  epochMsOf,
+  HOUR_MS,
+  MINUTE_MS,
+  type Period,
+  wallMsOf,
+} from '../time/timestamps';
+
+export type Hours = Pick<QuietWindow, 'start' | 'end'>;
+
+/** In the order of a week on paper. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
+export const everyDay = ({ start, end }: Hours): QuietWindow[] =>
+  WEEKDAYS.map(weekday => ({ weekday, start, end }));
+
+export const sameHours = (a: Hours, b: Hours) => a.start === b.start && a.end === b.end;
+
+/** The hours that all seven days share, or null when they differ. */
+export const uniformHours = (windows: QuietWindow[]): Hours | null =>
+  windows.length === WEEKDAYS.length && windows.every(window => sameHours(window, windows[0]))
+    ? { start: windows[0].start, end: windows[0].end }
+    : null;
+
+function msIntoDay(time: string) {
+  const [hours, minutes] = time.split(':').map(Number);
+  return hours * HOUR_MS + minutes * MINUTE_MS;
+}
+
+/** The quiet parts of a stretch of wall-clock time. */
+function quietWallSpans(windows: QuietWindow[], fromMs: number, toMs: number): Span[] {
+  const spans: Span[] = [];
+  const dayBefore = (Math.floor(fromMs / DAY_MS) - 1) * DAY_MS;
+  for (let midnight = dayBefore; midnight < toMs; midnight += DAY_MS) {
+    const weekday = new Date(midnight).getUTCDay();
+    const window = windows.find(candidate => candidate.weekday === weekday);
+    if (window) {
+      const [start, end] = [msIntoDay(window.start), msIntoDay(window.end)];
+      spans.push({
+        startMs: Math.max(fromMs, midnight + start),
+        endMs: Math.min(toMs, midnight + end + (end > start ? 0 : DAY_MS)),
+      });
+    }
+  }
+  return mergeSpans(spans);
+}
+
+export function isInQuietHours(at: Timestamp, windows: QuietWindow[]) {
+  const wallMs = wallMsOf(at);
+  return quietWallSpans(windows, wallMs, wallMs + 1).length > 0;
+}
+
+/** The quiet parts of a session or incident, counted from its start. */
+export const quietSpansOf = (period: Period, windows: QuietWindow[]): Span[] =>
+  mergeSpans(
+    clockPartsOf(period).flatMap(({ startMs, endMs, offsetMs }) => {
+      const origin = epochMsOf(period.startedAt) + offsetMs;
+      return quietWallSpans(windows, origin + startMs, origin + endMs).map(span => ({
+        startMs: span.startMs - origin,
+        endMs: span.endMs - origin,
+      }));
+    }),
+  );
+
+export const quietMsOf = (period: Period, windows: QuietWindow[]) =>
+  totalLength(quietSpansOf(period, windows));

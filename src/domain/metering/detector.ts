@@ -1,0 +1,138 @@
+import type { Detection, Settings } from '../../types';
+import { READ_MS } from '../audio/pcm';
+import { energyMean, energyOf } from './level';
+
+const CHAIN_MIN_BURSTS = 3;
+const CHAIN_MIN_SPAN_MS = 2000;
+const HAND_MARK_MS = 10_000;
+
+type DetectorRules = Pick<
+  Settings,
+  'thresholdDb' | 'minDurationSec' | 'endGapSec' | 'repeatedBursts'
+>;
+
+interface DetectorListener {
+  opened(detection: Detection): void;
+  grew(detection: Detection): void;
+  closed(): void;
+}
+
+interface HeardRead {
+  startMs: number;
+  db: number;
+  /** The phone's own alert may be in it. */
+  masked: boolean;
+}
+
+/** The reads since a possible incident began, with the quiet ones after its present end. */
+const stretchFrom = (startMs: number) => ({
+  startMs,
+  endMs: startMs,
+  peakDb: -1,
+  peakMs: startMs,
+  energy: 0,
+  reads: 0,
+  bursts: 0,
+  loudMs: 0,
+  /** The length of the burst in progress, and where it has reached. */
+  burstMs: 0,
+  burstEndMs: startMs,
+  open: false,
+  markedByHand: false,
+});
+
+type Stretch = ReturnType<typeof stretchFrom>;
+
+/** Turns a session's reads into incidents. It knows no clock: time is the count of reads. */
+export function createDetector(rules: DetectorRules, listener: DetectorListener) {
+  const minDurationMs = rules.minDurationSec * 1000;
+  const recent: HeardRead[] = [];
+  let stretch: Stretch | null = null;
+  let nowMs = 0;
+  let previousEndMs = 0;
+
+  const isLoud = (read: HeardRead) => !read.masked && read.db >= rules.thresholdDb;
+
+  function absorb(into: Stretch, read: HeardRead) {
+    if (read.db < rules.thresholdDb) {
+      into.burstMs = 0;
+    }
+    if (read.masked) {
+      return;
+    }
+    into.energy += energyOf(read.db);
+    into.reads += 1;
+    if (read.db > into.peakDb) {
+      into.peakDb = read.db;
+      into.peakMs = read.startMs;
+    }
+    if (isLoud(read)) {
+      const endMs = read.startMs + READ_MS;
+      // A burst that outlasts the alert sound went on beneath it.
+      const addedMs = into.burstMs > 0 ? endMs - into.burstEndMs : READ_MS;
+      into.bursts += into.burstMs > 0 ? 0 : 1;
+      into.burstMs += addedMs;
+      into.loudMs += addedMs;
+      into.burstEndMs = endMs;
+    }
+  }
+
+  const qualifies = ({ burstMs, bursts, startMs }: Stretch) =>
+    burstMs >= minDurationMs ||
+    (bursts >= CHAIN_MIN_BURSTS && nowMs - startMs >= Math.max(minDurationMs, CHAIN_MIN_SPAN_MS));
+
+  function report(current: Stretch) {
+    const { startMs, endMs, peakDb, peakMs, bursts, loudMs, markedByHand } = current;
+    const avgDb = energyMean(current.energy, current.reads);
+    const event = current.open ? 'grew' : 'opened';
+    current.open = true;
+    previousEndMs = endMs;
+    listener[event]({ startMs, endMs, peakDb, peakMs, avgDb, bursts, loudMs, markedByHand });
+  }
+
+  return {
+    push(db: number, masked = false) {
+      const read = { startMs: nowMs, db, masked };
+      nowMs += READ_MS;
+      if (recent.push(read) > HAND_MARK_MS / READ_MS) {
+        recent.shift();
+      }
+
+      if (isLoud(read)) {
+        stretch ??= stretchFrom(read.startMs);
+        absorb(stretch, read);
+        stretch.endMs = nowMs;
+        if (stretch.open || qualifies(stretch)) {
+          report(stretch);
+        }
+      } else if (stretch) {
+        absorb(stretch, read);
+        const { open, endMs } = stretch;
+        if (nowMs - endMs >= rules.endGapSec * 1000 || !(open || rules.repeatedBursts)) {
+          stretch = null;
+          if (open) {
+            listener.closed();
+          }
+        }
+      }
+    },
+
+    /** Opens an incident over the last seconds. False when one is open, or nothing was heard yet. */
+    markByHand(): boolean {
+      const reads = recent.filter(read => read.startMs >= previousEndMs && !read.masked);
+      if (stretch?.open || reads.length === 0) {
+        return false;
+      }
+      // Noise that began earlier and has not yet qualified is taken in whole.
+      if (!stretch || stretch.startMs >= reads[0].startMs) {
+        const fresh = stretchFrom(reads[0].startMs);
+        reads.forEach(read => absorb(fresh, read));
+        stretch = fresh;
+      }
+      stretch.endMs = nowMs;
+      stretch.markedByHand = true;
+      report(stretch);
+      return true;
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import type { Country, Profile, Settings } from '../../types';
+import { everyDay } from '../hours/quietHours';
+
+export interface Limits {
+  min: number;
+  max: number;
+  step: number;
+}
+
+export const THRESHOLD_LIMITS: Limits = { min: 30, max: 100, step: 1 };
+export const MIN_DURATION_LIMITS: Limits = { min: 1, max: 30, step: 1 };
+export const OFFSET_LIMITS: Limits = { min: -20, max: 20, step: 0.5 };
+
+export const DEFAULT_SETTINGS: Settings = {
+  thresholdDb: 55,
+  minDurationSec: 2,
+  endGapSec: 5,
+  calibrationOffsetDb: 0,
+  calibrated: false,
+  weighting: 'flat',
+  repeatedBursts: false,
+  locationEnabled: false,
+  alertSound: false,
+  quietHours: everyDay({ start: '22:00', end: '06:00' }),
+  disclaimerAccepted: false,
+  nightTipsSeen: false,
+  colorScheme: null,
+};
+
+export const emptyProfile = (country: Country): Profile => ({
+  fullName: '',
+  address: '',
+  unit: '',
+  sourceDescription: '',
+  recipientName: '',
+  recipientAddress: '',
+  country,
+  usState: null,
+  usAddressee: null,
+  region: null,
+  addressee: null,
+});

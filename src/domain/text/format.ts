@@ -1,0 +1,82 @@
+import { format } from 'date-fns/format';
+import type { DateRange, Day, QuietWindow, SessionRules, Timestamp, Weighting } from '../../types';
+import { UNITS } from '../metering/level';
+import { type Hours, uniformHours } from '../hours/quietHours';
+import { secondsOf, twoDigits, wallDateOf } from '../time/timestamps';
+
+const inRecordedTime = (pattern: string) => (at: Timestamp | Day) =>
+  format(wallDateOf(at), pattern);
+
+export const formatClock = inRecordedTime('HH:mm');
+export const formatClockSeconds = inRecordedTime('HH:mm:ss');
+export const formatDate = inRecordedTime('d MMM yyyy');
+export const formatDayAndClock = inRecordedTime('EEE d MMM, HH:mm');
+export const formatForFileName = inRecordedTime('yyyy-MM-dd-HH-mm-ss');
+
+const sameYear = (a: Day, b: Day) => a.slice(0, 4) === b.slice(0, 4);
+
+export const formatDay = (day: Day, today: Day) =>
+  inRecordedTime(sameYear(day, today) ? 'EEE d MMMM' : 'EEE d MMM yyyy')(day);
+
+export function formatRange({ from, to }: DateRange) {
+  const start = sameYear(from, to) ? inRecordedTime('d MMM')(from) : formatDate(from);
+  return from === to ? formatDate(to) : `${start} – ${formatDate(to)}`;
+}
+
+const partsOf = (seconds: number) => ({
+  hours: Math.floor(seconds / 3600),
+  minutes: Math.floor(seconds / 60) % 60,
+  seconds: seconds % 60,
+});
+
+export function formatMinutes(ms: number) {
+  const { hours, minutes } = partsOf(secondsOf(ms));
+  return hours > 0 ? `${hours} h ${twoDigits(minutes)} min` : `${minutes} min`;
+}
+
+export function formatDuration(ms: number) {
+  const { hours, minutes, seconds } = partsOf(secondsOf(ms));
+  if (hours > 0) {
+    return formatMinutes(ms);
+  }
+  return minutes > 0 ? `${minutes} min ${twoDigits(seconds)} s` : `${seconds} s`;
+}
+
+export function formatTimer(ms: number) {
+  const { hours, minutes, seconds } = partsOf(Math.floor(ms / 1000));
+  return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds)}`;
+}
+
+export const formatDb = (db: number) => db.toFixed(1);
+
+export const formatLevel = (db: number | null, weighting: Weighting) =>
+  db === null ? '–' : `${formatDb(db)} ${UNITS[weighting]}`;
+
+export const formatThreshold = ({
+  thresholdDb,
+  weighting,
+}: Pick<SessionRules, 'thresholdDb' | 'weighting'>) => `${thresholdDb} ${UNITS[weighting]}`;
+
+export const formatHours = ({ start, end }: Hours) => `${start}–${end}`;
+
+export function formatQuietHours(windows: QuietWindow[]) {
+  const hours = uniformHours(windows);
+  if (hours) {
+    return `${formatHours(hours)} every day`;
+  }
+  return windows.length > 0 ? 'Set day by day' : 'None';
+}
+
+export const formatOffset = (db: number) =>
+  `${db < 0 ? '−' : ''}${db > 0 ? '+' : ''}${formatDb(Math.abs(db))} dB`;
+
+export function formatBytes(bytes: number) {
+  if (bytes >= 999.5e6) {
+    return `${(bytes / 1e9).toFixed(1)} GB`;
+  }
+  return bytes > 999e3
+    ? `${(bytes / 1e6).toFixed(bytes < 10e6 ? 1 : 0)} MB`
+    : `${Math.ceil(bytes / 1e3)} kB`;
+}
+
+export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;

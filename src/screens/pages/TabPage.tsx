@@ -1,0 +1,25 @@
+import type { PropsWithChildren } from 'react';
+import { Page, TabHeader } from '../../components/layout';
+import { IconButton } from '../../components/ui';
+import { useOtherScheme } from '../../theme';
+import { RecordingTimer } from './RecordingTimer';
+import { useSaveSettings } from '../forms/useSave';
+
+export function TabPage({ title, children }: PropsWithChildren<{ title: string }>) {
+  const saveSettings = useSaveSettings();
+  const other = useOtherScheme();
+
+  return (
+    <Page aboveTabs>
+      <TabHeader title={title}>
+        <RecordingTimer />
+        <IconButton
+          label={`Switch to ${other} theme`}
+          icon={other === 'dark' ? 'moon' : 'sun'}
+          onPress={() => saveSettings({ colorScheme: other })}
+        />
+      </TabHeader>
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,69 @@
+import { BYTES_PER_MS } from '../../domain/audio/pcm';
+import { planClipsOnly, sharedPartOf } from '../../domain/audio/clips';
+import { FOLDERS } from '../../domain/storage/folders';
+import { formatForFileName } from '../../domain/text/format';
+import { totalLength } from '../../domain/time/spans';
+import { WAV_HEADER_BYTES } from '../../domain/audio/wav';
+import type { Incident, Session } from '../../types';
+import type { Core } from '../core';
+import type { Jobs } from '../storage/jobs';
+import { makeWhole, removeLoose } from '../storage/looseFiles';
+import { copyWavParts } from './wavFiles';
+
+export const sharedClipsFolderOf = (sessionId: string) => `${FOLDERS.temporary}/${sessionId}`;
+
+/** Cuts clips out of a session's recording, to share one or to drop the rest. */
+export function createSessionAudio(core: Core, jobs: Jobs) {
+  const { db } = core;
+  const { files, sharer } = core.device;
+  const planFor = (sessionId: string) => planClipsOnly(db.incidents.all({ sessionId }));
+
+  return {
+    bytesOfClips: (sessionId: string) =>
+      WAV_HEADER_BYTES + totalLength(planFor(sessionId).kept) * BYTES_PER_MS,
+
+    keepOnlyClips: (sessionId: string) =>
+      jobs.run('keepClips', async onProgress => {
+        const session = db.sessions.find(sessionId);
+        if (!session || session.state === 'recording') {
+          throw new Error('Stop and save the session first.');
+        }
+        const { kept, moved } = planFor(sessionId);
+        const from = session.audioUri;
+        const to = `${FOLDERS.audio}/${db.newId()}.wav`;
+        const keptBytes = await makeWhole(
+          core,
+          to,
+          () => copyWavParts(files, { from, to, parts: kept }, onProgress),
+          audioBytes => {
+            moved.forEach(({ id, clipStartMs, clipEndMs }) =>
+              db.incidents.update(id, { clipStartMs, clipEndMs }),
+            );
+            db.sessions.update(sessionId, { audioUri: to, audioBytes, clipsOnly: true });
+            db.looseFiles.add(from);
+          },
+        );
+        db.checkpoint();
+        await removeLoose(core, from);
+        return { freedBytes: session.audioBytes - keptBytes };
+      }),
+
+    async shareClip(incident: Incident, session: Session) {
+      const folder = sharedClipsFolderOf(session.id);
+      const to = `${folder}/noise-clip-${formatForFileName(incident.startedAt)}.wav`;
+      const parts = [sharedPartOf(incident)];
+      const made = await jobs.run('shareClip', async onProgress => {
+        try {
+          await files.makeFolder(folder);
+          return await copyWavParts(files, { from: session.audioUri, to, parts }, onProgress);
+        } catch (error) {
+          await files.remove(to);
+          throw error;
+        }
+      });
+      if (made) {
+        await sharer.share(to, 'audio/wav');
+      }
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { stamp } from '../../domain/time/timestamps';
+import { tidyText } from '../../domain/text/typedText';
+import type { Incident, NoiseType } from '../../types';
+import type { Core } from '../core';
+
+export function createIncidents({ device, db, stores }: Core) {
+  function annotate(ids: string[], changes: Partial<Pick<Incident, 'note' | 'noiseType'>>) {
+    const updatedAt = stamp(device.clock);
+    db.transaction(() => ids.forEach(id => db.incidents.update(id, { ...changes, updatedAt })));
+    stores.revision.bump();
+  }
+
+  /** With its row gone, the rest of that noise would be logged nowhere. */
+  function isBeingLogged(id: string) {
+    const { loggingSinceMs } = stores.live.getState();
+    const incident = loggingSinceMs !== null && db.incidents.find(id);
+    return (
+      incident &&
+      incident.startMs === loggingSinceMs &&
+      incident.sessionId === stores.monitoring.getState().session?.id
+    );
+  }
+
+  return {
+    setNote: (id: string, typed: string) => annotate([id], { note: tidyText(typed) }),
+
+    setType: (ids: string[], noiseType: NoiseType) => annotate(ids, { noiseType }),
+
+    /** The session's audio stays. */
+    remove(ids: string[]) {
+      if (ids.some(isBeingLogged)) {
+        throw new Error('The latest incident is still being logged. Try again when it has ended.');
+      }
+      db.incidents.remove(ids);
+      stores.revision.bump();
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { reportBucketMs } from '../../documents';
+import { bucketMsFor } from '../../domain/charts/plot';
+import { stamp } from '../../domain/time/timestamps';
+import type { Evidence, ReportEvidence, Selection } from '../../types';
+import type { Core } from '../core';
+
+/** With fewer, one bang would draw a short session among long ones as loud throughout. */
+const MIN_SESSION_POINTS = 8;
+
+/** Reading sessions back to back would freeze the screen, and hold up a running session's buffers. */
+const letOthersRun = () => new Promise<void>(resolve => setTimeout(resolve, 0));
+
+/** Reads what the documents are made from. */
+export const createEvidence = ({ device, db, stores }: Core) => ({
+  gather({ range, weighting, excludedIds }: Selection): Evidence {
+    const excluded = new Set(excludedIds);
+    const inRange = db.incidents.all({ range });
+    return {
+      range,
+      weighting,
+      incidents: inRange.filter(each => each.weighting === weighting && !excluded.has(each.id)),
+      incidentsInRange: inRange.length,
+      sessions: db.sessions.touching(range).filter(session => session.weighting === weighting),
+      quietHours: stores.settings.getState().quietHours,
+      profile: stores.profile.getState(),
+      madeAt: stamp(device.clock),
+    };
+  },
+
+  async withLevels(
+    evidence: Evidence,
+    onProgress?: (share: number) => void,
+  ): Promise<ReportEvidence> {
+    const bucketMs = reportBucketMs(evidence);
+    const levels: ReportEvidence['levels'] = {};
+    for (const [index, { id, durationMs }] of evidence.sessions.entries()) {
+      await letOthersRun();
+      const ownBucketMs = Math.min(bucketMs, bucketMsFor(durationMs, MIN_SESSION_POINTS));
+      levels[id] = db.samples.maxima(id, { startMs: 0, endMs: durationMs }, ownBucketMs);
+      onProgress?.((index + 1) / evidence.sessions.length);
+    }
+    const { model, appVersion } = device.info;
+    return { ...evidence, levels, deviceModel: model, appVersion };
+  },
+});
+
+export type EvidenceService = ReturnType<typeof createEvidence>;

@@ -1,0 +1,29 @@
+import { isInQuietHours } from '../../domain/hours/quietHours';
+import type { Profile, Settings } from '../../types';
+import type { Core } from '../core';
+
+/** Settings and profile reach their stores only once they are stored. */
+export const createPreferences = ({ db, stores }: Core) => ({
+  saveSettings(changes: Partial<Settings>) {
+    const { quietHours } = changes;
+    db.transaction(() => {
+      db.settings.save(changes);
+      // Residents often set their hours just before the first letter.
+      if (quietHours) {
+        const quiet = db.incidents
+          .starts({})
+          .filter(({ startedAt }) => isInQuietHours(startedAt, quietHours));
+        db.incidents.markQuiet(quiet.map(({ id }) => id));
+      }
+    });
+    stores.settings.setState(changes);
+    if (quietHours) {
+      stores.revision.bump();
+    }
+  },
+
+  saveProfile(changes: Partial<Profile>) {
+    db.transaction(() => db.profile.save(changes));
+    stores.profile.setState(changes);
+  },
+});

@@ -1,0 +1,19 @@
+import { closeSession } from '../monitoring/closeSession';
+import type { Core } from '../core';
+import { removeLoose } from './looseFiles';
+import { raiseNotice } from '../monitoring/notices';
+
+/**
+ * Clears up after the last process, before the microphone opens. A step that fails never keeps the
+ * resident from their records, and is tried again at the next launch.
+ */
+export async function recover(core: Core) {
+  const { device, db, stores } = core;
+  stores.shell.setState({ notices: db.notices.newestFirst() });
+  await Promise.allSettled([
+    device.notifier.clearOngoing(),
+    device.files.clearTemporary(),
+    ...db.looseFiles.all().map(path => removeLoose(core, path)),
+  ]);
+  await closeSession(core, 'killed').catch(() => raiseNotice(core, 'databaseWriteFailed', null));
+}
