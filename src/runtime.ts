@@ -19,12 +19,12 @@ import type { Device, NotificationAction } from './types';
 
 /** Builds the app on a device, once a process. It rejects when the database will not open. */
 export async function startRuntime(device: Device) {
-  const db = createDatabase(await device.openDatabase());
+  const database = createDatabase(await device.openDatabase());
   const stores = createStores(
-    db.settings.load(DEFAULT_SETTINGS),
-    db.profile.load(emptyProfile(countryOfLocale(device.info.locale))),
+    database.settings.load(DEFAULT_SETTINGS),
+    database.profile.load(emptyProfile(countryOfLocale(device.info.locale))),
   );
-  const core = { device, db, stores };
+  const core = { device, database, stores };
 
   const permissions = createPermissions(core);
   await Promise.all([recover(core), permissions.refresh()]);

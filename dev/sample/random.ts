@@ -16,7 +16,7 @@ export function createRandom(seed: number) {
   return {
     between,
     whole,
-    chance: (share: number) => between(0, 1) < share,
+    chance: (probability: number) => between(0, 1) < probability,
     pick: <Item>(items: Item[]) => items[whole(0, items.length - 1)],
   };
 }

@@ -65,7 +65,7 @@ async function replay() {
   const audio = readAudio(positionals[0]);
 
   const { device, feed } = createHeadlessDevice();
-  const { preferences, monitoring, db } = await startRuntime(device);
+  const { preferences, monitoring, database } = await startRuntime(device);
   preferences.saveSettings({ weighting, repeatedBursts: values.bursts });
   await monitoring.start();
   for (let at = 0; at < audio.length; at += CHUNK_BYTES) {
@@ -73,7 +73,7 @@ async function replay() {
   }
   await monitoring.stop();
 
-  return db.incidents.all({});
+  return database.incidents.all({});
 }
 
 replay().then(

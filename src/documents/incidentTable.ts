@@ -46,37 +46,37 @@ function patternOf(incident: Incident, { words, plural }: Locale) {
 
 function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<Numbered>[] {
   const { table: words, noiseTypes } = locale.words;
-  const levelColumn = (name: string, share: number, field: 'peakDb' | 'avgDb') => ({
+  const levelColumn = (name: string, relativeWidth: number, field: 'peakDb' | 'avgDb') => ({
     heading: `${name}\n${UNITS[weighting]}`,
-    share,
+    relativeWidth,
     cell: (row: Incident) => locale.tenths(row[field]),
   });
   return [
-    { heading: words.number, share: 29, cell: row => String(row.number) },
+    { heading: words.number, relativeWidth: 29, cell: row => String(row.number) },
     {
       heading: words.date,
-      share: 58,
+      relativeWidth: 58,
       cell: row => locale.tableDate(row.startedAt),
     },
-    { heading: words.start, share: 39, cell: row => formatClockSeconds(row.startedAt) },
-    { heading: words.end, share: 39, cell: row => formatClockSeconds(shownEndOf(row)) },
+    { heading: words.start, relativeWidth: 39, cell: row => formatClockSeconds(row.startedAt) },
+    { heading: words.end, relativeWidth: 39, cell: row => formatClockSeconds(shownEndOf(row)) },
     {
       heading: words.duration,
-      share: 116,
+      relativeWidth: 116,
       cell: row => [formatDuration(lengthOf(row)), patternOf(row, locale)],
     },
     levelColumn(words.peak, 30, 'peakDb'),
     levelColumn(words.average, 38, 'avgDb'),
     {
       heading: words.quiet,
-      share: 57,
+      relativeWidth: 57,
       cell(row) {
         const quietMs = quietMsOf(row, quietHours);
         const remark = row.inQuietHours ? '' : words.beganEarlier;
         return quietMs > 0 ? [formatDuration(quietMs), remark] : NOTHING;
       },
     },
-    { heading: words.type, share: 55, cell: row => noiseTypes[row.noiseType] },
+    { heading: words.type, relativeWidth: 55, cell: row => noiseTypes[row.noiseType] },
   ];
 }
 
@@ -91,7 +91,7 @@ export function incidentTable(
   const { table: words } = locale.words;
   const rows = longest(evidence.incidents, listing.maxRows);
   const columns = columnsOf(evidence, locale);
-  const location = { heading: words.location, share: 48, cell: locationOf };
+  const location = { heading: words.location, relativeWidth: 48, cell: locationOf };
   const noteOf = ({ note }: Incident) =>
     note.trim() && fill(words.note, { note: limitLines(note, MAX_NOTE_LINES, ' / ') });
   const listed = listing.withLocationAndNote

@@ -4,5 +4,5 @@ export { addresseesOf, allLetterChoices, regionsOf } from './letter/catalogue';
 export { draftLetter, type LetterDraft, type LetterText } from './letter/draft';
 export { homeOf } from './parties';
 export { buildReport } from './report/build';
-export { reportBucketMs } from './report/stretches';
+export { reportBucketMs } from './report/graphedSessions';
 export { totalsOf } from './summary';

@@ -38,35 +38,39 @@ function settingsTable(sessions: Session[], { locale, width }: Sheet) {
     [
       {
         heading: words.period,
-        share: 96,
+        relativeWidth: 96,
         cell: ({ first, last }) => [
           `${moment(first.startedAt)}\n${moment(shownEndOf(periodOf(last)))}`,
           last.endedAt ? '' : words.stillRecording,
         ],
       },
-      { heading: words.sessions, share: 52, cell: run => String(run.items.length) },
+      { heading: words.sessions, relativeWidth: 52, cell: run => String(run.items.length) },
       {
         heading: words.threshold,
-        share: 52,
+        relativeWidth: 52,
         cell: ({ first }) => locale.level(first.thresholdDb, first.weighting),
       },
       {
         heading: words.minDuration,
-        share: 72,
+        relativeWidth: 72,
         cell: ({ first }) => [
           `${first.minDurationSec} s`,
           first.repeatedBursts ? words.orBursts : '',
         ],
       },
-      { heading: words.weighting, share: 52, cell: run => words.weightings[run.first.weighting] },
+      {
+        heading: words.weighting,
+        relativeWidth: 52,
+        cell: run => words.weightings[run.first.weighting],
+      },
       {
         heading: words.correction,
-        share: 56,
+        relativeWidth: 56,
         cell: run => exactly(run.first.micCorrectionDb),
       },
       {
         heading: words.offset,
-        share: 60,
+        relativeWidth: 60,
         cell: run => locale.difference(run.first.calibrationOffsetDb),
       },
     ],

@@ -4,9 +4,12 @@ import { useRuntime } from './useRuntime';
 import { useStore } from './useStore';
 
 /** Reads from the database, and again whenever the records change. */
-export function useQuery<Result>(read: (db: Database) => Result, dependencies: DependencyList) {
-  const { db } = useRuntime();
+export function useQuery<Result>(
+  read: (database: Database) => Result,
+  dependencies: DependencyList,
+) {
+  const { database } = useRuntime();
   const revision = useStore('revision', count => count);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- The rule checks each caller instead.
-  return useMemo(() => read(db), [db, revision, ...dependencies]);
+  return useMemo(() => read(database), [database, revision, ...dependencies]);
 }

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../screens/routes';
 
 /** Shows in-app alerts and saved sessions, and follows tapped notifications, from any screen. */
 export function useMonitoringEvents() {
-  const { db, stores } = useRuntime();
+  const { database, stores } = useRuntime();
   const navigation = useAppNavigation();
 
   useEffect(() => {
@@ -22,7 +22,7 @@ export function useMonitoringEvents() {
       if (alert) {
         showToast('alert', alert.title, alert.body, openIncidents);
       }
-      const saved = savedSessionId && db.sessions.find(savedSessionId);
+      const saved = savedSessionId && database.sessions.find(savedSessionId);
       if (saved) {
         const incidents = countOf(saved.incidentCount, 'incident');
         showToast('done', 'Session saved', `${formatDuration(saved.durationMs)} with ${incidents}`);
@@ -37,5 +37,5 @@ export function useMonitoringEvents() {
 
     follow();
     return stores.shell.subscribe(follow);
-  }, [db, stores, navigation]);
+  }, [database, stores, navigation]);
 }

@@ -5,6 +5,6 @@ import type { Device } from '../types';
 /** What every service is built on. */
 export interface Core {
   device: Device;
-  db: Database;
+  database: Database;
   stores: Stores;
 }

@@ -72,7 +72,7 @@ test('the detail shows times and place, and keeps a note and type on going back'
   expect(screen.getByText('500 / 500')).toBeVisible();
   await tap('Back');
   expect(screen.getByText('Dog · 4 s')).toBeVisible();
-  expect(app.db.incidents.all({})[0].note).toBe('🐕'.repeat(500));
+  expect(app.database.incidents.all({})[0].note).toBe('🐕'.repeat(500));
 });
 
 test.each([
@@ -90,11 +90,11 @@ test('deleting an incident asks first', async () => {
   const { app } = await openIncident();
   await tap('Delete incident');
   await tap('Cancel');
-  expect(app.db.incidents.all({})).toHaveLength(1);
+  expect(app.database.incidents.all({})).toHaveLength(1);
   await tap('Delete incident');
   await tap('Delete');
   await tap('Go to Meter');
-  expect(app.db.incidents.all({})).toEqual([]);
+  expect(app.database.incidents.all({})).toEqual([]);
 });
 
 test('from a session: hear the loudest, label the lot, and drop one', async () => {
@@ -113,7 +113,7 @@ test('from a session: hear the loudest, label the lot, and drop one', async () =
   await press(screen.getAllByRole('checkbox')[0]);
   await tap('Delete');
   await tap('Delete');
-  expect(app.db.incidents.all({})).toMatchObject([
+  expect(app.database.incidents.all({})).toMatchObject([
     { noiseType: 'footsteps', peakDb: 61 },
     { noiseType: 'footsteps', peakDb: 72 },
   ]);

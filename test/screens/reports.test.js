@@ -129,7 +129,7 @@ test('edits to a letter are exported, and dropped only after a question', async 
   await tap('Discard');
   expect(screen.getByLabelText(OPENING)).toHaveDisplayValue(/^Sehr geehrte/);
   await choose('Ordnungsamt');
-  expect(app.db.profile.load({})).toMatchObject({ country: 'DE', addressee: 'authority' });
+  expect(app.database.profile.load({})).toMatchObject({ country: 'DE', addressee: 'authority' });
 });
 
 test('a US letter waits for its state', async () => {
@@ -154,5 +154,5 @@ test('the profile keeps edits on leaving, and only offers a country’s quiet ho
   await tap('Use 23:00–07:00');
   expect(firstWindow()).toMatchObject({ start: '23:00', end: '07:00' });
   await tap('Back');
-  expect(app.db.profile.load({})).toMatchObject({ address: 'Größe 4\nŁódź', country: 'CA' });
+  expect(app.database.profile.load({})).toMatchObject({ address: 'Größe 4\nŁódź', country: 'CA' });
 });

@@ -13,7 +13,7 @@ import {
   type,
 } from './resident';
 
-const settingsOf = app => app.db.settings.load(DEFAULT_SETTINGS);
+const settingsOf = app => app.database.settings.load(DEFAULT_SETTINGS);
 
 test('Acceptance check 7, calibration', async () => {
   const { app, hear } = await openApp({ recorded: ONE_INCIDENT });
@@ -29,7 +29,7 @@ test('Acceptance check 7, calibration', async () => {
   await tap('Start monitoring');
   await hear([70, 4]);
   expect(screen.getByLabelText('Level 75.0 dB')).toBeVisible();
-  expect(app.db.incidents.all({})).toMatchObject([{ peakDb: 70 }, { peakDb: 75 }]);
+  expect(app.database.incidents.all({})).toMatchObject([{ peakDb: 70 }, { peakDb: 75 }]);
 });
 
 test('reference mode counts five seconds, refuses more than 20 dB, and can be reset', async () => {
@@ -80,7 +80,7 @@ test('each setting is saved at once, and a failed save is shown', async () => {
 
 test('quiet hours are set for all days or one, and mark stored incidents anew', async () => {
   const { app } = await openApp({ now: '2027-01-07T21:30+01:00', recorded: ONE_INCIDENT });
-  const isMarked = () => app.db.incidents.all({})[0].inQuietHours;
+  const isMarked = () => app.database.incidents.all({})[0].inQuietHours;
   await openTab('Settings');
   await tap(/^Quiet hours/);
   await turnWheel(/^Quiet from/, '2027-01-07T21:15');
@@ -101,9 +101,11 @@ test('Acceptance check 12, delete all data', async () => {
     profile,
     settings: { thresholdDb: 60 },
   });
-  const [incident] = app.db.incidents.all({});
+  const [incident] = app.database.incidents.all({});
   app.incidents.setNote(incident.id, 'Secret note');
-  await act(() => app.sessionAudio.shareClip(incident, app.db.sessions.find(incident.sessionId)));
+  await act(() =>
+    app.sessionAudio.shareClip(incident, app.database.sessions.find(incident.sessionId)),
+  );
   await tap('Start monitoring');
   await hear([70, 3]);
   await openTab('Reports');

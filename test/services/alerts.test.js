@@ -4,7 +4,9 @@ test('Acceptance check 2, incident detection', async () => {
   const { phone, app } = await startMonitoring();
   await phone.hear([35, 5], [70, 4], [35, 6]);
   await app.monitoring.stop();
-  expect(app.db.incidents.all({})).toMatchObject([{ peakDb: 70, startMs: 5000, endMs: 9000 }]);
+  expect(app.database.incidents.all({})).toMatchObject([
+    { peakDb: 70, startMs: 5000, endMs: 9000 },
+  ]);
   expect(phone.notifier.alerts).toEqual([
     {
       title: 'Noise at 70.0 dB',
@@ -27,7 +29,7 @@ test.each([
 ])('the 60 s run from the last alert raised (third incident after %d s)', async (gap, alerts) => {
   const { phone, app } = await startMonitoring();
   await phone.hear([70, 2], [35, 28], [70, 2], [35, gap], [70, 2], [35, 60]);
-  expect(app.db.incidents.all({})).toHaveLength(3);
+  expect(app.database.incidents.all({})).toHaveLength(3);
   expect(phone.notifier.alerts).toHaveLength(alerts);
 });
 
@@ -45,7 +47,7 @@ describe('with the alert sound on', () => {
     await phone.hear([60, 2], [90, 1.5], [35, 6]);
     expect(phone.notifier.alerts).toMatchObject([{ withSound: true }]);
     expect(await app.monitoring.stop()).toMatchObject({ peakDb: 60 });
-    expect(app.db.incidents.all({})).toMatchObject([{ endMs: 2000, peakDb: 60, avgDb: 60 }]);
+    expect(app.database.incidents.all({})).toMatchObject([{ endMs: 2000, peakDb: 60, avgDb: 60 }]);
     expect(phone.sql.execute('SELECT max(tenthsDb) AS peak FROM levelSamples')).toEqual([
       { peak: 600 },
     ]);
@@ -54,7 +56,7 @@ describe('with the alert sound on', () => {
   test('noise that outlasts the alert is still one burst', async () => {
     const { phone, app } = await startMonitoring({ settings });
     await phone.hear([60, 2], [90, 1.5], [60, 1.5]);
-    expect(app.db.incidents.all({})).toMatchObject([
+    expect(app.database.incidents.all({})).toMatchObject([
       { endMs: 5000, peakDb: 60, bursts: 1, loudMs: 5000 },
     ]);
   });

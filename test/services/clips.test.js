@@ -22,9 +22,9 @@ async function recordNight(options) {
   return { phone, app, session };
 }
 
-function clipsOf(phone, { db }) {
-  const pcm = pcmIn(phone.files.bytesOf(db.sessions.newest(1)[0].audioUri));
-  return db.incidents
+function clipsOf(phone, { database }) {
+  const pcm = pcmIn(phone.files.bytesOf(database.sessions.newest(1)[0].audioUri));
+  return database.incidents
     .all({})
     .map(({ clipStartMs, clipEndMs }) => digest(pcm.subarray(clipStartMs * 32, clipEndMs * 32)));
 }
@@ -37,7 +37,7 @@ describe('Keep only the clips', () => {
 
     await app.sessionAudio.keepOnlyClips(session.id);
 
-    const { audioUri, audioBytes, durationMs } = app.db.sessions.find(session.id);
+    const { audioUri, audioBytes, durationMs } = app.database.sessions.find(session.id);
     expect(new Set(clips).size).toBe(3);
     expect(clipsOf(phone, app)).toEqual(clips);
     expect(phone.files.paths()).toEqual([audioUri]);
@@ -47,7 +47,7 @@ describe('Keep only the clips', () => {
       101_000,
     ]);
 
-    app.incidents.remove([app.db.incidents.all({})[0].id]);
+    app.incidents.remove([app.database.incidents.all({})[0].id]);
     await app.sessionAudio.keepOnlyClips(session.id);
     expect(clipsOf(phone, app)).toEqual(clips.slice(1));
   });
@@ -65,7 +65,7 @@ describe('Keep only the clips', () => {
       const next = await phone.launch();
       expect(clipsOf(phone, next)).toEqual(clips);
       expect(phone.files.paths()).toHaveLength(1);
-      outcomes.add(`${wasKilled} ${next.db.sessions.find(session.id).clipsOnly}`);
+      outcomes.add(`${wasKilled} ${next.database.sessions.find(session.id).clipsOnly}`);
     }
     expect([...outcomes]).toEqual(['true false', 'true true', 'false true']);
   });
@@ -80,7 +80,7 @@ describe('Keep only the clips', () => {
         phone.files.append = (...args) => (room-- > 0 ? append(...args) : whenFull());
         await expect(app.sessionAudio.keepOnlyClips(session.id)).rejects.toThrow(/space/);
         expect(phone.files.paths()).toEqual([session.audioUri]);
-        expect(app.db.sessions.find(session.id)).toEqual(session);
+        expect(app.database.sessions.find(session.id)).toEqual(session);
       }
     },
   );
@@ -88,7 +88,7 @@ describe('Keep only the clips', () => {
   test('a database that fails during the switch leaves the old audio and clip places', async () => {
     const { phone, app, session } = await recordNight();
     const clips = clipsOf(phone, app);
-    jest.spyOn(app.db.sessions, 'update').mockImplementation(() => {
+    jest.spyOn(app.database.sessions, 'update').mockImplementation(() => {
       throw new Error('database or disk is full');
     });
     await expect(app.sessionAudio.keepOnlyClips(session.id)).rejects.toThrow(/full/);
@@ -102,7 +102,7 @@ describe('Keep only the clips', () => {
     const sounds = Array.from({ length: 80 }, (_, index) => (index % 2 ? [70, 30] : [35, 10]));
     await app.monitoring.start();
     await phone.hear(...sounds);
-    const { id, audioUri } = app.db.sessions.findRecording();
+    const { id, audioUri } = app.database.sessions.findRecording();
     const dataBytes = 8 * 3600 * 32_000;
     const night = Buffer.alloc(44 + dataBytes);
     headerOf({ dataBytes }).copy(night);
@@ -125,7 +125,7 @@ describe('Keep only the clips', () => {
 describe('Share clip', () => {
   test('shares a valid WAV of that clip alone, which goes at the next launch', async () => {
     const { phone, app, session } = await recordNight({ headerBytes: 4096 });
-    await app.sessionAudio.shareClip(app.db.incidents.all({})[1], session);
+    await app.sessionAudio.shareClip(app.database.incidents.all({})[1], session);
 
     const [[path, type]] = phone.sharer.share.mock.calls;
     expect([path.split('/').pop(), type]).toEqual([
@@ -133,7 +133,7 @@ describe('Share clip', () => {
       'audio/wav',
     ]);
     expect(digest(pcmIn(phone.files.bytesOf(path)))).toBe(clipsOf(phone, app)[1]);
-    expect(app.db.exports.newest(9)).toEqual([]);
+    expect(app.database.exports.newest(9)).toEqual([]);
     await phone.launch();
     expect(phone.files.paths()).toEqual([session.audioUri]);
   });
@@ -146,7 +146,7 @@ describe('Share clip', () => {
     const phone = await createPhone();
     const app = await phone.launch();
     const session = await record(phone, app, [60, peakAt], [85, 1], [60, 400 - peakAt]);
-    await app.sessionAudio.shareClip(app.db.incidents.all({})[0], session);
+    await app.sessionAudio.shareClip(app.database.incidents.all({})[0], session);
 
     const [whole, shared] = phone.files.paths().map(path => pcmIn(phone.files.bytesOf(path)));
     expect(digest(shared)).toBe(digest(whole.subarray(from * 32_000, (from + 300) * 32_000)));

@@ -23,7 +23,9 @@ test('a second tap starts no second job', async () => {
     { kind: 'pdfReport' },
     null,
   ]);
-  expect(app.db.exports.newest(9)).toMatchObject([{ incidentCount: 2, rangeTo: '2027-01-07' }]);
+  expect(app.database.exports.newest(9)).toMatchObject([
+    { incidentCount: 2, rangeTo: '2027-01-07' },
+  ]);
 });
 
 test('a failed print leaves no half file, and the next one works', async () => {
@@ -33,7 +35,7 @@ test('a failed print leaves no half file, and the next one works', async () => {
     throw new Error('Timed out');
   });
   await expect(makeReport()).rejects.toThrow('Timed out');
-  expect([phone.files.paths(), app.db.exports.newest(9)]).toEqual([[audioUri], []]);
+  expect([phone.files.paths(), app.database.exports.newest(9)]).toEqual([[audioUri], []]);
   expect(await makeReport()).toMatchObject({ kind: 'pdfReport' });
 });
 

@@ -23,10 +23,10 @@ test.each([
     expect(statusOf(app)).toBe('idle');
     expect(phone.notifier).toMatchObject({ ongoing: null, notices: [NOTICES[reason]] });
     const next = await phone.launch();
-    const [session] = next.db.sessions.newest(9);
+    const [session] = next.database.sessions.newest(9);
     expect(session).toMatchObject({ state, endReason: reason });
     expect(msIn(phone.files.bytesOf(session.audioUri))).toBe(session.durationMs);
-    expect(next.db.incidents.all({})).toMatchObject([{ startMs: 4000, endMs: 7000 }]);
+    expect(next.database.incidents.all({})).toMatchObject([{ startMs: 4000, endMs: 7000 }]);
     expect(noticesOf(next)).toEqual([reason]);
   },
 );
@@ -50,7 +50,11 @@ test.each([
   const app = await phone.launch();
   setBroken(phone, true);
   await app.monitoring.start();
-  expect([statusOf(app), noticesOf(app), app.db.sessions.newest(9)]).toEqual(['idle', [kind], []]);
+  expect([statusOf(app), noticesOf(app), app.database.sessions.newest(9)]).toEqual([
+    'idle',
+    [kind],
+    [],
+  ]);
 
   setBroken(phone, false);
   await app.monitoring.start();
@@ -105,7 +109,7 @@ test('an incident whose first write fails is stored by the stop that follows', a
     throw new Error('disk I/O error');
   });
   await phone.hear([70, 0.25]);
-  expect(app.db.sessions.newest(9)).toMatchObject([
+  expect(app.database.sessions.newest(9)).toMatchObject([
     { state: 'saved', endReason: 'databaseWriteFailed', incidentCount: 1 },
   ]);
 });
@@ -121,9 +125,9 @@ test('a database that takes no more writes stops the session, which closes once 
   phone.sql.execute('PRAGMA query_only = OFF');
   app.stores.shell.setState({ inFront: true });
   await phone.wait(0);
-  expect(app.db.sessions.findRecording()).toBeUndefined();
+  expect(app.database.sessions.findRecording()).toBeUndefined();
   await record(phone, app, [35, 1]);
-  expect(app.db.sessions.newest(9)).toMatchObject([
+  expect(app.database.sessions.newest(9)).toMatchObject([
     { endReason: 'stopped' },
     { endReason: 'databaseWriteFailed', incidentCount: 1 },
   ]);
@@ -138,7 +142,9 @@ test('a session is saved at 18 hours', async () => {
   await phone.hear([35, 9.75]);
   expect(statusOf(app)).toBe('recording');
   await phone.hear([35, 0.25]);
-  expect(app.db.sessions.newest(9)).toMatchObject([{ state: 'saved', durationMs: 18 * 3_600_000 }]);
+  expect(app.database.sessions.newest(9)).toMatchObject([
+    { state: 'saved', durationMs: 18 * 3_600_000 },
+  ]);
   expect(noticesOf(app)).toEqual(['timeLimit']);
 }, 240_000);
 
@@ -147,5 +153,7 @@ test('recovery in another time zone keeps the recorded times', async () => {
   await phone.hear([70, 5]);
   phone.timeZone = 'America/Chicago';
   const app = await phone.launch();
-  expect(app.db.sessions.newest(9)).toMatchObject([{ endedAt: '2027-01-07T23:30:05.000+01:00' }]);
+  expect(app.database.sessions.newest(9)).toMatchObject([
+    { endedAt: '2027-01-07T23:30:05.000+01:00' },
+  ]);
 });

@@ -10,7 +10,7 @@ async function incidentsOf(sounds, settings) {
   const { phone, app } = await startMonitoring({ settings });
   await phone.hear(...sounds);
   await app.monitoring.stop();
-  return app.db.incidents.all({});
+  return app.database.incidents.all({});
 }
 
 test.each([
@@ -100,7 +100,7 @@ test('a session stores each second’s maximum, and averages its reads', async (
   const phone = await createPhone();
   const app = await phone.launch();
   const session = await record(phone, app, [80, 0.25], [60, 1.75], [50, 0.5]);
-  expect(app.db.samples.maxima(session.id, { startMs: 0, endMs: 2500 }, 1000)).toEqual([
+  expect(app.database.samples.maxima(session.id, { startMs: 0, endMs: 2500 }, 1000)).toEqual([
     { t: 0, db: 80 },
     { t: 1000, db: 60 },
     { t: 2000, db: 50 },
@@ -126,7 +126,9 @@ test.each([
 ])('an incident that spans the clocks going %s', async (_, now, endedAt) => {
   const { phone, app } = await startMonitoring({ now });
   await phone.hear([70, 4]);
-  expect(app.db.incidents.all({})).toMatchObject([{ endedAt, endMs: 4000, inQuietHours: true }]);
+  expect(app.database.incidents.all({})).toMatchObject([
+    { endedAt, endMs: 4000, inQuietHours: true },
+  ]);
 });
 
 describe('Log this now', () => {
@@ -135,7 +137,7 @@ describe('Log this now', () => {
     await phone.hear([52, 5], [45, 10]);
     expect([app.monitoring.logThisNow(), app.monitoring.logThisNow()]).toEqual([true, false]);
     await phone.hear([50, 6]);
-    expect(app.db.incidents.all({})).toMatchObject([
+    expect(app.database.incidents.all({})).toMatchObject([
       { startMs: 5000, endMs: 15_000, peakDb: 45, markedByHand: true, bursts: 0 },
     ]);
     expect(phone.notifier.alerts).toEqual([]);
@@ -145,14 +147,16 @@ describe('Log this now', () => {
     const { phone, app } = await startMonitoring({ settings: { minDurationSec: 30 } });
     await phone.hear([90, 10], [70, 15]);
     app.monitoring.logThisNow();
-    expect(app.db.incidents.all({})).toMatchObject([{ startMs: 0, endMs: 25_000, peakDb: 90 }]);
+    expect(app.database.incidents.all({})).toMatchObject([
+      { startMs: 0, endMs: 25_000, peakDb: 90 },
+    ]);
   });
 
   test('does not reach into the incident before', async () => {
     const { phone, app } = await startMonitoring();
     await phone.hear([70, 4], quiet(6));
     app.monitoring.logThisNow();
-    expect(app.db.incidents.all({})[1]).toMatchObject({ startMs: 4000, peakDb: QUIET_DB });
+    expect(app.database.incidents.all({})[1]).toMatchObject({ startMs: 4000, peakDb: QUIET_DB });
   });
 });
 
@@ -166,9 +170,9 @@ describe('location', () => {
       () => new Promise(resolve => setTimeout(resolve, delayMs, { lat: 1, lon: 2, accuracyM: 3 })),
     );
     await phone.hear([70, 3]);
-    expect(app.db.incidents.all({})).toMatchObject([{ lat: null }]);
+    expect(app.database.incidents.all({})).toMatchObject([{ lat: null }]);
     await phone.hear([70, 15]);
-    expect(app.db.incidents.all({})).toMatchObject([{ lat }]);
+    expect(app.database.incidents.all({})).toMatchObject([{ lat }]);
     expect(phone.locator.locate).toHaveBeenCalledTimes(1);
   });
 

@@ -30,7 +30,7 @@ async function runSession({ sounds, headerBytes, unreportedBytes }, callsToLive)
   return { phone, marks, heardMs, opened: [...opened.values()] };
 }
 
-const share = fc.noBias(fc.integer({ min: 0, max: 999 })).map(thousandths => thousandths / 1000);
+const fraction = fc.noBias(fc.integer({ min: 0, max: 999 })).map(thousandths => thousandths / 1000);
 
 const nights = fc.record({
   sounds: fc.array(fc.tuple(fc.constantFrom(35, 70), fc.constantFrom(0.5, 2.25, 6)), {
@@ -38,7 +38,7 @@ const nights = fc.record({
   }),
   headerBytes: fc.constantFrom(44, 4096),
   unreportedBytes: fc.nat(9001),
-  killAt: share,
+  killAt: fraction,
   recoveryKills: fc.array(fc.noBias(fc.nat(24)), { maxLength: 2 }),
 });
 
@@ -58,10 +58,10 @@ test.each(PHASES)(
         }
 
         const app = await phone.launch();
-        const sessions = app.db.sessions.newest(9);
+        const sessions = app.database.sessions.newest(9);
         expect(phone.files.paths()).toEqual(sessions.map(({ audioUri }) => audioUri));
         expect(phone.notifier.ongoing).toBeNull();
-        const incidents = app.db.incidents.all({});
+        const incidents = app.database.incidents.all({});
         expect(incidents).toMatchObject(opened);
         const [{ seconds }] = phone.sql.execute('SELECT count(*) AS seconds FROM levelSamples');
         expect(heardMs - seconds * 1000).toBeLessThanOrEqual(1000);

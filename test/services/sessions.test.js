@@ -8,7 +8,7 @@ test('Acceptance check 4, background recording', async () => {
 
   await app.handleNotificationAction('stop');
 
-  const [session] = app.db.sessions.newest(9);
+  const [session] = app.database.sessions.newest(9);
   const wav = phone.files.bytesOf(session.audioUri);
   expect(session).toMatchObject({
     state: 'saved',
@@ -22,12 +22,12 @@ test('Acceptance check 4, background recording', async () => {
 
 test('double taps on Start and Stop give one saved session', async () => {
   const phone = await createPhone();
-  const { monitoring, db } = await phone.launch();
+  const { monitoring, database } = await phone.launch();
   await Promise.all([monitoring.start(), monitoring.start()]);
   await phone.hear([35, 2]);
   await monitoring.start();
   await Promise.all([monitoring.stop(), monitoring.stop()]);
-  expect(db.sessions.newest(9)).toMatchObject([{ state: 'saved', durationMs: 2000 }]);
+  expect(database.sessions.newest(9)).toMatchObject([{ state: 'saved', durationMs: 2000 }]);
 });
 
 test('a stop during the start leaves nothing running', async () => {
@@ -44,7 +44,7 @@ test('a stale notification in a fresh process only clears itself', async () => {
   const app = await phone.launch();
   await app.handleNotificationAction('stop');
   expect(phone.notifier).toMatchObject({ ongoing: null, notices: [] });
-  expect(app.db.sessions.newest(9)).toMatchObject([{ state: 'interrupted' }]);
+  expect(app.database.sessions.newest(9)).toMatchObject([{ state: 'interrupted' }]);
 });
 
 test('a slow update cannot bring the notification back after the stop', async () => {

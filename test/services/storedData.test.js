@@ -9,7 +9,7 @@ test('deleting an incident keeps the audio; deleting its session removes only th
   const app = await phone.launch();
   const kept = await record(phone, app, [70, 3]);
   const doomed = await record(phone, app, [70, 3], [35, 6], [70, 3]);
-  const [first, second] = app.db.incidents.all({ sessionId: doomed.id });
+  const [first, second] = app.database.incidents.all({ sessionId: doomed.id });
   app.incidents.remove([first.id]);
   await app.sessionAudio.shareClip(second, doomed);
   expect(phone.files.paths()).toHaveLength(3);
@@ -24,7 +24,7 @@ test('deleting an incident keeps the audio; deleting its session removes only th
 
 test('the recording session can be neither deleted nor cut', async () => {
   const { app } = await startMonitoring();
-  const { id } = app.db.sessions.findRecording();
+  const { id } = app.database.sessions.findRecording();
   await expect(app.deletion.removeSession(id)).rejects.toThrow(/Stop and save/);
   await expect(app.sessionAudio.keepOnlyClips(id)).rejects.toThrow(/Stop and save/);
 });
@@ -32,7 +32,7 @@ test('the recording session can be neither deleted nor cut', async () => {
 test('an incident cannot be deleted until it has ended', async () => {
   const { phone, app } = await startMonitoring();
   await phone.hear([70, 3]);
-  const [{ id }] = app.db.incidents.all({});
+  const [{ id }] = app.database.incidents.all({});
   expect(() => app.incidents.remove([id])).toThrow(/still being logged/);
   await phone.hear([35, 5]);
   app.incidents.remove([id]);
@@ -53,12 +53,12 @@ test('settings, profile and notes outlast the process, as typed', async () => {
   const { phone, app } = await startMonitoring();
   await phone.hear([70, 3]);
   const text = 'O\'Brien\n"); DROP TABLE incidents; -- Łódź 🐕';
-  app.incidents.setNote(app.db.incidents.all({})[0].id, ` ${text} `);
+  app.incidents.setNote(app.database.incidents.all({})[0].id, ` ${text} `);
   app.preferences.saveProfile({ fullName: text });
   app.preferences.saveSettings({ thresholdDb: 61, quietHours: [] });
 
   const next = await phone.launch();
-  expect(next.db.incidents.all({})).toMatchObject([{ note: text, inQuietHours: false }]);
+  expect(next.database.incidents.all({})).toMatchObject([{ note: text, inQuietHours: false }]);
   expect(next.stores.profile.getState().fullName).toBe(text);
   expect(next.stores.settings.getState()).toMatchObject({ thresholdDb: 61, minDurationSec: 2 });
 });
@@ -71,17 +71,17 @@ test('data in format 1 opens whole', async () => {
     .split(';\n')
     .forEach(statement => phone.sql.execute(statement));
 
-  const { db, stores } = await phone.launch();
+  const { database, stores } = await phone.launch();
 
-  const [session] = db.sessions.newest(9);
+  const [session] = database.sessions.newest(9);
   expect(session).toMatchObject({
     state: 'interrupted',
     durationMs: 6000,
     thresholdDb: 60,
     avgDb: 67,
   });
-  expect(db.samples.maxima(session.id, { startMs: 0, endMs: 6000 }, 1000)).toHaveLength(6);
-  expect(db.incidents.all({})).toMatchObject([
+  expect(database.samples.maxima(session.id, { startMs: 0, endMs: 6000 }, 1000)).toHaveLength(6);
+  expect(database.incidents.all({})).toMatchObject([
     {
       startedAt: '2027-01-07T23:30:01.000+01:00',
       clipEndMs: 6000,
@@ -91,7 +91,7 @@ test('data in format 1 opens whole', async () => {
       note: 'Woke us both',
     },
   ]);
-  expect(db.exports.newest(9)).toMatchObject([{ kind: 'csv', incidentCount: 1 }]);
+  expect(database.exports.newest(9)).toMatchObject([{ kind: 'csv', incidentCount: 1 }]);
   expect(stores.profile.getState()).toMatchObject({ fullName: 'Zoë Größe', country: 'DE' });
   expect(stores.settings.getState().thresholdDb).toBe(60);
   expect(stores.shell.getState().notices).toMatchObject([{ kind: 'killed' }]);

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { SPACE, themedStyles } from '../../theme';
 import { Caption } from './Text';
 
-export function Progress({ label, share }: { label: string; share: number }) {
+export function Progress({ label, fraction }: { label: string; fraction: number }) {
   const styles = useStyles();
-  const percent = Math.round(share * 100);
+  const percent = Math.round(fraction * 100);
   return (
     <View
       accessible

@@ -9,7 +9,7 @@ export const NOTHING = '–';
 export interface Column<Item> {
   heading: string;
   /** Its width in proportion to the other columns. */
-  share: number;
+  relativeWidth: number;
   alignRight?: boolean;
   cell(item: Item): Cell;
 }
@@ -21,8 +21,9 @@ export function table<Item>(
   width: number,
   noteOf?: (item: Item) => string,
 ): Block {
-  const shares = columns.reduce((sum, { share }) => sum + share, 0);
-  const roomIn = (share: number) => (width * share) / shares - 2 * CELL_PADDING.x;
+  const totalWidth = columns.reduce((sum, { relativeWidth }) => sum + relativeWidth, 0);
+  const roomIn = (relativeWidth: number) =>
+    (width * relativeWidth) / totalWidth - 2 * CELL_PADDING.x;
 
   function row(tag: 'th' | 'td', font: Font, cellOf: (column: Column<Item>) => Cell): Piece {
     const cells = columns.map(column => {
@@ -32,7 +33,7 @@ export function table<Item>(
           [value, font],
           [remark, FONTS.aside],
         ],
-        roomIn(column.share),
+        roomIn(column.relativeWidth),
       );
       return {
         html: `<${tag}${column.alignRight ? ' class="right"' : ''}>${html}</${tag}>`,
@@ -47,7 +48,10 @@ export function table<Item>(
 
   function entry(item: Item): Piece {
     const values = row('td', FONTS.cell, column => column.cell(item));
-    const note = stack([[noteOf?.(item) ?? '', FONTS.cell]], roomIn(shares - columns[0].share));
+    const note = stack(
+      [[noteOf?.(item) ?? '', FONTS.cell]],
+      roomIn(totalWidth - columns[0].relativeWidth),
+    );
     const noteRow =
       note.html && `<tr><td></td><td colspan="${columns.length - 1}">${note.html}</td></tr>`;
     return {
@@ -58,7 +62,8 @@ export function table<Item>(
 
   const head = row('th', FONTS.column, column => column.heading);
   const widths = columns.map(
-    ({ share }) => `<col style="width:${((100 * share) / shares).toFixed(2)}%">`,
+    ({ relativeWidth }) =>
+      `<col style="width:${((100 * relativeWidth) / totalWidth).toFixed(2)}%">`,
   );
   return {
     pieces: items.map(entry),

@@ -9,14 +9,17 @@ import { dailyTotals } from './dailyTotals';
 import { MAX_GRID_DAYS } from './hourGrid';
 import { declaration, method } from './method';
 import { overview } from './overview';
-import { stretchesOf } from './stretches';
+import { graphedSessionsOf } from './graphedSessions';
 
 const MARGINS = { top: 42, left: 45, right: 39 };
 const MAX_ROWS = 500;
 
 export function buildReport(gathered: ReportEvidence) {
   // A session with no time in the range measured nothing here, so its settings were not used.
-  const evidence = { ...gathered, sessions: stretchesOf(gathered).map(({ session }) => session) };
+  const evidence = {
+    ...gathered,
+    sessions: graphedSessionsOf(gathered).map(({ session }) => session),
+  };
   const { incidents, profile, range } = evidence;
   const locale = localeOf(profile.country);
   const sheet = sheetOf(locale, MARGINS);

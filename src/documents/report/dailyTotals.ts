@@ -35,7 +35,7 @@ type MonitoredDay = ReturnType<typeof monitoredDays>[number];
 
 const figure = (name: string, valueOf: (day: MonitoredDay) => string | undefined) => ({
   heading: name,
-  share: 1,
+  relativeWidth: 1,
   alignRight: true,
   cell: (day: MonitoredDay) => valueOf(day) ?? NOTHING,
 });
@@ -45,7 +45,7 @@ export function dailyTotals(evidence: Evidence, { locale, width }: Sheet): Block
   const columns = [
     {
       heading: tableWords.date,
-      share: 1,
+      relativeWidth: 1,
       cell: ({ day }: MonitoredDay) => `${locale.weekday(day)} ${locale.tableDate(day)}`,
     },
     figure(words.monitored, ({ monitoredMs }) => formatDuration(monitoredMs)),

@@ -8,14 +8,14 @@ import type { Sheet } from '../paper/sheet';
 import { INK } from '../paper/styles';
 import { dayCountOf } from './coverage';
 import { incidentDots, incidentSwatch, peaksOf, samplesIn, TRACE, traceOf } from './levelTrace';
-import { type Stretch, stretchesOf } from './stretches';
+import { type GraphedSession, graphedSessionsOf } from './graphedSessions';
 import { type Attributes, box, label, legend, LEGEND_HEIGHT, type LegendEntry, rule } from './svg';
 import { AXIS_HEIGHT, type Strip, timeAxis } from './timeAxis';
 
 const INSET = { left: 17, top: 5, right: 2 };
 const MAX_GAP_WIDTH = 7;
-/** Gaps take at most this share of the width, and so does the room that keeps short sessions visible. */
-const MAX_SPARE_SHARE = 0.14;
+/** Gaps take at most this fraction of the width, and so does the room that keeps short sessions visible. */
+const MAX_SPARE_FRACTION = 0.14;
 const QUIET_BAR_HEIGHT = 2.5;
 const DAYS_THAT_NEED_YEARS = 300;
 
@@ -23,15 +23,16 @@ const THRESHOLD = { stroke: INK.text, 'stroke-width': 0.7, 'stroke-dasharray': '
 const QUIET_BAR = { stroke: INK.accent, 'stroke-width': QUIET_BAR_HEIGHT };
 
 /** Sessions stand side by side with the time between them shortened, or nights would be slivers. */
-function stripsOf(stretches: Stretch[], area: Frame, scale: LevelScale): Strip[] {
-  const gap = Math.min(MAX_GAP_WIDTH, (area.width * MAX_SPARE_SHARE) / stretches.length);
+function stripsOf(graphedSessions: GraphedSession[], area: Frame, scale: LevelScale): Strip[] {
+  const gap = Math.min(MAX_GAP_WIDTH, (area.width * MAX_SPARE_FRACTION) / graphedSessions.length);
   const widthPerMs =
-    (area.width - gap * (2 * stretches.length - 1)) / Math.max(1, totalLength(stretches));
+    (area.width - gap * (2 * graphedSessions.length - 1)) /
+    Math.max(1, totalLength(graphedSessions));
   let left = area.left;
-  return stretches.map(stretch => {
-    const frame = { ...area, left, width: gap + lengthOf(stretch) * widthPerMs };
+  return graphedSessions.map(graphed => {
+    const frame = { ...area, left, width: gap + lengthOf(graphed) * widthPerMs };
     left += frame.width + gap;
-    return { ...stretch, frame, plot: createPlot(frame, stretch, scale) };
+    return { ...graphed, frame, plot: createPlot(frame, graphed, scale) };
   });
 }
 
@@ -82,10 +83,10 @@ function legendEntries({ sessions, weighting }: ReportEvidence, { locale }: Shee
 /** The shapes of the level graph, for a drawing as wide as the sheet. */
 export function levelGraph(evidence: ReportEvidence, sheet: Sheet, height: number) {
   const { locale, width } = sheet;
-  const stretches = stretchesOf(evidence);
+  const graphedSessions = graphedSessionsOf(evidence);
   const scale = levelScaleOf(
-    stretches.flatMap(stretch => [...samplesIn(stretch, evidence), ...peaksOf(stretch)]),
-    Array.from(new Set(stretches.map(({ session }) => session.thresholdDb))),
+    graphedSessions.flatMap(graphed => [...samplesIn(graphed, evidence), ...peaksOf(graphed)]),
+    Array.from(new Set(graphedSessions.map(({ session }) => session.thresholdDb))),
   );
   const axisTop = height - LEGEND_HEIGHT - AXIS_HEIGHT;
   const area = {
@@ -94,7 +95,7 @@ export function levelGraph(evidence: ReportEvidence, sheet: Sheet, height: numbe
     width: width - INSET.left - INSET.right,
     height: axisTop - QUIET_BAR_HEIGHT - INSET.top,
   };
-  const strips = stripsOf(stretches, area, scale);
+  const strips = stripsOf(graphedSessions, area, scale);
   const dateOf =
     dayCountOf(evidence.range) > DAYS_THAT_NEED_YEARS ? locale.tableDate : locale.dayAndMonth;
 

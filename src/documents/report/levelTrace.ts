@@ -2,7 +2,7 @@ import { type Frame, spreadOver } from '../../domain/charts/plot';
 import type { LevelSample, ReportEvidence, Span } from '../../types';
 import { runsOf } from '../../domain/lists/grouping';
 import { INK } from '../paper/styles';
-import type { Stretch } from './stretches';
+import type { GraphedSession } from './graphedSessions';
 import { box, shape } from './svg';
 import type { Strip } from './timeAxis';
 
@@ -25,10 +25,10 @@ const loudestOf = <Sample extends LevelSample>(samples: Sample[]) =>
 const within = (samples: LevelSample[], { startMs, endMs }: Span) =>
   samples.filter(({ t }) => t + 1000 > startMs && t < endMs);
 
-export const samplesIn = (stretch: Stretch, { levels }: ReportEvidence) =>
-  within(levels[stretch.session.id], stretch);
+export const samplesIn = (graphed: GraphedSession, { levels }: ReportEvidence) =>
+  within(levels[graphed.session.id], graphed);
 
-export const peaksOf = ({ incidents }: Stretch): LevelSample[] =>
+export const peaksOf = ({ incidents }: GraphedSession): LevelSample[] =>
   incidents.map(({ peakMs, peakDb }) => ({ t: peakMs, db: peakDb }));
 
 /** A session's levels, shaded darker during its incidents. A sliver is one bar, up to its loudest. */

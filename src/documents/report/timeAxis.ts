@@ -4,11 +4,11 @@ import { lengthOf } from '../../domain/time/spans';
 import { HOUR_MS, MINUTE_MS, periodOf, timeWithin, wallMsOf } from '../../domain/time/timestamps';
 import type { Timestamp } from '../../types';
 import { INK } from '../paper/styles';
-import type { Stretch } from './stretches';
+import type { GraphedSession } from './graphedSessions';
 import { label, labelWidth, shape } from './svg';
 
-/** A stretch with its place in the graph. */
-export interface Strip extends Stretch {
+/** A session with its place in the graph. */
+export interface Strip extends GraphedSession {
   frame: Frame;
   plot: Plot;
 }

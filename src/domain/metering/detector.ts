@@ -25,7 +25,7 @@ interface HeardRead {
 }
 
 /** The reads since a possible incident began, with the quiet ones after its present end. */
-const stretchFrom = (startMs: number) => ({
+const candidateFrom = (startMs: number) => ({
   startMs,
   endMs: startMs,
   peakDb: -1,
@@ -41,19 +41,19 @@ const stretchFrom = (startMs: number) => ({
   markedByHand: false,
 });
 
-type Stretch = ReturnType<typeof stretchFrom>;
+type Candidate = ReturnType<typeof candidateFrom>;
 
 /** Turns a session's reads into incidents. It knows no clock: time is the count of reads. */
 export function createDetector(rules: DetectorRules, listener: DetectorListener) {
   const minDurationMs = rules.minDurationSec * 1000;
   const recent: HeardRead[] = [];
-  let stretch: Stretch | null = null;
+  let candidate: Candidate | null = null;
   let nowMs = 0;
   let previousEndMs = 0;
 
   const isLoud = (read: HeardRead) => !read.masked && read.db >= rules.thresholdDb;
 
-  function absorb(into: Stretch, read: HeardRead) {
+  function absorb(into: Candidate, read: HeardRead) {
     if (read.db < rules.thresholdDb) {
       into.burstMs = 0;
     }
@@ -77,11 +77,11 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
     }
   }
 
-  const qualifies = ({ burstMs, bursts, startMs }: Stretch) =>
+  const qualifies = ({ burstMs, bursts, startMs }: Candidate) =>
     burstMs >= minDurationMs ||
     (bursts >= CHAIN_MIN_BURSTS && nowMs - startMs >= Math.max(minDurationMs, CHAIN_MIN_SPAN_MS));
 
-  function report(current: Stretch) {
+  function report(current: Candidate) {
     const { startMs, endMs, peakDb, peakMs, bursts, loudMs, markedByHand } = current;
     const avgDb = energyMean(current.energy, current.reads);
     const event = current.open ? 'grew' : 'opened';
@@ -99,17 +99,17 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
       }
 
       if (isLoud(read)) {
-        stretch ??= stretchFrom(read.startMs);
-        absorb(stretch, read);
-        stretch.endMs = nowMs;
-        if (stretch.open || qualifies(stretch)) {
-          report(stretch);
+        candidate ??= candidateFrom(read.startMs);
+        absorb(candidate, read);
+        candidate.endMs = nowMs;
+        if (candidate.open || qualifies(candidate)) {
+          report(candidate);
         }
-      } else if (stretch) {
-        absorb(stretch, read);
-        const { open, endMs } = stretch;
+      } else if (candidate) {
+        absorb(candidate, read);
+        const { open, endMs } = candidate;
         if (nowMs - endMs >= rules.endGapSec * 1000 || !(open || rules.repeatedBursts)) {
-          stretch = null;
+          candidate = null;
           if (open) {
             listener.closed();
           }
@@ -120,18 +120,18 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
     /** Opens an incident over the last seconds. False when one is open, or nothing was heard yet. */
     markByHand(): boolean {
       const reads = recent.filter(read => read.startMs >= previousEndMs && !read.masked);
-      if (stretch?.open || reads.length === 0) {
+      if (candidate?.open || reads.length === 0) {
         return false;
       }
       // Noise that began earlier and has not yet qualified is taken in whole.
-      if (!stretch || stretch.startMs >= reads[0].startMs) {
-        const fresh = stretchFrom(reads[0].startMs);
+      if (!candidate || candidate.startMs >= reads[0].startMs) {
+        const fresh = candidateFrom(reads[0].startMs);
         reads.forEach(read => absorb(fresh, read));
-        stretch = fresh;
+        candidate = fresh;
       }
-      stretch.endMs = nowMs;
-      stretch.markedByHand = true;
-      report(stretch);
+      candidate.endMs = nowMs;
+      candidate.markedByHand = true;
+      report(candidate);
       return true;
     },
   };

@@ -75,7 +75,7 @@ export function ReferenceCard({ onOffset }: { onOffset(db: number): Promise<bool
       {heardMs !== null && (
         <Progress
           label={`Keep the sound steady: ${Math.ceil((REFERENCE_MS - heardMs) / 1000)} s left`}
-          share={heardMs / REFERENCE_MS}
+          fraction={heardMs / REFERENCE_MS}
         />
       )}
       <Button

@@ -14,10 +14,10 @@ export function IncidentBrowser({ header, opening }: { header: ReactNode; openin
   const [dates, setDates] = useState<RangeChoice>('all');
   const [wantedSessionId, setSessionId] = useState<string>();
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const hasAny = useQuery(db => db.incidents.extent() !== null, []);
+  const hasAny = useQuery(database => database.incidents.extent() !== null, []);
   // A session that has been deleted since filters nothing.
   const session = useQuery(
-    db => (wantedSessionId ? db.sessions.find(wantedSessionId) : undefined),
+    database => (wantedSessionId ? database.sessions.find(wantedSessionId) : undefined),
     [wantedSessionId],
   );
   const sessionId = session?.id;

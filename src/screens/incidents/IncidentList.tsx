@@ -24,14 +24,14 @@ export const toggled = (ids: string[], id: string) =>
 export function IncidentList({ filter, header, empty, isSelected, onPress }: Props) {
   const today = useToday();
   const [incidents, loadMore] = usePagedQuery(
-    (db, limit) => db.incidents.newest(filter, limit),
+    (database, limit) => database.incidents.newest(filter, limit),
     [filter],
   );
   const dayAt = (index: number) => incidents[index] && dayOf(incidents[index].startedAt);
   const [from, to] = [dayAt(incidents.length - 1), dayAt(0)];
   // Totalled in SQL, since the last day may be only partly loaded.
   const totals = useQuery(
-    db => (from ? db.incidents.dayTotals({ ...filter, range: { from, to } }) : []),
+    database => (from ? database.incidents.dayTotals({ ...filter, range: { from, to } }) : []),
     [filter, from, to],
   );
 

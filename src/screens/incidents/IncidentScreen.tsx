@@ -13,8 +13,11 @@ import { useDeleteIncidents } from './useDeleteIncidents';
 
 export function IncidentScreen({ route, navigation }: ScreenProps<'Incident'>) {
   const { id } = route.params;
-  const incident = useQuery(db => db.incidents.find(id), [id]);
-  const session = useQuery(db => incident && db.sessions.find(incident.sessionId), [incident]);
+  const incident = useQuery(database => database.incidents.find(id), [id]);
+  const session = useQuery(
+    database => incident && database.sessions.find(incident.sessionId),
+    [incident],
+  );
   const [askToDelete, dialog] = useDeleteIncidents([id], navigation.goBack);
 
   if (!incident || !session) {

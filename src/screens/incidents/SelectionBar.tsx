@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function SelectionBar({ filter, ids, onChange }: Props) {
-  const { db, incidents } = useRuntime();
+  const { database, incidents } = useRuntime();
   const [choosingType, setChoosingType] = useState(false);
   const [askToDelete, dialog] = useDeleteIncidents(ids, () => onChange(null));
   const counted = countOf(ids.length, 'incident');
@@ -50,7 +50,7 @@ export function SelectionBar({ filter, ids, onChange }: Props) {
         </Fill>
         <LinkButton
           label="Select all"
-          onPress={() => onChange(db.incidents.starts(filter).map(({ id }) => id))}
+          onPress={() => onChange(database.incidents.starts(filter).map(({ id }) => id))}
         />
       </Row>
       <ButtonRow>

@@ -52,7 +52,10 @@ interface SessionFilterProps {
 }
 
 function SessionSheet({ session, onChange, onClose }: SessionFilterProps & { onClose(): void }) {
-  const [sessions, loadMore] = usePagedQuery((db, limit) => db.sessions.newest(limit), []);
+  const [sessions, loadMore] = usePagedQuery(
+    (database, limit) => database.sessions.newest(limit),
+    [],
+  );
   const options = [
     { value: undefined, label: 'All sessions' },
     ...sessions.map(({ id, startedAt, incidentCount }) => ({

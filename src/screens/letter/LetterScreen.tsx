@@ -98,7 +98,7 @@ export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Let
         )}
       </Content>
       <Footer>
-        {progress !== null && <Progress label="Making the letter" share={progress} />}
+        {progress !== null && <Progress label="Making the letter" fraction={progress} />}
         <Button
           label="Export letter"
           icon="file-pdf"

@@ -44,7 +44,7 @@ export function RecordingCard({ incident, session }: IncidentProps) {
           </Text>
         </Tile>
       )}
-      {progress !== null && <Progress label="Preparing the clip" share={progress} />}
+      {progress !== null && <Progress label="Preparing the clip" fraction={progress} />}
       {hasAudio && (
         <Caption>
           {clipMs > MAX_SHARED_CLIP_MS && 'Share clip takes the five minutes around the peak. '}

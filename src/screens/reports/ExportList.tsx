@@ -65,7 +65,10 @@ function ExportRow({ record }: { record: ListedExport }) {
 
 /** The Exports card, under the rest of the screen, which scrolls with it. */
 export function ExportList({ header }: { header: ReactNode }) {
-  const [records, loadMore] = usePagedQuery((db, limit) => db.exports.newest(limit), []);
+  const [records, loadMore] = usePagedQuery(
+    (database, limit) => database.exports.newest(limit),
+    [],
+  );
 
   return (
     <FlatList

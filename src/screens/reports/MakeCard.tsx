@@ -47,7 +47,7 @@ export function MakeCard({ selection, isEmpty }: { selection: Selection; isEmpty
         />
       </ButtonRow>
       {job.kind ? (
-        <Progress label="Making the file" share={job.progress} />
+        <Progress label="Making the file" fraction={job.progress} />
       ) : (
         <Caption>
           Send the PDF report with your letter. Language and paper size follow your profile:{' '}

@@ -13,10 +13,10 @@ export function useSelection() {
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
 
   const range = useQuery(
-    db => rangeOf(dates, today) ?? db.incidents.extent() ?? lastDays(today, 1),
+    database => rangeOf(dates, today) ?? database.incidents.extent() ?? lastDays(today, 1),
     [dates, today],
   );
-  const inRange = useQuery(db => db.incidents.starts({ range }), [range]);
+  const inRange = useQuery(database => database.incidents.starts({ range }), [range]);
   const weightings = [...new Set(inRange.map(incident => incident.weighting))];
   const weighting = weightings.length === 1 ? weightings[0] : (wantedWeighting ?? usualWeighting);
 

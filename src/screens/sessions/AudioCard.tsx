@@ -42,7 +42,7 @@ export function AudioCard({ session }: { session: CountedSession }) {
           {spareBytes > 0 && ` You can free ${formatBytes(spareBytes)} that no incident uses.`}
         </Caption>
       ) : (
-        <Progress label="Copying the clips" share={progress} />
+        <Progress label="Copying the clips" fraction={progress} />
       )}
       {dialog}
     </Card>

@@ -9,7 +9,10 @@ import { SessionRow } from './SessionRow';
 export function SessionList({ header }: { header: ReactElement }) {
   const navigation = useAppNavigation();
   const today = useToday();
-  const [sessions, loadMore] = usePagedQuery((db, limit) => db.sessions.newest(limit), []);
+  const [sessions, loadMore] = usePagedQuery(
+    (database, limit) => database.sessions.newest(limit),
+    [],
+  );
 
   return (
     <FlatList

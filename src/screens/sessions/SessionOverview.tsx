@@ -23,7 +23,7 @@ export function SessionOverview({ session }: { session: Session }) {
   const { id, startedAt, endedAt, durationMs, weighting, endReason } = session;
   const { playback } = useRuntime();
   const navigation = useAppNavigation();
-  const incidents = useQuery(db => db.incidents.all({ sessionId: id }), [id]);
+  const incidents = useQuery(database => database.incidents.all({ sessionId: id }), [id]);
   const quietHours = useStore('settings', settings => settings.quietHours);
   const quietSpans = quietSpansOf(periodOf(session), quietHours);
   const formatTime = durationMs < SHORT_SESSION_MS ? formatClockSeconds : formatClock;

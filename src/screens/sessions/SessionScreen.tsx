@@ -28,7 +28,7 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
   const { id } = route.params;
   const { deletion } = useRuntime();
   const [ask, dialog] = useConfirm();
-  const session = useQuery(db => db.sessions.find(id), [id]);
+  const session = useQuery(database => database.sessions.find(id), [id]);
   const filter = useMemo(() => ({ sessionId: id }), [id]);
   const isRecording = useIsMonitoring() && session?.state === 'recording';
 

@@ -10,13 +10,17 @@ export function useSessionGraph(
   { startMs, endMs }: Span,
   formatTime: (at: Timestamp) => string,
 ) {
-  const { db } = useRuntime();
+  const { database } = useRuntime();
   const { id, thresholdDb } = session;
   const levels = useMemo(() => {
     const time = { startMs, endMs };
-    const maxima = db.samples.maxima(id, time, bucketMsFor(endMs - startMs, SCREEN_GRAPH_POINTS));
+    const maxima = database.samples.maxima(
+      id,
+      time,
+      bucketMsFor(endMs - startMs, SCREEN_GRAPH_POINTS),
+    );
     return { time, samples: spreadOver(maxima, time) };
-  }, [db, id, startMs, endMs]);
+  }, [database, id, startMs, endMs]);
   const shownMs = secondsOf(endMs - startMs) * 1000;
   const timeLabels = [0, shownMs / 2, shownMs].map(ms =>
     formatTime(timeWithin(periodOf(session), startMs + ms)),

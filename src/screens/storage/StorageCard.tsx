@@ -8,8 +8,8 @@ export function StorageCard() {
   const { deletion } = useRuntime();
   const [ask, dialog] = useConfirm();
   const [deleting, setDeleting] = useState(false);
-  const sessions = useQuery(db => db.sessions.totals(), []);
-  const exported = useQuery(db => db.exports.totals(), []);
+  const sessions = useQuery(database => database.sessions.totals(), []);
+  const exported = useQuery(database => database.exports.totals(), []);
   const freeBytes = useFreeBytes();
 
   const askToDelete = () =>

@@ -7,16 +7,16 @@ import { WAV_HEADER_BYTES } from '../../domain/audio/wav';
 import type { Incident, Session } from '../../types';
 import type { Core } from '../core';
 import type { Jobs } from '../storage/jobs';
-import { makeWhole, removeLoose } from '../storage/looseFiles';
+import { writeAtomically, removeLoose } from '../storage/looseFiles';
 import { copyWavParts } from './wavFiles';
 
 export const sharedClipsFolderOf = (sessionId: string) => `${FOLDERS.temporary}/${sessionId}`;
 
 /** Cuts clips out of a session's recording, to share one or to drop the rest. */
 export function createSessionAudio(core: Core, jobs: Jobs) {
-  const { db } = core;
+  const { database } = core;
   const { files, sharer } = core.device;
-  const planFor = (sessionId: string) => planClipsOnly(db.incidents.all({ sessionId }));
+  const planFor = (sessionId: string) => planClipsOnly(database.incidents.all({ sessionId }));
 
   return {
     bytesOfClips: (sessionId: string) =>
@@ -24,26 +24,26 @@ export function createSessionAudio(core: Core, jobs: Jobs) {
 
     keepOnlyClips: (sessionId: string) =>
       jobs.run('keepClips', async onProgress => {
-        const session = db.sessions.find(sessionId);
+        const session = database.sessions.find(sessionId);
         if (!session || session.state === 'recording') {
           throw new Error('Stop and save the session first.');
         }
         const { kept, moved } = planFor(sessionId);
         const from = session.audioUri;
-        const to = `${FOLDERS.audio}/${db.newId()}.wav`;
-        const keptBytes = await makeWhole(
+        const to = `${FOLDERS.audio}/${database.newId()}.wav`;
+        const keptBytes = await writeAtomically(
           core,
           to,
           () => copyWavParts(files, { from, to, parts: kept }, onProgress),
           audioBytes => {
             moved.forEach(({ id, clipStartMs, clipEndMs }) =>
-              db.incidents.update(id, { clipStartMs, clipEndMs }),
+              database.incidents.update(id, { clipStartMs, clipEndMs }),
             );
-            db.sessions.update(sessionId, { audioUri: to, audioBytes, clipsOnly: true });
-            db.looseFiles.add(from);
+            database.sessions.update(sessionId, { audioUri: to, audioBytes, clipsOnly: true });
+            database.looseFiles.add(from);
           },
         );
-        db.checkpoint();
+        database.checkpoint();
         await removeLoose(core, from);
         return { freedBytes: session.audioBytes - keptBytes };
       }),

@@ -41,7 +41,7 @@ export async function inspectWav(files: Files, path: string) {
 export async function copyWavParts(
   files: Files,
   { from, to, parts }: { from: string; to: string; parts: Span[] },
-  onProgress: (share: number) => void,
+  onProgress: (fraction: number) => void,
 ) {
   const { exists, dataOffset, dataBytes } = await inspectWav(files, from);
   if (!exists) {

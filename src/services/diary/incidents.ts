@@ -3,17 +3,19 @@ import { tidyText } from '../../domain/text/typedText';
 import type { Incident, NoiseType } from '../../types';
 import type { Core } from '../core';
 
-export function createIncidents({ device, db, stores }: Core) {
+export function createIncidents({ device, database, stores }: Core) {
   function annotate(ids: string[], changes: Partial<Pick<Incident, 'note' | 'noiseType'>>) {
     const updatedAt = stamp(device.clock);
-    db.transaction(() => ids.forEach(id => db.incidents.update(id, { ...changes, updatedAt })));
+    database.transaction(() =>
+      ids.forEach(id => database.incidents.update(id, { ...changes, updatedAt })),
+    );
     stores.revision.bump();
   }
 
   /** With its row gone, the rest of that noise would be logged nowhere. */
   function isBeingLogged(id: string) {
     const { loggingSinceMs } = stores.live.getState();
-    const incident = loggingSinceMs !== null && db.incidents.find(id);
+    const incident = loggingSinceMs !== null && database.incidents.find(id);
     return (
       incident &&
       incident.startMs === loggingSinceMs &&
@@ -31,7 +33,7 @@ export function createIncidents({ device, db, stores }: Core) {
       if (ids.some(isBeingLogged)) {
         throw new Error('The latest incident is still being logged. Try again when it has ended.');
       }
-      db.incidents.remove(ids);
+      database.incidents.remove(ids);
       stores.revision.bump();
     },
   };

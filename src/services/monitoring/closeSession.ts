@@ -15,8 +15,8 @@ function endTimeOf(session: Session, clock: Clock) {
 
 /** Ends the session that the database holds as recording, at its last audio. */
 export async function closeSession(core: Core, reason: EndReason) {
-  const { device, db, stores } = core;
-  const session = db.sessions.findRecording();
+  const { device, database, stores } = core;
+  const session = database.sessions.findRecording();
   if (!session) {
     return;
   }
@@ -27,9 +27,9 @@ export async function closeSession(core: Core, reason: EndReason) {
   const audioMs = Math.floor(wav.dataBytes / BYTES_PER_MS);
   const durationMs = Math.max(audioMs, session.durationMs);
   const endedAt = endTimeOf({ ...session, durationMs }, device.clock);
-  db.transaction(() => {
-    db.incidents.clampClips(session.id, audioMs);
-    db.sessions.update(session.id, {
+  database.transaction(() => {
+    database.incidents.clampClips(session.id, audioMs);
+    database.sessions.update(session.id, {
       state: stateAfter(reason),
       endReason: reason,
       endedAt,

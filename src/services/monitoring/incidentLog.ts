@@ -6,7 +6,7 @@ import type { Core } from '../core';
 
 const LOCATION_TIMEOUT_MS = 10_000;
 
-async function tagLocation({ device, db, stores }: Core, incidentId: string) {
+async function tagLocation({ device, database, stores }: Core, incidentId: string) {
   if (!stores.settings.getState().locationEnabled || !stores.shell.getState().granted.location) {
     return;
   }
@@ -14,14 +14,14 @@ async function tagLocation({ device, db, stores }: Core, incidentId: string) {
   const fix = await device.locator.locate(LOCATION_TIMEOUT_MS);
   // Timers freeze in the background, so a late fix is told by the clock.
   if (fix && device.clock.now() - askedAt <= LOCATION_TIMEOUT_MS) {
-    db.incidents.update(incidentId, { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM });
+    database.incidents.update(incidentId, { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM });
     stores.revision.bump();
   }
 }
 
 /** Inserts an incident when it opens and updates it at every loud read, so a kill loses nothing. */
 export function createIncidentLog(core: Core, session: Session) {
-  const { device, db, stores } = core;
+  const { device, database, stores } = core;
   const originMs = epochMsOf(session.startedAt);
   let latest: { id: string; startMs: number } | null = null;
   let unstored: Detection | null = null;
@@ -35,11 +35,11 @@ export function createIncidentLog(core: Core, session: Session) {
       updatedAt: stamp(device.clock),
     };
     if (latest?.startMs === detection.startMs) {
-      db.incidents.update(latest.id, measured);
+      database.incidents.update(latest.id, measured);
     } else {
-      const id = db.newId();
+      const id = database.newId();
       const startedAt = stamp(device.clock, originMs + detection.startMs);
-      db.incidents.insert({
+      database.incidents.insert({
         ...measured,
         id,
         sessionId: session.id,

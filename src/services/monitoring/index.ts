@@ -20,10 +20,10 @@ const START_NOTICES: NoticeKind[] = [
   'storageLow',
 ];
 
-function newSession({ device, db, stores }: Core): Session {
+function newSession({ device, database, stores }: Core): Session {
   const { thresholdDb, minDurationSec, calibrationOffsetDb, weighting, repeatedBursts } =
     stores.settings.getState();
-  const id = db.newId();
+  const id = database.newId();
   return {
     id,
     startedAt: stamp(device.clock),
@@ -51,7 +51,7 @@ export function createMonitoring(
   microphone: MicrophoneOwner,
   permissions: PermissionService,
 ) {
-  const { device, db, stores } = core;
+  const { device, database, stores } = core;
   const inTurn = createQueue();
   let recording: Recording | null = null;
 
@@ -71,14 +71,14 @@ export function createMonitoring(
 
     // The row comes first, so that no audio is ever without one.
     const session = newSession(core);
-    db.sessions.insert(session);
+    database.sessions.insert(session);
     stores.live.clear();
     try {
       recording = await startRecording(core, microphone, session, stop);
     } catch {
       raiseNotice(core, 'microphoneBusy', null);
       await device.files.remove(session.audioUri);
-      db.sessions.remove(session.id);
+      database.sessions.remove(session.id);
       return;
     }
     stores.monitoring.setState({ status: 'recording', session });
@@ -97,7 +97,7 @@ export function createMonitoring(
     await ended.stop(reason);
     stores.live.clear();
     stores.monitoring.setState(NOT_MONITORING);
-    return db.sessions.find(ended.sessionId);
+    return database.sessions.find(ended.sessionId);
   }
 
   const stop = (reason: EndReason = 'stopped') => inTurn(() => end(reason));

@@ -6,7 +6,7 @@ import type { Core } from '../core';
 const SILENCE_MS = 10_000;
 
 /** Stores each second's loudest read, and keeps the session's row up to date with it. */
-export function createLevelLog({ db, stores }: Core, session: Session) {
+export function createLevelLog({ database, stores }: Core, session: Session) {
   const stats = createLevelStats();
   let heardMs = 0;
   let storedMs = 0;
@@ -41,9 +41,9 @@ export function createLevelLog({ db, stores }: Core, session: Session) {
         return;
       }
       const figures = stats.figures();
-      db.transaction(() => {
-        db.samples.insert(session.id, { t: storedMs, db: loudestDb });
-        db.sessions.update(session.id, {
+      database.transaction(() => {
+        database.samples.insert(session.id, { t: storedMs, db: loudestDb });
+        database.sessions.update(session.id, {
           ...figures,
           silences,
           durationMs: heardMs,

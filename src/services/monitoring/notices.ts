@@ -13,17 +13,17 @@ const without = (notices: Notice[], kind: NoticeKind) =>
   notices.filter(notice => notice.kind !== kind);
 
 export function raiseNotice(
-  { device, db, stores }: Core,
+  { device, database, stores }: Core,
   kind: NoticeKind,
   sessionId: string | null,
   at = stamp(device.clock),
 ) {
   const notice = { kind, sessionId, at };
   stores.shell.setState(({ notices }) => ({ notices: [notice, ...without(notices, kind)] }));
-  tryToStore(() => db.notices.save(notice));
+  tryToStore(() => database.notices.save(notice));
 }
 
-export function dismissNotice({ db, stores }: Core, kind: NoticeKind) {
+export function dismissNotice({ database, stores }: Core, kind: NoticeKind) {
   stores.shell.setState(({ notices }) => ({ notices: without(notices, kind) }));
-  tryToStore(() => db.notices.remove(kind));
+  tryToStore(() => database.notices.remove(kind));
 }

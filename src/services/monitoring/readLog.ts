@@ -21,7 +21,9 @@ export function createReadLog(core: Core, session: Session, onStatusChange: () =
 
   function announce() {
     // Counted anew, since the resident may delete incidents meanwhile.
-    monitoring.setState({ incidentCount: core.db.sessions.find(session.id)?.incidentCount ?? 0 });
+    monitoring.setState({
+      incidentCount: core.database.sessions.find(session.id)?.incidentCount ?? 0,
+    });
     revision.bump();
     onStatusChange();
   }

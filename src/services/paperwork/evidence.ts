@@ -11,16 +11,18 @@ const MIN_SESSION_POINTS = 8;
 const letOthersRun = () => new Promise<void>(resolve => setTimeout(resolve, 0));
 
 /** Reads what the documents are made from. */
-export const createEvidence = ({ device, db, stores }: Core) => ({
+export const createEvidence = ({ device, database, stores }: Core) => ({
   gather({ range, weighting, excludedIds }: Selection): Evidence {
     const excluded = new Set(excludedIds);
-    const inRange = db.incidents.all({ range });
+    const inRange = database.incidents.all({ range });
     return {
       range,
       weighting,
       incidents: inRange.filter(each => each.weighting === weighting && !excluded.has(each.id)),
       incidentsInRange: inRange.length,
-      sessions: db.sessions.touching(range).filter(session => session.weighting === weighting),
+      sessions: database.sessions
+        .touching(range)
+        .filter(session => session.weighting === weighting),
       quietHours: stores.settings.getState().quietHours,
       profile: stores.profile.getState(),
       madeAt: stamp(device.clock),
@@ -29,14 +31,14 @@ export const createEvidence = ({ device, db, stores }: Core) => ({
 
   async withLevels(
     evidence: Evidence,
-    onProgress?: (share: number) => void,
+    onProgress?: (fraction: number) => void,
   ): Promise<ReportEvidence> {
     const bucketMs = reportBucketMs(evidence);
     const levels: ReportEvidence['levels'] = {};
     for (const [index, { id, durationMs }] of evidence.sessions.entries()) {
       await letOthersRun();
       const ownBucketMs = Math.min(bucketMs, bucketMsFor(durationMs, MIN_SESSION_POINTS));
-      levels[id] = db.samples.maxima(id, { startMs: 0, endMs: durationMs }, ownBucketMs);
+      levels[id] = database.samples.maxima(id, { startMs: 0, endMs: durationMs }, ownBucketMs);
       onProgress?.((index + 1) / evidence.sessions.length);
     }
     const { model, appVersion } = device.info;

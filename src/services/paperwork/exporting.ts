@@ -5,29 +5,29 @@ import type { Evidence, Export, ExportKind, LetterChoice, PrintJob } from '../..
 import type { Core } from '../core';
 import type { EvidenceService } from './evidence';
 import type { Jobs } from '../storage/jobs';
-import { makeWhole } from '../storage/looseFiles';
+import { writeAtomically } from '../storage/looseFiles';
 
 type Built = { fileName: string } & ({ job: PrintJob } | { text: string });
 
-/** The share of the progress bar that comes before printing, which reports none of its own. */
+/** The part of the progress bar that comes before printing, which reports none of its own. */
 const BUILT = 0.7;
 
 const folderOf = (id: string) => `${FOLDERS.exports}/${id}`;
 
 /** Makes documents and lists them in Exports. Each maker gives null for a second tap. */
 export function createExporting(core: Core, evidenceService: EvidenceService, jobs: Jobs) {
-  const { db, stores } = core;
+  const { database, stores } = core;
   const { clock, files, printer, sharer } = core.device;
 
   const make = (
     kind: ExportKind,
     { range, incidents, profile }: Evidence,
-    build: (onProgress: (share: number) => void) => Promise<Built>,
+    build: (onProgress: (fraction: number) => void) => Promise<Built>,
   ) =>
     jobs.run(kind, async onProgress => {
-      const built = await build(share => onProgress(share * BUILT));
+      const built = await build(fraction => onProgress(fraction * BUILT));
       onProgress(BUILT);
-      const id = db.newId();
+      const id = database.newId();
       const fileUri = `${folderOf(id)}/${built.fileName}`;
 
       async function write(): Promise<Export> {
@@ -51,7 +51,7 @@ export function createExporting(core: Core, evidenceService: EvidenceService, jo
           createdAt: stamp(clock),
         };
       }
-      return makeWhole(core, folderOf(id), write, db.exports.insert);
+      return writeAtomically(core, folderOf(id), write, database.exports.insert);
     });
 
   return {
@@ -74,7 +74,7 @@ export function createExporting(core: Core, evidenceService: EvidenceService, jo
 
     async remove(id: string) {
       await files.remove(folderOf(id));
-      db.exports.remove(id);
+      database.exports.remove(id);
       stores.revision.bump();
     },
   };

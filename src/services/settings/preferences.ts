@@ -3,17 +3,17 @@ import type { Profile, Settings } from '../../types';
 import type { Core } from '../core';
 
 /** Settings and profile reach their stores only once they are stored. */
-export const createPreferences = ({ db, stores }: Core) => ({
+export const createPreferences = ({ database, stores }: Core) => ({
   saveSettings(changes: Partial<Settings>) {
     const { quietHours } = changes;
-    db.transaction(() => {
-      db.settings.save(changes);
+    database.transaction(() => {
+      database.settings.save(changes);
       // Residents often set their hours just before the first letter.
       if (quietHours) {
-        const quiet = db.incidents
+        const quiet = database.incidents
           .starts({})
           .filter(({ startedAt }) => isInQuietHours(startedAt, quietHours));
-        db.incidents.markQuiet(quiet.map(({ id }) => id));
+        database.incidents.markQuiet(quiet.map(({ id }) => id));
       }
     });
     stores.settings.setState(changes);
@@ -23,7 +23,7 @@ export const createPreferences = ({ db, stores }: Core) => ({
   },
 
   saveProfile(changes: Partial<Profile>) {
-    db.transaction(() => db.profile.save(changes));
+    database.transaction(() => database.profile.save(changes));
     stores.profile.setState(changes);
   },
 });

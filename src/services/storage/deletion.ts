@@ -7,13 +7,17 @@ import type { Monitoring } from '../monitoring';
 import { sharedClipsFolderOf } from '../audio/sessionAudio';
 
 /** Files go before rows: on a full disk, the database needs the room that they leave. */
-export function createDeletion({ device, db, stores }: Core, monitoring: Monitoring, jobs: Jobs) {
+export function createDeletion(
+  { device, database, stores }: Core,
+  monitoring: Monitoring,
+  jobs: Jobs,
+) {
   const { files } = device;
 
   return {
     async removeSession(id: string) {
       await jobs.finished();
-      const session = db.sessions.find(id);
+      const session = database.sessions.find(id);
       if (!session) {
         return;
       }
@@ -22,7 +26,7 @@ export function createDeletion({ device, db, stores }: Core, monitoring: Monitor
       }
       await files.remove(session.audioUri);
       await files.remove(sharedClipsFolderOf(id));
-      db.sessions.remove(id);
+      database.sessions.remove(id);
       stores.shell.setState(({ notices }) => ({
         notices: notices.filter(notice => notice.sessionId !== id),
       }));
@@ -37,15 +41,15 @@ export function createDeletion({ device, db, stores }: Core, monitoring: Monitor
         await files.clearTemporary();
 
         const { disclaimerAccepted } = stores.settings.getState();
-        db.transaction(() => {
-          db.removeAllRecords();
-          db.settings.save({ disclaimerAccepted });
+        database.transaction(() => {
+          database.removeAllRecords();
+          database.settings.save({ disclaimerAccepted });
         });
         stores.settings.setState({ ...DEFAULT_SETTINGS, disclaimerAccepted });
         stores.profile.setState(emptyProfile(countryOfLocale(device.info.locale)));
         stores.shell.setState({ notices: [], alert: null });
         stores.revision.bump();
-        db.compact();
+        database.compact();
       }),
   };
 }

@@ -9,7 +9,7 @@ export function createJobs({ stores: { job } }: Core) {
     /** Null when the same job is already running, as after a double tap. */
     async run<Result>(
       kind: JobKind,
-      work: (onProgress: (share: number) => void) => Promise<Result>,
+      work: (onProgress: (fraction: number) => void) => Promise<Result>,
     ) {
       const busyWith = job.getState().kind;
       if (busyWith === kind) {

@@ -1,10 +1,10 @@
 import type { Core } from '../core';
 
 /** A path that cannot be removed now stays listed for the next launch. */
-export async function removeLoose({ device, db }: Core, path: string) {
+export async function removeLoose({ device, database }: Core, path: string) {
   try {
     await device.files.remove(path);
-    db.looseFiles.forget(path);
+    database.looseFiles.forget(path);
   } catch {}
 }
 
@@ -12,20 +12,20 @@ export async function removeLoose({ device, db }: Core, path: string) {
  * Makes a file or folder that a failure or a kill never leaves half done: it counts as loose until
  * `adopt` has given it its rows, which happens in one transaction.
  */
-export async function makeWhole<Made>(
+export async function writeAtomically<Made>(
   core: Core,
   path: string,
   make: () => Promise<Made>,
   adopt: (made: Made) => void,
 ) {
-  const { db, stores } = core;
-  db.looseFiles.add(path);
+  const { database, stores } = core;
+  database.looseFiles.add(path);
   let made: Made;
   try {
     made = await make();
-    db.transaction(() => {
+    database.transaction(() => {
       adopt(made);
-      db.looseFiles.forget(path);
+      database.looseFiles.forget(path);
     });
   } catch (error) {
     await removeLoose(core, path);

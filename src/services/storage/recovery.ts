@@ -8,12 +8,12 @@ import { raiseNotice } from '../monitoring/notices';
  * resident from their records, and is tried again at the next launch.
  */
 export async function recover(core: Core) {
-  const { device, db, stores } = core;
-  stores.shell.setState({ notices: db.notices.newestFirst() });
+  const { device, database, stores } = core;
+  stores.shell.setState({ notices: database.notices.newestFirst() });
   await Promise.allSettled([
     device.notifier.clearOngoing(),
     device.files.clearTemporary(),
-    ...db.looseFiles.all().map(path => removeLoose(core, path)),
+    ...database.looseFiles.all().map(path => removeLoose(core, path)),
   ]);
   await closeSession(core, 'killed').catch(() => raiseNotice(core, 'databaseWriteFailed', null));
 }

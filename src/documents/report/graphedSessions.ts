@@ -6,7 +6,7 @@ import { groupedBy } from '../../domain/lists/grouping';
 import { spansInRange } from './coverage';
 
 /** The part of a session that the graph shows, counted from the session's start. */
-export interface Stretch extends Span {
+export interface GraphedSession extends Span {
   session: Session;
   incidents: Incident[];
 }
@@ -15,7 +15,7 @@ export interface Stretch extends Span {
 const GRAPH_POINTS = 600;
 
 /** What lies in the range, and the whole of an incident that runs past its last midnight. */
-export function stretchesOf({ sessions, incidents, range }: Evidence): Stretch[] {
+export function graphedSessionsOf({ sessions, incidents, range }: Evidence): GraphedSession[] {
   const bySession = groupedBy(incidents, incident => incident.sessionId);
   return sessions.flatMap(session => {
     const own = bySession.get(session.id) ?? [];
@@ -26,4 +26,4 @@ export function stretchesOf({ sessions, incidents, range }: Evidence): Stretch[]
 }
 
 export const reportBucketMs = (evidence: Evidence) =>
-  bucketMsFor(totalLength(stretchesOf(evidence)), GRAPH_POINTS);
+  bucketMsFor(totalLength(graphedSessionsOf(evidence)), GRAPH_POINTS);
