@@ -1,19 +1,20 @@
 import { createDatabase } from './database';
 import { countryOfLocale } from './domain/profile/countries';
-import { DEFAULT_SETTINGS, emptyProfile } from './domain/settings/defaults';
-import { createDeletion } from './services/storage/deletion';
-import { createEvidence } from './services/paperwork/evidence';
-import { createExporting } from './services/paperwork/exporting';
+import { emptyProfile } from './domain/profile/emptyProfile';
+import { DEFAULT_SETTINGS } from './domain/settings/defaults';
+import { createPlayback } from './services/audio/playback';
+import { createSessionAudio } from './services/audio/sessionAudio';
 import { createIncidents } from './services/diary/incidents';
-import { createJobs } from './services/storage/jobs';
 import { createLiveMeter } from './services/meter/liveMeter';
 import { createMicrophoneOwner } from './services/meter/microphoneOwner';
 import { createMonitoring } from './services/monitoring';
+import { createEvidence } from './services/paperwork/evidence';
+import { createExporting } from './services/paperwork/exporting';
 import { createPermissions } from './services/settings/permissions';
-import { createPlayback } from './services/audio/playback';
 import { createPreferences } from './services/settings/preferences';
+import { createDeletion } from './services/storage/deletion';
+import { createJobs } from './services/storage/jobs';
 import { recover } from './services/storage/recovery';
-import { createSessionAudio } from './services/audio/sessionAudio';
 import { createStores } from './store';
 import type { Device, NotificationAction } from './types';
 
@@ -23,6 +24,7 @@ export async function startRuntime(device: Device) {
   const stores = createStores(
     database.settings.load(DEFAULT_SETTINGS),
     database.profile.load(emptyProfile(countryOfLocale(device.info.locale))),
+    database.revision,
   );
   const core = { device, database, stores };
 

@@ -1,14 +1,15 @@
 import { createDatabase } from '../../src/database';
-import { BYTES_PER_MS, READ_MS } from '../../src/domain/audio/pcm';
 import { clipAround, planClipsOnly } from '../../src/domain/audio/clips';
+import { BYTES_PER_MS, READ_MS } from '../../src/domain/audio/pcm';
+import { WAV_HEADER_BYTES } from '../../src/domain/audio/wav';
+import { newMeasuredIncident } from '../../src/domain/diary/incidents';
+import { everyDay } from '../../src/domain/hours/quietHours';
 import { COUNTRIES } from '../../src/domain/profile/countries';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/defaults';
 import { FOLDERS } from '../../src/domain/storage/folders';
-import { everyDay, isInQuietHours } from '../../src/domain/hours/quietHours';
 import { totalLength } from '../../src/domain/time/spans';
 import { dayOf, HOUR_MS, MINUTE_MS, stamp, wallMsOf } from '../../src/domain/time/timestamps';
-import { WAV_HEADER_BYTES } from '../../src/domain/audio/wav';
-import type { Clock, Day, Profile, Settings, Sql } from '../../src/types';
+import type { Clock, Day, Profile, Session, Settings, Sql } from '../../src/types';
 import { LATEST_OFFSET_DB, planSessions, type SessionPlan } from './diary';
 import { measure } from './measure';
 import { HAND_MARK_NOTE, HOME, NOTES, PROFILES } from './people';
@@ -51,7 +52,7 @@ export function seedSample(sql: Sql, options: SampleOptions) {
   const settings: Settings = {
     ...DEFAULT_SETTINGS,
     calibrationOffsetDb: LATEST_OFFSET_DB,
-    calibrated: true,
+    offsetSource: 'referenceMeter',
     repeatedBursts: true,
     locationEnabled: true,
     quietHours: everyDay(COUNTRIES[profile.country].customaryQuietHours),
@@ -72,7 +73,7 @@ export function seedSample(sql: Sql, options: SampleOptions) {
       ? planClipsOnly(clips)
       : { kept: [{ startMs: 0, endMs: durationMs }], moved: clips };
 
-    database.sessions.insert({
+    const session: Session = {
       ...heard.figures,
       id,
       startedAt: at(0),
@@ -90,29 +91,31 @@ export function seedSample(sql: Sql, options: SampleOptions) {
       calibrationOffsetDb: plan.calibrationOffsetDb,
       micCorrectionDb: 0,
       silences: [],
-    });
+      offsetSource: plan.calibrationOffsetDb ? settings.offsetSource : 'none',
+      clockMarks: [],
+    };
+    database.sessions.insert(session);
     // One statement a session: row by row, a year takes minutes.
     sql.execute(
       `INSERT INTO levelSamples
        SELECT (SELECT serial FROM sessions WHERE id = ?), key * 1000, value FROM json_each(?)`,
       [id, `[${heard.tenthsBySecond.join()}]`],
     );
-    moved.forEach((clip, index) => {
+    moved.forEach(({ markedByHand, ...clip }, index) => {
       const source = heard.sourceOf(clip);
       const isReviewed = plan.reviewed || index === 0;
       const note = isReviewed && random.chance(0.35) ? random.pick(NOTES[source]) : '';
       database.incidents.insert({
+        ...newMeasuredIncident(session, clip, markedByHand ? 'markedByHand' : 'threshold', {
+          id: database.newId(),
+          now: at(clip.endMs),
+          quietHours: settings.quietHours,
+        }),
         ...clip,
         ...locationNearHome(random),
-        id: database.newId(),
-        sessionId: id,
-        startedAt: at(clip.startMs),
-        endedAt: at(clip.endMs),
-        inQuietHours: isInQuietHours(at(clip.startMs), settings.quietHours),
-        noiseType: isReviewed ? source : 'other',
-        note: clip.markedByHand ? HAND_MARK_NOTE : note,
-        createdAt: at(clip.startMs),
-        updatedAt: at(clip.endMs),
+        noiseType: isReviewed ? source : null,
+        namedBy: isReviewed ? 'resident' : null,
+        note: markedByHand ? HAND_MARK_NOTE : note,
       });
     });
     writeAudio?.(audioUri, wavOf(kept.flatMap(heard.soundOf)));

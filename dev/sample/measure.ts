@@ -23,10 +23,11 @@ export function measure(plan: SessionPlan, settings: Settings, random: Random) {
     }
   }
 
-  const detections: Detection[] = [];
+  const detections: (Detection & { markedByHand: boolean })[] = [];
   const detector = createDetector(settings, {
-    opened: detection => detections.push(detection),
-    grew: detection => (detections[detections.length - 1] = detection),
+    opened: (detection, markedByHand) => detections.push({ ...detection, markedByHand }),
+    grew: (detection, markedByHand) =>
+      (detections[detections.length - 1] = { ...detection, markedByHand }),
     closed: () => {},
   });
   const stats = createLevelStats();

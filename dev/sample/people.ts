@@ -1,4 +1,4 @@
-import { emptyProfile } from '../../src/domain/settings/defaults';
+import { emptyProfile } from '../../src/domain/profile/emptyProfile';
 import type { Country, LetterChoice, Profile } from '../../src/types';
 import type { Source } from './levels';
 

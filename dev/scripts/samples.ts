@@ -7,6 +7,7 @@ import {
   buildReport,
   draftLetter,
 } from '../../src/documents';
+import { everythingIn } from '../../src/domain/diary/selection';
 import { COUNTRY_CODES } from '../../src/domain/profile/countries';
 import { lastDays } from '../../src/domain/time/timestamps';
 import { startRuntime } from '../../src/runtime';
@@ -22,7 +23,7 @@ async function evidenceIn(country: Country) {
   seedSample(sql, { clock: device.clock, profile: PROFILES[country] });
   const { evidence } = await startRuntime({ ...device, openDatabase: async () => sql });
   const range = lastDays(latestMorning(device.clock), SAMPLE_NIGHTS + 1);
-  return evidence.withLevels(evidence.gather({ range, weighting: 'flat', excludedIds: [] }));
+  return evidence.withLevels(evidence.gather(everythingIn(range, 'flat')));
 }
 
 async function* documentsOf(country: Country) {

@@ -1,31 +1,29 @@
 import { dayOf, epochMsOf } from '../domain/time/timestamps';
-import type { DateRange, Day, Incident, Sql, SqlValue, Weighting } from '../types';
+import type { DateRange, Day, Incident, Sql, SqlValue } from '../types';
 import { IN_LIST, insertRow, type Stored, updateRow } from './statements';
 
 export interface IncidentFilter {
   range?: DateRange;
   sessionId?: string;
-  weighting?: Weighting;
-}
-
-interface DayTotal {
-  day: Day;
-  count: number;
-  totalMs: number;
+  /** Those that are set aside are left out unless this asks for them. */
+  setAside?: 'only' | 'too';
 }
 
 type OwnFields = Omit<Incident, 'weighting'>;
 
-// CROSS JOIN keeps incidents as the outer loop, so that their indexes give the order.
-const SOURCE = 'incidents i CROSS JOIN sessions s ON s.id = i.sessionId';
+const SOURCE = 'incidents i LEFT JOIN sessions s ON s.id = i.sessionId';
+const COLUMNS = `i.id, origin, i.startedAt, i.endedAt, clockChangedAt, sessionId, startMs, endMs,
+  clipStartMs, clipEndMs, i.peakDb, i.clipped, peakMs, i.avgDb, bursts, loudMs, inQuietHours, lat, lon,
+  accuracyM, noiseType, namedBy, setAside, judgedBy, effects, room, witness, note, createdAt,
+  updatedAt, weighting`;
 
-function whereOf({ range, sessionId, weighting }: IncidentFilter) {
+function whereOf({ range, sessionId, setAside }: IncidentFilter) {
   const tests = Object.entries({
     'day >= ?': range?.from,
     'day <= ?': range?.to,
     'sessionId = ?': sessionId,
-    'weighting = ?': weighting,
-  }).filter((test): test is [string, string] => test[1] !== undefined);
+    'setAside = ?': setAside === 'too' ? undefined : Number(setAside === 'only'),
+  }).filter((test): test is [string, string | number] => test[1] !== undefined);
   return {
     where: `WHERE ${tests.map(([test]) => test).join(' AND ') || 'true'}`,
     params: tests.map(([, value]) => value),
@@ -33,16 +31,17 @@ function whereOf({ range, sessionId, weighting }: IncidentFilter) {
 }
 
 export function createIncidentRepository(sql: Sql) {
-  const select = (clauses: string, params: SqlValue[]): Incident[] =>
-    sql
-      .execute<Stored<Incident>>(
-        `SELECT i.id, sessionId, i.startedAt, i.endedAt, startMs, endMs, clipStartMs, clipEndMs,
-           i.peakDb, peakMs, i.avgDb, bursts, loudMs, markedByHand, inQuietHours, lat, lon,
-           accuracyM, noiseType, note, createdAt, updatedAt, weighting
-         FROM ${SOURCE} ${clauses}`,
-        params,
-      )
-      .map(row => ({ ...row, markedByHand: !!row.markedByHand, inQuietHours: !!row.inQuietHours }));
+  const select = (clauses: string, params: SqlValue[]) =>
+    sql.execute<Stored<Incident>>(`SELECT ${COLUMNS} FROM ${SOURCE} ${clauses}`, params).map(
+      row =>
+        ({
+          ...row,
+          clipped: row.clipped === null ? null : !!row.clipped,
+          inQuietHours: !!row.inQuietHours,
+          setAside: !!row.setAside,
+          effects: JSON.parse(row.effects),
+        }) as Incident,
+    );
 
   function summarise<Row>(columns: string, filter: IncidentFilter, clauses = '') {
     const { where, params } = whereOf(filter);
@@ -50,7 +49,7 @@ export function createIncidentRepository(sql: Sql) {
   }
 
   return {
-    insert: (incident: OwnFields) =>
+    insert: ({ weighting: _ofItsSession, ...incident }: Incident) =>
       insertRow(sql, 'incidents', {
         ...incident,
         day: dayOf(incident.startedAt),
@@ -74,22 +73,13 @@ export function createIncidentRepository(sql: Sql) {
     },
 
     starts: (filter: IncidentFilter) =>
-      summarise<Pick<Incident, 'id' | 'startedAt' | 'weighting'>>(
-        'i.id, i.startedAt, weighting',
-        filter,
-      ),
-
-    dayTotals: (filter: IncidentFilter) =>
-      summarise<DayTotal>(
-        'day, count(*) AS count, 1000 * sum(round((endMs - startMs) / 1000.0)) AS totalMs',
-        filter,
-        'GROUP BY day ORDER BY day DESC',
-      ),
+      summarise<Pick<Incident, 'id' | 'startedAt'>>('i.id, i.startedAt', filter),
 
     /** The days of the first and the last incident. */
     extent(): DateRange | null {
       const [{ from, to }] = sql.execute<Record<keyof DateRange, Day | null>>(
-        `SELECT (SELECT min(day) FROM incidents) AS "from", (SELECT max(day) FROM incidents) AS "to"`,
+        `SELECT (SELECT min(day) FROM incidents WHERE NOT setAside) AS "from",
+           (SELECT max(day) FROM incidents WHERE NOT setAside) AS "to"`,
       );
       return from && to ? { from, to } : null;
     },

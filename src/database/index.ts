@@ -1,5 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import type { Profile, Settings, Sql } from '../types';
+import { announceCommits } from './commits';
 import { createExportRepository } from './exports';
 import { createFieldRepository } from './fields';
 import { createIncidentRepository } from './incidents';
@@ -8,15 +9,14 @@ import { createLooseFileRepository } from './looseFiles';
 import { migrate } from './migrations';
 import { createNoticeRepository } from './notices';
 import { createSessionRepository } from './sessions';
-import { inTransaction } from './statements';
 
 export function createDatabase(sql: Sql) {
   // With these two a commit survives a kill, without a flush to storage every second.
   sql.execute('PRAGMA journal_mode = WAL');
   sql.execute('PRAGMA synchronous = NORMAL');
-  sql.execute('PRAGMA foreign_keys = ON');
   sql.execute('PRAGMA secure_delete = ON');
   migrate(sql);
+  const { sql: announcing, ...commits } = announceCommits(sql);
 
   /** Moves the log into the database file, where it outlasts a power cut too. */
   function checkpoint() {
@@ -26,14 +26,14 @@ export function createDatabase(sql: Sql) {
   return {
     profile: createFieldRepository<Profile>(sql, 'profile'),
     settings: createFieldRepository<Settings>(sql, 'settings'),
-    sessions: createSessionRepository(sql),
-    samples: createSampleRepository(sql),
-    incidents: createIncidentRepository(sql),
-    exports: createExportRepository(sql),
+    sessions: createSessionRepository(announcing),
+    samples: createSampleRepository(announcing),
+    incidents: createIncidentRepository(announcing),
+    exports: createExportRepository(announcing),
     notices: createNoticeRepository(sql),
     looseFiles: createLooseFileRepository(sql),
 
-    transaction: (work: () => void) => inTransaction(sql, work),
+    ...commits,
     checkpoint,
 
     newId(): string {
@@ -43,16 +43,10 @@ export function createDatabase(sql: Sql) {
     },
 
     removeAllRecords() {
-      const tables = [
-        'levelSamples',
-        'incidents',
-        'notices',
-        'sessions',
-        'exports',
-        'profile',
-        'settings',
-      ];
-      tables.forEach(table => sql.execute(`DELETE FROM ${table}`));
+      const tables = sql.execute<{ name: string }>(
+        "SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'looseFiles'",
+      );
+      tables.forEach(({ name }) => announcing.execute(`DELETE FROM ${name}`));
     },
 
     /** Gives back freed pages and empties the log, where deleted rows would linger. */

@@ -12,8 +12,9 @@ export function createSessionRepository(sql: Sql) {
       .execute<Stored<CountedSession>>(
         `SELECT id, startedAt, endedAt, durationMs, audioUri, audioBytes, clipsOnly, state,
            endReason, thresholdDb, minDurationSec, calibrationOffsetDb, micCorrectionDb, weighting,
-           repeatedBursts, silences, peakDb, avgDb, backgroundDb,
-           (SELECT count(*) FROM incidents WHERE sessionId = sessions.id) AS incidentCount
+           offsetSource, repeatedBursts, silences, clockMarks, peakDb, avgDb, backgroundDb,
+           (SELECT count(*) FROM incidents WHERE sessionId = sessions.id AND NOT setAside)
+             AS incidentCount
          FROM sessions ${clauses}`,
         params,
       )
@@ -22,6 +23,7 @@ export function createSessionRepository(sql: Sql) {
         clipsOnly: !!row.clipsOnly,
         repeatedBursts: !!row.repeatedBursts,
         silences: JSON.parse(row.silences),
+        clockMarks: JSON.parse(row.clockMarks),
       }));
 
   return {

@@ -2,9 +2,11 @@ import type { Sql, SqlValue } from '../types';
 
 type Columns = Record<string, SqlValue | boolean | unknown[]>;
 
+type StoredValue<Value> = Value extends boolean ? number : Value extends unknown[] ? string : Value;
+
 /** A record as SQLite holds it: booleans as numbers, and lists as JSON. */
 export type Stored<T> = {
-  [Key in keyof T]: T[Key] extends boolean ? number : T[Key] extends unknown[] ? string : T[Key];
+  [Key in keyof T]: StoredValue<T[Key]>;
 };
 
 /** Matches any number of ids, bound as one JSON array. */

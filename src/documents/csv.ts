@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { lengthOf } from '../domain/time/spans';
-import { secondsOf, shownEndOf } from '../domain/time/timestamps';
+import { durationOf, shownEndOf } from '../domain/time/periods';
+import { secondsOf } from '../domain/time/timestamps';
 import type { Evidence, Incident, Timestamp } from '../types';
 import { fileNameOf } from './fileName';
 
@@ -20,13 +20,13 @@ const COLUMNS: Record<string, (incident: Incident) => string | number | boolean 
   id: incident => incident.id,
   start: incident => toTheSecond(incident.startedAt),
   end: incident => toTheSecond(shownEndOf(incident)),
-  duration_s: incident => secondsOf(lengthOf(incident)),
-  peak_db: incident => incident.peakDb.toFixed(1),
-  avg_db: incident => incident.avgDb.toFixed(1),
+  duration_s: incident => secondsOf(durationOf(incident)),
+  peak_db: incident => incident.peakDb?.toFixed(1) ?? null,
+  avg_db: incident => incident.avgDb?.toFixed(1) ?? null,
   quiet_hours: incident => incident.inQuietHours,
   lat: incident => coordinate(incident.lat),
   lon: incident => coordinate(incident.lon),
-  noise_type: incident => incident.noiseType,
+  noise_type: incident => incident.noiseType ?? 'other',
   note: incident => incident.note,
 };
 

@@ -1,9 +1,10 @@
-import { formatClockSeconds, formatDuration } from '../domain/text/format';
-import { UNITS } from '../domain/metering/level';
+import { burstsOf, isMeasured } from '../domain/diary/incidents';
 import { quietMsOf } from '../domain/hours/quietHours';
+import { UNITS } from '../domain/metering/level';
+import { formatClockSeconds, formatDuration } from '../domain/text/format';
+import { shownEndOf } from '../domain/time/periods';
 import { lengthOf } from '../domain/time/spans';
-import { shownEndOf } from '../domain/time/timestamps';
-import type { Evidence, Incident } from '../types';
+import type { Evidence, MeasuredIncident } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';
 import { type Block, keptWithNext, paragraph } from './paper/blocks';
@@ -13,7 +14,7 @@ import { type Column, NOTHING, table } from './paper/table';
 import { limitLines } from './paper/text';
 
 /** The number is the incident's place among all that were chosen, in every document. */
-type Numbered = Incident & { number: number };
+type Numbered = MeasuredIncident & { number: number };
 
 interface Listing {
   maxRows: number;
@@ -25,7 +26,7 @@ interface Listing {
 /** A row never splits, so a note of a hundred short lines must not outgrow the page. */
 const MAX_NOTE_LINES = 8;
 
-const longest = (incidents: Incident[], count: number): Numbered[] =>
+const longest = (incidents: MeasuredIncident[], count: number): Numbered[] =>
   incidents
     .map((_, index) => index)
     .sort((a, b) => lengthOf(incidents[b]) - lengthOf(incidents[a]) || a - b)
@@ -33,12 +34,11 @@ const longest = (incidents: Incident[], count: number): Numbered[] =>
     .sort((a, b) => a - b)
     .map(index => ({ ...incidents[index], number: index + 1 }));
 
-function patternOf(incident: Incident, { words, plural }: Locale) {
-  const { bursts, loudMs, markedByHand } = incident;
-  const hasPauses = bursts > 0 && loudMs < lengthOf(incident);
+function patternOf(incident: MeasuredIncident, { words, plural }: Locale) {
+  const pauses = burstsOf(incident);
   return [
-    hasPauses && plural(words.table.bursts, bursts, { loud: formatDuration(loudMs) }),
-    markedByHand && words.table.byHand,
+    pauses && plural(words.table.bursts, pauses.bursts, { loud: formatDuration(pauses.loudMs) }),
+    incident.origin === 'markedByHand' && words.table.byHand,
   ]
     .filter(Boolean)
     .join('\n');
@@ -49,7 +49,7 @@ function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<
   const levelColumn = (name: string, relativeWidth: number, field: 'peakDb' | 'avgDb') => ({
     heading: `${name}\n${UNITS[weighting]}`,
     relativeWidth,
-    cell: (row: Incident) => locale.tenths(row[field]),
+    cell: (row: MeasuredIncident) => locale.tenths(row[field]),
   });
   return [
     { heading: words.number, relativeWidth: 29, cell: row => String(row.number) },
@@ -76,11 +76,11 @@ function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<
         return quietMs > 0 ? [formatDuration(quietMs), remark] : NOTHING;
       },
     },
-    { heading: words.type, relativeWidth: 55, cell: row => noiseTypes[row.noiseType] },
+    { heading: words.type, relativeWidth: 55, cell: row => noiseTypes[row.noiseType ?? 'other'] },
   ];
 }
 
-const locationOf = ({ lat, lon }: Incident) =>
+const locationOf = ({ lat, lon }: MeasuredIncident) =>
   lat === null || lon === null ? NOTHING : `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
 export function incidentTable(
@@ -89,10 +89,10 @@ export function incidentTable(
   listing: Listing,
 ): Block[] {
   const { table: words } = locale.words;
-  const rows = longest(evidence.incidents, listing.maxRows);
+  const rows = longest(evidence.incidents.filter(isMeasured), listing.maxRows);
   const columns = columnsOf(evidence, locale);
   const location = { heading: words.location, relativeWidth: 48, cell: locationOf };
-  const noteOf = ({ note }: Incident) =>
+  const noteOf = ({ note }: MeasuredIncident) =>
     note.trim() && fill(words.note, { note: limitLines(note, MAX_NOTE_LINES, ' / ') });
   const listed = listing.withLocationAndNote
     ? table([...columns, location], rows, width, noteOf)

@@ -1,5 +1,7 @@
+import { runsOf } from '../domain/lists/grouping';
+import { periodOf } from '../domain/sessions/timeline';
 import { formatClockSeconds } from '../domain/text/format';
-import { periodOf, shownEndOf } from '../domain/time/timestamps';
+import { shownEndOf } from '../domain/time/periods';
 import type { QuietWindow, Session, Timestamp } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';
@@ -8,7 +10,6 @@ import { type Block, heading, keptWithNext, paragraph, space } from './paper/blo
 import type { Sheet } from './paper/sheet';
 import { FONTS } from './paper/styles';
 import { table } from './paper/table';
-import { runsOf } from '../domain/lists/grouping';
 
 /** The reference-only disclaimer, with every calibration offset used. */
 export function disclaimerOf(sessions: Session[], { words, difference, list, plural }: Locale) {

@@ -1,4 +1,4 @@
-import type { JobKind } from '../store';
+import type { JobKind } from '../store/job';
 import { useStore } from './useStore';
 
 /** From 0 to 1 while that job runs, and null otherwise. */

@@ -1,4 +1,4 @@
-import notifee, { EventType, type Event, type EventDetail } from '@notifee/react-native';
+import notifee, { type Event, type EventDetail, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { NotificationAction } from '../types';
 import { NOTIFICATION_IDS, STOP_BUTTON } from './notifications';

@@ -1,10 +1,10 @@
 import {
+  type AndroidChannel,
   AndroidDefaults,
   AndroidForegroundServiceType,
   AndroidImportance,
   AndroidStyle,
   AndroidVisibility,
-  type AndroidChannel,
   type IOSNotificationCategory,
   type Notification,
   type NotificationAndroid,

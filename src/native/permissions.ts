@@ -3,12 +3,12 @@ import {
   checkMultiple,
   checkNotifications,
   openSettings,
+  type Permission,
   PERMISSIONS,
+  type PermissionStatus,
   requestMultiple,
   requestNotifications,
   RESULTS,
-  type Permission,
-  type PermissionStatus,
 } from 'react-native-permissions';
 import type { PermissionKind, Permissions } from '../types';
 

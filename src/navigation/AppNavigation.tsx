@@ -2,14 +2,14 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppPresence, useStore } from '../hooks';
 import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
+import { QuietHoursScreen } from '../screens/hours/QuietHoursScreen';
 import { IncidentScreen } from '../screens/incidents/IncidentScreen';
+import { LetterScreen } from '../screens/letter/LetterScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
-import { LetterScreen } from '../screens/letter/LetterScreen';
 import type { Routes } from '../screens/routes';
 import { SessionScreen } from '../screens/sessions/SessionScreen';
 import { NightTipsScreen } from '../screens/settings/NightTipsScreen';
-import { QuietHoursScreen } from '../screens/hours/QuietHoursScreen';
 import { usePalette } from '../theme';
 import { Tabs } from './Tabs';
 

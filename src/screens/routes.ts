@@ -21,7 +21,16 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Onboarding: undefined;
   Incident: { id: string };
+  /** The disturbance that holds this incident. */
+  Disturbance: { incidentId: string };
+  /** Without an id, it writes a new entry. */
+  DiaryEntry: { id: string } | undefined;
   Session: { id: string };
+  Review: { sessionId: string };
+  ReviewResult: { sessionId: string };
+  Case: undefined;
+  Contacts: undefined;
+  SendEvidence: { selection: Selection; letterExportId?: string };
   Letter: { selection: Selection };
   /** With a selection, the profile is on the way to a letter. */
   Profile: { thenLetter: Selection } | undefined;

@@ -1,3 +1,9 @@
+export type * from './case';
 export type * from './device';
 export type * from './documents';
-export type * from './records';
+export type * from './incidents';
+export type * from './letters';
+export type * from './profile';
+export type * from './sessions';
+export type * from './settings';
+export type * from './time';

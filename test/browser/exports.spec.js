@@ -1,19 +1,7 @@
 import { parse } from 'csv-parse/sync';
-import { extractText } from 'unpdf';
 import { expect, test } from './fixtures';
+import { sharedFile, textOfPdf } from './sharedFiles';
 import { stepsIn } from './steps';
-
-async function sharedFile(store, shareSheet) {
-  await expect(shareSheet).toBeVisible({ timeout: 60_000 });
-  const [path] = store.list('exports');
-  await expect(shareSheet).toContainText(path.split('/').pop());
-  return store.read(path);
-}
-
-async function textOfPdf(bytes) {
-  const { text } = await extractText(new Uint8Array(bytes), { mergePages: true });
-  return text.replace(/\s+/g, ' ');
-}
 
 test('Acceptance check 9, PDF report', async ({ page, openApp, shareSheet }) => {
   const { openTab, tap, confirm, button } = stepsIn(page);
@@ -38,38 +26,6 @@ test('Acceptance check 9, PDF report', async ({ page, openApp, shareSheet }) => 
   expect(text).toContain('+1.5 dB');
   await confirm('Cancel');
   await expect(button('Share PDF report')).toBeVisible();
-});
-
-test('Acceptance check 10, US letter', async ({ page, openApp, shareSheet }) => {
-  const { openTab, tap, field } = stepsIn(page);
-  const name = 'Zoë Größe-Łódź <b> & $& {today}';
-  const store = await openApp({ sample: true });
-  await openTab('Reports');
-  await tap('Edit profile');
-  await field('Full name').clear();
-  await field('Flat or unit').fill('Apt #4');
-  await tap('Back');
-
-  await tap('Make letter');
-  await expect(field('Full name')).toHaveAttribute('aria-invalid', 'true');
-  await expect(field('Address')).toHaveAttribute('aria-invalid', 'false');
-  await field('Full name').fill(name);
-  await tap('Save and continue');
-  await expect(page.getByText(`From: ${name}`)).toBeVisible();
-  await expect(field('Letter text after the table')).toHaveValue(/Tex\. Prop\. Code/);
-  await tap('Export letter');
-
-  const text = await textOfPdf(await sharedFile(store, shareSheet));
-  for (const part of [
-    name,
-    'Apt #4',
-    'Larkmoor Commons',
-    'Tex. Prop. Code ch. 209',
-    'for reference only',
-    '+1.5 dB',
-  ]) {
-    expect(text).toContain(part);
-  }
 });
 
 test('Acceptance check 11, CSV quoting', async ({ page, openApp, shareSheet }) => {

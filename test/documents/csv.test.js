@@ -1,7 +1,8 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { buildCsv } from '../../src/documents';
-import { evidenceOf, incidentIn, nightsOfNoise, sessionAt } from './evidence';
+import { incidentIn, sessionAt } from '../records';
+import { evidenceOf, nightsOfNoise } from './evidence';
 
 function csvOf(overrides, sessionOverrides) {
   const session = sessionAt('2027-01-06T23:30:00.000-06:00', 60_000, sessionOverrides);

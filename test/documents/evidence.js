@@ -1,12 +1,8 @@
 import { buildLetter, draftLetter, reportBucketMs } from '../../src/documents';
-import { everyDay, isInQuietHours } from '../../src/domain/hours/quietHours';
-import {
-  HOUR_MS,
-  lastDays,
-  periodOf,
-  shiftDay,
-  timeWithin,
-} from '../../src/domain/time/timestamps';
+import { disturbancesOf } from '../../src/domain/diary/disturbances';
+import { everyDay } from '../../src/domain/hours/quietHours';
+import { HOUR_MS, lastDays, shiftDay } from '../../src/domain/time/timestamps';
+import { incidentIn, sessionAt } from '../records';
 import { fullProfile } from './profiles';
 
 const TODAY = '2027-01-07';
@@ -15,49 +11,6 @@ const NOISE_TYPES = ['music', 'other', 'footsteps', 'other', 'other', 'banging',
 
 /** Repeatable, and spread evenly over 0 to 1. */
 const scatter = n => Math.abs(Math.sin(n * 12.9898 + 1) * 43758.5453) % 1;
-
-export function sessionAt(startedAt, durationMs, overrides) {
-  const session = {
-    id: startedAt,
-    startedAt,
-    endedAt: null,
-    durationMs,
-    thresholdDb: 55,
-    minDurationSec: 2,
-    calibrationOffsetDb: 0,
-    micCorrectionDb: 12.35,
-    silences: [],
-    weighting: 'flat',
-    repeatedBursts: false,
-    backgroundDb: 33.5,
-  };
-  return { ...session, ...periodOf(session), ...overrides };
-}
-
-export function incidentIn(session, startMs, lengthMs, overrides) {
-  const startedAt = timeWithin(periodOf(session), startMs);
-  return {
-    id: `${session.id}/${startMs}`,
-    sessionId: session.id,
-    startMs,
-    endMs: startMs + lengthMs,
-    startedAt,
-    endedAt: timeWithin(periodOf(session), startMs + lengthMs),
-    peakDb: 70,
-    peakMs: startMs,
-    avgDb: 62.5,
-    bursts: 1,
-    loudMs: lengthMs,
-    markedByHand: false,
-    inQuietHours: isInQuietHours(startedAt, QUIET_HOURS),
-    lat: null,
-    lon: null,
-    noiseType: 'other',
-    note: '',
-    weighting: session.weighting,
-    ...overrides,
-  };
-}
 
 /** A quiet room with the incidents in it, as the database would thin it. */
 function levelsOf(session, incidents, bucketMs) {
@@ -79,7 +32,11 @@ export function evidenceOf(sessions, incidents, overrides) {
     range: lastDays(TODAY, 7),
     weighting: sessions[0].weighting,
     incidents,
+    disturbances: disturbancesOf(incidents),
     incidentsInRange: incidents.length,
+    setAsideCount: 0,
+    history: [],
+    recordings: [],
     sessions,
     quietHours: QUIET_HOURS,
     profile: fullProfile('GB'),
@@ -88,6 +45,8 @@ export function evidenceOf(sessions, incidents, overrides) {
     appVersion: '1.0.0',
     ...overrides,
   };
+  const { recipientName: name, recipientAddress: address } = evidence.profile;
+  evidence.recipient ??= { role: 'landlord', name, address, reference: '' };
   const bucketMs = reportBucketMs(evidence);
   const levels = sessions.map(session => {
     const own = incidents.filter(incident => incident.sessionId === session.id);
@@ -113,7 +72,7 @@ export function nightsOfNoise(count, { country = 'GB', nights = 6, vary, ...over
       noiseType: NOISE_TYPES[index % NOISE_TYPES.length],
       ...(index % 3 === 2 && { bursts: Math.ceil(seconds / 4), loudMs: seconds * 250 }),
       ...(index % 2 === 0 && { lat: 53.79648, lon: -1.54785 }),
-      markedByHand: index % 19 === 7,
+      origin: index % 19 === 7 ? 'markedByHand' : 'threshold',
       ...vary?.(index),
     });
   });

@@ -1,6 +1,7 @@
 import { addresseesOf, allLetterChoices, draftLetter, regionsOf } from '../../src/documents';
 import { HOUR_MS } from '../../src/domain/time/timestamps';
-import { evidenceOf, incidentIn, nightsOfNoise, sessionAt } from './evidence';
+import { incidentIn, sessionAt } from '../records';
+import { evidenceOf, nightsOfNoise } from './evidence';
 
 const CITATION = /§|\bAct\b|\bCode\b|\bart\.|\bsections? \d|ILCS|\bch\.|statutory nuisance/;
 

@@ -1,7 +1,8 @@
 import { allLetterChoices, draftLetter } from '../../src/documents';
 import { COUNTRY_CODES, letterChoiceOf } from '../../src/domain/profile/countries';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/timestamps';
-import { evidenceOf, incidentIn, letterFor, nightsOfNoise, sessionAt } from './evidence';
+import { incidentIn, sessionAt } from '../records';
+import { evidenceOf, letterFor, nightsOfNoise } from './evidence';
 import { bareProfile, fullProfile, TYPED_FIELDS } from './profiles';
 import { BROKEN_TEXT, incidentRowsOf, pagesOf, textOf } from './reading';
 
@@ -76,7 +77,7 @@ test('past 20 incidents the table holds the 20 longest, in time order, and says 
 test('a full table of bursts and two offsets still take one enclosure page', () => {
   const evidence = nightsOfNoise(30, {
     country: 'US',
-    vary: () => ({ bursts: 9, loudMs: 4000, markedByHand: false }),
+    vary: () => ({ bursts: 9, loudMs: 4000, origin: 'threshold' }),
   });
   evidence.sessions[5].calibrationOffsetDb = 5;
   expect(pagesOf(htmlOf(evidence))).toHaveLength(2);
@@ -146,7 +147,7 @@ describe('the summary', () => {
 
   test('says what was marked by hand, and not how long that noise lasted', () => {
     const marks = [6, 7].map(hour =>
-      incidentIn(night, hour * HOUR_MS, 10_000, { markedByHand: true, bursts: 0, loudMs: 0 }),
+      incidentIn(night, hour * HOUR_MS, 10_000, { origin: 'markedByHand', bursts: 0, loudMs: 0 }),
     );
     expect(openingIn('GB', [party, ...marks])).toContain('I marked 2 of them by hand.');
     for (const country of ['GB', 'DE', 'PL']) {

@@ -1,5 +1,5 @@
 import { homeOf } from '../../src/documents';
-import { emptyProfile } from '../../src/domain/settings/defaults';
+import { emptyProfile } from '../../src/domain/profile/emptyProfile';
 
 test.each([
   ['DE', 'Weserstraße 12, 12047 Berlin', '4B', 'Weserstraße 12, Wohnung 4B, 12047 Berlin'],

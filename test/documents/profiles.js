@@ -1,5 +1,4 @@
-import { emptyProfile } from '../../src/domain/settings/defaults';
-
+import { emptyProfile } from '../../src/domain/profile/emptyProfile';
 export const TYPED_FIELDS = [
   'fullName',
   'address',

@@ -1,8 +1,9 @@
 import { buildCsv, buildReport, reportBucketMs } from '../../src/documents';
 import { COUNTRY_CODES, letterChoiceOf } from '../../src/domain/profile/countries';
-import { emptyProfile } from '../../src/domain/settings/defaults';
+import { emptyProfile } from '../../src/domain/profile/emptyProfile';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/timestamps';
-import { evidenceOf, incidentIn, letterFor, nightsOfNoise, sessionAt } from './evidence';
+import { incidentIn, sessionAt } from '../records';
+import { evidenceOf, letterFor, nightsOfNoise } from './evidence';
 import { BROKEN_TEXT, incidentRowsOf, pagesOf, rowsOf, textOf } from './reading';
 
 const htmlOf = evidence => buildReport(evidence).job.html;
@@ -25,7 +26,7 @@ const hum = incidentIn(night, 6 * HOUR_MS, 10_000, {
   avgDb: 46,
   bursts: 0,
   loudMs: 0,
-  markedByHand: true,
+  origin: 'markedByHand',
 });
 const oneNight = overrides => evidenceOf([night], [party, steps, hum], overrides);
 
@@ -173,7 +174,7 @@ test('a session that still records is marked, and its newest incident has a day 
 
 test('an entry marked in a session of no length still draws', () => {
   const empty = sessionAt(night.startedAt, 0);
-  const mark = incidentIn(empty, 0, 0, { markedByHand: true, bursts: 0 });
+  const mark = incidentIn(empty, 0, 0, { origin: 'markedByHand', bursts: 0 });
   expect(htmlOf(evidenceOf([empty], [mark]))).not.toMatch(/NaN|Infinity/);
 });
 
@@ -208,7 +209,7 @@ describe('the hour grid', () => {
 
   test('counts the hour that the clocks repeat twice', () => {
     const session = sessionAt('2026-10-25T00:00:00.000+02:00', 5 * HOUR_MS, {
-      endedAt: '2026-10-25T04:00:00.000+01:00',
+      clockMarks: [{ audioMs: 3 * HOUR_MS, at: '2026-10-25T02:00:00.000+01:00' }],
     });
     const range = { from: '2026-10-25', to: '2026-10-25' };
     expect(

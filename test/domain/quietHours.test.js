@@ -1,5 +1,6 @@
 import { everyDay, isInQuietHours, quietMsOf } from '../../src/domain/hours/quietHours';
-import { HOUR_MS, timeWithin } from '../../src/domain/time/timestamps';
+import { timeWithin } from '../../src/domain/time/periods';
+import { HOUR_MS } from '../../src/domain/time/timestamps';
 
 const NIGHTS = everyDay({ start: '22:00', end: '06:00' });
 const only = (weekday, start = '22:00', end = '06:00') => [{ weekday, start, end }];
@@ -27,11 +28,23 @@ test.each([
 });
 
 test.each([
-  ['a party that starts early', at('01-08T21:50'), at('01-09T02:00'), 4],
-  ['the night the clocks go forward', at('03-27T21:00'), at('03-28T07:00', '+02:00'), 7],
-  ['the night the clocks go back', at('10-30T21:00', '+02:00'), at('10-31T07:00'), 9],
-])('time in quiet hours: %s', (_, startedAt, endedAt, hours) => {
-  expect(quietMsOf({ startedAt, endedAt }, NIGHTS)).toBe(hours * HOUR_MS);
+  ['a party that starts early', at('01-08T21:50'), at('01-09T02:00'), 4, null],
+  [
+    'the night the clocks go forward',
+    at('03-27T21:00'),
+    at('03-28T07:00', '+02:00'),
+    7,
+    at('03-28T03:00', '+02:00'),
+  ],
+  [
+    'the night the clocks go back',
+    at('10-30T21:00', '+02:00'),
+    at('10-31T07:00'),
+    9,
+    at('10-31T02:00'),
+  ],
+])('time in quiet hours: %s', (_, startedAt, endedAt, hours, clockChangedAt) => {
+  expect(quietMsOf({ startedAt, endedAt, clockChangedAt }, NIGHTS)).toBe(hours * HOUR_MS);
 });
 
 test('overlapping windows count once', () => {
@@ -40,7 +53,11 @@ test('overlapping windows count once', () => {
 });
 
 test('a graph’s clock jumps with daylight saving', () => {
-  const night = { startedAt: at('03-28T00:00'), endedAt: at('03-28T07:00', '+02:00') };
+  const night = {
+    startedAt: at('03-28T00:00'),
+    endedAt: at('03-28T07:00', '+02:00'),
+    clockChangedAt: at('03-28T03:00', '+02:00'),
+  };
   expect(timeWithin(night, HOUR_MS)).toBe(at('03-28T01:00'));
   expect(timeWithin(night, 2 * HOUR_MS)).toBe(at('03-28T03:00', '+02:00'));
 });

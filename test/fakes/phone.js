@@ -2,49 +2,15 @@ import initSqlJs from 'sql.js';
 import { createMemoryFiles } from '../../dev/standIns/memoryFiles';
 import { connectSqlJs } from '../../dev/standIns/sqlJs';
 import { startRuntime } from '../../src/runtime';
+import { createFakeClock } from './clock';
 import { createFakeMicrophone } from './microphone';
+import { createFakeNotifier } from './notifier';
+import { createFakePlayer } from './player';
 import { createProcess } from './process';
 import { script, toneAt } from './signals';
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 afterEach(() => jest.clearAllTimers());
-
-const zoneFormats = {};
-
-function offsetIn(timeZone, epochMs) {
-  zoneFormats[timeZone] ??= new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
-  const offset = zoneFormats[timeZone].format(epochMs).split('GMT')[1] || 'Z';
-  return 0 - Date.parse(`1970-01-01T00:00${offset}`) / 60_000;
-}
-
-function createFakePlayer(files) {
-  const player = {
-    playing: null,
-    async play(path, fromMs) {
-      files.bytesOf(path);
-      const since = Date.now();
-      player.playing = { path, fromMs };
-      return {
-        positionMs: async () => fromMs + Date.now() - since,
-        release: () => (player.playing = null),
-      };
-    },
-  };
-  return player;
-}
-
-function createFakeNotifier() {
-  const notifier = {
-    ongoing: null,
-    alerts: [],
-    notices: [],
-    showOngoing: async message => (notifier.ongoing = message),
-    clearOngoing: async () => (notifier.ongoing = null),
-    showAlert: async (message, withSound) => notifier.alerts.push({ ...message, withSound }),
-    showNotice: async message => notifier.notices.push(message),
-  };
-  return notifier;
-}
 
 /** A phone whose files and database outlast its processes. Time passes only with its audio. */
 export async function createPhone({
@@ -85,6 +51,7 @@ export async function createPhone({
     ...parts,
     sql,
     timeZone,
+    clock: createFakeClock(() => phone.timeZone),
     refused,
 
     /** Kills the running process, if there is one. Gives nothing if the new one dies too. */
@@ -95,7 +62,7 @@ export async function createPhone({
         ...Object.fromEntries(
           Object.entries(parts).map(([name, part]) => [name, process.guard(part)]),
         ),
-        clock: { now: () => Date.now(), utcOffsetMinutes: ms => offsetIn(phone.timeZone, ms) },
+        clock: phone.clock,
         info: { model: 'Test phone', appVersion: '1.0.0', locale: 'en-GB' },
         openDatabase: async () =>
           process.guard(sql, () => {

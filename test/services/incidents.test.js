@@ -52,7 +52,7 @@ test('an incident holds its gaps but not its closing seconds', async () => {
       loudMs: 4000,
       clipStartMs: 7000,
       clipEndMs: 21_000,
-      noiseType: 'other',
+      noiseType: null,
     },
   ]);
 });
@@ -138,7 +138,7 @@ describe('Log this now', () => {
     expect([app.monitoring.logThisNow(), app.monitoring.logThisNow()]).toEqual([true, false]);
     await phone.hear([50, 6]);
     expect(app.database.incidents.all({})).toMatchObject([
-      { startMs: 5000, endMs: 15_000, peakDb: 45, markedByHand: true, bursts: 0 },
+      { startMs: 5000, endMs: 15_000, peakDb: 45, origin: 'markedByHand', bursts: 0 },
     ]);
     expect(phone.notifier.alerts).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { THRESHOLD_LIMITS } from '../../domain/settings/defaults';
 import { NEAR_THRESHOLD_DB, type Zone, zoneOf } from '../../domain/metering/level';
+import { THRESHOLD_LIMITS } from '../../domain/settings/defaults';
 import { type ColorRole, SPACE, themedStyles, usePalette } from '../../theme';
 import { Caption, Row } from '../ui';
 

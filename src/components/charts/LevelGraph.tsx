@@ -11,8 +11,8 @@ import Svg, {
   Stop,
   Text,
 } from 'react-native-svg';
+import { createPlot, type LevelScale, levelScaleOf } from '../../domain/charts/plot';
 import { NEAR_THRESHOLD_DB } from '../../domain/metering/level';
-import { createPlot, levelScaleOf, type LevelScale } from '../../domain/charts/plot';
 import { FONTS, SPACE, TEXT_SIZES, usePalette } from '../../theme';
 import type { LevelSample, Span } from '../../types';
 import { Caption, Row } from '../ui';

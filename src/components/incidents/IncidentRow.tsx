@@ -1,20 +1,21 @@
-import { formatClock, formatDb, formatDuration, formatLevel } from '../../domain/text/format';
 import { UNITS } from '../../domain/metering/level';
+import { formatClock, formatDb, formatDuration, formatLevel } from '../../domain/text/format';
 import { lengthOf } from '../../domain/time/spans';
-import type { Incident } from '../../types';
-import { Tag, Caption, Fill, Icon, Row, Text, Tick, Tile } from '../ui';
-import { describeBursts, NOISE_TYPES } from './wording';
+import type { MeasuredIncident } from '../../types';
+import { Caption, Fill, Icon, Row, Tag, Text, Tick, Tile } from '../ui';
+import { describeBursts, describeType } from './wording';
 
 interface Props {
-  incident: Incident;
+  incident: MeasuredIncident;
   /** Set only while the list is selecting. */
   selected?: boolean;
   onPress(): void;
 }
 
 export function IncidentRow({ incident, selected, onPress }: Props) {
-  const { startedAt, peakDb, weighting, inQuietHours, markedByHand } = incident;
-  const kindAndLength = `${NOISE_TYPES[incident.noiseType].label} · ${formatDuration(lengthOf(incident))}`;
+  const { startedAt, peakDb, weighting, inQuietHours } = incident;
+  const markedByHand = incident.origin === 'markedByHand';
+  const kindAndLength = `${describeType(incident.noiseType)} · ${formatDuration(lengthOf(incident))}`;
   const bursts = describeBursts(incident);
   const isLocated = incident.lat !== null;
   const isSelecting = selected !== undefined;

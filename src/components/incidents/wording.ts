@@ -1,3 +1,4 @@
+import { burstsOf } from '../../domain/diary/incidents';
 import { countOf, formatDuration } from '../../domain/text/format';
 import type { Incident, NoiseType } from '../../types';
 import type { IconName, Option } from '../ui';
@@ -20,6 +21,13 @@ export const NOISE_TYPE_OPTIONS = Object.entries(NOISE_TYPES).map(([value, look]
 
 const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
 
-/** Keeps intermittent noise from passing as continuous. Null for a single burst. */
-export const describeBursts = ({ bursts, loudMs }: Incident) =>
-  bursts > 1 ? `${countOf(bursts, 'burst')}, loud for ${unbroken(formatDuration(loudMs))}` : null;
+export function describeBursts(incident: Incident) {
+  const pauses = burstsOf(incident);
+  return (
+    pauses &&
+    `${countOf(pauses.bursts, 'burst')}, loud for ${unbroken(formatDuration(pauses.loudMs))}`
+  );
+}
+
+export const describeType = (noiseType: NoiseType | null) =>
+  noiseType ? NOISE_TYPES[noiseType].label : 'Not named yet';

@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { type ColorRole, FONTS, TEXT_SIZES, usePalette } from '../../theme';
 
 interface TextProps extends NativeTextProps {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../theme';
 import { Field, type FieldProps, useControlStyles } from './Field';
-import { GrowingInput, BareInput, type BareInputProps } from './Input';
+import { BareInput, type BareInputProps, GrowingInput } from './Input';
 
 export type TextFieldProps = FieldProps & Omit<BareInputProps, 'style'>;
 

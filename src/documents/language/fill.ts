@@ -8,10 +8,16 @@ const OPTIONAL_PART = /\[([^\]]*)\]/g;
  * in one pass, so typed text is never read as a template.
  */
 export function fill(template: string, values: Values) {
+  function valueOf(name: string) {
+    if (typeof values[name] !== 'string') {
+      throw new Error(`Nothing was given for {${name}} in "${template}".`);
+    }
+    return values[name];
+  }
   const isComplete = (part: string) =>
-    Array.from(part.matchAll(PLACEHOLDER)).every(([, name]) => values[name]);
+    Array.from(part.matchAll(PLACEHOLDER), ([, name]) => valueOf(name)).every(Boolean);
 
   return template
     .replace(OPTIONAL_PART, (_, part: string) => (isComplete(part) ? part : ''))
-    .replace(PLACEHOLDER, (_, name: string) => values[name]);
+    .replace(PLACEHOLDER, (_, name: string) => valueOf(name));
 }

@@ -1,7 +1,7 @@
 import { type Hours, uniformHours, WEEKDAYS } from '../../domain/hours/quietHours';
+import { runsOf } from '../../domain/lists/grouping';
 import { shiftDay } from '../../domain/time/timestamps';
 import type { QuietWindow } from '../../types';
-import { runsOf } from '../../domain/lists/grouping';
 import { fill } from './fill';
 import type { Locale } from './locale';
 

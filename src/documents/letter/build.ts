@@ -1,13 +1,11 @@
 import type { Country, Evidence, LetterChoice } from '../../types';
+import { enclosureOf } from '../diary/enclosure';
 import { fileNameOf } from '../fileName';
-import { incidentTable } from '../incidentTable';
 import { localeOf } from '../language/locale';
-import { measurementBlocks } from '../measurement';
-import { type Block, heading, keptWithNext, paragraph, space } from '../paper/blocks';
+import { type Block, keptWithNext, paragraph, space } from '../paper/blocks';
 import { printJobOf, type Sheet, sheetOf } from '../paper/sheet';
 import { type Font, FONTS, mm } from '../paper/styles';
 import { withPlainBreaks } from '../paper/text';
-import { countRemarks } from '../summary';
 import { lookUp } from './catalogue';
 import type { LetterText } from './draft';
 import { letterheadOf } from './letterhead';
@@ -15,7 +13,6 @@ import { letterheadOf } from './letterhead';
 const MARGINS = { top: mm(18), left: mm(25), right: mm(20) };
 const PARAGRAPH_GAP = 9;
 const SIGNATURE_ROOM = 27;
-export const MAX_LETTER_ROWS = 20;
 const SUBJECT_AFTER_SALUTATION: Country[] = ['GB', 'AU'];
 const SALUTATION = /^\s*(?:Dear .*|.{1,60},) *\r?\n/;
 
@@ -44,25 +41,6 @@ function closingOf(closing: string, fullName: string, sheet: Sheet): Block[] {
     ),
     space(SIGNATURE_ROOM),
     keptWithNext(paragraph(fullName.trim(), FONTS.letter, sheet.width, { gap: PARAGRAPH_GAP })),
-  ];
-}
-
-function enclosureOf(evidence: Evidence, sheet: Sheet): Block[] {
-  const { incidents, quietHours, range } = evidence;
-  const { period, plural, words } = sheet.locale;
-  const { selection, handMarked } = countRemarks(evidence, sheet.locale);
-  const scope = [period(range), selection || plural(words.incidents, incidents.length), handMarked];
-  const usedIds = new Set(incidents.map(incident => incident.sessionId));
-  const sessions = evidence.sessions.filter(session => usedIds.has(session.id));
-  return [
-    heading(words.letter.enclosureTitle),
-    paragraph(scope.filter(Boolean).join(' · '), FONTS.body, sheet.width, { gap: 3 }),
-    ...incidentTable(evidence, sheet, {
-      maxRows: MAX_LETTER_ROWS,
-      cutNotice: words.letter.longest,
-      withLocationAndNote: false,
-    }),
-    ...measurementBlocks(sessions, quietHours, sheet),
   ];
 }
 

@@ -1,5 +1,5 @@
-import { COUNTRY_CODES } from '../../domain/profile/countries';
 import type { Hours } from '../../domain/hours/quietHours';
+import { COUNTRY_CODES } from '../../domain/profile/countries';
 import type { Addressee, Country, LetterChoice, NoiseType } from '../../types';
 import auRegions from '../templates/au-regions.json';
 import au from '../templates/au.json';

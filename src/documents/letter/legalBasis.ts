@@ -11,11 +11,11 @@ const APP_LOCALE = localeOf('GB');
 /** Whether a law has to give way for these incidents, and what to tell the resident. */
 function fitOf(law: Law, incidents: Incident[], { country, addressee }: LetterChoice) {
   const isMost = (some: Incident[]) => some.length * 2 > incidents.length;
-  const isExcluded = ({ noiseType }: Incident) => law.excludes.includes(noiseType);
+  const isExcluded = ({ noiseType }: Incident) => law.excludes.includes(noiseType ?? 'other');
   const excluded = incidents.filter(isExcluded);
   const kinds = kindsOf(excluded, APP_LOCALE);
   const bodies = excluded.flatMap(
-    ({ noiseType }) => LETTERS[country].writeInstead[noiseType] ?? [],
+    ({ noiseType }) => LETTERS[country].writeInstead[noiseType ?? 'other'] ?? [],
   );
   // A lease or covenant can reach noise that the law leaves out, so that letter is still worth sending.
   const how = addressee === 'landlord' || addressee === 'HOA' ? 'as well' : 'instead';

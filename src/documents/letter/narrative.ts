@@ -12,7 +12,7 @@ export const sentences = (parts: (string | false | undefined)[]) => parts.filter
 export function kindsOf(incidents: Incident[], { words, list }: Locale) {
   const counts = new Map<string, number>();
   for (const { noiseType } of incidents) {
-    if (noiseType !== 'other') {
+    if (noiseType && noiseType !== 'other') {
       const name = words.letter.kindNames[noiseType];
       counts.set(name, (counts.get(name) ?? 0) + 1);
     }

@@ -6,10 +6,10 @@ import { heading, together } from '../paper/blocks';
 import { printJobOf, sheetOf } from '../paper/sheet';
 import { dayCountOf } from './coverage';
 import { dailyTotals } from './dailyTotals';
+import { graphedSessionsOf } from './graphedSessions';
 import { MAX_GRID_DAYS } from './hourGrid';
 import { declaration, method } from './method';
 import { overview } from './overview';
-import { graphedSessionsOf } from './graphedSessions';
 
 const MARGINS = { top: 42, left: 45, right: 39 };
 const MAX_ROWS = 500;

@@ -1,14 +1,8 @@
+import { monitoredPeriodsOf } from '../../domain/sessions/timeline';
+import { clockPartsOf } from '../../domain/time/periods';
 import { mergeSpans, totalLength } from '../../domain/time/spans';
-import {
-  clockPartsOf,
-  DAY_MS,
-  epochMsOf,
-  type Period,
-  periodOf,
-  timeWithin,
-  wallMsOf,
-} from '../../domain/time/timestamps';
-import type { DateRange, Evidence, Session, Span } from '../../types';
+import { DAY_MS, epochMsOf, wallMsOf } from '../../domain/time/timestamps';
+import type { DateRange, Evidence, Period, Span } from '../../types';
 
 export const dayCountOf = ({ from, to }: DateRange) => (wallMsOf(to) - wallMsOf(from)) / DAY_MS + 1;
 
@@ -33,20 +27,6 @@ function partsInRange(period: Period, range: DateRange) {
 
 export const spansInRange = (period: Period, range: DateRange): Span[] =>
   mergeSpans(partsInRange(period, range));
-
-/** A session without the stretches in which its microphone was blocked. */
-export function monitoredPeriodsOf(session: Session): Period[] {
-  const whole = periodOf(session);
-  const starts = [
-    whole.startedAt,
-    ...session.silences.map(({ endMs }) => timeWithin(whole, endMs)),
-  ];
-  const ends = [
-    ...session.silences.map(({ startMs }) => timeWithin(whole, startMs)),
-    whole.endedAt,
-  ];
-  return starts.map((startedAt, index) => ({ startedAt, endedAt: ends[index] }));
-}
 
 export const monitoredMsOf = ({ sessions, range }: Evidence) =>
   totalLength(sessions.flatMap(monitoredPeriodsOf).flatMap(period => spansInRange(period, range)));

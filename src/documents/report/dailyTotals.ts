@@ -1,16 +1,18 @@
+import { isMeasured } from '../../domain/diary/incidents';
+import { groupedBy } from '../../domain/lists/grouping';
+import { monitoredPeriodsOf } from '../../domain/sessions/timeline';
 import { formatDuration } from '../../domain/text/format';
 import { DAY_MS, dayOf, shiftDay } from '../../domain/time/timestamps';
 import type { Evidence } from '../../types';
-import { groupedBy } from '../../domain/lists/grouping';
 import { type Block, heading, keptWithNext, paragraph } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
 import { NOTHING, table } from '../paper/table';
 import { totalsOf } from '../summary';
-import { monitoredPeriodsOf, timeBySlot } from './coverage';
+import { timeBySlot } from './coverage';
 
 function monitoredDays({ incidents, quietHours, range, sessions }: Evidence) {
-  const byDay = groupedBy(incidents, incident => dayOf(incident.startedAt));
+  const byDay = groupedBy(incidents.filter(isMeasured), incident => dayOf(incident.startedAt));
   const monitored = new Map(
     Array.from(timeBySlot(sessions.flatMap(monitoredPeriodsOf), range, DAY_MS), ([index, ms]) => [
       shiftDay(range.from, index),

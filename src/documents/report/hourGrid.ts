@@ -1,21 +1,15 @@
-import { formatDuration } from '../../domain/text/format';
 import type { Frame } from '../../domain/charts/plot';
 import { WEEKDAYS } from '../../domain/hours/quietHours';
-import {
-  HOUR_MS,
-  MINUTE_MS,
-  type Period,
-  shiftDay,
-  twoDigits,
-  wallDateOf,
-} from '../../domain/time/timestamps';
-import type { Evidence } from '../../types';
+import { monitoredPeriodsOf } from '../../domain/sessions/timeline';
+import { formatDuration } from '../../domain/text/format';
+import { HOUR_MS, MINUTE_MS, shiftDay, twoDigits, wallDateOf } from '../../domain/time/timestamps';
+import type { Evidence, Period } from '../../types';
 import type { Locale } from '../language/locale';
 import { type Block, heading } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { INK } from '../paper/styles';
 import { NOTHING } from '../paper/table';
-import { dayCountOf, monitoredPeriodsOf, timeBySlot } from './coverage';
+import { dayCountOf, timeBySlot } from './coverage';
 import { box, drawing, label, legend, LEGEND_HEIGHT } from './svg';
 
 /** A longer range is folded into weekdays, which is what an officer plans a visit by. */

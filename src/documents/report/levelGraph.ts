@@ -1,14 +1,14 @@
 import { createPlot, type Frame, type LevelScale, levelScaleOf } from '../../domain/charts/plot';
 import { quietSpansOf } from '../../domain/hours/quietHours';
-import { lengthOf, totalLength } from '../../domain/time/spans';
-import { periodOf } from '../../domain/time/timestamps';
-import type { ReportEvidence } from '../../types';
 import { runsOf } from '../../domain/lists/grouping';
+import { audioSpansOf } from '../../domain/sessions/timeline';
+import { lengthOf, totalLength } from '../../domain/time/spans';
+import type { ReportEvidence } from '../../types';
 import type { Sheet } from '../paper/sheet';
 import { INK } from '../paper/styles';
 import { dayCountOf } from './coverage';
-import { incidentDots, incidentSwatch, peaksOf, samplesIn, TRACE, traceOf } from './levelTrace';
 import { type GraphedSession, graphedSessionsOf } from './graphedSessions';
+import { incidentDots, incidentSwatch, peaksOf, samplesIn, TRACE, traceOf } from './levelTrace';
 import { type Attributes, box, label, legend, LEGEND_HEIGHT, type LegendEntry, rule } from './svg';
 import { AXIS_HEIGHT, type Strip, timeAxis } from './timeAxis';
 
@@ -37,7 +37,7 @@ function stripsOf(graphedSessions: GraphedSession[], area: Frame, scale: LevelSc
 }
 
 const quietBars = ({ session, frame, plot }: Strip, { quietHours }: ReportEvidence) =>
-  quietSpansOf(periodOf(session), quietHours).map(span => {
+  audioSpansOf(session, period => quietSpansOf(period, quietHours)).map(span => {
     const { x, width } = plot.band(span);
     return rule(x, frame.top + frame.height + QUIET_BAR_HEIGHT / 2, width, QUIET_BAR);
   });

@@ -1,6 +1,6 @@
 import { type Frame, spreadOver } from '../../domain/charts/plot';
-import type { LevelSample, ReportEvidence, Span } from '../../types';
 import { runsOf } from '../../domain/lists/grouping';
+import type { LevelSample, ReportEvidence, Span } from '../../types';
 import { INK } from '../paper/styles';
 import type { GraphedSession } from './graphedSessions';
 import { box, shape } from './svg';

@@ -1,7 +1,8 @@
-import { formatClock, formatClockSeconds } from '../../domain/text/format';
 import type { Frame, Plot } from '../../domain/charts/plot';
+import { timeInSession } from '../../domain/sessions/timeline';
+import { formatClock, formatClockSeconds } from '../../domain/text/format';
 import { lengthOf } from '../../domain/time/spans';
-import { HOUR_MS, MINUTE_MS, periodOf, timeWithin, wallMsOf } from '../../domain/time/timestamps';
+import { HOUR_MS, MINUTE_MS, wallMsOf } from '../../domain/time/timestamps';
 import type { Timestamp } from '../../types';
 import { INK } from '../paper/styles';
 import type { GraphedSession } from './graphedSessions';
@@ -28,7 +29,6 @@ const TICK_STEPS_MS = [
 
 /** Round clock times, where a strip is wide enough for them. */
 function clockMarks(strip: Strip): Mark[] {
-  const period = periodOf(strip.session);
   const stepMs = TICK_STEPS_MS.find(
     ms => (ms / lengthOf(strip)) * strip.frame.width >= MIN_TICK_SPACING,
   );
@@ -36,11 +36,11 @@ function clockMarks(strip: Strip): Mark[] {
     return [];
   }
   const format = stepMs < MINUTE_MS ? formatClockSeconds : formatClock;
-  const wallMs = wallMsOf(timeWithin(period, strip.startMs));
+  const wallMs = wallMsOf(timeInSession(strip.session, strip.startMs));
   const firstMs = strip.startMs + Math.ceil(wallMs / stepMs) * stepMs - wallMs;
   const marks: Mark[] = [];
   for (let ms = firstMs; ms < strip.endMs; ms += stepMs) {
-    marks.push({ text: format(timeWithin(period, ms)), x: strip.plot.x(ms) });
+    marks.push({ text: format(timeInSession(strip.session, ms)), x: strip.plot.x(ms) });
   }
   return marks;
 }
@@ -78,7 +78,7 @@ export function timeAxis(
   );
   const dates = thinned(
     strips.map(({ session, startMs, frame }) => ({
-      text: dateOf(timeWithin(periodOf(session), startMs)),
+      text: dateOf(timeInSession(session, startMs)),
       x: frame.left,
     })),
   ).filter(({ text, x }) => x + labelWidth(text) < right);

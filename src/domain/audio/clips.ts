@@ -1,4 +1,4 @@
-import type { Incident, Span } from '../../types';
+import type { MeasuredIncident, Span } from '../../types';
 import { clamp } from '../metering/level';
 import { lengthOf, mergeSpans } from '../time/spans';
 import { MINUTE_MS } from '../time/timestamps';
@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../time/timestamps';
 const CLIP_MARGIN_MS = 3000;
 export const MAX_SHARED_CLIP_MS = 5 * MINUTE_MS;
 
-type ClipPlace = Pick<Incident, 'clipStartMs' | 'clipEndMs'>;
+type ClipPlace = Pick<MeasuredIncident, 'clipStartMs' | 'clipEndMs'>;
 
 /** The end is cut to the audio when the session closes, since its length is not known before. */
 export const clipAround = ({ startMs, endMs }: Span): ClipPlace => ({
@@ -26,7 +26,7 @@ export function clipInSession(incident: Span, sessionMs: number): Span {
 }
 
 /** The part of the audio file that Share clip takes: all of the clip, or the minutes at its peak. */
-export function sharedPartOf(incident: Incident): Span {
+export function sharedPartOf(incident: MeasuredIncident): Span {
   const clip = clipInFile(incident);
   if (lengthOf(clip) <= MAX_SHARED_CLIP_MS) {
     return clip;

@@ -1,14 +1,7 @@
-import type { QuietWindow, Span, Timestamp } from '../../types';
+import type { Period, QuietWindow, Span, Timestamp } from '../../types';
+import { clockPartsOf } from '../time/periods';
 import { mergeSpans, totalLength } from '../time/spans';
-import {
-  clockPartsOf,
-  DAY_MS,
-  epochMsOf,
-  HOUR_MS,
-  MINUTE_MS,
-  type Period,
-  wallMsOf,
-} from '../time/timestamps';
+import { DAY_MS, epochMsOf, HOUR_MS, MINUTE_MS, wallMsOf } from '../time/timestamps';
 
 export type Hours = Pick<QuietWindow, 'start' | 'end'>;
 

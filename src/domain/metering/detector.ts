@@ -12,8 +12,8 @@ type DetectorRules = Pick<
 >;
 
 interface DetectorListener {
-  opened(detection: Detection): void;
-  grew(detection: Detection): void;
+  opened(detection: Detection, markedByHand: boolean): void;
+  grew(detection: Detection, markedByHand: boolean): void;
   closed(): void;
 }
 
@@ -87,7 +87,10 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
     const event = current.open ? 'grew' : 'opened';
     current.open = true;
     previousEndMs = endMs;
-    listener[event]({ startMs, endMs, peakDb, peakMs, avgDb, bursts, loudMs, markedByHand });
+    listener[event](
+      { startMs, endMs, peakDb, clipped: false, peakMs, avgDb, bursts, loudMs },
+      markedByHand,
+    );
   }
 
   return {

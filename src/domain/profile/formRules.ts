@@ -1,6 +1,4 @@
 import * as z from 'zod/mini';
-import { MAX_DB } from '../metering/level';
-import { parseLevel } from '../text/typedText';
 
 const needed = (message: string) => z.string().check(z.trim(), z.minLength(1, message));
 
@@ -15,14 +13,3 @@ export const letterProfileSchema = z.object({
 });
 
 export type ProfileText = z.infer<typeof letterProfileSchema>;
-
-export const referenceSchema = z.object({
-  reference: z
-    .string()
-    .check(
-      z.refine(
-        typed => parseLevel(typed) <= MAX_DB,
-        `Type a level from 0 to ${MAX_DB}, such as 62.5.`,
-      ),
-    ),
-});

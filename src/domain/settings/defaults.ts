@@ -1,4 +1,4 @@
-import type { Country, Profile, Settings } from '../../types';
+import type { Settings } from '../../types';
 import { everyDay } from '../hours/quietHours';
 
 export interface Limits {
@@ -16,7 +16,7 @@ export const DEFAULT_SETTINGS: Settings = {
   minDurationSec: 2,
   endGapSec: 5,
   calibrationOffsetDb: 0,
-  calibrated: false,
+  offsetSource: 'none',
   weighting: 'flat',
   repeatedBursts: false,
   locationEnabled: false,
@@ -24,19 +24,9 @@ export const DEFAULT_SETTINGS: Settings = {
   quietHours: everyDay({ start: '22:00', end: '06:00' }),
   disclaimerAccepted: false,
   nightTipsSeen: false,
+  freeAudioAfterReview: false,
+  lastRoom: null,
+  lastWitness: '',
+  lastBackupAt: null,
   colorScheme: null,
 };
-
-export const emptyProfile = (country: Country): Profile => ({
-  fullName: '',
-  address: '',
-  unit: '',
-  sourceDescription: '',
-  recipientName: '',
-  recipientAddress: '',
-  country,
-  usState: null,
-  usAddressee: null,
-  region: null,
-  addressee: null,
-});

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { DateRange, Day, QuietWindow, SessionRules, Timestamp, Weighting } from '../../types';
-import { UNITS } from '../metering/level';
 import { type Hours, uniformHours } from '../hours/quietHours';
+import { UNITS } from '../metering/level';
 import { secondsOf, twoDigits, wallDateOf } from '../time/timestamps';
 
 const inRecordedTime = (pattern: string) => (at: Timestamp | Day) =>

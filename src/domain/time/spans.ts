@@ -18,3 +18,22 @@ export function mergeSpans(spans: Span[]): Span[] {
   }
   return merged;
 }
+
+/** The time in `spans` that is not in `holes`, in order. */
+export function subtractSpans(spans: Span[], holes: Span[]): Span[] {
+  const cuts = mergeSpans(holes);
+  const left: Span[] = [];
+  let first = 0;
+  for (const { startMs, endMs } of mergeSpans(spans)) {
+    while (first < cuts.length && cuts[first].endMs <= startMs) {
+      first += 1;
+    }
+    let fromMs = startMs;
+    for (let at = first; at < cuts.length && cuts[at].startMs < endMs; at++) {
+      left.push({ startMs: fromMs, endMs: cuts[at].startMs });
+      fromMs = cuts[at].endMs;
+    }
+    left.push({ startMs: fromMs, endMs });
+  }
+  return left.filter(span => lengthOf(span) > 0);
+}

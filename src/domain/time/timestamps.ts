@@ -1,5 +1,5 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
-import type { Clock, DateRange, Day, Session, Timestamp } from '../../types';
+import type { Clock, DateRange, Day, Timestamp } from '../../types';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -12,8 +12,12 @@ export const systemClock: Clock = {
   utcOffsetMinutes: epochMs => -new Date(epochMs).getTimezoneOffset(),
 };
 
-/** A duration as screens and documents give it. Totals add these up, so that tables add up too. */
+/** A duration as screens and documents give it. */
 export const secondsOf = (ms: number) => Math.round(ms / 1000);
+
+/** Adds up durations as they are shown, so that a table's rows add up to its total. */
+export const shownTotalMs = (durationsMs: number[]) =>
+  durationsMs.reduce((sum, ms) => sum + secondsOf(ms) * 1000, 0);
 
 export const twoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -47,43 +51,11 @@ export const lastDays = (today: Day, count: number): DateRange => ({
   to: today,
 });
 
-const offsetMsOf = (at: Timestamp) => wallMsOf(at) - epochMsOf(at);
+export const offsetMsOf = (at: Timestamp) => wallMsOf(at) - epochMsOf(at);
 
-export interface Period {
-  startedAt: Timestamp;
-  endedAt: Timestamp;
-}
+/** A later or earlier moment, on the same offset. */
+export const shiftTime = (at: Timestamp, ms: number) =>
+  timestampOf(epochMsOf(at) + ms, offsetMsOf(at) / MINUTE_MS);
 
-/** A session that is still recording reaches to its latest level. */
-export const periodOf = ({ startedAt, endedAt, durationMs }: Session): Period => ({
-  startedAt,
-  endedAt:
-    endedAt ?? timestampOf(epochMsOf(startedAt) + durationMs, offsetMsOf(startedAt) / MINUTE_MS),
-});
-
-/**
- * A period in its two parts, before and after a clock change, counted from its start. Only its ends
- * carry an offset, so the change is put at 02:00 standard time, within an hour of every real one.
- */
-export function clockPartsOf({ startedAt, endedAt }: Period) {
-  const origin = epochMsOf(startedAt);
-  const lengthMs = epochMsOf(endedAt) - origin;
-  const [before, after] = [offsetMsOf(startedAt), offsetMsOf(endedAt)];
-  const twoOClock = wallMsOf(dayOf(endedAt)) + 2 * HOUR_MS - Math.min(before, after) - origin;
-  const changeMs = before === after ? lengthMs : Math.min(lengthMs, Math.max(1, twoOClock));
-  return [
-    { startMs: 0, endMs: changeMs, offsetMs: before },
-    { startMs: changeMs, endMs: lengthMs, offsetMs: after },
-  ];
-}
-
-/** The end as it is shown: the start plus the rounded duration, so that the three agree. */
-export const shownEndOf = (period: Period) =>
-  timeWithin(period, secondsOf(epochMsOf(period.endedAt) - epochMsOf(period.startedAt)) * 1000);
-
-/** The recorded local time `ms` into a period. */
-export function timeWithin(period: Period, ms: number): Timestamp {
-  const [before, after] = clockPartsOf(period);
-  const { offsetMs } = ms < before.endMs ? before : after;
-  return timestampOf(epochMsOf(period.startedAt) + ms, offsetMs / MINUTE_MS);
-}
+/** The day on whose evening a night began. Nights part at noon. */
+export const nightOf = (at: Timestamp): Day => dayOf(shiftTime(at, -12 * HOUR_MS));

@@ -1,14 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { Content } from '../../components/layout';
 import { Card, Figures, type PointProps, Points, Stepper } from '../../components/ui';
+import { displayedLevel } from '../../domain/metering/level';
 import { OFFSET_LIMITS } from '../../domain/settings/defaults';
 import { formatLevel, formatOffset } from '../../domain/text/format';
-import { displayedLevel } from '../../domain/metering/level';
 import { useRuntime, useSettings, useStore } from '../../hooks';
-import { MicrophoneProblem } from '../notices/MicrophoneProblem';
-import { StackPage } from '../pages/StackPage';
+import type { OffsetSource } from '../../types';
 import { useSaveSettings } from '../forms/useSave';
 import { useMeterRules } from '../meter/useMeterRules';
+import { MicrophoneProblem } from '../notices/MicrophoneProblem';
+import { StackPage } from '../pages/StackPage';
 import { ReferenceCard } from './ReferenceCard';
 
 const ADVICE: PointProps[] = [
@@ -48,7 +49,8 @@ function Readings({ offsetDb }: { offsetDb: number }) {
 export function CalibrationScreen() {
   const { calibrationOffsetDb } = useSettings();
   const saveSettings = useSaveSettings();
-  const setOffset = (db: number) => saveSettings({ calibrationOffsetDb: db, calibrated: true });
+  const setOffset = (offsetSource: OffsetSource) => (db: number) =>
+    saveSettings({ calibrationOffsetDb: db, offsetSource });
   useFocusEffect(useRuntime().liveMeter.watch);
 
   return (
@@ -60,7 +62,7 @@ export function CalibrationScreen() {
           title="Set by hand"
           action={{
             label: 'Reset',
-            onPress: () => saveSettings({ calibrationOffsetDb: 0, calibrated: false }),
+            onPress: () => setOffset('none')(0),
           }}
         >
           <Stepper
@@ -69,10 +71,10 @@ export function CalibrationScreen() {
             limits={OFFSET_LIMITS}
             value={calibrationOffsetDb}
             format={formatOffset}
-            onChange={setOffset}
+            onChange={setOffset('hand')}
           />
         </Card>
-        <ReferenceCard onOffset={setOffset} />
+        <ReferenceCard onOffset={setOffset('referenceMeter')} />
         <Card title="How to calibrate well">
           <Points points={ADVICE} />
         </Card>

@@ -3,9 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button, Card, Progress, showToast, TextField } from '../../components/ui';
+import { referenceSchema } from '../../domain/metering/reference';
 import { OFFSET_LIMITS } from '../../domain/settings/defaults';
 import { formatDb, formatOffset } from '../../domain/text/format';
-import { referenceSchema } from '../../domain/profile/formRules';
 import { parseLevel } from '../../domain/text/typedText';
 import { useRuntime, useSettings, useStore } from '../../hooks';
 import {

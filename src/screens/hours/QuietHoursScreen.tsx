@@ -1,14 +1,14 @@
 import { Fragment, useState } from 'react';
 import { Content } from '../../components/layout';
 import { Card, Divider, Point, Row, SwitchRow } from '../../components/ui';
+import { everyDay, type Hours, uniformHours, WEEKDAYS } from '../../domain/hours/quietHours';
 import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import { formatHours } from '../../domain/text/format';
-import { everyDay, type Hours, uniformHours, WEEKDAYS } from '../../domain/hours/quietHours';
 import { useSettings } from '../../hooks';
-import { StackPage } from '../pages/StackPage';
 import { useConfirm } from '../forms/useConfirm';
 import { useSaveSettings } from '../forms/useSave';
 import { WheelField } from '../forms/WheelField';
+import { StackPage } from '../pages/StackPage';
 
 const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 

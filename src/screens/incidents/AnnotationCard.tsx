@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { NOISE_TYPE_OPTIONS } from '../../components/incidents';
+import { describeType, NOISE_TYPE_OPTIONS } from '../../components/incidents';
 import { attempt, Card, SelectField, TextField } from '../../components/ui';
 import { fitNote, MAX_NOTE_LENGTH, noteLength } from '../../domain/text/typedText';
 import { useRuntime } from '../../hooks';
@@ -20,10 +20,13 @@ export function AnnotationCard({ incident }: { incident: Incident }) {
     <Card title="What was it?">
       <SelectField
         label="Noise type"
-        options={NOISE_TYPE_OPTIONS}
+        options={[
+          ...(incident.noiseType ? [] : [{ value: null, label: describeType(null) }]),
+          ...NOISE_TYPE_OPTIONS,
+        ]}
         value={incident.noiseType}
         onChange={type =>
-          attempt('Could not save the type', () => incidents.setType([incident.id], type))
+          type && attempt('Could not save the type', () => incidents.setType([incident.id], type))
         }
       />
       <TextField

@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Chip, EmptyState, Row } from '../../components/ui';
-import { rangeOf, type RangeChoice } from '../../domain/time/ranges';
+import { type RangeChoice, rangeOf } from '../../domain/time/ranges';
 import { useQuery, useToday } from '../../hooks';
-import { IncidentList, toggled } from './IncidentList';
 import { RangeFields } from '../forms/RangeFields';
 import { type ListOpening, useAppNavigation } from '../routes';
 import { DateFilter, SessionFilter } from './filters';
+import { IncidentList, toggled } from './IncidentList';
 import { SelectionBar } from './SelectionBar';
 
 export function IncidentBrowser({ header, opening }: { header: ReactNode; opening?: ListOpening }) {

@@ -1,5 +1,6 @@
 import { describeBursts } from '../../components/incidents';
 import { Card, Facts } from '../../components/ui';
+import { quietMsOf } from '../../domain/hours/quietHours';
 import {
   formatClockSeconds,
   formatDate,
@@ -7,8 +8,7 @@ import {
   formatOffset,
   formatThreshold,
 } from '../../domain/text/format';
-import { quietMsOf } from '../../domain/hours/quietHours';
-import { shownEndOf } from '../../domain/time/timestamps';
+import { shownEndOf } from '../../domain/time/periods';
 import { useStore } from '../../hooks';
 import type { Incident } from '../../types';
 import { useAppNavigation } from '../routes';
@@ -39,8 +39,8 @@ export function IncidentFacts({ incident, session }: IncidentProps) {
         facts={{
           Date: formatDate(incident.startedAt),
           'Start – end': `${formatClockSeconds(incident.startedAt)} – ${formatClockSeconds(shownEndOf(incident))}`,
-          Logged: incident.markedByHand && 'Marked by hand',
-          Pattern: describeBursts(incident) ?? (!incident.markedByHand && 'Continuous'),
+          Logged: incident.origin === 'markedByHand' && 'Marked by hand',
+          Pattern: describeBursts(incident) ?? (incident.origin === 'threshold' && 'Continuous'),
           'In quiet hours': quietMs > 0 ? formatDuration(quietMs) : 'No',
           Location: describeLocation(incident),
           Threshold: formatThreshold(session),

@@ -3,8 +3,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { IncidentRow } from '../../components/incidents';
 import { CardBand, CardSlice } from '../../components/ui';
 import type { IncidentFilter } from '../../database/incidents';
+import { isMeasured } from '../../domain/diary/incidents';
+import { groupedBy } from '../../domain/lists/grouping';
 import { formatDay, formatDuration } from '../../domain/text/format';
-import { dayOf } from '../../domain/time/timestamps';
+import { durationOf } from '../../domain/time/periods';
+import { dayOf, shownTotalMs } from '../../domain/time/timestamps';
 import { usePagedQuery, useQuery, useToday } from '../../hooks';
 import { SPACE } from '../../theme';
 
@@ -24,14 +27,17 @@ export const toggled = (ids: string[], id: string) =>
 export function IncidentList({ filter, header, empty, isSelected, onPress }: Props) {
   const today = useToday();
   const [incidents, loadMore] = usePagedQuery(
-    (database, limit) => database.incidents.newest(filter, limit),
+    (database, limit) => database.incidents.newest(filter, limit).filter(isMeasured),
     [filter],
   );
   const dayAt = (index: number) => incidents[index] && dayOf(incidents[index].startedAt);
   const [from, to] = [dayAt(incidents.length - 1), dayAt(0)];
-  // Totalled in SQL, since the last day may be only partly loaded.
-  const totals = useQuery(
-    database => (from ? database.incidents.dayTotals({ ...filter, range: { from, to } }) : []),
+  // Read whole, since the last day may be only partly loaded.
+  const byDay = useQuery(
+    database =>
+      groupedBy(from ? database.incidents.all({ ...filter, range: { from, to } }) : [], each =>
+        dayOf(each.startedAt),
+      ),
     [filter, from, to],
   );
 
@@ -44,13 +50,13 @@ export function IncidentList({ filter, header, empty, isSelected, onPress }: Pro
       ListEmptyComponent={empty}
       renderItem={({ item, index }) => {
         const day = dayAt(index);
-        const total = day !== dayAt(index - 1) && totals.find(each => each.day === day);
+        const total = day !== dayAt(index - 1) && byDay.get(day);
         return (
           <View style={total && styles.day}>
             {total && (
               <CardBand
                 title={formatDay(day, today)}
-                summary={`${total.count} · ${formatDuration(total.totalMs)}`}
+                summary={`${total.length} · ${formatDuration(shownTotalMs(total.map(durationOf)))}`}
               />
             )}
             <CardSlice first={!!total} last={day !== dayAt(index + 1)}>

@@ -1,26 +1,27 @@
 import { Content } from '../../components/layout';
 import { Figures, IconButton } from '../../components/ui';
+import { isMeasured } from '../../domain/diary/incidents';
 import { formatDayAndClock, formatDuration, formatLevel } from '../../domain/text/format';
 import { lengthOf } from '../../domain/time/spans';
 import { useQuery } from '../../hooks';
 import { DeletedPage } from '../pages/DeletedPage';
 import { StackPage } from '../pages/StackPage';
+import { RecordingCard } from '../playback/RecordingCard';
 import type { ScreenProps } from '../routes';
 import { AnnotationCard } from './AnnotationCard';
 import { IncidentFacts } from './IncidentFacts';
-import { RecordingCard } from '../playback/RecordingCard';
 import { useDeleteIncidents } from './useDeleteIncidents';
 
 export function IncidentScreen({ route, navigation }: ScreenProps<'Incident'>) {
   const { id } = route.params;
   const incident = useQuery(database => database.incidents.find(id), [id]);
   const session = useQuery(
-    database => incident && database.sessions.find(incident.sessionId),
+    database => incident?.sessionId && database.sessions.find(incident.sessionId),
     [incident],
   );
   const [askToDelete, dialog] = useDeleteIncidents([id], navigation.goBack);
 
-  if (!incident || !session) {
+  if (!incident || !isMeasured(incident) || !session) {
     return <DeletedPage title="Incident" />;
   }
   return (

@@ -1,6 +1,6 @@
-import type { Incident, Session } from '../../types';
+import type { MeasuredIncident, Session } from '../../types';
 
 export interface IncidentProps {
-  incident: Incident;
+  incident: MeasuredIncident;
   session: Session;
 }

@@ -6,13 +6,13 @@ import { draftLetter, type LetterText } from '../../documents';
 import { letterChoiceOf } from '../../domain/profile/countries';
 import { letterProfileSchema } from '../../domain/profile/formRules';
 import { useJobProgress, useProfile, useRuntime } from '../../hooks';
-import { StackPage } from '../pages/StackPage';
 import { useConfirm } from '../forms/useConfirm';
 import { useSaveProfile } from '../forms/useSave';
+import { StackPage } from '../pages/StackPage';
+import { useMakeAndShare } from '../reports/useMakeAndShare';
 import type { ScreenProps } from '../routes';
 import { LetterEditor } from './LetterEditor';
 import { TemplateChoice } from './TemplateChoice';
-import { useMakeAndShare } from '../reports/useMakeAndShare';
 
 export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Letter'>) {
   const runtime = useRuntime();

@@ -1,7 +1,7 @@
 import { Footer } from '../../components/layout';
 import { attempt, Button, ButtonRow, Caption, showToast, SwitchRow } from '../../components/ui';
-import { formatMinutes } from '../../domain/text/format';
 import { recordableMs } from '../../domain/storage/limits';
+import { formatMinutes } from '../../domain/text/format';
 import { HOUR_MS } from '../../domain/time/timestamps';
 import { useFreeBytes, useRuntime, useStore } from '../../hooks';
 import { useSaveSettings } from '../forms/useSave';

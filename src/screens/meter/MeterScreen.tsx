@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { Content } from '../../components/layout';
 import { Caption, Card, LinkButton, NoticeCard, Row } from '../../components/ui';
 import { useIsMonitoring, useRuntime, useSettings } from '../../hooks';
+import { useSaveSettings } from '../forms/useSave';
 import { MicrophoneProblem } from '../notices/MicrophoneProblem';
-import { NIGHT_TIPS } from '../settings/nightTips';
 import { Notices } from '../notices/Notices';
 import { TabPage } from '../pages/TabPage';
-import { useSaveSettings } from '../forms/useSave';
 import { useAppNavigation } from '../routes';
+import { NIGHT_TIPS } from '../settings/nightTips';
 import { LiveFigures } from './LiveFigures';
 import { LiveGraph } from './LiveGraph';
 import { MeterControls } from './MeterControls';
@@ -16,7 +16,7 @@ import { Readout } from './Readout';
 export function MeterScreen() {
   const navigation = useAppNavigation();
   const saveSettings = useSaveSettings();
-  const { calibrated, nightTipsSeen } = useSettings();
+  const { offsetSource, nightTipsSeen } = useSettings();
   const isMonitoring = useIsMonitoring();
   useFocusEffect(useRuntime().liveMeter.watch);
 
@@ -41,7 +41,7 @@ export function MeterScreen() {
         <Card title="Last 60 seconds">
           <LiveGraph />
         </Card>
-        {!calibrated && !isMonitoring && (
+        {offsetSource === 'none' && !isMonitoring && (
           <Row spread>
             <Caption>This phone is not calibrated yet.</Caption>
             <LinkButton label="Calibrate" onPress={() => navigation.navigate('Calibration')} />

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { LevelBar } from '../../components/charts';
-import { Tag, type TagProps, Fill, Row, SteadyDigits, Text } from '../../components/ui';
-import { formatDb, formatDuration, formatLevel } from '../../domain/text/format';
+import { Fill, Row, SteadyDigits, Tag, type TagProps, Text } from '../../components/ui';
 import { UNITS, type Zone, zoneOf } from '../../domain/metering/level';
+import { formatDb, formatDuration, formatLevel } from '../../domain/text/format';
 import { useStore } from '../../hooks';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { useMeterRules } from './useMeterRules';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type Action, Caption, NoticeCard } from '../../components/ui';
-import { formatDayAndClock } from '../../domain/text/format';
 import { NOTICES } from '../../domain/sessions/notices';
+import { formatDayAndClock } from '../../domain/text/format';
 import { useRuntime, useStore } from '../../hooks';
 import { dismissNotice } from '../../services/monitoring/notices';
 import { useAppNavigation } from '../routes';

@@ -2,8 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { Page, TabHeader } from '../../components/layout';
 import { IconButton } from '../../components/ui';
 import { useOtherScheme } from '../../theme';
-import { RecordingTimer } from './RecordingTimer';
 import { useSaveSettings } from '../forms/useSave';
+import { RecordingTimer } from './RecordingTimer';
 
 export function TabPage({ title, children }: PropsWithChildren<{ title: string }>) {
   const saveSettings = useSaveSettings();

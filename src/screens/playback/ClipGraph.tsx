@@ -2,8 +2,8 @@ import { LevelGraph } from '../../components/charts';
 import { clipInSession } from '../../domain/audio/clips';
 import { formatClockSeconds } from '../../domain/text/format';
 import { useStore } from '../../hooks';
-import { useSessionGraph } from '../sessions/useSessionGraph';
 import type { IncidentProps } from '../incidents/props';
+import { useSessionGraph } from '../sessions/useSessionGraph';
 
 export function ClipGraph({ incident, session }: IncidentProps) {
   const clip = clipInSession(incident, session.durationMs);

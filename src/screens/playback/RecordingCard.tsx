@@ -4,10 +4,10 @@ import { attempt, Caption, Card, Icon, Progress, Text, Tile } from '../../compon
 import { clipInFile, MAX_SHARED_CLIP_MS } from '../../domain/audio/clips';
 import { lengthOf } from '../../domain/time/spans';
 import { useIsMonitoring, useJobProgress, useRuntime } from '../../hooks';
+import type { IncidentProps } from '../incidents/props';
 import { SPEECH_WARNING } from '../settings/texts';
 import { ClipGraph } from './ClipGraph';
 import { ClipPlayer } from './ClipPlayer';
-import type { IncidentProps } from '../incidents/props';
 
 export function RecordingCard({ incident, session }: IncidentProps) {
   const { device, playback, sessionAudio } = useRuntime();

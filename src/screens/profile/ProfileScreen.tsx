@@ -6,10 +6,10 @@ import { Button, Card, NoticeCard, showToast } from '../../components/ui';
 import { letterProfileSchema, type ProfileText } from '../../domain/profile/formRules';
 import { tidyText } from '../../domain/text/typedText';
 import { useProfile } from '../../hooks';
-import { CountryFields } from './CountryFields';
-import { StackPage } from '../pages/StackPage';
 import { useSaveProfile } from '../forms/useSave';
+import { StackPage } from '../pages/StackPage';
 import type { ScreenProps } from '../routes';
+import { CountryFields } from './CountryFields';
 import { ProfileField } from './ProfileField';
 import { QuietHoursOffer } from './QuietHoursOffer';
 

@@ -1,7 +1,7 @@
 import { NoticeCard, showToast } from '../../components/ui';
+import { everyDay, sameHours, uniformHours } from '../../domain/hours/quietHours';
 import { COUNTRIES } from '../../domain/profile/countries';
 import { formatHours, formatQuietHours } from '../../domain/text/format';
-import { everyDay, sameHours, uniformHours } from '../../domain/hours/quietHours';
 import { useSettings } from '../../hooks';
 import type { Country } from '../../types';
 import { useSaveSettings } from '../forms/useSave';

@@ -1,10 +1,10 @@
 import { Button, ButtonRow, Caption, Card, Progress } from '../../components/ui';
+import { COUNTRIES } from '../../domain/profile/countries';
 import { letterProfileSchema } from '../../domain/profile/formRules';
 import { useProfile, useRuntime, useStore } from '../../hooks';
 import type { Selection } from '../../types';
 import { useAppNavigation } from '../routes';
 import { useMakeAndShare } from './useMakeAndShare';
-import { COUNTRIES } from '../../domain/profile/countries';
 
 export function MakeCard({ selection, isEmpty }: { selection: Selection; isEmpty: boolean }) {
   const { evidence, exporting } = useRuntime();

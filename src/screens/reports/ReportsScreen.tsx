@@ -1,7 +1,7 @@
 import { Card, type Option, Segmented } from '../../components/ui';
 import { type RangeChoice, RECENT_DAYS } from '../../domain/time/ranges';
-import { Notices } from '../notices/Notices';
 import { RangeFields } from '../forms/RangeFields';
+import { Notices } from '../notices/Notices';
 import { TabPage } from '../pages/TabPage';
 import { ExportList } from './ExportList';
 import { IncidentChoice } from './IncidentChoice';

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
-import { rangeOf, type RangeChoice, RECENT_DAYS } from '../../domain/time/ranges';
+import { chosenFrom, everythingIn } from '../../domain/diary/selection';
+import { type RangeChoice, rangeOf, RECENT_DAYS } from '../../domain/time/ranges';
 import { lastDays } from '../../domain/time/timestamps';
 import { useQuery, useStore, useToday } from '../../hooks';
 import type { Selection, Weighting } from '../../types';
@@ -16,22 +17,21 @@ export function useSelection() {
     database => rangeOf(dates, today) ?? database.incidents.extent() ?? lastDays(today, 1),
     [dates, today],
   );
-  const inRange = useQuery(database => database.incidents.starts({ range }), [range]);
-  const weightings = [...new Set(inRange.map(incident => incident.weighting))];
+  const inRange = useQuery(database => database.incidents.all({ range }), [range]);
+  const weightings = [...new Set(inRange.flatMap(incident => incident.weighting ?? []))];
   const weighting = weightings.length === 1 ? weightings[0] : (wantedWeighting ?? usualWeighting);
 
   const selection: Selection = useMemo(
     () => ({ range, weighting, excludedIds }),
     [range, weighting, excludedIds],
   );
-  const excluded = new Set(excludedIds);
-  const availableIds = inRange.filter(each => each.weighting === weighting).map(({ id }) => id);
+  const availableIds = chosenFrom(inRange, everythingIn(range, weighting)).map(({ id }) => id);
 
   return {
     selection,
     dates,
     availableIds,
-    chosenCount: availableIds.filter(id => !excluded.has(id)).length,
+    chosenCount: chosenFrom(inRange, selection).length,
     hasBothUnits: weightings.length > 1,
     setDates,
     setWeighting,

@@ -1,5 +1,10 @@
 import { LevelGraph } from '../../components/charts';
-import { Tag, Card, Figures, LinkTile, NoticeCard, Row } from '../../components/ui';
+import { Card, Figures, LinkTile, NoticeCard, Row, Tag } from '../../components/ui';
+import { totalsOf } from '../../documents';
+import { isMeasured } from '../../domain/diary/incidents';
+import { quietSpansOf } from '../../domain/hours/quietHours';
+import { NOTICES } from '../../domain/sessions/notices';
+import { audioSpansOf, periodOf } from '../../domain/sessions/timeline';
 import {
   countOf,
   formatClock,
@@ -7,14 +12,12 @@ import {
   formatDuration,
   formatLevel,
 } from '../../domain/text/format';
-import { totalsOf } from '../../documents';
-import { NOTICES } from '../../domain/sessions/notices';
-import { quietSpansOf } from '../../domain/hours/quietHours';
-import { MINUTE_MS, periodOf, shownEndOf } from '../../domain/time/timestamps';
+import { shownEndOf } from '../../domain/time/periods';
+import { MINUTE_MS } from '../../domain/time/timestamps';
 import { useQuery, useRuntime, useStore } from '../../hooks';
-import type { Incident, Session } from '../../types';
-import { useSessionGraph } from './useSessionGraph';
+import type { MeasuredIncident, Session } from '../../types';
 import { useAppNavigation } from '../routes';
+import { useSessionGraph } from './useSessionGraph';
 
 const SHORT_SESSION_MS = 10 * MINUTE_MS;
 
@@ -23,14 +26,17 @@ export function SessionOverview({ session }: { session: Session }) {
   const { id, startedAt, endedAt, durationMs, weighting, endReason } = session;
   const { playback } = useRuntime();
   const navigation = useAppNavigation();
-  const incidents = useQuery(database => database.incidents.all({ sessionId: id }), [id]);
+  const incidents = useQuery(
+    database => database.incidents.all({ sessionId: id }).filter(isMeasured),
+    [id],
+  );
   const quietHours = useStore('settings', settings => settings.quietHours);
-  const quietSpans = quietSpansOf(periodOf(session), quietHours);
+  const quietSpans = audioSpansOf(session, period => quietSpansOf(period, quietHours));
   const formatTime = durationMs < SHORT_SESSION_MS ? formatClockSeconds : formatClock;
   const graph = useSessionGraph(session, { startMs: 0, endMs: durationMs }, formatTime);
   const totals = incidents.length > 0 && totalsOf(incidents, quietHours);
 
-  function hear(loudest: Incident) {
+  function hear(loudest: MeasuredIncident) {
     navigation.navigate('Incident', { id: loudest.id });
     playback.play(loudest, session);
   }
@@ -46,7 +52,7 @@ export function SessionOverview({ session }: { session: Session }) {
         ]}
       />
       <Card
-        title={`${formatTime(startedAt)} – ${endedAt ? formatTime(shownEndOf({ startedAt, endedAt })) : 'still recording'}`}
+        title={`${formatTime(startedAt)} – ${endedAt ? formatTime(shownEndOf(periodOf(session))) : 'still recording'}`}
         summary={formatDuration(durationMs)}
       >
         <LevelGraph

@@ -1,5 +1,6 @@
-import { Tag, Caption, Fill, Icon, Row, Text, Tile } from '../../components/ui';
+import { Caption, Fill, Icon, Row, Tag, Text, Tile } from '../../components/ui';
 import type { CountedSession } from '../../database/sessions';
+import { periodOf } from '../../domain/sessions/timeline';
 import {
   countOf,
   formatBytes,
@@ -7,7 +8,8 @@ import {
   formatDay,
   formatDuration,
 } from '../../domain/text/format';
-import { dayOf, shownEndOf } from '../../domain/time/timestamps';
+import { shownEndOf } from '../../domain/time/periods';
+import { dayOf } from '../../domain/time/timestamps';
 import type { ColorRole } from '../../theme';
 import type { Day, SessionState } from '../../types';
 
@@ -36,9 +38,8 @@ export function SessionRow({ session, today, onPress }: Props) {
           )}
         </Row>
         <Caption>
-          {formatClock(startedAt)} –{' '}
-          {endedAt ? formatClock(shownEndOf({ startedAt, endedAt })) : 'now'} ·{' '}
-          {formatDuration(session.durationMs)}
+          {formatClock(startedAt)} – {endedAt ? formatClock(shownEndOf(periodOf(session))) : 'now'}{' '}
+          · {formatDuration(session.durationMs)}
         </Caption>
         <Caption>
           <Caption color="text" weight="medium">

@@ -3,10 +3,10 @@ import { attempt, Button, EmptyState, IconButton, showToast } from '../../compon
 import { countOf, formatBytes, formatDayAndClock, formatThreshold } from '../../domain/text/format';
 import { useIsMonitoring, useQuery, useRuntime } from '../../hooks';
 import type { Session } from '../../types';
-import { DeletedPage } from '../pages/DeletedPage';
-import { IncidentList } from '../incidents/IncidentList';
-import { StackPage } from '../pages/StackPage';
 import { useConfirm } from '../forms/useConfirm';
+import { IncidentList } from '../incidents/IncidentList';
+import { DeletedPage } from '../pages/DeletedPage';
+import { StackPage } from '../pages/StackPage';
 import type { ScreenProps } from '../routes';
 import { AudioCard } from './AudioCard';
 import { SessionOverview } from './SessionOverview';

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { bucketMsFor, SCREEN_GRAPH_POINTS, spreadOver } from '../../domain/charts/plot';
-import { periodOf, secondsOf, timeWithin } from '../../domain/time/timestamps';
+import { timeInSession } from '../../domain/sessions/timeline';
+import { secondsOf } from '../../domain/time/timestamps';
 import { useRuntime } from '../../hooks';
 import type { Session, Span, Timestamp } from '../../types';
 
@@ -23,7 +24,7 @@ export function useSessionGraph(
   }, [database, id, startMs, endMs]);
   const shownMs = secondsOf(endMs - startMs) * 1000;
   const timeLabels = [0, shownMs / 2, shownMs].map(ms =>
-    formatTime(timeWithin(periodOf(session), startMs + ms)),
+    formatTime(timeInSession(session, startMs + ms)),
   );
 
   return { ...levels, timeLabels, thresholdDb };

@@ -1,7 +1,7 @@
 import { Content } from '../../components/layout';
 import { Card, Point, Points } from '../../components/ui';
-import { NIGHT_TIPS } from './nightTips';
 import { StackPage } from '../pages/StackPage';
+import { NIGHT_TIPS } from './nightTips';
 
 export const NightTipsScreen = () => (
   <StackPage title="Setting up for the night">

@@ -14,9 +14,9 @@ import { MIN_DURATION_LIMITS, THRESHOLD_LIMITS } from '../../domain/settings/def
 import { formatThreshold } from '../../domain/text/format';
 import { useIsMonitoring, useRuntime, useSettings } from '../../hooks';
 import type { Settings } from '../../types';
-import { WEIGHTING_OPTIONS } from './texts';
 import { useSaveSettings } from '../forms/useSave';
 import { PermissionHint } from './PermissionHint';
+import { WEIGHTING_OPTIONS } from './texts';
 
 /** Binds a control that saves at once. It keeps its old value when saving fails. */
 function useSetting<Name extends keyof Settings>(control: Control<Settings>, name: Name) {

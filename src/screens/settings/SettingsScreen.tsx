@@ -5,16 +5,16 @@ import { formatOffset, formatQuietHours } from '../../domain/text/format';
 import { useProfile, useRuntime, useSettings } from '../../hooks';
 import { Notices } from '../notices/Notices';
 import { TabPage } from '../pages/TabPage';
-import { DISCLAIMER, PRIVACY, SPEECH_WARNING } from './texts';
 import { useAppNavigation } from '../routes';
-import { SettingsForm } from './SettingsForm';
 import { StorageCard } from '../storage/StorageCard';
+import { SettingsForm } from './SettingsForm';
+import { DISCLAIMER, PRIVACY, SPEECH_WARNING } from './texts';
 
 export function SettingsScreen() {
   const { device } = useRuntime();
   const { navigate } = useAppNavigation();
   const { fullName, country } = useProfile();
-  const { quietHours, calibrated, calibrationOffsetDb } = useSettings();
+  const { quietHours, offsetSource, calibrationOffsetDb } = useSettings();
 
   return (
     <TabPage title="Settings">
@@ -44,7 +44,7 @@ export function SettingsScreen() {
             icon="sliders"
             title="Calibration"
             text={
-              calibrated
+              offsetSource !== 'none'
                 ? `Offset ${formatOffset(calibrationOffsetDb)}`
                 : 'Match it to a trusted meter'
             }

@@ -1,7 +1,7 @@
 import { clipInFile } from '../../domain/audio/clips';
 import { clamp } from '../../domain/metering/level';
 import { lengthOf } from '../../domain/time/spans';
-import type { Incident, PlayingSound, Session } from '../../types';
+import type { MeasuredIncident, PlayingSound, Session } from '../../types';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from '../meter/microphoneOwner';
 import { inspectWav } from './wavFiles';
@@ -27,7 +27,7 @@ export function createPlayback({ device, stores }: Core, microphone: MicrophoneO
     }
   }
 
-  async function play(incident: Incident, { audioUri }: Session) {
+  async function play(incident: MeasuredIncident, { audioUri }: Session) {
     pause();
     if (stores.monitoring.getState().status !== 'idle') {
       return;
@@ -82,7 +82,7 @@ export function createPlayback({ device, stores }: Core, microphone: MicrophoneO
     play,
     pause,
 
-    async seek(incident: Incident, session: Session, positionMs: number) {
+    async seek(incident: MeasuredIncident, session: Session, positionMs: number) {
       const goesOn = current !== null && positionMs < lengthOf(clipInFile(incident));
       pause();
       playback.setState({ positionMs });

@@ -1,13 +1,14 @@
-import { BYTES_PER_MS } from '../../domain/audio/pcm';
 import { planClipsOnly, sharedPartOf } from '../../domain/audio/clips';
+import { BYTES_PER_MS } from '../../domain/audio/pcm';
+import { WAV_HEADER_BYTES } from '../../domain/audio/wav';
+import { isMeasured } from '../../domain/diary/incidents';
 import { FOLDERS } from '../../domain/storage/folders';
 import { formatForFileName } from '../../domain/text/format';
 import { totalLength } from '../../domain/time/spans';
-import { WAV_HEADER_BYTES } from '../../domain/audio/wav';
-import type { Incident, Session } from '../../types';
+import type { MeasuredIncident, Session } from '../../types';
 import type { Core } from '../core';
 import type { Jobs } from '../storage/jobs';
-import { writeAtomically, removeLoose } from '../storage/looseFiles';
+import { removeLoose, writeAtomically } from '../storage/looseFiles';
 import { copyWavParts } from './wavFiles';
 
 export const sharedClipsFolderOf = (sessionId: string) => `${FOLDERS.temporary}/${sessionId}`;
@@ -16,7 +17,8 @@ export const sharedClipsFolderOf = (sessionId: string) => `${FOLDERS.temporary}/
 export function createSessionAudio(core: Core, jobs: Jobs) {
   const { database } = core;
   const { files, sharer } = core.device;
-  const planFor = (sessionId: string) => planClipsOnly(database.incidents.all({ sessionId }));
+  const planFor = (sessionId: string) =>
+    planClipsOnly(database.incidents.all({ sessionId, setAside: 'too' }).filter(isMeasured));
 
   return {
     bytesOfClips: (sessionId: string) =>
@@ -48,7 +50,7 @@ export function createSessionAudio(core: Core, jobs: Jobs) {
         return { freedBytes: session.audioBytes - keptBytes };
       }),
 
-    async shareClip(incident: Incident, session: Session) {
+    async shareClip(incident: MeasuredIncident, session: Session) {
       const folder = sharedClipsFolderOf(session.id);
       const to = `${folder}/noise-clip-${formatForFileName(incident.startedAt)}.wav`;
       const parts = [sharedPartOf(incident)];

@@ -1,15 +1,17 @@
-import { stamp } from '../../domain/time/timestamps';
 import { tidyText } from '../../domain/text/typedText';
+import { stamp } from '../../domain/time/timestamps';
 import type { Incident, NoiseType } from '../../types';
 import type { Core } from '../core';
 
 export function createIncidents({ device, database, stores }: Core) {
-  function annotate(ids: string[], changes: Partial<Pick<Incident, 'note' | 'noiseType'>>) {
+  function annotate(
+    ids: string[],
+    changes: Partial<Pick<Incident, 'note' | 'noiseType' | 'namedBy'>>,
+  ) {
     const updatedAt = stamp(device.clock);
     database.transaction(() =>
       ids.forEach(id => database.incidents.update(id, { ...changes, updatedAt })),
     );
-    stores.revision.bump();
   }
 
   /** With its row gone, the rest of that noise would be logged nowhere. */
@@ -26,7 +28,8 @@ export function createIncidents({ device, database, stores }: Core) {
   return {
     setNote: (id: string, typed: string) => annotate([id], { note: tidyText(typed) }),
 
-    setType: (ids: string[], noiseType: NoiseType) => annotate(ids, { noiseType }),
+    setType: (ids: string[], noiseType: NoiseType) =>
+      annotate(ids, { noiseType, namedBy: 'resident' }),
 
     /** The session's audio stays. */
     remove(ids: string[]) {
@@ -34,7 +37,6 @@ export function createIncidents({ device, database, stores }: Core) {
         throw new Error('The latest incident is still being logged. Try again when it has ended.');
       }
       database.incidents.remove(ids);
-      stores.revision.bump();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { READ_MS } from '../../domain/audio/pcm';
-import { OFFSET_LIMITS } from '../../domain/settings/defaults';
 import { displayedLevel, energyMean, energyOf } from '../../domain/metering/level';
+import { OFFSET_LIMITS } from '../../domain/settings/defaults';
 import type { Core } from '../core';
 
 export const REFERENCE_MS = 5000;

@@ -1,10 +1,11 @@
 import { BYTES_PER_MS } from '../../domain/audio/pcm';
 import { stateAfter } from '../../domain/sessions/notices';
-import { epochMsOf, periodOf, stamp } from '../../domain/time/timestamps';
+import { periodOf } from '../../domain/sessions/timeline';
+import { epochMsOf, stamp } from '../../domain/time/timestamps';
 import type { Clock, EndReason, Session } from '../../types';
+import { inspectWav } from '../audio/wavFiles';
 import type { Core } from '../core';
 import { dismissNotice, raiseNotice } from './notices';
-import { inspectWav } from '../audio/wavFiles';
 
 function endTimeOf(session: Session, clock: Clock) {
   const startMs = epochMsOf(session.startedAt);
@@ -15,7 +16,7 @@ function endTimeOf(session: Session, clock: Clock) {
 
 /** Ends the session that the database holds as recording, at its last audio. */
 export async function closeSession(core: Core, reason: EndReason) {
-  const { device, database, stores } = core;
+  const { device, database } = core;
   const session = database.sessions.findRecording();
   if (!session) {
     return;
@@ -43,5 +44,4 @@ export async function closeSession(core: Core, reason: EndReason) {
   if (reason === 'storageFull') {
     dismissNotice(core, 'storageLow');
   }
-  stores.revision.bump();
 }

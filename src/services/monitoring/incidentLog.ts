@@ -1,5 +1,7 @@
 import { clipAround } from '../../domain/audio/clips';
+import { newMeasuredIncident } from '../../domain/diary/incidents';
 import { isInQuietHours } from '../../domain/hours/quietHours';
+import { periodOnClock } from '../../domain/time/periods';
 import { epochMsOf, stamp } from '../../domain/time/timestamps';
 import type { Detection, Session } from '../../types';
 import type { Core } from '../core';
@@ -15,42 +17,42 @@ async function tagLocation({ device, database, stores }: Core, incidentId: strin
   // Timers freeze in the background, so a late fix is told by the clock.
   if (fix && device.clock.now() - askedAt <= LOCATION_TIMEOUT_MS) {
     database.incidents.update(incidentId, { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM });
-    stores.revision.bump();
   }
 }
 
 /** Inserts an incident when it opens and updates it at every loud read, so a kill loses nothing. */
 export function createIncidentLog(core: Core, session: Session) {
   const { device, database, stores } = core;
-  const originMs = epochMsOf(session.startedAt);
   let latest: { id: string; startMs: number } | null = null;
-  let unstored: Detection | null = null;
+  let unstored: Parameters<typeof store> | null = null;
 
-  function store(detection: Detection) {
-    unstored = detection;
-    const measured = {
-      ...detection,
-      ...clipAround(detection),
-      endedAt: stamp(device.clock, originMs + detection.endMs),
-      updatedAt: stamp(device.clock),
-    };
+  function store(detection: Detection, markedByHand: boolean) {
+    unstored = [detection, markedByHand];
+    const now = stamp(device.clock);
+    const originMs = epochMsOf(session.startedAt);
+    const period = periodOnClock(device.clock, {
+      startMs: originMs + detection.startMs,
+      endMs: originMs + detection.endMs,
+    });
     if (latest?.startMs === detection.startMs) {
-      database.incidents.update(latest.id, measured);
+      const { id } = latest;
+      const { endedAt, clockChangedAt } = period;
+      const grown = {
+        ...detection,
+        ...clipAround(detection),
+        endedAt,
+        clockChangedAt,
+        updatedAt: now,
+      };
+      database.unannounced(() => database.incidents.update(id, grown));
     } else {
       const id = database.newId();
-      const startedAt = stamp(device.clock, originMs + detection.startMs);
+      const { quietHours } = stores.settings.getState();
+      const origin = markedByHand ? 'markedByHand' : 'threshold';
       database.incidents.insert({
-        ...measured,
-        id,
-        sessionId: session.id,
-        startedAt,
-        inQuietHours: isInQuietHours(startedAt, stores.settings.getState().quietHours),
-        lat: null,
-        lon: null,
-        accuracyM: null,
-        noiseType: 'other',
-        note: '',
-        createdAt: measured.updatedAt,
+        ...newMeasuredIncident(session, detection, origin, { id, now, quietHours }),
+        ...period,
+        inQuietHours: isInQuietHours(period.startedAt, quietHours),
       });
       latest = { id, startMs: detection.startMs };
       tagLocation(core, id).catch(() => {});
@@ -61,6 +63,6 @@ export function createIncidentLog(core: Core, session: Session) {
   return {
     store,
     /** Gives a write that failed one more try. */
-    retry: () => unstored && store(unstored),
+    retry: () => unstored && store(...unstored),
   };
 }

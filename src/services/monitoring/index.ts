@@ -1,15 +1,15 @@
+import { newSession } from '../../domain/sessions/newSession';
 import { FOLDERS } from '../../domain/storage/folders';
-import { NO_FIGURES } from '../../domain/metering/levelStats';
 import { FULL_BYTES } from '../../domain/storage/limits';
 import { stamp } from '../../domain/time/timestamps';
-import { NOT_MONITORING } from '../../store';
-import type { EndReason, NoticeKind, Session } from '../../types';
-import { closeSession } from './closeSession';
+import { NOT_MONITORING } from '../../store/monitoring';
+import type { EndReason, NoticeKind } from '../../types';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from '../meter/microphoneOwner';
-import { dismissNotice, raiseNotice } from './notices';
-import type { PermissionService } from '../settings/permissions';
 import { createQueue } from '../queue';
+import type { PermissionService } from '../settings/permissions';
+import { closeSession } from './closeSession';
+import { dismissNotice, raiseNotice } from './notices';
 import { type Recording, startRecording } from './recording';
 
 /** Notices that a new start makes out of date. */
@@ -19,31 +19,6 @@ const START_NOTICES: NoticeKind[] = [
   'backgroundRefused',
   'storageLow',
 ];
-
-function newSession({ device, database, stores }: Core): Session {
-  const { thresholdDb, minDurationSec, calibrationOffsetDb, weighting, repeatedBursts } =
-    stores.settings.getState();
-  const id = database.newId();
-  return {
-    id,
-    startedAt: stamp(device.clock),
-    endedAt: null,
-    durationMs: 0,
-    audioUri: `${FOLDERS.audio}/${id}.wav`,
-    audioBytes: 0,
-    clipsOnly: false,
-    state: 'recording',
-    endReason: null,
-    micCorrectionDb: device.microphone.correctionDb,
-    thresholdDb,
-    minDurationSec,
-    calibrationOffsetDb,
-    weighting,
-    repeatedBursts,
-    silences: [],
-    ...NO_FIGURES,
-  };
-}
 
 /** Starts and stops the one session. It needs nothing rendered. */
 export function createMonitoring(
@@ -70,7 +45,14 @@ export function createMonitoring(
     await microphone.settled();
 
     // The row comes first, so that no audio is ever without one.
-    const session = newSession(core);
+    const session = newSession(
+      {
+        id: database.newId(),
+        startedAt: stamp(device.clock),
+        micCorrectionDb: device.microphone.correctionDb,
+      },
+      stores.settings.getState(),
+    );
     database.sessions.insert(session);
     stores.live.clear();
     try {
@@ -82,7 +64,6 @@ export function createMonitoring(
       return;
     }
     stores.monitoring.setState({ status: 'recording', session });
-    stores.revision.bump();
   }
 
   /** Every way of ending comes here. It gives the saved session, or nothing if none was running. */

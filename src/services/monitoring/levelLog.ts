@@ -4,6 +4,7 @@ import type { Session, Span } from '../../types';
 import type { Core } from '../core';
 
 const SILENCE_MS = 10_000;
+const ANNOUNCE_MS = 10_000;
 
 /** Stores each second's loudest read, and keeps the session's row up to date with it. */
 export function createLevelLog({ database, stores }: Core, session: Session) {
@@ -41,7 +42,8 @@ export function createLevelLog({ database, stores }: Core, session: Session) {
         return;
       }
       const figures = stats.figures();
-      database.transaction(() => {
+      const commit = heardMs % ANNOUNCE_MS === 0 ? database.transaction : database.unannounced;
+      commit(() => {
         database.samples.insert(session.id, { t: storedMs, db: loudestDb });
         database.sessions.update(session.id, {
           ...figures,

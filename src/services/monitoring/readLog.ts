@@ -12,7 +12,7 @@ const STATUS_MS = 10_000;
 
 /** Takes a session's reads to its stored levels and incidents, its alerts and the live meter. */
 export function createReadLog(core: Core, session: Session, onStatusChange: () => void) {
-  const { live, monitoring, revision, settings } = core.stores;
+  const { live, monitoring, settings } = core.stores;
   const levels = createLevelLog(core, session);
   const incidents = createIncidentLog(core, session);
   const alerts = createAlerts(core, session);
@@ -24,21 +24,20 @@ export function createReadLog(core: Core, session: Session, onStatusChange: () =
     monitoring.setState({
       incidentCount: core.database.sessions.find(session.id)?.incidentCount ?? 0,
     });
-    revision.bump();
     onStatusChange();
   }
 
-  function keep(detection: Detection) {
-    incidents.store(detection);
+  function keep(detection: Detection, markedByHand: boolean) {
+    incidents.store(detection, markedByHand);
     live.showIncident(detection);
   }
 
   const detector = createDetector(
     { ...session, endGapSec: settings.getState().endGapSec },
     {
-      opened(detection) {
-        keep(detection);
-        if (!detection.markedByHand) {
+      opened(detection, markedByHand) {
+        keep(detection, markedByHand);
+        if (!markedByHand) {
           alerts.raise(detection);
         }
         announce();
@@ -68,8 +67,6 @@ export function createReadLog(core: Core, session: Session, onStatusChange: () =
         levels.store();
         if (heardMs % STATUS_MS === 0 || heardMs === 1000) {
           announce();
-        } else if (live.getState().loggingSinceMs !== null) {
-          revision.bump();
         }
       }
     },

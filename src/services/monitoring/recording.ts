@@ -1,9 +1,9 @@
-import { NOTICES } from '../../domain/sessions/notices';
 import { createReadCutter } from '../../domain/metering/reads';
+import { NOTICES } from '../../domain/sessions/notices';
 import type { Capture, CaptureFault, EndReason, Session } from '../../types';
-import { closeSession } from './closeSession';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from '../meter/microphoneOwner';
+import { closeSession } from './closeSession';
 import { raiseNotice } from './notices';
 import { createOngoingNotification } from './ongoingNotification';
 import { createReadLog } from './readLog';

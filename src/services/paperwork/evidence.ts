@@ -1,7 +1,10 @@
 import { reportBucketMs } from '../../documents';
 import { bucketMsFor } from '../../domain/charts/plot';
+import { disturbancesOf } from '../../domain/diary/disturbances';
+import { chosenFrom } from '../../domain/diary/selection';
 import { stamp } from '../../domain/time/timestamps';
 import type { Evidence, ReportEvidence, Selection } from '../../types';
+import { caseFactsOf } from '../case/caseFacts';
 import type { Core } from '../core';
 
 /** With fewer, one bang would draw a short session among long ones as loud throughout. */
@@ -12,13 +15,17 @@ const letOthersRun = () => new Promise<void>(resolve => setTimeout(resolve, 0));
 
 /** Reads what the documents are made from. */
 export const createEvidence = ({ device, database, stores }: Core) => ({
-  gather({ range, weighting, excludedIds }: Selection): Evidence {
-    const excluded = new Set(excludedIds);
+  gather(selection: Selection): Evidence {
+    const { range, weighting } = selection;
     const inRange = database.incidents.all({ range });
+    const incidents = chosenFrom(inRange, selection);
     return {
+      ...caseFactsOf({ device, database, stores }),
       range,
       weighting,
-      incidents: inRange.filter(each => each.weighting === weighting && !excluded.has(each.id)),
+      incidents,
+      disturbances: disturbancesOf(incidents),
+      setAsideCount: database.incidents.starts({ range, setAside: 'only' }).length,
       incidentsInRange: inRange.length,
       sessions: database.sessions
         .touching(range)
@@ -42,7 +49,7 @@ export const createEvidence = ({ device, database, stores }: Core) => ({
       onProgress?.((index + 1) / evidence.sessions.length);
     }
     const { model, appVersion } = device.info;
-    return { ...evidence, levels, deviceModel: model, appVersion };
+    return { ...evidence, levels, recordings: [], deviceModel: model, appVersion };
   },
 });
 

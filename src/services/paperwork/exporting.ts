@@ -3,9 +3,9 @@ import { FOLDERS } from '../../domain/storage/folders';
 import { stamp } from '../../domain/time/timestamps';
 import type { Evidence, Export, ExportKind, LetterChoice, PrintJob } from '../../types';
 import type { Core } from '../core';
-import type { EvidenceService } from './evidence';
 import type { Jobs } from '../storage/jobs';
 import { writeAtomically } from '../storage/looseFiles';
+import type { EvidenceService } from './evidence';
 
 type Built = { fileName: string } & ({ job: PrintJob } | { text: string });
 
@@ -16,7 +16,7 @@ const folderOf = (id: string) => `${FOLDERS.exports}/${id}`;
 
 /** Makes documents and lists them in Exports. Each maker gives null for a second tap. */
 export function createExporting(core: Core, evidenceService: EvidenceService, jobs: Jobs) {
-  const { database, stores } = core;
+  const { database } = core;
   const { clock, files, printer, sharer } = core.device;
 
   const make = (
@@ -75,7 +75,6 @@ export function createExporting(core: Core, evidenceService: EvidenceService, jo
     async remove(id: string) {
       await files.remove(folderOf(id));
       database.exports.remove(id);
-      stores.revision.bump();
     },
   };
 }

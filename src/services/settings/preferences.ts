@@ -11,15 +11,12 @@ export const createPreferences = ({ database, stores }: Core) => ({
       // Residents often set their hours just before the first letter.
       if (quietHours) {
         const quiet = database.incidents
-          .starts({})
+          .starts({ setAside: 'too' })
           .filter(({ startedAt }) => isInQuietHours(startedAt, quietHours));
         database.incidents.markQuiet(quiet.map(({ id }) => id));
       }
     });
     stores.settings.setState(changes);
-    if (quietHours) {
-      stores.revision.bump();
-    }
   },
 
   saveProfile(changes: Partial<Profile>) {

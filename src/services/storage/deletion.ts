@@ -1,10 +1,11 @@
 import { countryOfLocale } from '../../domain/profile/countries';
-import { DEFAULT_SETTINGS, emptyProfile } from '../../domain/settings/defaults';
+import { emptyProfile } from '../../domain/profile/emptyProfile';
+import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import { FOLDERS } from '../../domain/storage/folders';
-import type { Core } from '../core';
-import type { Jobs } from './jobs';
-import type { Monitoring } from '../monitoring';
 import { sharedClipsFolderOf } from '../audio/sessionAudio';
+import type { Core } from '../core';
+import type { Monitoring } from '../monitoring';
+import type { Jobs } from './jobs';
 
 /** Files go before rows: on a full disk, the database needs the room that they leave. */
 export function createDeletion(
@@ -30,7 +31,6 @@ export function createDeletion(
       stores.shell.setState(({ notices }) => ({
         notices: notices.filter(notice => notice.sessionId !== id),
       }));
-      stores.revision.bump();
     },
 
     removeEverything: () =>
@@ -48,7 +48,6 @@ export function createDeletion(
         stores.settings.setState({ ...DEFAULT_SETTINGS, disclaimerAccepted });
         stores.profile.setState(emptyProfile(countryOfLocale(device.info.locale)));
         stores.shell.setState({ notices: [], alert: null });
-        stores.revision.bump();
         database.compact();
       }),
   };

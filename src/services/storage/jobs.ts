@@ -1,4 +1,4 @@
-import type { JobKind } from '../../store';
+import type { JobKind } from '../../store/job';
 import type { Core } from '../core';
 
 /** Long work on files, one job at a time, with its progress in the job store. */

@@ -18,7 +18,7 @@ export async function writeAtomically<Made>(
   make: () => Promise<Made>,
   adopt: (made: Made) => void,
 ) {
-  const { database, stores } = core;
+  const { database } = core;
   database.looseFiles.add(path);
   let made: Made;
   try {
@@ -31,6 +31,5 @@ export async function writeAtomically<Made>(
     await removeLoose(core, path);
     throw error;
   }
-  stores.revision.bump();
   return made;
 }

@@ -1,7 +1,7 @@
-import { closeSession } from '../monitoring/closeSession';
 import type { Core } from '../core';
-import { removeLoose } from './looseFiles';
+import { closeSession } from '../monitoring/closeSession';
 import { raiseNotice } from '../monitoring/notices';
+import { removeLoose } from './looseFiles';
 
 /**
  * Clears up after the last process, before the microphone opens. A step that fails never keeps the

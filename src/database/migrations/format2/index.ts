@@ -1,0 +1,5 @@
+import { storeClockChanges } from './clockChanges';
+import { INCIDENT_STEPS } from './incidents';
+import { SESSION_STEPS } from './sessions';
+
+export const FORMAT_2 = [...SESSION_STEPS, ...INCIDENT_STEPS, storeClockChanges];

@@ -1,0 +1,69 @@
+import type { Disturbance, Incident, NoiseType, Timestamp } from '../../types';
+import { epochSpanOf } from '../time/periods';
+import { MINUTE_MS, offsetMsOf } from '../time/timestamps';
+import { isMeasured, loudestOf } from './incidents';
+
+export const DISTURBANCE_GAP_MS = 10 * MINUTE_MS;
+
+interface Run {
+  incidents: Incident[];
+  endMs: number;
+  endedAt: Timestamp;
+}
+
+const distinct = <Value>(values: Value[]) => [...new Set(values)];
+
+/** A change in a pause is put at the next incident, the first moment known to be after it. */
+function clockChangeIn({ incidents, endedAt }: Run) {
+  const hasChanged = (at: Timestamp) => offsetMsOf(at) !== offsetMsOf(incidents[0].startedAt);
+  const changed = hasChanged(endedAt) && incidents.find(incident => hasChanged(incident.endedAt));
+  return changed ? (changed.clockChangedAt ?? changed.startedAt) : null;
+}
+
+function disturbanceOf(run: Run): Disturbance {
+  const { incidents, endedAt } = run;
+  const [{ id, startedAt, noiseType }] = incidents;
+  return {
+    id,
+    startedAt,
+    endedAt,
+    clockChangedAt: clockChangeIn(run),
+    noiseType,
+    incidents,
+    loudest: loudestOf(incidents),
+    effects: distinct(incidents.flatMap(({ effects }) => effects)),
+    rooms: distinct(incidents.flatMap(({ room }) => room ?? [])),
+    witnesses: distinct(incidents.flatMap(({ witness }) => witness || [])),
+  };
+}
+
+/**
+ * Takes and gives them oldest first. A written entry joins nothing, so that it never takes on a
+ * level, and no recording seems to last as long as it.
+ */
+export function disturbancesOf(incidents: Incident[]): Disturbance[] {
+  const runs: Run[] = [];
+  const latestOfType = new Map<NoiseType | null, Run>();
+  for (const incident of incidents) {
+    const { startMs, endMs } = epochSpanOf(incident);
+    const { noiseType, endedAt, weighting } = incident;
+    const run = latestOfType.get(noiseType);
+    if (
+      run &&
+      run.incidents[0].weighting === weighting &&
+      startMs - run.endMs < DISTURBANCE_GAP_MS
+    ) {
+      run.incidents.push(incident);
+      if (endMs > run.endMs) {
+        Object.assign(run, { endMs, endedAt });
+      }
+    } else {
+      const begun = { incidents: [incident], endMs, endedAt };
+      runs.push(begun);
+      if (isMeasured(incident)) {
+        latestOfType.set(noiseType, begun);
+      }
+    }
+  }
+  return runs.map(disturbanceOf);
+}

@@ -1,0 +1,24 @@
+import { createStore } from 'zustand/vanilla';
+import type { Message, Notice, NotificationAction, PermissionKind } from '../types';
+
+interface ShellState {
+  inFront: boolean;
+  granted: Record<PermissionKind, boolean>;
+  notices: Notice[];
+  /** A threshold alert that no notification could carry, until it is shown. */
+  alert: Message | null;
+  /** A tapped notification, until the navigator has followed it. */
+  tapped: Exclude<NotificationAction, 'stop'> | null;
+  /** The session that Stop & save has just ended, until the resident has been shown it. */
+  savedSessionId: string | null;
+}
+
+export const createShellStore = () =>
+  createStore<ShellState>(() => ({
+    inFront: false,
+    granted: { microphone: false, notifications: false, location: false },
+    notices: [],
+    alert: null,
+    tapped: null,
+    savedSessionId: null,
+  }));

@@ -1,0 +1,39 @@
+import type { LetterStage } from './letters';
+import type { Day } from './time';
+
+/** Only in the US is an association written to apart from the landlord. */
+export type ContactRole = 'neighbour' | 'landlord' | 'association' | 'authority' | 'animals';
+
+export interface Contact {
+  role: ContactRole;
+  name: string;
+  address: string;
+  /** Their own number for the case. */
+  reference: string;
+}
+
+export type Delivery = 'email' | 'post' | 'recordedPost' | 'hand' | 'online';
+
+interface EventFacts {
+  id: string;
+  day: Day;
+  /** As they were on that day. */
+  contact: Contact;
+  note: string;
+}
+
+/** A letter that the resident has said was sent. */
+export interface SentLetter extends EventFacts {
+  kind: 'letter';
+  stage: LetterStage;
+  delivery: Delivery;
+  /** The date printed on it, which is how a later letter cites it. */
+  datedOn: Day;
+  replyBy: Day | null;
+}
+
+export interface Exchange extends EventFacts {
+  kind: 'spoke' | 'called' | 'visited' | 'replied';
+}
+
+export type CaseEvent = SentLetter | Exchange;

@@ -1,0 +1,24 @@
+export interface Message {
+  title: string;
+  body: string;
+}
+
+export interface OngoingMessage extends Message {
+  startedAtMs: number;
+  /** Whether the foreground service may ask for location. Fixed for the session. */
+  withLocation: boolean;
+}
+
+export type NotificationAction = 'stop' | 'openIncidents' | 'openMeter';
+
+/** Refused notifications are not an error. */
+export interface Notifier {
+  /** Starts or updates the foreground service. Its button gives `stop`, and a tap `openMeter`. */
+  showOngoing(message: OngoingMessage): Promise<void>;
+  /** Also clears one that an earlier process left. */
+  clearOngoing(): Promise<void>;
+  /** A tap gives `openIncidents`. */
+  showAlert(message: Message, withSound: boolean): Promise<void>;
+  /** Silent. A tap gives `openMeter`. */
+  showNotice(message: Message): Promise<void>;
+}

@@ -1,0 +1,33 @@
+import type { Day } from './time';
+
+export type Country = 'DE' | 'GB' | 'AU' | 'US' | 'CA' | 'PL';
+export type UsAddressee = 'HOA' | 'municipal';
+export type Language = 'en' | 'de' | 'pl' | 'fr';
+
+export interface Profile {
+  fullName: string;
+  address: string;
+  unit: string;
+  sourceDescription: string;
+  recipientName: string;
+  recipientAddress: string;
+  country: Country;
+  usState: string | null;
+  usAddressee: UsAddressee | null;
+  /** The nation, state or province outside the US. */
+  region: string | null;
+  /** The addressee outside the US. */
+  addressee: 'landlord' | 'authority' | null;
+  /** Asks for English documents in Québec. */
+  prefersEnglish: boolean;
+  /** For a dateline. */
+  town: string;
+  phone: string;
+  email: string;
+  tenure: 'tenant' | 'owner' | null;
+  /** A day in the month in which the noise began. */
+  noiseSince: Day | null;
+  householdEffect: string;
+  /** Where the phone lies while it monitors. */
+  phonePlace: string;
+}

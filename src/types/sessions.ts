@@ -1,0 +1,92 @@
+import type { Settings } from './settings';
+import type { Span, Timestamp } from './time';
+
+/** The settings that a session freezes when it starts. */
+export type SessionRules = Pick<
+  Settings,
+  | 'thresholdDb'
+  | 'minDurationSec'
+  | 'calibrationOffsetDb'
+  | 'offsetSource'
+  | 'weighting'
+  | 'repeatedBursts'
+>;
+
+/** Each is null until there has been a read. */
+export interface LevelFigures {
+  peakDb: number | null;
+  avgDb: number | null;
+  /** The level exceeded 90% of the time (L90). */
+  backgroundDb: number | null;
+}
+
+export type SessionState = 'recording' | 'saved' | 'interrupted';
+
+export type EndReason =
+  | 'stopped'
+  | 'killed'
+  | 'call'
+  | 'microphoneLost'
+  | 'storageFull'
+  | 'audioWriteFailed'
+  | 'databaseWriteFailed'
+  | 'timeLimit';
+
+/** Ties a point in a session's audio to the phone's clock, which runs on from there. */
+export interface ClockMark {
+  audioMs: number;
+  at: Timestamp;
+}
+
+export interface Session extends SessionRules, LevelFigures {
+  id: string;
+  startedAt: Timestamp;
+  endedAt: Timestamp | null;
+  /** Grows every second while recording. */
+  durationMs: number;
+  /** Relative to the app's folder. */
+  audioUri: string;
+  audioBytes: number;
+  /** True after "Keep only the clips". */
+  clipsOnly: boolean;
+  state: SessionState;
+  endReason: EndReason | null;
+  micCorrectionDb: number;
+  /** Where the microphone gave exact zeros for ten seconds or more. This time was not monitored. */
+  silences: Span[];
+  /** In order: one for each loss of audio, each setting of the clock and each change of offset. */
+  clockMarks: ClockMark[];
+}
+
+/** The loudest read of the second that starts `t` ms into its session. */
+export interface LevelSample {
+  t: number;
+  db: number;
+}
+
+/** What the detector measures. Times count from the start of the session. */
+export interface Detection extends Span {
+  peakDb: number;
+  /** The microphone overloaded, so the true peak and average are at least these. */
+  clipped: boolean;
+  peakMs: number;
+  avgDb: number;
+  /** Runs of reads at or above the threshold. */
+  bursts: number;
+  loudMs: number;
+}
+
+export type NoticeKind =
+  | Exclude<EndReason, 'stopped'>
+  | 'storageLow'
+  | 'microphoneSilent'
+  | 'microphoneBusy'
+  | 'noRoomToStart'
+  | 'backgroundRefused';
+
+/** Something that the resident must read. It stays until it is dismissed. */
+export interface Notice {
+  kind: NoticeKind;
+  sessionId: string | null;
+  at: Timestamp;
+}

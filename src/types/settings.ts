@@ -1,0 +1,40 @@
+import type { Room } from './incidents';
+import type { Timestamp } from './time';
+
+export type Weighting = 'flat' | 'A';
+export type ColorScheme = 'light' | 'dark';
+
+/** How the calibration offset was set. Format 1 did not record it. */
+export type OffsetSource = 'none' | 'hand' | 'referenceMeter' | 'unrecorded';
+
+export interface QuietWindow {
+  /** The day on which the window starts; 0 is Sunday. */
+  weekday: number;
+  /** `HH:mm`, included. */
+  start: string;
+  /** `HH:mm`, excluded. The same time as `start` means 24 hours. */
+  end: string;
+}
+
+export interface Settings {
+  thresholdDb: number;
+  minDurationSec: number;
+  endGapSec: number;
+  calibrationOffsetDb: number;
+  offsetSource: OffsetSource;
+  weighting: Weighting;
+  repeatedBursts: boolean;
+  locationEnabled: boolean;
+  alertSound: boolean;
+  /** At most one window a weekday; a day without one has no quiet hours. */
+  quietHours: QuietWindow[];
+  disclaimerAccepted: boolean;
+  nightTipsSeen: boolean;
+  freeAudioAfterReview: boolean;
+  /** Offered again for the next account. */
+  lastRoom: Room | null;
+  lastWitness: string;
+  lastBackupAt: Timestamp | null;
+  /** Null follows the system. */
+  colorScheme: ColorScheme | null;
+}

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings/defaults';
+import { ONE_INCIDENT, openApp, slide, tap, type } from './resident';
+
+const settingsOf = app => app.database.settings.load(DEFAULT_SETTINGS);
+
+test('Acceptance check 7, calibration', async () => {
+  const { app, hear } = await openApp({ recorded: ONE_INCIDENT });
+  await tap('Calibrate');
+  await slide('Offset', 49);
+  await tap('Raise offset');
+  await hear([70, 1]);
+  expect(screen.getByLabelText('Raw reading 70.0 dB')).toBeVisible();
+  expect(screen.getByLabelText('Corrected reading 75.0 dB')).toBeVisible();
+
+  await tap('Back');
+  expect(screen.queryByText('Calibrate')).toBeNull();
+  await tap('Start monitoring');
+  await hear([70, 4]);
+  expect(screen.getByLabelText('Level 75.0 dB')).toBeVisible();
+  expect(app.database.incidents.all({})).toMatchObject([{ peakDb: 70 }, { peakDb: 75 }]);
+});
+
+test('reference mode counts five seconds, refuses more than 20 dB, and can be reset', async () => {
+  const { app, hear } = await openApp({ settings: { calibrationOffsetDb: -8 } });
+  const measure = async typed => {
+    await type('Level on the trusted meter', typed);
+    await tap('Measure for 5 s');
+  };
+  await tap('Calibrate');
+  await hear([60, 1]);
+
+  await measure('loud');
+  expect(screen.getByText(/Type a level from 0 to 130/)).toBeVisible();
+  await measure(' 62,6 dB');
+  await hear([60, 2]);
+  expect(screen.getByText(/3 s left/)).toBeVisible();
+  await hear([60, 3]);
+  await measure('81');
+  await hear([60, 5]);
+  expect(screen.getByText(/needs \+21.0 dB, and the limit is ±20 dB/)).toBeVisible();
+  expect(settingsOf(app).calibrationOffsetDb).toBe(2.5);
+  await tap('Reset');
+  expect(settingsOf(app).calibrationOffsetDb).toBe(0);
+});
