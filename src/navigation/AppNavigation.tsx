@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { TapShield } from '../components/ui';
 import { useAppPresence, useStore } from '../hooks';
 import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
 import { QuietHoursScreen } from '../screens/hours/QuietHoursScreen';
@@ -41,6 +42,7 @@ export function AppNavigation() {
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
       </Stack.Navigator>
+      <TapShield />
     </NavigationContainer>
   );
 }

@@ -26,7 +26,7 @@ export interface Settings {
   repeatedBursts: boolean;
   locationEnabled: boolean;
   alertSound: boolean;
-  /** At most one window a weekday; a day without one has no quiet hours. */
+  /** A weekday may have several windows, or none. Where they overlap, the time counts once. */
   quietHours: QuietWindow[];
   disclaimerAccepted: boolean;
   nightTipsSeen: boolean;

@@ -1,4 +1,4 @@
-import { RADIUS, themedStyles, TOUCH_SIZE } from '../../theme';
+import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -6,18 +6,37 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
-  icon: IconName;
-  chosen: boolean;
+  /** A fuller name, for screen readers. */
+  spokenLabel?: string;
+  icon?: IconName;
+  role?: 'button' | 'radio' | 'checkbox';
+  chosen?: boolean;
+  /** Marks a suggestion. */
+  dashed?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, icon, chosen, onPress }: Props) {
+export function Chip({
+  label,
+  spokenLabel = label,
+  icon,
+  role = 'button',
+  chosen = false,
+  dashed,
+  onPress,
+}: Props) {
   const styles = useStyles();
-  const color = chosen ? 'onFill' : 'text';
+  const color = chosen ? 'onFill' : dashed ? 'accent' : 'text';
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.target}>
-      <Row style={[styles.chip, chosen && styles.chosen]}>
-        <Icon name={icon} size={12} color={color} />
+    <Touchable
+      role={role}
+      aria-label={spokenLabel}
+      aria-checked={role === 'button' ? undefined : chosen}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <Row style={[styles.chip, dashed && styles.dashed, chosen && styles.chosen]}>
+        {icon && <Icon name={icon} size={12} color={color} />}
         <Text size="caption" weight="medium" color={color}>
           {label}
         </Text>
@@ -27,14 +46,21 @@ export function Chip({ label, icon, chosen, onPress }: Props) {
 }
 
 const useStyles = themedStyles(palette => ({
-  target: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   chip: {
+    justifyContent: 'center',
     columnGap: 5,
     minHeight: 38,
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
-    borderColor: palette.outline,
+    borderColor: palette.controlOutline,
   },
+  dashed: { borderStyle: 'dashed', borderColor: palette.accent },
   chosen: { backgroundColor: palette.primary, borderColor: palette.primary },
 }));

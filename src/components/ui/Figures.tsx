@@ -4,12 +4,12 @@ import { Caption, Text } from './Text';
 
 interface Figure {
   label: string;
-  /** Numbers and their units, such as `61.5 dB` or `2 min 05 s`. The units are set small. */
+  /** Numbers and their units, such as `61.5 dB` or `2 min 05 s`. The words are set small. */
   value: string;
 }
 
 const NARROW_WIDTH = 375;
-const UNIT = /( [a-z][a-z()]*)/i;
+const UNIT = /(^[a-z ]+(?=\d)| [a-z][a-z()]*)/i;
 
 export function Figures({ figures }: { figures: Figure[] }) {
   const styles = useStyles();

@@ -8,18 +8,14 @@ interface Props {
   icon: IconName;
   color?: ColorRole;
   disabled?: boolean;
+  repeats?: boolean;
   onPress(): void;
 }
 
-export function IconButton({ label, icon, color, disabled, onPress }: Props) {
+export function IconButton({ label, icon, color, onPress, ...touchable }: Props) {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={styles.target}
-    >
+    <Touchable aria-label={label} {...touchable} onPress={() => onPress()} style={styles.target}>
       <View style={styles.circle}>
         <Icon name={icon} size={15} color={color} />
       </View>

@@ -18,13 +18,21 @@ export function BareInput({ style, ...props }: BareInputProps) {
   );
 }
 
-/** Several lines. An unseen copy of the text gives the box its height, so that it never scrolls. */
+/**
+ * Several lines, in a box that an unseen copy of the text gives its height. It must never scroll by
+ * itself, or iOS lets the caret go under the keyboard.
+ */
 export const GrowingInput = ({ style, ...props }: BareInputProps) => (
   <View>
     <Text aria-hidden style={[styles.unseen, style]}>
       {props.value || props.placeholder}{' '}
     </Text>
-    <BareInput {...props} multiline style={[StyleSheet.absoluteFill, styles.lines, style]} />
+    <BareInput
+      {...props}
+      multiline
+      scrollEnabled={false}
+      style={[StyleSheet.absoluteFill, styles.lines, style]}
+    />
   </View>
 );
 

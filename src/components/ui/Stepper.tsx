@@ -13,16 +13,23 @@ interface Props {
   limits: Limits;
   value: number;
   format(value: number): string;
+  /** The value under the finger, and null once it lifts. */
+  onPreview?(value: number | null): void;
   onChange(value: number): void;
 }
 
 /** A slider with − and + for exact steps. It reports a value once the finger lifts. */
-export function Stepper({ label, help, limits, value, format, onChange }: Props) {
+export function Stepper({ label, help, limits, value, format, onPreview, onChange }: Props) {
   const [sliding, setSliding] = useState<number | null>(null);
   const name = label.toLowerCase();
 
+  function preview(next: number | null) {
+    setSliding(next);
+    onPreview?.(next);
+  }
+
   function settle(next: number) {
-    setSliding(null);
+    preview(null);
     onChange(next);
   }
 
@@ -39,6 +46,7 @@ export function Stepper({ label, help, limits, value, format, onChange }: Props)
         <IconButton
           label={`Lower ${name}`}
           icon="minus"
+          repeats
           disabled={value <= limits.min}
           onPress={() => settle(value - limits.step)}
         />
@@ -47,12 +55,13 @@ export function Stepper({ label, help, limits, value, format, onChange }: Props)
           limits={limits}
           value={value}
           valueText={format(value)}
-          onSlide={setSliding}
+          onSlide={preview}
           onRelease={settle}
         />
         <IconButton
           label={`Raise ${name}`}
           icon="plus"
+          repeats
           disabled={value >= limits.max}
           onPress={() => settle(value + limits.step)}
         />

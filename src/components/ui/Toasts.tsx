@@ -1,15 +1,7 @@
-import type { PropsWithChildren } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import {
-  type ColorRole,
-  RADIUS,
-  SchemeContext,
-  SPACE,
-  themedStyles,
-  useOtherScheme,
-} from '../../theme';
+import { type ColorRole, RADIUS, SchemeContext, SPACE, themedStyles } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Fill } from './Row';
 import { Caption, Text } from './Text';
@@ -74,17 +66,13 @@ function ToastCard({ text1, text2, props: { icon, color }, onPress }: ToastConfi
   );
 }
 
-/** In the other scheme's colours, a toast stands out from the cards beneath it. */
-function Inverted({ children }: PropsWithChildren) {
-  return <SchemeContext value={useOtherScheme()}>{children}</SchemeContext>;
-}
-
+// A dark card stands out by day, and does not dazzle in bed.
 const CONFIG: ToastConfig = {
   message: params =>
     params.isVisible && (
-      <Inverted>
+      <SchemeContext value="dark">
         <ToastCard {...params} />
-      </Inverted>
+      </SchemeContext>
     ),
 };
 
@@ -102,6 +90,8 @@ const useStyles = themedStyles(palette => ({
     gap: SPACE.md,
     padding: SPACE.lg,
     borderRadius: RADIUS.row,
+    borderWidth: 1,
+    borderColor: palette.controlOutline,
     backgroundColor: palette.tile,
   },
 }));

@@ -5,15 +5,24 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { shieldPlaceOf } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Takes quick taps one after another, as a stepper does. */
+  repeats?: boolean;
 }
 
-export const Touchable = ({ style, ...props }: TouchableProps) => (
+export const Touchable = ({ style, repeats, onPress, ...props }: TouchableProps) => (
   <Pressable
     role="button"
     {...props}
+    onPress={press => {
+      if (!repeats) {
+        shieldPlaceOf(press);
+      }
+      onPress?.(press);
+    }}
     style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
   />
 );

@@ -15,13 +15,17 @@ export const sameHours = (a: Hours, b: Hours) => a.start === b.start && a.end ==
 
 /** The hours that all seven days share, or null when they differ. */
 export const uniformHours = (windows: QuietWindow[]): Hours | null =>
-  windows.length === WEEKDAYS.length && windows.every(window => sameHours(window, windows[0]))
+  new Set(windows.map(window => window.weekday)).size === WEEKDAYS.length &&
+  windows.every(window => sameHours(window, windows[0]))
     ? { start: windows[0].start, end: windows[0].end }
     : null;
 
-function msIntoDay(time: string) {
-  const [hours, minutes] = time.split(':').map(Number);
-  return hours * HOUR_MS + minutes * MINUTE_MS;
+const msIntoDay = (time: string) =>
+  Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;
+
+/** Counted from the midnight before their start. */
+export function spanFromMidnight({ start, end }: Hours): Span {
+  return { startMs: msIntoDay(start), endMs: msIntoDay(end) + (end > start ? 0 : DAY_MS) };
 }
 
 /** The quiet parts of a stretch of wall-clock time. */
@@ -30,12 +34,11 @@ function quietWallSpans(windows: QuietWindow[], fromMs: number, toMs: number): S
   const dayBefore = (Math.floor(fromMs / DAY_MS) - 1) * DAY_MS;
   for (let midnight = dayBefore; midnight < toMs; midnight += DAY_MS) {
     const weekday = new Date(midnight).getUTCDay();
-    const window = windows.find(candidate => candidate.weekday === weekday);
-    if (window) {
-      const [start, end] = [msIntoDay(window.start), msIntoDay(window.end)];
+    for (const window of windows.filter(candidate => candidate.weekday === weekday)) {
+      const { startMs, endMs } = spanFromMidnight(window);
       spans.push({
-        startMs: Math.max(fromMs, midnight + start),
-        endMs: Math.min(toMs, midnight + end + (end > start ? 0 : DAY_MS)),
+        startMs: Math.max(fromMs, midnight + startMs),
+        endMs: Math.min(toMs, midnight + endMs),
       });
     }
   }

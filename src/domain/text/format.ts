@@ -52,6 +52,10 @@ export const formatDb = (db: number) => db.toFixed(1);
 export const formatLevel = (db: number | null, weighting: Weighting) =>
   db === null ? '–' : `${formatDb(db)} ${UNITS[weighting]}`;
 
+/** Where the microphone overloaded, the true level was at least the one measured. */
+export const formatPeak = (db: number | null, weighting: Weighting, clipped: boolean) =>
+  `${clipped && db !== null ? 'at least ' : ''}${formatLevel(db, weighting)}`;
+
 export const formatThreshold = ({
   thresholdDb,
   weighting,
@@ -79,4 +83,8 @@ export function formatBytes(bytes: number) {
     : `${Math.ceil(bytes / 1e3)} kB`;
 }
 
-export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const formatCount = (count: number, thousandsMark = ',') =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, thousandsMark);
+
+export const countOf = (count: number, noun: string) =>
+  `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;

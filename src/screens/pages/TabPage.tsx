@@ -15,7 +15,7 @@ export function TabPage({ title, children }: PropsWithChildren<{ title: string }
         <RecordingTimer />
         <IconButton
           label={`Switch to ${other} theme`}
-          icon={other === 'dark' ? 'moon' : 'sun'}
+          icon={other === 'dark' ? 'moon' : 'circle-half-stroke'}
           onPress={() => saveSettings({ colorScheme: other })}
         />
       </TabHeader>
