@@ -1,5 +1,6 @@
 export { buildCsv } from './csv';
 export { MAX_LETTER_ROWS } from './diary/enclosure';
+export { localeOf } from './language/locale';
 export * from './letter';
 export { buildReport } from './report/build';
 export { reportBucketMs } from './report/graphedSessions';

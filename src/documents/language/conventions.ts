@@ -1,14 +1,16 @@
 import type { Locale as DateLocale } from 'date-fns';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
+import { frCA } from 'date-fns/locale/fr-CA';
 import { pl } from 'date-fns/locale/pl';
-import type { Country } from '../../types';
+import type { Country, Language, Profile } from '../../types';
 import german from './de.json';
 import english from './en.json';
+import french from './fr.json';
 import polish from './pl.json';
 
 interface Conventions {
-  language: string;
+  language: Language;
   words: typeof english;
   paper: { widthPt: number; heightPt: number };
   decimalMark: string;
@@ -17,6 +19,8 @@ interface Conventions {
   dateLocale: DateLocale;
   patterns: { date: string; tableDate: string; dayAndMonth: string; time: string };
   enclosureLabel: string;
+  /** Mends what a date pattern cannot say, such as "1er mars" and "23 h". */
+  tidyDate?(formatted: string): string;
 }
 
 // Whole points, because Android's printer drops fractions.
@@ -46,7 +50,24 @@ const AMERICAN: Conventions = {
   enclosureLabel: 'Enclosure:',
 };
 
-export const CONVENTIONS: Record<Country, Conventions> = {
+const QUEBEC: Conventions = {
+  language: 'fr',
+  words: { ...english, ...french },
+  paper: US_LETTER,
+  decimalMark: ',',
+  thousandsMark: '\u00a0',
+  dateLocale: frCA,
+  patterns: {
+    date: 'd MMMM yyyy',
+    tableDate: 'd MMM yyyy',
+    dayAndMonth: 'd MMM',
+    time: "H 'h' mm",
+  },
+  enclosureLabel: 'p. j.',
+  tidyDate: text => text.replace(/(^|\D )1 (?!h)/, '$11er ').replace(/ h 00$/, ' h'),
+};
+
+const CONVENTIONS: Record<Country, Conventions> = {
   GB: BRITISH,
   AU: { ...BRITISH, patterns: { ...BRITISH.patterns, time: 'h:mm aaa' } },
   US: AMERICAN,
@@ -77,3 +98,9 @@ export const CONVENTIONS: Record<Country, Conventions> = {
     enclosureLabel: 'Załącznik:',
   },
 };
+
+export type LocaleChoice = Pick<Profile, 'country'> &
+  Partial<Pick<Profile, 'region' | 'prefersEnglish'>>;
+
+export const conventionsOf = ({ country, region, prefersEnglish }: LocaleChoice) =>
+  country === 'CA' && region === 'QC' && !prefersEnglish ? QUEBEC : CONVENTIONS[country];

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { formatDb, formatLevel, formatOffset } from '../../domain/text/format';
 import { wallDateOf } from '../../domain/time/timestamps';
 import type { Country, DateRange, Day, Timestamp, Weighting } from '../../types';
-import { CONVENTIONS } from './conventions';
+import { conventionsOf, type LocaleChoice } from './conventions';
 import { fill, type Values } from './fill';
 
 interface PluralForms {
@@ -17,13 +17,20 @@ function formFor({ one, few, other }: PluralForms, n: number) {
   return n === 1 ? one : (isFew && few) || other;
 }
 
-/** A country's words and formats. Nothing here uses Intl, which differs from phone to phone. */
-export function localeOf(country: Country) {
-  const conventions = CONVENTIONS[country];
-  const { words, patterns, dateLocale, decimalMark, thousandsMark } = conventions;
+/** A resident's words and formats. Nothing here uses Intl, which differs from phone to phone. */
+export function localeOf(profile: LocaleChoice | Country) {
+  const conventions = conventionsOf(typeof profile === 'string' ? { country: profile } : profile);
+  const {
+    words,
+    patterns,
+    dateLocale,
+    decimalMark,
+    thousandsMark,
+    tidyDate = String,
+  } = conventions;
 
   const formatter = (pattern: string) => (at: Timestamp | Day) =>
-    format(wallDateOf(at), pattern, { locale: dateLocale });
+    tidyDate(format(wallDateOf(at), pattern, { locale: dateLocale }));
   const date = formatter(patterns.date);
   const whole = (n: number) => String(n).replace(/\B(?=(\d{3})+$)/g, thousandsMark);
   const withDecimalMark = (figure: string) => figure.replace('.', decimalMark);
