@@ -1,9 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 import type { ExportKind } from '../types';
 
-export type JobKind = ExportKind | 'shareClip' | 'keepClips';
+export type JobKind =
+  ExportKind | 'shareClip' | 'keepClips' | 'sendEvidence' | 'backup' | 'restore';
 
-/** `progress` runs from 0 to 1. */
-type JobState = { kind: JobKind | null; progress: number };
+interface JobState {
+  kind: JobKind | null;
+  /** The session or incident that it works on, if it has one. */
+  subjectId: string | null;
+  /** From 0 to 1. */
+  progress: number;
+  /** It has been cancelled, and has yet to reach a point where it can stop. */
+  cancelling: boolean;
+}
 
-export const createJobStore = () => createStore<JobState>(() => ({ kind: null, progress: 0 }));
+export const NO_JOB: JobState = { kind: null, subjectId: null, progress: 0, cancelling: false };
+
+export const createJobStore = () => createStore(() => NO_JOB);

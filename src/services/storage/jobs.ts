@@ -1,32 +1,87 @@
-import type { JobKind } from '../../store/job';
+import { assertRoom, type RoomClaim } from '../../domain/storage/room';
+import { type JobKind, NO_JOB } from '../../store/job';
+import type { OnProgress } from '../../types';
 import type { Core } from '../core';
 
+/**
+ * `onProgress` throws once the job has to stop, so work clears up as after any failure.
+ * `ensureRoom` rejects with a `NoRoomError` unless that many more bytes can safely be written.
+ */
+type Work<Result> = (
+  onProgress: OnProgress,
+  ensureRoom: (bytes: number) => Promise<void>,
+) => Promise<Result>;
+
 /** Long work on files, one job at a time, with its progress in the job store. */
-export function createJobs({ stores: { job } }: Core) {
+export function createJobs({ device, stores: { job, monitoring } }: Core) {
+  const isMonitoring = () => monitoring.getState().status !== 'idle';
   let running: Promise<unknown> = Promise.resolve();
 
-  return {
-    /** Null when the same job is already running, as after a double tap. */
-    async run<Result>(
-      kind: JobKind,
-      work: (onProgress: (fraction: number) => void) => Promise<Result>,
-    ) {
-      const busyWith = job.getState().kind;
-      if (busyWith === kind) {
+  async function perform<Result>(work: Work<Result>) {
+    const cancelled = new Error('The job was cancelled.');
+    let claim: RoomClaim | null = null;
+
+    function checkMayGoOn() {
+      if (job.getState().cancelling) {
+        throw cancelled;
+      }
+      // Again at each step, since a session may have started meanwhile.
+      if (claim) {
+        assertRoom(claim, isMonitoring());
+      }
+    }
+
+    function onProgress(progress: number) {
+      checkMayGoOn();
+      job.setState({ progress });
+    }
+
+    async function ensureRoom(bytes: number) {
+      claim = { bytes, freeBytes: (await device.files.freeBytes()) ?? Infinity };
+      checkMayGoOn();
+    }
+
+    try {
+      return await work(onProgress, ensureRoom);
+    } catch (error) {
+      if (error === cancelled) {
         return null;
       }
-      if (busyWith) {
+      throw error;
+    } finally {
+      job.setState(NO_JOB);
+    }
+  }
+
+  return {
+    /** Null when it was cancelled, or is already running, as after a double tap. */
+    async run<Result>(what: JobKind | { kind: JobKind; subjectId: string }, work: Work<Result>) {
+      const { kind, subjectId } = typeof what === 'string' ? { kind: what, subjectId: null } : what;
+      const current = job.getState();
+      if (current.kind === kind && current.subjectId === subjectId) {
+        return null;
+      }
+      if (current.kind) {
         throw new Error('Another file is being made. Try again in a moment.');
       }
-      job.setState({ kind, progress: 0 });
-      const result = work(progress => job.setState({ progress })).finally(() =>
-        job.setState({ kind: null }),
-      );
+      job.setState({ kind, subjectId });
+      const result = perform(work);
       running = result.catch(() => {});
       return result;
     },
+
+    cancel() {
+      job.setState(({ kind }) => ({ cancelling: kind !== null }));
+    },
+
     finished: () => running,
   };
 }
 
 export type Jobs = ReturnType<typeof createJobs>;
+
+/** Reports a step's progress as the part of a job that lies between two fractions. */
+export const progressBetween =
+  (onProgress: OnProgress, from: number, to: number): OnProgress =>
+  fraction =>
+    onProgress(from + fraction * (to - from));

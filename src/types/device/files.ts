@@ -1,3 +1,6 @@
+/** Takes a fraction from 0 to 1. When it throws, the work stops and rejects with that error. */
+export type OnProgress = (fraction: number) => void;
+
 /** Paths are relative to the app's folder, and start with one of `FOLDERS`. */
 export interface Files {
   /** Makes the parents too. An existing folder is fine. */
