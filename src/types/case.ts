@@ -37,3 +37,17 @@ export interface Exchange extends EventFacts {
 }
 
 export type CaseEvent = SentLetter | Exchange;
+
+/** What the case keeps of a letter that Earwitness made. */
+export interface LetterCopy {
+  /** Relative to the app's folder. */
+  fileUri: string;
+  incidentCount: number;
+}
+
+/** An event as the case's timeline has it. */
+export type FiledEvent = CaseEvent & { copy?: LetterCopy };
+
+/** An exported letter of which the resident has yet to say whether it was sent. Its id is its export's. */
+export type UnsentLetter = Pick<SentLetter, 'id' | 'contact' | 'stage' | 'datedOn' | 'replyBy'> &
+  LetterCopy;

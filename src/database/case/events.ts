@@ -1,0 +1,45 @@
+import type { CaseEvent, Contact, Day, FiledEvent, SentLetter, Sql } from '../../types';
+import { insertRow, updateRow } from '../statements';
+
+type EventRow = Omit<SentLetter, 'kind' | 'contact'> &
+  Contact & { kind: CaseEvent['kind']; fileUri: string | null; incidentCount: number };
+
+function eventOf(row: EventRow): FiledEvent {
+  const { id, kind, day, note, role, name, address, reference } = row;
+  const { stage, delivery, datedOn, replyBy, fileUri, incidentCount } = row;
+  const facts = { id, day, note, contact: { role, name, address, reference } };
+  const copy = fileUri === null ? undefined : { fileUri, incidentCount };
+  return kind === 'letter'
+    ? { ...facts, kind, stage, delivery, datedOn, replyBy, copy }
+    : { ...facts, kind };
+}
+
+const columnsOf = ({ contact, copy, ...facts }: FiledEvent) => ({ ...facts, ...contact, ...copy });
+
+export const createCaseEventRepository = (sql: Sql) => ({
+  insert: (event: FiledEvent) => insertRow(sql, 'caseEvents', columnsOf(event)),
+
+  update: (event: FiledEvent) => updateRow(sql, 'caseEvents', event.id, columnsOf(event)),
+
+  /** Oldest first. */
+  all: () => sql.execute<EventRow>('SELECT * FROM caseEvents ORDER BY day, serial').map(eventOf),
+
+  /** The case's own copies of the letters that were sent. */
+  fileUris: () =>
+    sql
+      .execute<{ fileUri: string }>('SELECT fileUri FROM caseEvents WHERE fileUri NOT NULL')
+      .map(({ fileUri }) => fileUri),
+
+  remove(id: string) {
+    sql.execute('DELETE FROM caseEvents WHERE id = ?', [id]);
+  },
+
+  resolvedOn: (): Day | null =>
+    sql.execute<{ day: Day | null }>('SELECT max(day) AS day FROM caseResolution')[0].day,
+
+  resolve: (day: Day) => insertRow(sql, 'caseResolution', { day }),
+
+  reopen() {
+    sql.execute('DELETE FROM caseResolution');
+  },
+});
