@@ -1,4 +1,4 @@
-export { buildCsv } from './csv';
+export { buildCsv, spreadsheetStyleOf } from './csv';
 export { MAX_LETTER_ROWS } from './diary/enclosure';
 export { localeOf } from './language/locale';
 export * from './letter';

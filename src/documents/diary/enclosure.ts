@@ -1,4 +1,4 @@
-import type { Evidence } from '../../types';
+import type { Disturbance, Evidence } from '../../types';
 import { incidentTable } from '../incidentTable';
 import { measurementBlocks } from '../measurement';
 import { type Block, heading, paragraph } from '../paper/blocks';
@@ -8,7 +8,11 @@ import { countRemarks } from '../summary';
 
 export const MAX_LETTER_ROWS = 20;
 
-export function enclosureOf(evidence: Evidence, sheet: Sheet): Block[] {
+export function enclosureOf(
+  evidence: Evidence,
+  sheet: Sheet,
+  _quoted: Disturbance[] = [],
+): Block[] {
   const { incidents, quietHours, range } = evidence;
   const { period, plural, words } = sheet.locale;
   const { selection, handMarked } = countRemarks(evidence, sheet.locale);
@@ -16,7 +20,7 @@ export function enclosureOf(evidence: Evidence, sheet: Sheet): Block[] {
   const usedIds = new Set(incidents.map(incident => incident.sessionId));
   const sessions = evidence.sessions.filter(session => usedIds.has(session.id));
   return [
-    heading(words.letter.enclosureTitle),
+    heading(words.enclosureTitle),
     paragraph(scope.filter(Boolean).join(' · '), FONTS.body, sheet.width, { gap: 3 }),
     ...incidentTable(evidence, sheet, {
       maxRows: MAX_LETTER_ROWS,

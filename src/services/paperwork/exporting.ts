@@ -1,69 +1,98 @@
-import { buildCsv, buildLetter, buildReport, type LetterText } from '../../documents';
+import { buildCsv, buildLetter, buildReport } from '../../documents';
 import { FOLDERS } from '../../domain/storage/folders';
 import { stamp } from '../../domain/time/timestamps';
-import type { Evidence, Export, ExportKind, LetterChoice, PrintJob } from '../../types';
+import type {
+  CsvStyle,
+  EnclosedRecording,
+  Evidence,
+  Export,
+  ExportKind,
+  PrintJob,
+} from '../../types';
 import type { Core } from '../core';
 import type { Jobs } from '../storage/jobs';
 import { writeAtomically } from '../storage/looseFiles';
-import type { EvidenceService } from './evidence';
+import { reportLevelsOf } from './reportLevels';
 
 type Built = { fileName: string } & ({ job: PrintJob } | { text: string });
+type OnProgress = (fraction: number) => void;
 
 /** The part of the progress bar that comes before printing, which reports none of its own. */
-const BUILT = 0.7;
+const BUILT = 0.5;
 
 const folderOf = (id: string) => `${FOLDERS.exports}/${id}`;
 
-/** Makes documents and lists them in Exports. Each maker gives null for a second tap. */
-export function createExporting(core: Core, evidenceService: EvidenceService, jobs: Jobs) {
+/** Lets the screen draw, and a running session empty its buffers. */
+const letOthersRun = () => new Promise<void>(resolve => setTimeout(resolve, 0));
+
+/** Makes documents and lists them in Exports. */
+export function createExporting(core: Core, ...rest: [Jobs] | [unknown, Jobs]) {
+  const jobs = rest[rest.length - 1] as Jobs;
   const { database } = core;
-  const { clock, files, printer, sharer } = core.device;
+  const { clock, files, info, printer, sharer } = core.device;
 
-  const make = (
-    kind: ExportKind,
-    { range, incidents, profile }: Evidence,
-    build: (onProgress: (fraction: number) => void) => Promise<Built>,
-  ) =>
-    jobs.run(kind, async onProgress => {
-      const built = await build(fraction => onProgress(fraction * BUILT));
-      onProgress(BUILT);
-      const id = database.newId();
-      const fileUri = `${folderOf(id)}/${built.fileName}`;
+  function save(kind: ExportKind, { range, incidents, recipient }: Evidence, built: Built) {
+    const id = database.newId();
+    const fileUri = `${folderOf(id)}/${built.fileName}`;
 
-      async function write(): Promise<Export> {
-        await files.makeFolder(folderOf(id));
-        await ('job' in built
-          ? printer.print(built.job, fileUri)
-          : files.writeText(fileUri, built.text));
-        const fileBytes = await files.size(fileUri);
-        if (!fileBytes) {
-          throw new Error('The file could not be written. The phone may be out of space.');
-        }
-        return {
-          id,
-          kind,
-          fileUri,
-          fileBytes,
-          rangeFrom: range.from,
-          rangeTo: range.to,
-          incidentIds: incidents.map(incident => incident.id),
-          recipientName: kind === 'letter' ? profile.recipientName : null,
-          createdAt: stamp(clock),
-        };
+    async function write(): Promise<Export> {
+      await files.makeFolder(folderOf(id));
+      await ('job' in built
+        ? printer.print(built.job, fileUri)
+        : files.writeText(fileUri, built.text));
+      const fileBytes = await files.size(fileUri);
+      if (!fileBytes) {
+        throw new Error('The file could not be written. The phone may be out of space.');
       }
-      return writeAtomically(core, folderOf(id), write, database.exports.insert);
-    });
+      return {
+        id,
+        kind,
+        fileUri,
+        fileBytes,
+        rangeFrom: range.from,
+        rangeTo: range.to,
+        incidentIds: incidents.map(incident => incident.id),
+        recipientName: kind === 'letter' ? recipient.name : null,
+        createdAt: stamp(clock),
+      };
+    }
+    return writeAtomically(core, folderOf(id), write, database.exports.insert);
+  }
+
+  async function saveReport(
+    evidence: Evidence,
+    recordings: EnclosedRecording[],
+    onProgress?: OnProgress,
+  ) {
+    await letOthersRun();
+    const levels = reportLevelsOf(core, evidence);
+    onProgress?.(BUILT / 2);
+    await letOthersRun();
+    const { model: deviceModel, appVersion } = info;
+    const built = buildReport({ ...evidence, levels, recordings, deviceModel, appVersion });
+    onProgress?.(BUILT);
+    return save('pdfReport', evidence, built);
+  }
+
+  async function saveCsv(evidence: Evidence, style: CsvStyle) {
+    await letOthersRun();
+    return save('csv', evidence, buildCsv(evidence, style));
+  }
 
   return {
+    /** These two run inside the caller's own job. */
+    saveReport,
+    saveCsv,
+
+    /** Each maker is a job, and gives null for a second tap. */
     makeReport: (evidence: Evidence) =>
-      make('pdfReport', evidence, async onProgress =>
-        buildReport(await evidenceService.withLevels(evidence, onProgress)),
-      ),
+      jobs.run('pdfReport', onProgress => saveReport(evidence, [], onProgress)),
 
-    makeLetter: (evidence: Evidence, choice: LetterChoice, text: LetterText) =>
-      make('letter', evidence, async () => buildLetter(evidence, choice, text)),
+    makeLetter: (...letter: Parameters<typeof buildLetter>) =>
+      jobs.run('letter', async () => save('letter', letter[0], buildLetter(...letter))),
 
-    makeCsv: (evidence: Evidence) => make('csv', evidence, async () => buildCsv(evidence)),
+    makeCsv: (evidence: Evidence, style: CsvStyle = 'standard') =>
+      jobs.run('csv', () => saveCsv(evidence, style)),
 
     async share({ kind, fileUri }: Pick<Export, 'kind' | 'fileUri'>) {
       if ((await files.size(fileUri)) === null) {
@@ -78,3 +107,5 @@ export function createExporting(core: Core, evidenceService: EvidenceService, jo
     },
   };
 }
+
+export type Exporting = ReturnType<typeof createExporting>;
