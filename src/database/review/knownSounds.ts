@@ -1,0 +1,29 @@
+import type { Sql } from '../../types';
+import type { Answer, KnownSound, Print } from '../../types/review';
+import { insertRow, type Stored } from '../statements';
+
+/** Counted for each answer, so that months of snoring never push out a rare noise. */
+const KEPT_PER_ANSWER = 200;
+
+export const createKnownSoundRepository = (sql: Sql) => ({
+  all: (): KnownSound[] =>
+    sql
+      .execute<Stored<KnownSound>>('SELECT answer, print FROM knownSounds ORDER BY serial DESC')
+      .map(({ answer, print }) => ({ answer, print: JSON.parse(print) })),
+
+  remember(groupId: string, answer: Answer, prints: Print[]) {
+    prints.forEach(print =>
+      insertRow(sql, 'knownSounds', { groupId, answer, print: print.map(Math.round) }),
+    );
+    sql.execute(
+      `DELETE FROM knownSounds WHERE serial IN
+         (SELECT serial FROM knownSounds WHERE answer = ? ORDER BY serial DESC
+          LIMIT -1 OFFSET ${KEPT_PER_ANSWER})`,
+      [answer],
+    );
+  },
+
+  forget(groupId: string) {
+    sql.execute('DELETE FROM knownSounds WHERE groupId = ?', [groupId]);
+  },
+});
