@@ -1,101 +1,150 @@
 import { dayOf, epochMsOf } from '../domain/time/timestamps';
-import type { DateRange, Day, Incident, Sql, SqlValue } from '../types';
-import { IN_LIST, insertRow, type Stored, updateRow } from './statements';
+import type { Account, DateRange, Day, Incident, Sql, SqlValue, Timestamp } from '../types';
+import { type IncidentFilter, SOURCE, whereOf } from './incidentFilter';
+import { IN_LIST, insertRow, type Stored } from './statements';
 
-export interface IncidentFilter {
-  range?: DateRange;
-  sessionId?: string;
-  /** Those that are set aside are left out unless this asks for them. */
-  setAside?: 'only' | 'too';
-}
+type Changes = Partial<Omit<Incident, 'id' | 'weighting'>>;
 
-type OwnFields = Omit<Incident, 'weighting'>;
-
-const SOURCE = 'incidents i LEFT JOIN sessions s ON s.id = i.sessionId';
 const COLUMNS = `i.id, origin, i.startedAt, i.endedAt, clockChangedAt, sessionId, startMs, endMs,
   clipStartMs, clipEndMs, i.peakDb, i.clipped, peakMs, i.avgDb, bursts, loudMs, inQuietHours, lat, lon,
   accuracyM, noiseType, namedBy, setAside, judgedBy, effects, room, witness, note, createdAt,
   updatedAt, weighting`;
 
-function whereOf({ range, sessionId, setAside }: IncidentFilter) {
-  const tests = Object.entries({
-    'day >= ?': range?.from,
-    'day <= ?': range?.to,
-    'sessionId = ?': sessionId,
-    'setAside = ?': setAside === 'too' ? undefined : Number(setAside === 'only'),
-  }).filter((test): test is [string, string | number] => test[1] !== undefined);
-  return {
-    where: `WHERE ${tests.map(([test]) => test).join(' AND ') || 'true'}`,
-    params: tests.map(([, value]) => value),
-  };
-}
+const placeOf = (startedAt: Timestamp) => ({
+  day: dayOf(startedAt),
+  epochMs: epochMsOf(startedAt),
+});
+
+const incidentOf = (row: Stored<Incident>) =>
+  Object.assign<object, object>(row, {
+    clipped: row.clipped === null ? null : !!row.clipped,
+    inQuietHours: !!row.inQuietHours,
+    setAside: !!row.setAside,
+    effects: JSON.parse(row.effects),
+  }) as Incident;
 
 export function createIncidentRepository(sql: Sql) {
-  const select = (clauses: string, params: SqlValue[]) =>
-    sql.execute<Stored<Incident>>(`SELECT ${COLUMNS} FROM ${SOURCE} ${clauses}`, params).map(
-      row =>
-        ({
-          ...row,
-          clipped: row.clipped === null ? null : !!row.clipped,
-          inQuietHours: !!row.inQuietHours,
-          setAside: !!row.setAside,
-          effects: JSON.parse(row.effects),
-        }) as Incident,
-    );
+  /** Raised by each write to a day's incidents, so that a list reads only that day again. */
+  const writesByDay = new Map<Day, number>();
+  const noteWrite = (day: Day) => writesByDay.set(day, (writesByDay.get(day) ?? 0) + 1);
 
-  function summarise<Row>(columns: string, filter: IncidentFilter, clauses = '') {
+  function select<Row>(columns: string, filter: IncidentFilter, clauses = '') {
     const { where, params } = whereOf(filter);
     return sql.execute<Row>(`SELECT ${columns} FROM ${SOURCE} ${where} ${clauses}`, params);
   }
 
+  /** Oldest first. */
+  const all = (filter: IncidentFilter) =>
+    select<Stored<Incident>>(COLUMNS, filter, 'ORDER BY day, epochMs').map(incidentOf);
+
+  function assign(assignments: string, values: SqlValue[], test: string, params: SqlValue[]) {
+    sql
+      .execute<{ day: Day }>(`SELECT DISTINCT day FROM incidents WHERE ${test}`, params)
+      .forEach(({ day }) => noteWrite(day));
+    sql.execute(`UPDATE incidents SET ${assignments} WHERE ${test}`, [...values, ...params]);
+  }
+
+  /** One statement, however many there are. */
+  function updateAll(ids: string[], changes: Changes) {
+    const place = changes.startedAt ? placeOf(changes.startedAt) : null;
+    if (place) {
+      noteWrite(place.day);
+    }
+    const columns = Object.entries({ ...changes, ...place });
+    assign(
+      columns.map(([name]) => `${name} = ?`).join(', '),
+      columns.map(([, value]) =>
+        Array.isArray(value) ? JSON.stringify(value) : typeof value === 'boolean' ? +value : value,
+      ),
+      `id ${IN_LIST}`,
+      [JSON.stringify(ids)],
+    );
+  }
+
   return {
-    insert: ({ weighting: _ofItsSession, ...incident }: Incident) =>
-      insertRow(sql, 'incidents', {
-        ...incident,
-        day: dayOf(incident.startedAt),
-        epochMs: epochMsOf(incident.startedAt),
-      }),
-
-    update: (id: string, changes: Partial<Omit<OwnFields, 'startedAt'>>) =>
-      updateRow(sql, 'incidents', id, changes),
-
-    find: (id: string): Incident | undefined => select('WHERE i.id = ?', [id])[0],
-
-    newest(filter: IncidentFilter, limit: number) {
-      const { where, params } = whereOf(filter);
-      return select(`${where} ORDER BY day DESC, epochMs DESC LIMIT ?`, [...params, limit]);
+    insert({ weighting: _ofItsSession, ...incident }: Incident) {
+      noteWrite(dayOf(incident.startedAt));
+      insertRow(sql, 'incidents', { ...incident, ...placeOf(incident.startedAt) });
     },
 
-    /** Oldest first. */
-    all(filter: IncidentFilter) {
-      const { where, params } = whereOf(filter);
-      return select(`${where} ORDER BY day, epochMs`, params);
-    },
+    update: (id: string, changes: Changes) => updateAll([id], changes),
+    updateAll,
+
+    find: (id: string): Incident | undefined => all({ pickedIds: [id], setAside: 'too' })[0],
+    all,
+
+    newest: (filter: IncidentFilter, limit: number) =>
+      select<Stored<Incident>>(
+        COLUMNS,
+        filter,
+        `ORDER BY day DESC, epochMs DESC LIMIT ${limit}`,
+      ).map(incidentOf),
+
+    count: (filter: IncidentFilter) =>
+      select<{ count: number }>('count(*) AS count', filter)[0].count,
+
+    /** As one value, which crosses from SQLite far faster than a row for each. */
+    ids: (filter: IncidentFilter): string[] =>
+      JSON.parse(select<{ ids: string }>('json_group_array(i.id) AS ids', filter)[0].ids),
+
+    /** How many there are of each type and weighting. */
+    tally: (filter: IncidentFilter) =>
+      select<Pick<Incident, 'noiseType' | 'weighting'> & { count: number }>(
+        'noiseType, weighting, count(*) AS count',
+        filter,
+        'GROUP BY noiseType, weighting ORDER BY count DESC',
+      ),
+
+    /** The days on which any began, newest first. A day's `version` changes when its incidents do. */
+    days: (filter: IncidentFilter) =>
+      select<{ day: Day; count: number }>(
+        'day, count(*) AS count',
+        filter,
+        'GROUP BY day ORDER BY day DESC',
+      ).map(({ day, count }) => ({ day, version: `${count}/${writesByDay.get(day) ?? 0}` })),
 
     starts: (filter: IncidentFilter) =>
-      summarise<Pick<Incident, 'id' | 'startedAt'>>('i.id, i.startedAt', filter),
+      select<Pick<Incident, 'id' | 'startedAt'>>('i.id, i.startedAt', filter),
 
-    /** The days of the first and the last incident. */
+    /** From the day on which the first incident began to the day on which the last ended. */
     extent(): DateRange | null {
-      const [{ from, to }] = sql.execute<Record<keyof DateRange, Day | null>>(
-        `SELECT (SELECT min(day) FROM incidents WHERE NOT setAside) AS "from",
-           (SELECT max(day) FROM incidents WHERE NOT setAside) AS "to"`,
+      const [{ from, to }] = select<Record<keyof DateRange, Day | null>>(
+        'min(day) AS "from", max(max(day, substr(i.endedAt, 1, 10))) AS "to"',
+        {},
       );
       return from && to ? { from, to } : null;
     },
 
-    /** Marks these incidents as in quiet hours, and all others as outside them. */
-    markQuiet(ids: string[]) {
-      sql.execute(`UPDATE incidents SET inQuietHours = id ${IN_LIST}`, [JSON.stringify(ids)]);
+    /** Each account that these incidents have, with those that share it. */
+    accounts: (ids: string[]): (Account & { ids: string[] })[] =>
+      select<Stored<Account> & { ids: string }>(
+        'effects, room, witness, json_group_array(i.id) AS ids',
+        { pickedIds: ids, setAside: 'too' },
+        'GROUP BY effects, room, witness',
+      ).map(row => ({ ...row, effects: JSON.parse(row.effects), ids: JSON.parse(row.ids) })),
+
+    /** The room and the witness of the latest incidents that have one. */
+    lastAccount() {
+      const latest = (column: string) =>
+        `(SELECT ${column} FROM incidents WHERE ${column} != '' ORDER BY day DESC, epochMs DESC)`;
+      return sql.execute<Omit<Account, 'effects'>>(
+        `SELECT ${latest('room')} AS room, ifnull(${latest('witness')}, '') AS witness`,
+      )[0];
     },
 
-    clampClips(sessionId: string, audioMs: number) {
-      sql.execute(
-        `UPDATE incidents SET clipStartMs = min(clipStartMs, ?), clipEndMs = ?
-         WHERE sessionId = ? AND clipEndMs > ?`,
-        [audioMs, audioMs, sessionId, audioMs],
-      );
-    },
+    /** Marks these incidents as in quiet hours, and all others as outside them. */
+    markQuiet: (ids: string[]) =>
+      assign('inQuietHours = NOT inQuietHours', [], `inQuietHours != (id ${IN_LIST})`, [
+        JSON.stringify(ids),
+      ]),
+
+    clampClips: (sessionId: string, audioMs: number) =>
+      assign(
+        'clipStartMs = min(clipStartMs, ?), clipEndMs = ?',
+        [audioMs, audioMs],
+        'sessionId = ? AND clipEndMs > ?',
+        [sessionId, audioMs],
+      ),
 
     remove(ids: string[]) {
       sql.execute(`DELETE FROM incidents WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);

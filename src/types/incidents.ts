@@ -17,6 +17,12 @@ export interface Account {
   witness: string;
 }
 
+/** Whatever it leaves out stays as it is. */
+export interface AccountChange extends Partial<Omit<Account, 'effects'>> {
+  addEffect?: Effect;
+  dropEffect?: Effect;
+}
+
 /** A review never overrules the resident. */
 export type Decider = 'resident' | 'review';
 
@@ -66,14 +72,20 @@ export interface Disturbance extends Required<Period> {
   incidents: Incident[];
   /** Null for a written entry. */
   loudest: MeasuredIncident | null;
+  /** One of its incidents, at least, began in quiet hours. */
+  inQuietHours: boolean;
+  /** These three hold what was said of any part of it. `claimsOf` tells of which. */
   effects: Effect[];
   rooms: Room[];
   witnesses: string[];
 }
 
-/** The resident's choice of incidents. It lists those left out, so that all is the default. */
+/** The resident's choice of incidents for a document. */
 export interface Selection {
+  /** It takes in what began on the day before and ran past midnight. */
   range: DateRange;
+  /** A written entry fits either. */
   weighting: Weighting;
-  excludedIds: string[];
+  /** Those picked by hand, which nothing joins by itself. Null takes them all. */
+  pickedIds: string[] | null;
 }

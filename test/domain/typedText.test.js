@@ -1,4 +1,4 @@
-import { fitNote, noteLength, parseLevel, tidyText } from '../../src/domain/text/typedText';
+import { fitText, parseLevel, textLength, tidyText } from '../../src/domain/text/typedText';
 
 test.each(['62.5', '62,5', ' 62,50 ', '62.5dB', '62,5\u00a0dB(A)', '62.5 dba', '６２．５'])(
   '%j is 62.5',
@@ -20,12 +20,34 @@ test('tidy text keeps its line breaks and joins its accents', () => {
   );
 });
 
-test('a note holds 500 code points', () => {
-  expect(fitNote('🐕'.repeat(501), '')).toBe('🐕'.repeat(500));
-  expect(noteLength('🐕a')).toBe(2);
+test.each(['\u200b', ' \u200d\ufeff ', '\u3164', '\u200e\n\u00ad', '\0'])(
+  '%j shows nothing, and is empty',
+  typed => {
+    expect(tidyText(typed)).toBe('');
+  },
+);
+
+test('unseen strays go, and the joiners that a script needs stay', () => {
+  expect(tidyText('Sam\u200b Ash\u00addown')).toBe('Sam Ashdown');
+  expect(tidyText('می\u200cخواهم')).toBe('می\u200cخواهم');
+});
+
+test('a text is counted in code points, and says when it is cut', () => {
+  expect(fitText('🐕'.repeat(501), '', 500)).toEqual({ text: '🐕'.repeat(500), wasCut: true });
+  expect(textLength('🐕a')).toBe(2);
+});
+
+test('a text is normalised before it is counted', () => {
+  expect(fitText('e\u0301'.repeat(300), '', 500)).toEqual({ text: 'é'.repeat(300), wasCut: false });
+  // This Bengali letter becomes two code points.
+  expect(fitText('\u09dc'.repeat(456), '', 499).text).toBe('\u09a1\u09bc'.repeat(249));
+});
+
+test.each(['👨‍👩‍👧', '🇵🇱', '👍🏽', '❤️', '1️⃣', '🏴󠁧󠁢󠁷󠁬󠁳󠁿'])('%s is never cut in half', emoji => {
+  expect(fitText(emoji.repeat(3), '', 2 * textLength(emoji) + 1).text).toBe(emoji.repeat(2));
 });
 
 test('pasting into a nearly full note cuts the paste, not the note’s end', () => {
   const note = `${'x'.repeat(494)} end`;
-  expect(fitNote(`ABCDE${note}`, note)).toBe(`AB${note}`);
+  expect(fitText(`ABCDE${note}`, note, 500).text).toBe(`AB${note}`);
 });

@@ -1,2 +1,3 @@
+export * from './accountWording';
 export * from './IncidentRow';
 export * from './wording';

@@ -1,6 +1,9 @@
 import { burstsOf } from '../../domain/diary/incidents';
-import { countOf, formatDuration } from '../../domain/text/format';
-import type { Incident, NoiseType } from '../../types';
+import { patternOf } from '../../domain/diary/pattern';
+import { countOf, formatClock, formatDuration, formatMinutes } from '../../domain/text/format';
+import { durationOf, shownEndOf } from '../../domain/time/periods';
+import { MINUTE_MS } from '../../domain/time/timestamps';
+import type { Disturbance, Incident, NoiseType, Period } from '../../types';
 import type { IconName, Option } from '../ui';
 
 export const NOISE_TYPES: Record<NoiseType, { label: string; icon: IconName }> = {
@@ -31,3 +34,30 @@ export function describeBursts(incident: Incident) {
 
 export const describeType = (noiseType: NoiseType | null) =>
   noiseType ? NOISE_TYPES[noiseType].label : 'Not named yet';
+
+/** `01:10 – 01:52`, or one time for what lasted under a minute. */
+export const describeTimes = (period: Period) =>
+  durationOf(period) < MINUTE_MS
+    ? formatClock(period.startedAt)
+    : `${formatClock(period.startedAt)} – ${formatClock(shownEndOf(period))}`;
+
+/** What it was and how much of it there was, such as `Banging, 21 times in 42 min`. */
+export function describeDisturbance(disturbance: Disturbance) {
+  const type = describeType(disturbance.noiseType);
+  const pattern = patternOf(disturbance);
+  const length = unbroken(formatDuration(durationOf(disturbance)));
+  switch (pattern.kind) {
+    case 'written':
+      return durationOf(disturbance) < MINUTE_MS
+        ? `${type}, briefly`
+        : `${type} for about ${unbroken(formatMinutes(durationOf(disturbance)))}`;
+    case 'continuous':
+      return `${type} · ${length}`;
+    case 'bursts':
+      return `${type}, ${countOf(pattern.bursts, 'burst')} in ${length}`;
+    case 'times':
+      return `${type}, ${countOf(pattern.times, 'time')} in ${unbroken(formatMinutes(pattern.minutes * MINUTE_MS))}`;
+    case 'onAndOff':
+      return `${type}, heard in ${pattern.heardMinutes} of ${unbroken(`${pattern.minutes} min`)}`;
+  }
+}

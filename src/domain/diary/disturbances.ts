@@ -31,6 +31,7 @@ function disturbanceOf(run: Run): Disturbance {
     noiseType,
     incidents,
     loudest: loudestOf(incidents),
+    inQuietHours: incidents.some(incident => incident.inQuietHours),
     effects: distinct(incidents.flatMap(({ effects }) => effects)),
     rooms: distinct(incidents.flatMap(({ room }) => room ?? [])),
     witnesses: distinct(incidents.flatMap(({ witness }) => witness || [])),

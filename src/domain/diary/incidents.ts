@@ -74,6 +74,8 @@ export const newWrittenIncident = (
 export const isMeasured = (incident: Incident): incident is MeasuredIncident =>
   incident.origin !== 'written';
 
+export const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
+
 /** Null when none was measured. */
 export const loudestOf = (incidents: Incident[]) =>
   incidents

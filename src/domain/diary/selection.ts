@@ -1,15 +1,15 @@
-import type { DateRange, Incident, Selection, Weighting } from '../../types';
+import type { DateRange, Selection, Weighting } from '../../types';
 
 export const everythingIn = (range: DateRange, weighting: Weighting): Selection => ({
   range,
   weighting,
-  excludedIds: [],
+  pickedIds: null,
 });
 
-/** Those of a range's incidents that go into a document. A written entry fits either weighting. */
-export function chosenFrom(inRange: Incident[], { weighting, excludedIds }: Selection) {
-  const excluded = new Set(excludedIds);
-  return inRange.filter(
-    each => (each.weighting ?? weighting) === weighting && !excluded.has(each.id),
-  );
+/** Unticks these if all of them are ticked, and otherwise ticks them. No other tick changes. */
+export function toggled(tickedIds: Iterable<string>, ids: string[]) {
+  const ticked = new Set(tickedIds);
+  const areTicked = ids.every(id => ticked.has(id));
+  ids.forEach(id => (areTicked ? ticked.delete(id) : ticked.add(id)));
+  return [...ticked];
 }

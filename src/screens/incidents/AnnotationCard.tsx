@@ -1,20 +1,11 @@
-import { useState } from 'react';
 import { describeType, NOISE_TYPE_OPTIONS } from '../../components/incidents';
-import { attempt, Card, SelectField, TextField } from '../../components/ui';
-import { fitNote, MAX_NOTE_LENGTH, noteLength } from '../../domain/text/typedText';
+import { attempt, Card, SelectField } from '../../components/ui';
 import { useRuntime } from '../../hooks';
 import type { Incident } from '../../types';
+import { NoteField } from '../diary/NoteField';
 
 export function AnnotationCard({ incident }: { incident: Incident }) {
   const { incidents } = useRuntime();
-  const [note, setNote] = useState(incident.note);
-
-  /** Every keystroke is saved, so there is nothing to lose by leaving. */
-  function write(typed: string) {
-    const fitted = fitNote(typed, note);
-    setNote(fitted);
-    attempt('Could not save the note', () => incidents.setNote(incident.id, fitted));
-  }
 
   return (
     <Card title="What was it?">
@@ -29,13 +20,11 @@ export function AnnotationCard({ incident }: { incident: Incident }) {
           type && attempt('Could not save the type', () => incidents.setType([incident.id], type))
         }
       />
-      <TextField
-        multiline
-        label="Note"
-        hint="What did you hear, how did it affect you, and who else heard it?"
-        counter={`${noteLength(note)} / ${MAX_NOTE_LENGTH}`}
-        value={note}
-        onChangeText={write}
+      <NoteField
+        value={incident.note}
+        onChangeText={note =>
+          attempt('Could not save the note', () => incidents.setNote(incident.id, note))
+        }
       />
     </Card>
   );

@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Chip, EmptyState, Row } from '../../components/ui';
+import { toggled } from '../../domain/diary/selection';
 import { type RangeChoice, rangeOf } from '../../domain/time/ranges';
 import { useQuery, useToday } from '../../hooks';
 import { RangeFields } from '../forms/RangeFields';
 import { type ListOpening, useAppNavigation } from '../routes';
 import { DateFilter, SessionFilter } from './filters';
-import { IncidentList, toggled } from './IncidentList';
+import { IncidentList } from './IncidentList';
 import { SelectionBar } from './SelectionBar';
 
 export function IncidentBrowser({ header, opening }: { header: ReactNode; opening?: ListOpening }) {
@@ -65,7 +66,7 @@ export function IncidentBrowser({ header, opening }: { header: ReactNode; openin
         isSelected={selectedIds ? id => selectedIds.includes(id) : undefined}
         onPress={id =>
           selectedIds
-            ? setSelectedIds(toggled(selectedIds, id))
+            ? setSelectedIds(toggled(selectedIds, [id]))
             : navigation.navigate('Incident', { id })
         }
         header={

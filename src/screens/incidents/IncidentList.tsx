@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { IncidentRow } from '../../components/incidents';
 import { CardBand, CardSlice } from '../../components/ui';
-import type { IncidentFilter } from '../../database/incidents';
+import type { IncidentFilter } from '../../database/incidentFilter';
 import { isMeasured } from '../../domain/diary/incidents';
 import { groupedBy } from '../../domain/lists/grouping';
 import { formatDay, formatDuration } from '../../domain/text/format';
@@ -19,9 +19,6 @@ interface Props {
   isSelected?(id: string): boolean;
   onPress(id: string): void;
 }
-
-export const toggled = (ids: string[], id: string) =>
-  ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id];
 
 /** Incidents, newest first, in a card for each day. */
 export function IncidentList({ filter, header, empty, isSelected, onPress }: Props) {

@@ -13,7 +13,7 @@ import {
   showToast,
   Text,
 } from '../../components/ui';
-import type { IncidentFilter } from '../../database/incidents';
+import type { IncidentFilter } from '../../database/incidentFilter';
 import { countOf } from '../../domain/text/format';
 import { useRuntime } from '../../hooks';
 import type { NoiseType } from '../../types';

@@ -8,8 +8,9 @@ import {
   Segmented,
   Sheet,
 } from '../../components/ui';
+import { toggled } from '../../domain/diary/selection';
 import { countOf } from '../../domain/text/format';
-import { IncidentList, toggled } from '../incidents/IncidentList';
+import { IncidentList } from '../incidents/IncidentList';
 import { WEIGHTING_OPTIONS } from '../settings/texts';
 import type { SelectionState } from './useSelection';
 
@@ -19,10 +20,11 @@ export function IncidentChoice({
   chosenCount,
   hasBothUnits,
   setWeighting,
-  setExcludedIds,
+  setPickedIds,
 }: SelectionState) {
   const [choosing, setChoosing] = useState(false);
-  const { excludedIds, weighting } = selection;
+  const { weighting } = selection;
+  const pickedIds = selection.pickedIds ?? availableIds;
   const isAll = chosenCount === availableIds.length;
   const summary = `${chosenCount} of ${countOf(availableIds.length, 'incident')}`;
 
@@ -61,7 +63,7 @@ export function IncidentChoice({
               <Button
                 label={isAll ? 'Select none' : 'Select all'}
                 kind="outlined"
-                onPress={() => setExcludedIds(isAll ? availableIds : [])}
+                onPress={() => setPickedIds(toggled(pickedIds, availableIds))}
               />
               <Button label="Done" onPress={() => setChoosing(false)} />
             </ButtonRow>
@@ -69,8 +71,8 @@ export function IncidentChoice({
         >
           <IncidentList
             filter={selection}
-            isSelected={id => !excludedIds.includes(id)}
-            onPress={id => setExcludedIds(toggled(excludedIds, id))}
+            isSelected={id => pickedIds.includes(id)}
+            onPress={id => setPickedIds(toggled(pickedIds, [id]))}
           />
         </Sheet>
       )}

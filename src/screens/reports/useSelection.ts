@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { chosenFrom, everythingIn } from '../../domain/diary/selection';
 import { type RangeChoice, rangeOf, RECENT_DAYS } from '../../domain/time/ranges';
 import { lastDays } from '../../domain/time/timestamps';
 import { useQuery, useStore, useToday } from '../../hooks';
@@ -11,7 +10,7 @@ export function useSelection() {
   const usualWeighting = useStore('settings', settings => settings.weighting);
   const [dates, setDates] = useState<RangeChoice>(RECENT_DAYS[0]);
   const [wantedWeighting, setWeighting] = useState<Weighting>();
-  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const [pickedIds, setPickedIds] = useState<string[] | null>(null);
 
   const range = useQuery(
     database => rangeOf(dates, today) ?? database.incidents.extent() ?? lastDays(today, 1),
@@ -22,20 +21,23 @@ export function useSelection() {
   const weighting = weightings.length === 1 ? weightings[0] : (wantedWeighting ?? usualWeighting);
 
   const selection: Selection = useMemo(
-    () => ({ range, weighting, excludedIds }),
-    [range, weighting, excludedIds],
+    () => ({ range, weighting, pickedIds }),
+    [range, weighting, pickedIds],
   );
-  const availableIds = chosenFrom(inRange, everythingIn(range, weighting)).map(({ id }) => id);
+  const availableIds = useQuery(
+    database => database.incidents.ids({ range, weighting }),
+    [range, weighting],
+  );
 
   return {
     selection,
     dates,
     availableIds,
-    chosenCount: chosenFrom(inRange, selection).length,
+    chosenCount: useQuery(database => database.incidents.count(selection), [selection]),
     hasBothUnits: weightings.length > 1,
     setDates,
     setWeighting,
-    setExcludedIds,
+    setPickedIds,
   };
 }
 

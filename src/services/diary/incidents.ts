@@ -1,39 +1,47 @@
+import { changedAccount } from '../../domain/diary/account';
 import { tidyText } from '../../domain/text/typedText';
 import { stamp } from '../../domain/time/timestamps';
-import type { Incident, NoiseType } from '../../types';
+import type { AccountChange, Incident, NoiseType } from '../../types';
 import type { Core } from '../core';
 
+/** What the resident does to incidents. */
 export function createIncidents({ device, database, stores }: Core) {
-  function annotate(
-    ids: string[],
-    changes: Partial<Pick<Incident, 'note' | 'noiseType' | 'namedBy'>>,
-  ) {
-    const updatedAt = stamp(device.clock);
-    database.transaction(() =>
-      ids.forEach(id => database.incidents.update(id, { ...changes, updatedAt })),
-    );
-  }
+  const change = (ids: string[], changes: Partial<Incident>) =>
+    database.incidents.updateAll(ids, { ...changes, updatedAt: stamp(device.clock) });
 
   /** With its row gone, the rest of that noise would be logged nowhere. */
-  function isBeingLogged(id: string) {
+  function isOneBeingLogged(ids: string[]) {
     const { loggingSinceMs } = stores.live.getState();
-    const incident = loggingSinceMs !== null && database.incidents.find(id);
+    const { session } = stores.monitoring.getState();
     return (
-      incident &&
-      incident.startMs === loggingSinceMs &&
-      incident.sessionId === stores.monitoring.getState().session?.id
+      session &&
+      loggingSinceMs !== null &&
+      database.incidents
+        .all({ sessionId: session.id, pickedIds: ids, setAside: 'too' })
+        .some(({ startMs }) => startMs === loggingSinceMs)
     );
   }
 
   return {
-    setNote: (id: string, typed: string) => annotate([id], { note: tidyText(typed) }),
+    setNote: (id: string, typed: string) => change([id], { note: tidyText(typed) }),
 
     setType: (ids: string[], noiseType: NoiseType) =>
-      annotate(ids, { noiseType, namedBy: 'resident' }),
+      change(ids, { noiseType, namedBy: 'resident' }),
+
+    setAccount: (ids: string[], accountChange: AccountChange) =>
+      database.transaction(() =>
+        database.incidents
+          .accounts(ids)
+          .forEach(alike => change(alike.ids, changedAccount(alike, accountChange))),
+      ),
+
+    setAside: (ids: string[]) => change(ids, { setAside: true, judgedBy: 'resident' }),
+
+    bringBack: (ids: string[]) => change(ids, { setAside: false, judgedBy: 'resident' }),
 
     /** The session's audio stays. */
     remove(ids: string[]) {
-      if (ids.some(isBeingLogged)) {
+      if (isOneBeingLogged(ids)) {
         throw new Error('The latest incident is still being logged. Try again when it has ended.');
       }
       database.incidents.remove(ids);

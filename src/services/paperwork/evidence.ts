@@ -1,7 +1,6 @@
 import { reportBucketMs } from '../../documents';
 import { bucketMsFor } from '../../domain/charts/plot';
 import { disturbancesOf } from '../../domain/diary/disturbances';
-import { chosenFrom } from '../../domain/diary/selection';
 import { stamp } from '../../domain/time/timestamps';
 import type { Evidence, ReportEvidence, Selection } from '../../types';
 import { caseFactsOf } from '../case/caseFacts';
@@ -17,16 +16,15 @@ const letOthersRun = () => new Promise<void>(resolve => setTimeout(resolve, 0));
 export const createEvidence = ({ device, database, stores }: Core) => ({
   gather(selection: Selection): Evidence {
     const { range, weighting } = selection;
-    const inRange = database.incidents.all({ range });
-    const incidents = chosenFrom(inRange, selection);
+    const incidents = database.incidents.all(selection);
     return {
       ...caseFactsOf({ device, database, stores }),
       range,
       weighting,
       incidents,
       disturbances: disturbancesOf(incidents),
-      setAsideCount: database.incidents.starts({ range, setAside: 'only' }).length,
-      incidentsInRange: inRange.length,
+      setAsideCount: database.incidents.count({ range, weighting, setAside: 'only' }),
+      incidentsInRange: database.incidents.count({ range }),
       sessions: database.sessions
         .touching(range)
         .filter(session => session.weighting === weighting),
