@@ -4,6 +4,7 @@ import { emptyProfile } from './domain/profile/emptyProfile';
 import { DEFAULT_SETTINGS } from './domain/settings/defaults';
 import { createPlayback } from './services/audio/playback';
 import { createSessionAudio } from './services/audio/sessionAudio';
+import { createCaseServices } from './services/case';
 import { createIncidents } from './services/diary/incidents';
 import { createLiveMeter } from './services/meter/liveMeter';
 import { createMicrophoneOwner } from './services/meter/microphoneOwner';
@@ -35,18 +36,21 @@ export async function startRuntime(device: Device) {
   const monitoring = createMonitoring(core, microphone, permissions);
   const jobs = createJobs(core);
   const evidence = createEvidence(core);
+  const exporting = createExporting(core, evidence, jobs);
 
   return {
     ...core,
     permissions,
     monitoring,
+    jobs,
     evidence,
+    exporting,
     liveMeter: createLiveMeter(core, microphone),
     playback: createPlayback(core, microphone),
     preferences: createPreferences(core),
     incidents: createIncidents(core),
     sessionAudio: createSessionAudio(core, jobs),
-    exporting: createExporting(core, evidence, jobs),
+    ...createCaseServices(core, exporting),
     deletion: createDeletion(core, monitoring, jobs),
 
     async handleNotificationAction(action: NotificationAction) {

@@ -1,5 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import type { Profile, Settings, Sql } from '../types';
+import { createCaseRepositories } from './case';
 import { announceCommits } from './commits';
 import { createExportRepository } from './exports';
 import { createFieldRepository } from './fields';
@@ -30,6 +31,7 @@ export function createDatabase(sql: Sql) {
     samples: createSampleRepository(announcing),
     incidents: createIncidentRepository(announcing),
     exports: createExportRepository(announcing),
+    ...createCaseRepositories(announcing),
     notices: createNoticeRepository(sql),
     looseFiles: createLooseFileRepository(sql),
 

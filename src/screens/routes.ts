@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Selection } from '../types';
+import type { CaseEvent, ContactRole, Selection } from '../types';
 
 /** Each new one opens the incidents afresh: all of them, or one session's, ready to select. */
 export interface ListOpening {
@@ -34,6 +34,11 @@ export type Routes = {
   Letter: { selection: Selection };
   /** With a selection, the profile is on the way to a letter. */
   Profile: { thenLetter: Selection } | undefined;
+  Contact: { role: ContactRole };
+  /** Without an id, it adds an event. */
+  CaseEvent: { id: string } | { kind: CaseEvent['kind']; role: ContactRole } | undefined;
+  /** With a size, some work was refused because less than that was free. */
+  FreeSpace: { neededBytes: number } | undefined;
   QuietHours: undefined;
   Calibration: undefined;
   NightTips: undefined;

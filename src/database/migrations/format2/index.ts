@@ -1,5 +1,6 @@
+import { CASE_STEPS } from './case';
 import { storeClockChanges } from './clockChanges';
 import { INCIDENT_STEPS } from './incidents';
 import { SESSION_STEPS } from './sessions';
 
-export const FORMAT_2 = [...SESSION_STEPS, ...INCIDENT_STEPS, storeClockChanges];
+export const FORMAT_2 = [...SESSION_STEPS, ...INCIDENT_STEPS, storeClockChanges, ...CASE_STEPS];
