@@ -2,6 +2,9 @@ import Sound from 'react-native-sound';
 import type { Player } from '../types';
 import { absolutePathOf } from './paths';
 
+/** A file that has just finished stands still too, a moment before the library says so. */
+const FINISH_GRACE_MS = 250;
+
 const load = (path: string) =>
   new Promise<Sound>((resolve, reject) => {
     // Without the empty base path, the library joins the callback to the file name.
@@ -11,24 +14,18 @@ const load = (path: string) =>
   });
 
 export const player: Player = {
-  async play(path, fromMs, onEnd) {
+  async play(path, onEnd) {
     Sound.setCategory('Playback', false);
     const sound = await load(path);
-    // iOS plays from the beginning when asked to seek past the end.
-    if (fromMs >= sound.getDuration() * 1000) {
-      sound.release();
-      throw new Error(`${path} ends before ${fromMs} ms`);
-    }
+    let lastPositionMs = 0;
 
-    let lastPositionMs = fromMs;
-
-    function end() {
+    function end(finished: boolean) {
       if (!sound.isLoaded()) return;
       sound.release();
-      onEnd();
+      onEnd(finished);
     }
 
-    sound.setCurrentTime(fromMs / 1000).play(end);
+    sound.play(end);
 
     return {
       async positionMs() {
@@ -38,7 +35,7 @@ export const player: Player = {
           sound.getCurrentTime((seconds, isPlaying) => {
             if (isPlaying) lastPositionMs = Math.round(seconds * 1000);
             // A call or unplugged headphones pause the sound unannounced, and it may restart later.
-            else end();
+            else setTimeout(() => end(false), FINISH_GRACE_MS);
             resolve(lastPositionMs);
           }),
         );

@@ -3,7 +3,7 @@ import type { Store } from './store';
 
 /** Each sound is an audio element in the document for as long as it is held. */
 export const createPlayer = (store: Store): Player => ({
-  async play(path, fromMs, onEnd) {
+  async play(path, onEnd) {
     // Asking first keeps a 404 out of the console.
     if ((await store.remote('size')(path)) === null) {
       throw new Error(`There is no file at ${path}.`);
@@ -18,14 +18,13 @@ export const createPlayer = (store: Store): Player => ({
       audio.remove();
     }
 
-    audio.currentTime = fromMs / 1000;
     try {
       await audio.play();
     } catch (error) {
       release();
       throw error;
     }
-    audio.onended = audio.onerror = () => onEnd();
+    audio.onended = audio.onerror = () => onEnd(audio.ended);
     return { positionMs: async () => audio.currentTime * 1000, release };
   },
 });

@@ -1,6 +1,11 @@
-import { BYTES_PER_SAMPLE, SAMPLE_RATE } from './pcm';
+import type { Span } from '../../types';
+import { totalLength } from '../time/spans';
+import { BYTES_PER_MS, BYTES_PER_SAMPLE, SAMPLE_RATE } from './pcm';
 
 export const WAV_HEADER_BYTES = 44;
+
+/** The size of a file of ours that holds these spans of audio. */
+export const wavBytesOf = (spans: Span[]) => WAV_HEADER_BYTES + totalLength(spans) * BYTES_PER_MS;
 
 /** Enough of a file's start to hold any header: iOS pads its own to about 4 KB. */
 export const WAV_HEAD_BYTES = 16_384;

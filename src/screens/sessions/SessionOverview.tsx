@@ -1,25 +1,17 @@
 import { LevelGraph } from '../../components/charts';
 import { Card, Figures, LinkTile, NoticeCard, Row, Tag } from '../../components/ui';
 import { totalsOf } from '../../documents';
+import { clipPartsOf } from '../../domain/audio/clips';
 import { isMeasured } from '../../domain/diary/incidents';
 import { quietSpansOf } from '../../domain/hours/quietHours';
 import { NOTICES } from '../../domain/sessions/notices';
 import { audioSpansOf, periodOf } from '../../domain/sessions/timeline';
-import {
-  countOf,
-  formatClock,
-  formatClockSeconds,
-  formatDuration,
-  formatLevel,
-} from '../../domain/text/format';
+import { countOf, formatClock, formatDuration, formatLevel } from '../../domain/text/format';
 import { shownEndOf } from '../../domain/time/periods';
-import { MINUTE_MS } from '../../domain/time/timestamps';
 import { useQuery, useRuntime, useStore } from '../../hooks';
 import type { MeasuredIncident, Session } from '../../types';
 import { useAppNavigation } from '../routes';
-import { useSessionGraph } from './useSessionGraph';
-
-const SHORT_SESSION_MS = 10 * MINUTE_MS;
+import { clockFormatFor, useSessionGraph } from './useSessionGraph';
 
 /** The whole night at a glance. */
 export function SessionOverview({ session }: { session: Session }) {
@@ -32,13 +24,13 @@ export function SessionOverview({ session }: { session: Session }) {
   );
   const quietHours = useStore('settings', settings => settings.quietHours);
   const quietSpans = audioSpansOf(session, period => quietSpansOf(period, quietHours));
-  const formatTime = durationMs < SHORT_SESSION_MS ? formatClockSeconds : formatClock;
-  const graph = useSessionGraph(session, { startMs: 0, endMs: durationMs }, formatTime);
+  const formatTime = clockFormatFor(durationMs);
+  const graph = useSessionGraph(session, { startMs: 0, endMs: durationMs });
   const totals = incidents.length > 0 && totalsOf(incidents, quietHours);
 
   function hear(loudest: MeasuredIncident) {
     navigation.navigate('Incident', { id: loudest.id });
-    playback.play(loudest, session);
+    playback.play(clipPartsOf([loudest]));
   }
 
   return (

@@ -1,16 +1,17 @@
 import { useMemo } from 'react';
 import { bucketMsFor, SCREEN_GRAPH_POINTS, spreadOver } from '../../domain/charts/plot';
 import { timeInSession } from '../../domain/sessions/timeline';
-import { secondsOf } from '../../domain/time/timestamps';
+import { formatClock, formatClockSeconds } from '../../domain/text/format';
+import { MINUTE_MS, secondsOf } from '../../domain/time/timestamps';
 import { useRuntime } from '../../hooks';
-import type { Session, Span, Timestamp } from '../../types';
+import type { Session, Span } from '../../types';
+
+/** Times in a short span need their seconds. */
+export const clockFormatFor = (lengthMs: number) =>
+  lengthMs < 10 * MINUTE_MS ? formatClockSeconds : formatClock;
 
 /** What a graph needs to draw part of a session. Stored samples never change, so it reads once. */
-export function useSessionGraph(
-  session: Session,
-  { startMs, endMs }: Span,
-  formatTime: (at: Timestamp) => string,
-) {
+export function useSessionGraph(session: Session, { startMs, endMs }: Span) {
   const { database } = useRuntime();
   const { id, thresholdDb } = session;
   const levels = useMemo(() => {
@@ -23,6 +24,7 @@ export function useSessionGraph(
     return { time, samples: spreadOver(maxima, time) };
   }, [database, id, startMs, endMs]);
   const shownMs = secondsOf(endMs - startMs) * 1000;
+  const formatTime = clockFormatFor(endMs - startMs);
   const timeLabels = [0, shownMs / 2, shownMs].map(ms =>
     formatTime(timeInSession(session, startMs + ms)),
   );

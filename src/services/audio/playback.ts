@@ -1,99 +1,155 @@
-import { clipInFile } from '../../domain/audio/clips';
-import { clamp } from '../../domain/metering/level';
-import { lengthOf } from '../../domain/time/spans';
-import type { MeasuredIncident, PlayingSound, Session } from '../../types';
+import { type AudioPart, keyOfParts, sliceParts } from '../../domain/audio/parts';
+import { totalLength } from '../../domain/time/spans';
+import { MINUTE_MS } from '../../domain/time/timestamps';
+import type { Span } from '../../types';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from '../meter/microphoneOwner';
-import { inspectWav } from './wavFiles';
+import { AUDIO_COPIES_FOLDER, writeLouder } from './audioCopies';
+import { createAudioReader } from './audioReader';
+import { measureLoudness } from './loudness';
 
+/** The first is ready at once. Later ones are long, since the player halts briefly between two. */
+const FIRST_PIECE_MS = 20_000;
+const PIECE_MS = 2 * MINUTE_MS;
 const POLL_MS = 100;
 
+/** One spell of playing, from Play to a pause or the end. */
 interface Turn {
-  sound?: PlayingSound;
-  timer?: ReturnType<typeof setInterval>;
+  parts: AudioPart[];
+  folder: string;
+  /** Ends the piece that is sounding. */
+  stop?(): void;
 }
 
-/** Plays one clip out of its session's file. The sound is released whenever it is not playing. */
-export function createPlayback({ device, stores }: Core, microphone: MicrophoneOwner) {
-  const { playback } = stores;
+/**
+ * Plays any parts of sessions. The phone's player cannot amplify, so it is given louder copies, a
+ * piece at a time, each written while the one before it plays.
+ */
+export function createPlayback(core: Core, microphone: MicrophoneOwner) {
+  const { files, player } = core.device;
+  const { playback, monitoring, shell } = core.stores;
   let current: Turn | null = null;
+  let turns = 0;
 
   function pause() {
     if (current) {
-      clearInterval(current.timer);
-      current.sound?.release();
+      current.stop?.();
       current = null;
       playback.setState({ playing: false });
     }
   }
 
-  async function play(incident: MeasuredIncident, { audioUri }: Session) {
-    pause();
-    if (stores.monitoring.getState().status !== 'idle') {
-      return;
-    }
-    const clip = clipInFile(incident);
-    const { positionMs } = playback.getState();
-    const fromMs = positionMs < lengthOf(clip) ? positionMs : 0;
-    const turn: Turn = {};
-    current = turn;
-    playback.setState({ playing: true, positionMs: fromMs, failed: false });
-
-    function reach(ms: number) {
-      if (current === turn) {
-        playback.setState({ positionMs: clamp(ms, fromMs, lengthOf(clip)) });
-        if (ms >= lengthOf(clip)) {
-          pause();
-        }
-      }
-    }
-
-    try {
-      await microphone.settled();
-      const wav = await inspectWav(device.files, audioUri);
-      if (wav.exists) {
-        await wav.repair();
-      }
-      const sound = await device.player.play(audioUri, clip.startMs + fromMs, () =>
-        reach(Infinity),
-      );
-      if (current !== turn) {
-        sound.release();
-        return;
-      }
-      turn.sound = sound;
-      turn.timer = setInterval(
-        async () => reach((await sound.positionMs()) - clip.startMs),
-        POLL_MS,
-      );
-    } catch {
-      if (current === turn) {
-        pause();
-        playback.setState({ failed: true });
-      }
+  function throwIfOver(turn: Turn) {
+    if (current !== turn) {
+      throw new Error('Playing has stopped.');
     }
   }
 
-  // In the background the poll freezes, and the sound would run on past the clip.
-  stores.shell.subscribe(({ inFront }) => inFront || pause());
-  stores.monitoring.subscribe(pause);
+  async function writePiece(turn: Turn, piece: Span, gainDb: number) {
+    const to = `${turn.folder}/${piece.startMs}.wav`;
+    const blocks = await createAudioReader(core).locate(sliceParts(turn.parts, piece));
+    await writeLouder(files, { to, blocks, gainDb }, () => throwIfOver(turn));
+    return to;
+  }
+
+  /** Says whether the piece was played to its end. */
+  async function playPiece(turn: Turn, path: string, startMs: number) {
+    throwIfOver(turn);
+    let end = (_finished: boolean) => {};
+    const ended = new Promise<boolean>(resolve => (end = resolve));
+    const sound = await player.play(path, end);
+    const timer = setInterval(async () => {
+      const positionMs = startMs + (await sound.positionMs());
+      if (current === turn && positionMs > playback.getState().positionMs) {
+        playback.setState({ positionMs });
+      }
+    }, POLL_MS);
+    turn.stop = () => {
+      clearInterval(timer);
+      sound.release();
+      end(false);
+    };
+    if (current !== turn) {
+      turn.stop();
+    }
+    return ended.finally(turn.stop);
+  }
+
+  async function playPieces(turn: Turn, fromMs: number, gainDb: number) {
+    const lengthMs = totalLength(turn.parts);
+    let piece = { startMs: fromMs, endMs: fromMs + FIRST_PIECE_MS };
+    let written = writePiece(turn, piece, gainDb);
+    try {
+      while (piece.startMs < lengthMs) {
+        const path = await written;
+        const next = { startMs: piece.endMs, endMs: piece.endMs + PIECE_MS };
+        if (next.startMs < lengthMs) {
+          written = writePiece(turn, next, gainDb);
+          // A failure is met when that piece is due.
+          written.catch(() => {});
+        }
+        if (!(await playPiece(turn, path, piece.startMs)) || current !== turn) {
+          return;
+        }
+        playback.setState({ positionMs: Math.min(next.startMs, lengthMs) });
+        files.remove(path).catch(() => {});
+        piece = next;
+      }
+    } finally {
+      written.finally(() => files.remove(turn.folder)).catch(() => {});
+    }
+  }
+
+  /** Makes these the parts that the store is about, and stands still at that position. */
+  function cue(parts: AudioPart[], positionMs: number) {
+    pause();
+    const key = keyOfParts(parts);
+    const before = playback.getState();
+    const loudness = before.key === key ? before.loudness : null;
+    playback.setState({ key, positionMs: Math.round(positionMs), loudness, failed: false });
+  }
+
+  /** Resolves when the playing is over. A failure shows in the store. */
+  async function play(parts: AudioPart[], fromMs = 0) {
+    if (monitoring.getState().status !== 'idle') {
+      return;
+    }
+    cue(parts, fromMs);
+    const turn = { parts, folder: `${AUDIO_COPIES_FOLDER}/playing-${++turns}` };
+    current = turn;
+    playback.setState({ playing: true });
+    let failed = true;
+    try {
+      await microphone.settled();
+      const loudness = playback.getState().loudness ?? (await measureLoudness(core, parts));
+      if (loudness && current === turn) {
+        playback.setState({ loudness });
+        await playPieces(turn, playback.getState().positionMs, loudness.gainDb);
+        failed = false;
+      }
+    } catch {}
+    if (current === turn) {
+      pause();
+      playback.setState({ failed });
+    }
+  }
+
+  // Outside the app there is nothing to stop it with.
+  shell.subscribe(({ inFront }) => inFront || pause());
+  monitoring.subscribe(pause);
 
   return {
     play,
     pause,
+    cue,
+    loudnessOf: (parts: AudioPart[]) => measureLoudness(core, parts),
 
-    async seek(incident: MeasuredIncident, session: Session, positionMs: number) {
-      const goesOn = current !== null && positionMs < lengthOf(clipInFile(incident));
-      pause();
-      playback.setState({ positionMs });
-      if (goesOn) {
-        await play(incident, session);
+    /** Stops these parts, if they are the ones that are playing, and forgets their position. */
+    forget(key: string) {
+      if (playback.getState().key === key) {
+        pause();
+        playback.setState(playback.getInitialState());
       }
-    },
-
-    reset() {
-      pause();
-      playback.setState(playback.getInitialState());
     },
   };
 }

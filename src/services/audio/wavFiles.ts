@@ -6,11 +6,26 @@ import {
   wavHeader,
   withDataLength,
 } from '../../domain/audio/wav';
+import { clamp } from '../../domain/metering/level';
 import type { Files, Span } from '../../types';
 
 const COPY_BLOCK_BYTES = 960_000;
+const MAX_CALL_ARGUMENTS = 8192;
 
-const toBase64 = (bytes: Uint8Array) => btoa(String.fromCharCode(...bytes));
+export interface FileBlock {
+  path: string;
+  position: number;
+  length: number;
+}
+
+export function toBase64(bytes: Uint8Array) {
+  let text = '';
+  for (let at = 0; at < bytes.length; at += MAX_CALL_ARGUMENTS) {
+    text += Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + MAX_CALL_ARGUMENTS));
+  }
+  return btoa(text);
+}
+
 const fromBase64 = (base64: string) => Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
 
 /** Where a recording's audio lies, going by the file's size where its header was left unfinished. */
@@ -25,6 +40,7 @@ export async function inspectWav(files: Files, path: string) {
   const dataBytes = isFinished ? layout.dataBytes : room;
 
   return {
+    path,
     exists: size !== null,
     dataOffset: header.length,
     dataBytes,
@@ -37,30 +53,39 @@ export async function inspectWav(files: Files, path: string) {
   };
 }
 
-/** Joins parts of a recording into a new WAV, a block at a time, and checks that it is whole. */
-export async function copyWavParts(
+/** Cuts spans of a file's audio into blocks to read. What lies outside the audio is left out. */
+export function blocksOf(
+  { path, dataOffset, dataBytes }: Awaited<ReturnType<typeof inspectWav>>,
+  spans: Span[],
+  blockBytes: number,
+) {
+  const positionOf = (ms: number) =>
+    dataOffset + clamp(Math.round(ms) * BYTES_PER_MS, 0, dataBytes);
+  const blocks: FileBlock[] = [];
+  for (const { startMs, endMs } of spans) {
+    const end = positionOf(endMs);
+    for (let position = positionOf(startMs); position < end; position += blockBytes) {
+      blocks.push({ path, position, length: Math.min(blockBytes, end - position) });
+    }
+  }
+  return blocks;
+}
+
+/** Joins blocks into a new WAV, checks that it is whole, and gives its size. */
+export async function writeWav(
   files: Files,
-  { from, to, parts }: { from: string; to: string; parts: Span[] },
+  { to, blocks, convert }: { to: string; blocks: FileBlock[]; convert?(base64: string): string },
   onProgress: (fraction: number) => void,
 ) {
-  const { exists, dataOffset, dataBytes } = await inspectWav(files, from);
-  if (!exists) {
-    throw new Error('The audio file is missing.');
-  }
-  const positionOf = (ms: number) => dataOffset + Math.min(dataBytes, ms * BYTES_PER_MS);
-  const ranges = parts.map(part => [positionOf(part.startMs), positionOf(part.endMs)]);
-  const total = ranges.reduce((sum, [start, end]) => sum + end - start, 0);
-
+  const total = blocks.reduce((sum, { length }) => sum + length, 0);
   await files.remove(to);
   await files.append(to, toBase64(wavHeader(total)));
-  let copied = 0;
-  for (const [start, end] of ranges) {
-    for (let position = start; position < end; position += COPY_BLOCK_BYTES) {
-      const length = Math.min(COPY_BLOCK_BYTES, end - position);
-      await files.append(to, await files.read(from, position, length));
-      copied += length;
-      onProgress(copied / total);
-    }
+  let written = 0;
+  for (const { path, position, length } of blocks) {
+    const base64 = await files.read(path, position, length);
+    await files.append(to, convert ? convert(base64) : base64);
+    written += length;
+    onProgress(written / total);
   }
 
   const fileBytes = WAV_HEADER_BYTES + total;
@@ -68,4 +93,17 @@ export async function copyWavParts(
     throw new Error('The audio could not be written in full. The phone may be out of space.');
   }
   return fileBytes;
+}
+
+/** Copies spans of a recording's file, byte for byte, into a new WAV. */
+export async function copyWavParts(
+  files: Files,
+  { from, to, parts }: { from: string; to: string; parts: Span[] },
+  onProgress: (fraction: number) => void,
+) {
+  const wav = await inspectWav(files, from);
+  if (!wav.exists) {
+    throw new Error('The audio file is missing.');
+  }
+  return writeWav(files, { to, blocks: blocksOf(wav, parts, COPY_BLOCK_BYTES) }, onProgress);
 }

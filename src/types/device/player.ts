@@ -5,6 +5,9 @@ export interface PlayingSound {
 }
 
 export interface Player {
-  /** Rejects when the file cannot be played. `onEnd` reports an end that `release` did not cause. */
-  play(path: string, fromMs: number, onEnd: () => void): Promise<PlayingSound>;
+  /**
+   * Rejects when the file cannot be played. `onEnd` reports an end that `release` did not cause:
+   * the file has finished, or else the system stopped it, as for a call or unplugged headphones.
+   */
+  play(path: string, onEnd: (finished: boolean) => void): Promise<PlayingSound>;
 }
