@@ -1,35 +1,68 @@
 import { shiftDay } from '../domain/time/timestamps';
-import type { DateRange, Session, Sql, SqlValue } from '../types';
+import type { ClockMark, DateRange, Session, Span, Sql, SqlValue } from '../types';
 import { insertRow, type Stored, updateRow } from './statements';
 
 export interface CountedSession extends Session {
+  /** Without those that are set aside. */
   incidentCount: number;
+  setAsideCount: number;
+  /** Incidents that were logged while it ran, and have been deleted since. */
+  deletedCount: number;
 }
+
+const INCIDENTS = 'SELECT count(*) FROM incidents WHERE sessionId = sessions.id';
+const COLUMNS = `id, startedAt, endedAt, durationMs, audioUri, audioBytes, clipsOnly, state,
+  endReason, thresholdDb, minDurationSec, calibrationOffsetDb, micCorrectionDb, weighting,
+  offsetSource, repeatedBursts, peakDb, clipped, avgDb, backgroundDb, deletedCount,
+  (${INCIDENTS} AND NOT setAside) AS incidentCount,
+  (${INCIDENTS} AND setAside) AS setAsideCount,
+  (SELECT json_group_array(json_object('startMs', startMs, 'endMs', endMs) ORDER BY startMs)
+   FROM silences WHERE sessionSerial = serial) AS silences,
+  (SELECT json_group_array(json_object('audioMs', audioMs, 'at', at) ORDER BY audioMs)
+   FROM clockMarks WHERE sessionSerial = serial) AS clockMarks`;
+const SERIAL = '(SELECT serial FROM sessions WHERE id = ?)';
 
 export function createSessionRepository(sql: Sql) {
   const select = (clauses: string, params?: SqlValue[]): CountedSession[] =>
     sql
-      .execute<Stored<CountedSession>>(
-        `SELECT id, startedAt, endedAt, durationMs, audioUri, audioBytes, clipsOnly, state,
-           endReason, thresholdDb, minDurationSec, calibrationOffsetDb, micCorrectionDb, weighting,
-           offsetSource, repeatedBursts, silences, clockMarks, peakDb, avgDb, backgroundDb,
-           (SELECT count(*) FROM incidents WHERE sessionId = sessions.id AND NOT setAside)
-             AS incidentCount
-         FROM sessions ${clauses}`,
-        params,
-      )
+      .execute<Stored<CountedSession>>(`SELECT ${COLUMNS} FROM sessions ${clauses}`, params)
       .map(row => ({
         ...row,
         clipsOnly: !!row.clipsOnly,
+        clipped: !!row.clipped,
         repeatedBursts: !!row.repeatedBursts,
         silences: JSON.parse(row.silences),
         clockMarks: JSON.parse(row.clockMarks),
       }));
 
-  return {
-    insert: (session: Session) => insertRow(sql, 'sessions', { ...session }),
+  /** Adds a silence, or lengthens the one that starts there. */
+  function saveSilence(id: string, { startMs, endMs }: Span) {
+    sql.execute(`REPLACE INTO silences VALUES (${SERIAL}, ?, ?)`, [id, startMs, endMs]);
+  }
 
-    update: (id: string, changes: Partial<Session>) => updateRow(sql, 'sessions', id, changes),
+  function saveClockMark(id: string, { audioMs, at }: ClockMark) {
+    sql.execute(`REPLACE INTO clockMarks VALUES (${SERIAL}, ?, ?)`, [id, audioMs, at]);
+  }
+
+  return {
+    insert({ silences, clockMarks, ...session }: Session) {
+      insertRow(sql, 'sessions', session);
+      silences.forEach(silence => saveSilence(session.id, silence));
+      clockMarks.forEach(mark => saveClockMark(session.id, mark));
+    },
+
+    update: (id: string, changes: Partial<Omit<Session, 'silences' | 'clockMarks'>>) =>
+      updateRow(sql, 'sessions', id, changes),
+
+    saveSilence,
+    saveClockMark,
+
+    removeClockMarksFrom(id: string, audioMs: number) {
+      sql.execute(`DELETE FROM clockMarks WHERE sessionSerial = ${SERIAL} AND audioMs >= ?`, [
+        id,
+        audioMs,
+      ]);
+    },
 
     find: (id: string): CountedSession | undefined => select('WHERE id = ?', [id])[0],
 
@@ -37,13 +70,26 @@ export function createSessionRepository(sql: Sql) {
 
     newest: (limit: number) => select('ORDER BY serial DESC LIMIT ?', [limit]),
 
-    /** Oldest first. No session lasts a day, so one that reaches in began the day before. */
-    touching: ({ from, to }: DateRange) =>
-      select(
-        `WHERE startedAt >= ? AND startedAt < ? AND (endedAt IS NULL OR endedAt >= ?)
+    /**
+     * Oldest first. No session lasts a day, so one that reaches in began the day before. Where the
+     * clock or the time zone was changed, it may reach days that lie outside its own two ends.
+     */
+    touching({ from, to }: DateRange) {
+      const [dayBefore, dayAfter] = [shiftDay(from, -1), shiftDay(to, 1)];
+      return select(
+        `WHERE (startedAt >= ? AND startedAt < ? AND (endedAt IS NULL OR max(startedAt, endedAt) >= ?))
+           OR serial IN (SELECT sessionSerial FROM clockMarks WHERE at >= ? AND at < ?)
+           OR id IN (SELECT sessionId FROM incidents WHERE day BETWEEN ? AND ?)
          ORDER BY startedAt`,
-        [shiftDay(from, -1), shiftDay(to, 1), from],
-      ),
+        [dayBefore, dayAfter, from, from, dayAfter, from, to],
+      );
+    },
+
+    countIncidents: (id: string) =>
+      sql.execute<{ count: number }>(
+        'SELECT count(*) AS count FROM incidents WHERE sessionId = ? AND NOT setAside',
+        [id],
+      )[0].count,
 
     totals: () =>
       sql.execute<{ count: number; bytes: number }>(

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { READ_MS } from '../domain/audio/pcm';
 import { NO_FIGURES } from '../domain/metering/levelStats';
+import type { Read } from '../domain/metering/reads';
 import type { LevelFigures, LevelSample, Span } from '../types';
 
 export const LIVE_GRAPH_MS = 60_000;
@@ -37,11 +38,11 @@ export function createLiveStore() {
 
     clear: () => store.setState(CLOSED),
 
-    addRead: (db: number, meteringDbFS: number) =>
-      store.setState(({ heardMs, history }) => ({
+    addRead: ({ endMs, meteringDbFS }: Read, db: number) =>
+      store.setState(({ history }) => ({
         read: { db, meteringDbFS },
-        heardMs: heardMs + READ_MS,
-        history: history.slice(-LIVE_GRAPH_MS / READ_MS).concat({ t: heardMs + READ_MS, db }),
+        heardMs: endMs,
+        history: history.slice(-LIVE_GRAPH_MS / READ_MS).concat({ t: endMs, db }),
       })),
 
     showIncident: ({ startMs, endMs }: Span) =>

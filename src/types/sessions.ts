@@ -12,11 +12,23 @@ export type SessionRules = Pick<
   | 'repeatedBursts'
 >;
 
-/** Each is null until there has been a read. */
+/** A read's displayed level, at its place in the audio. */
+export interface Level {
+  startMs: number;
+  db: number;
+  /** The phone's own alert may be in it. */
+  masked?: boolean;
+  clipped?: boolean;
+  blocked?: boolean;
+}
+
+/** Each level is null until there has been a read. */
 export interface LevelFigures {
   peakDb: number | null;
+  /** The microphone overloaded, so the true peak and average are at least these. */
+  clipped: boolean;
   avgDb: number | null;
-  /** The level exceeded 90% of the time (L90). */
+  /** The level exceeded 90% of the time outside incidents (L90). Null with too little such time. */
   backgroundDb: number | null;
 }
 
@@ -52,7 +64,7 @@ export interface Session extends SessionRules, LevelFigures {
   state: SessionState;
   endReason: EndReason | null;
   micCorrectionDb: number;
-  /** Where the microphone gave exact zeros for ten seconds or more. This time was not monitored. */
+  /** Where the microphone was blocked for ten seconds or more. This time was not monitored. */
   silences: Span[];
   /** In order: one for each loss of audio, each setting of the clock and each change of offset. */
   clockMarks: ClockMark[];

@@ -1,4 +1,4 @@
-import type { Detection, Settings } from '../../types';
+import type { Detection, Level, Settings } from '../../types';
 import { READ_MS } from '../audio/pcm';
 import { energyMean, energyOf } from './level';
 
@@ -17,19 +17,13 @@ interface DetectorListener {
   closed(): void;
 }
 
-interface HeardRead {
-  startMs: number;
-  db: number;
-  /** The phone's own alert may be in it. */
-  masked: boolean;
-}
-
 /** The reads since a possible incident began, with the quiet ones after its present end. */
 const candidateFrom = (startMs: number) => ({
   startMs,
   endMs: startMs,
   peakDb: -1,
   peakMs: startMs,
+  clipped: false,
   energy: 0,
   reads: 0,
   bursts: 0,
@@ -43,17 +37,17 @@ const candidateFrom = (startMs: number) => ({
 
 type Candidate = ReturnType<typeof candidateFrom>;
 
-/** Turns a session's reads into incidents. It knows no clock: time is the count of reads. */
+/** Turns a session's reads into incidents. It knows no clock, only audio time. */
 export function createDetector(rules: DetectorRules, listener: DetectorListener) {
   const minDurationMs = rules.minDurationSec * 1000;
-  const recent: HeardRead[] = [];
+  const recent: Level[] = [];
   let candidate: Candidate | null = null;
   let nowMs = 0;
   let previousEndMs = 0;
 
-  const isLoud = (read: HeardRead) => !read.masked && read.db >= rules.thresholdDb;
+  const isLoud = (read: Level) => !read.masked && read.db >= rules.thresholdDb;
 
-  function absorb(into: Candidate, read: HeardRead) {
+  function absorb(into: Candidate, read: Level) {
     if (read.db < rules.thresholdDb) {
       into.burstMs = 0;
     }
@@ -62,6 +56,7 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
     }
     into.energy += energyOf(read.db);
     into.reads += 1;
+    into.clipped ||= !!read.clipped;
     if (read.db > into.peakDb) {
       into.peakDb = read.db;
       into.peakMs = read.startMs;
@@ -82,21 +77,24 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
     (bursts >= CHAIN_MIN_BURSTS && nowMs - startMs >= Math.max(minDurationMs, CHAIN_MIN_SPAN_MS));
 
   function report(current: Candidate) {
-    const { startMs, endMs, peakDb, peakMs, bursts, loudMs, markedByHand } = current;
+    const { startMs, endMs, peakDb, clipped, peakMs, bursts, loudMs, markedByHand } = current;
     const avgDb = energyMean(current.energy, current.reads);
     const event = current.open ? 'grew' : 'opened';
     current.open = true;
     previousEndMs = endMs;
     listener[event](
-      { startMs, endMs, peakDb, clipped: false, peakMs, avgDb, bursts, loudMs },
+      { startMs, endMs, peakDb, clipped, peakMs, avgDb, bursts, loudMs },
       markedByHand,
     );
   }
 
   return {
-    push(db: number, masked = false) {
-      const read = { startMs: nowMs, db, masked };
-      nowMs += READ_MS;
+    push(db: number) {
+      this.add({ startMs: nowMs, db });
+    },
+
+    add(read: Level) {
+      nowMs = read.startMs + READ_MS;
       if (recent.push(read) > HAND_MARK_MS / READ_MS) {
         recent.shift();
       }

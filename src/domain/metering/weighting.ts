@@ -2,8 +2,8 @@
 import type { Weighting } from '../../types';
 import { READ_SAMPLES } from '../audio/pcm';
 
-/** Takes one read's PCM, a byte to a character, and gives its mean square about its own mean. */
-type PowerMeter = (pcm: string) => number;
+/** Takes one read's PCM, a byte to a character, and gives its mean squares about its own mean. */
+type PowerMeter = (pcm: string) => { weighted: number; flat: number };
 
 const variance = (sum: number, squares: number) =>
   Math.max(0, squares / READ_SAMPLES - (sum / READ_SAMPLES) ** 2);
@@ -16,7 +16,8 @@ const flatPower: PowerMeter = pcm => {
     sum += x;
     squares += x * x;
   }
-  return variance(sum, squares);
+  const flat = variance(sum, squares);
+  return { weighted: flat, flat };
 };
 
 /**
@@ -33,6 +34,8 @@ function createAWeightedPower(): PowerMeter {
     let [x1, x2, v1, v2, w1, w2] = history ?? [first, first, 0, 0, 0, 0];
     let sum = 0;
     let squares = 0;
+    let flatSum = 0;
+    let flatSquares = 0;
     for (let at = 0, end = pcm.length; at < end; at += 2) {
       const x = pcm.charCodeAt(at) | ((pcm.charCodeAt(at + 1) << 24) >> 16);
       const v = x - 2 * x1 + x2 + 1.983886757267979 * v1 - 0.9839516664158143 * v2;
@@ -40,6 +43,8 @@ function createAWeightedPower(): PowerMeter {
       const y = w + 0.1316 * w1;
       sum += y;
       squares += y * y;
+      flatSum += x;
+      flatSquares += x * x;
       x2 = x1;
       x1 = x;
       v2 = v1;
@@ -48,7 +53,7 @@ function createAWeightedPower(): PowerMeter {
       w1 = w;
     }
     history = [x1, x2, v1, v2, w1, w2];
-    return gain * gain * variance(sum, squares);
+    return { weighted: gain * gain * variance(sum, squares), flat: variance(flatSum, flatSquares) };
   };
 }
 

@@ -16,16 +16,16 @@ export function createLiveMeter({ device, stores }: Core, microphone: Microphone
     const { weighting } = settings.getState();
     const capture: Capture = {
       wavPath: null,
-      onChunk: createReadCutter(weighting, device.microphone.correctionDb, ({ meteringDbFS }) => {
+      onChunk: createReadCutter(weighting, device.microphone.correctionDb, read => {
         if (current !== capture) {
           return;
         }
-        const db = displayedLevel(meteringDbFS, settings.getState().calibrationOffsetDb);
-        stats.add(db);
-        if (live.getState().heardMs % 1000 === 0) {
+        const db = displayedLevel(read.meteringDbFS, settings.getState().calibrationOffsetDb);
+        stats.addLevel({ ...read, db });
+        if (read.startMs % 1000 === 0) {
           live.setState({ figures: stats.figures() });
         }
-        live.addRead(db, meteringDbFS);
+        live.addRead(read, db);
       }),
       onFault: giveUp,
     };

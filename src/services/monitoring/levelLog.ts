@@ -1,6 +1,6 @@
 import { BYTES_PER_MS, READ_MS } from '../../domain/audio/pcm';
 import { createLevelStats } from '../../domain/metering/levelStats';
-import type { Session, Span } from '../../types';
+import type { Level, Session, Span } from '../../types';
 import type { Core } from '../core';
 
 const SILENCE_MS = 10_000;
@@ -9,53 +9,50 @@ const ANNOUNCE_MS = 10_000;
 /** Stores each second's loudest read, and keeps the session's row up to date with it. */
 export function createLevelLog({ database, stores }: Core, session: Session) {
   const stats = createLevelStats();
-  let heardMs = 0;
-  let storedMs = 0;
-  let loudestDb = 0;
-  let zerosSinceMs = 0;
-  let silences: Span[] = [];
-
-  function followSilence(allZeros: boolean) {
-    if (!allZeros) {
-      zerosSinceMs = heardMs;
-    } else if (heardMs - zerosSinceMs >= SILENCE_MS) {
-      const earlier = silences.filter(({ startMs }) => startMs < zerosSinceMs);
-      silences = [...earlier, { startMs: zerosSinceMs, endMs: heardMs }];
-    }
-  }
+  let unstored: (Span & { db: number }) | null = null;
+  let unstoredSilence: Span | null = null;
+  let blockedSinceMs = 0;
+  let isSilenced = false;
 
   return {
-    wasSilenced: () => silences.length > 0,
+    wasSilenced: () => isSilenced,
+    leaveOutOfBackground: stats.leaveOutOfBackground,
 
-    add(levelDb: number, { masked, allZeros }: { masked: boolean; allZeros: boolean }) {
-      heardMs += READ_MS;
-      loudestDb = Math.max(loudestDb, levelDb);
-      followSilence(allZeros);
-      // A blocked microphone would otherwise pass for a background of 0 dB.
-      if (!masked && !allZeros) {
-        stats.add(levelDb);
+    add(level: Level) {
+      const { startMs, db, blocked } = level;
+      const endMs = startMs + READ_MS;
+      stats.addLevel(level);
+      unstored ??= { startMs, endMs, db };
+      unstored.endMs = endMs;
+      unstored.db = Math.max(unstored.db, db);
+      blockedSinceMs = blocked ? blockedSinceMs : endMs;
+      isSilenced = endMs - blockedSinceMs >= SILENCE_MS;
+      if (isSilenced) {
+        unstoredSilence = { startMs: blockedSinceMs, endMs };
       }
     },
 
     store() {
-      if (heardMs === storedMs) {
+      if (!unstored) {
         return;
       }
+      const { startMs, endMs, db } = unstored;
       const figures = stats.figures();
-      const commit = heardMs % ANNOUNCE_MS === 0 ? database.transaction : database.unannounced;
+      const commit = endMs % ANNOUNCE_MS === 0 ? database.transaction : database.unannounced;
       commit(() => {
-        database.samples.insert(session.id, { t: storedMs, db: loudestDb });
+        database.samples.insert(session.id, { t: startMs, db });
         database.sessions.update(session.id, {
           ...figures,
-          silences,
-          durationMs: heardMs,
-          audioBytes: heardMs * BYTES_PER_MS,
+          durationMs: endMs,
+          audioBytes: endMs * BYTES_PER_MS,
         });
+        if (unstoredSilence) {
+          database.sessions.saveSilence(session.id, unstoredSilence);
+        }
       });
-      storedMs = heardMs;
-      loudestDb = 0;
+      unstored = unstoredSilence = null;
       stores.live.setState({ figures });
-      stores.monitoring.setState({ elapsedMs: heardMs });
+      stores.monitoring.setState({ elapsedMs: endMs });
     },
   };
 }

@@ -1,4 +1,3 @@
-import { READ_MS } from '../../domain/audio/pcm';
 import { createDetector } from '../../domain/metering/detector';
 import { displayedLevel } from '../../domain/metering/level';
 import type { Read } from '../../domain/metering/reads';
@@ -16,19 +15,19 @@ export function createReadLog(core: Core, session: Session, onStatusChange: () =
   const levels = createLevelLog(core, session);
   const incidents = createIncidentLog(core, session);
   const alerts = createAlerts(core, session);
-  let heardMs = 0;
   let unmaskedDb = 0;
 
   function announce() {
     // Counted anew, since the resident may delete incidents meanwhile.
     monitoring.setState({
-      incidentCount: core.database.sessions.find(session.id)?.incidentCount ?? 0,
+      incidentCount: core.database.sessions.countIncidents(session.id),
     });
     onStatusChange();
   }
 
   function keep(detection: Detection, markedByHand: boolean) {
     incidents.store(detection, markedByHand);
+    levels.leaveOutOfBackground(detection);
     live.showIncident(detection);
   }
 
@@ -48,24 +47,24 @@ export function createReadLog(core: Core, session: Session, onStatusChange: () =
   );
 
   return {
-    heardMs: () => heardMs,
     wasSilenced: levels.wasSilenced,
     markByHand: detector.markByHand,
 
-    add({ meteringDbFS, allZeros }: Read) {
-      const masked = alerts.isSounding(heardMs);
+    add(read: Read) {
+      const { startMs, endMs, meteringDbFS, clipped, blocked } = read;
+      const masked = alerts.isSounding(startMs);
       const heardDb = displayedLevel(meteringDbFS, session.calibrationOffsetDb);
       unmaskedDb = masked ? unmaskedDb : heardDb;
       // Under the alert sound the graphs may fall, but not rise.
       const db = Math.min(heardDb, unmaskedDb);
-      heardMs += READ_MS;
+      const level = { startMs, db, masked, clipped, blocked };
 
-      live.addRead(db, meteringDbFS);
-      levels.add(db, { masked, allZeros });
-      detector.push(db, masked);
-      if (heardMs % 1000 === 0) {
+      live.addRead(read, db);
+      levels.add(level);
+      detector.add(level);
+      if (endMs % 1000 === 0) {
         levels.store();
-        if (heardMs % STATUS_MS === 0 || heardMs === 1000) {
+        if (endMs % STATUS_MS === 0 || endMs === 1000) {
           announce();
         }
       }

@@ -44,7 +44,7 @@ export async function startRecording(
       }
       try {
         log.add(read);
-        watchdog.onRead(log.heardMs(), log.wasSilenced());
+        watchdog.onRead(read.endMs, log.wasSilenced());
       } catch {
         logFailed = true;
         end('databaseWriteFailed');

@@ -34,9 +34,9 @@ export function storeClockChanges(sql: Sql) {
   }
   for (const session of spanningAChange('sessions')) {
     const at = changeWithin(session);
-    const mark = { audioMs: epochMsOf(at) - epochMsOf(session.startedAt), at };
-    sql.execute('UPDATE sessions SET clockMarks = ? WHERE id = ?', [
-      JSON.stringify([mark]),
+    sql.execute('INSERT INTO clockMarks SELECT serial, ?, ? FROM sessions WHERE id = ?', [
+      epochMsOf(at) - epochMsOf(session.startedAt),
+      at,
       session.id,
     ]);
   }

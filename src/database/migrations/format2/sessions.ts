@@ -1,5 +1,25 @@
 export const SESSION_STEPS = [
-  "ALTER TABLE sessions ADD clockMarks TEXT NOT NULL DEFAULT '[]'",
+  // A session's row is rewritten every second, so the lists that grow all night have their own rows.
+  `CREATE TABLE clockMarks (
+    sessionSerial INTEGER NOT NULL REFERENCES sessions (serial) ON DELETE CASCADE,
+    audioMs INTEGER NOT NULL,
+    at TEXT NOT NULL,
+    PRIMARY KEY (sessionSerial, audioMs)
+  ) WITHOUT ROWID`,
+  'CREATE INDEX clockMarksByTime ON clockMarks (at)',
+  `CREATE TABLE silences (
+    sessionSerial INTEGER NOT NULL REFERENCES sessions (serial) ON DELETE CASCADE,
+    startMs INTEGER NOT NULL,
+    endMs INTEGER NOT NULL,
+    PRIMARY KEY (sessionSerial, startMs)
+  ) WITHOUT ROWID`,
+  `INSERT INTO silences
+   SELECT serial, value ->> 'startMs', value ->> 'endMs' FROM sessions, json_each(sessions.silences)`,
+  'ALTER TABLE sessions DROP silences',
+  'ALTER TABLE sessions ADD clipped INTEGER NOT NULL DEFAULT 0',
+  // Only an overload reads above a full-scale sine, at −3 dBFS.
+  'UPDATE sessions SET clipped = 1 WHERE peakDb > 97 + micCorrectionDb + calibrationOffsetDb',
+  'ALTER TABLE sessions ADD deletedCount INTEGER NOT NULL DEFAULT 0',
   "ALTER TABLE sessions ADD offsetSource TEXT NOT NULL DEFAULT 'unrecorded'",
   `UPDATE settings SET field = 'offsetSource', json = iif(json = 'true', '"unrecorded"', '"none"')
    WHERE field = 'calibrated'`,
