@@ -4,6 +4,7 @@ import { json } from 'node:stream/consumers';
 import sirv from 'sirv';
 import type { Plugin } from 'vite';
 import type { PrintJob } from '../../src/types';
+import { createZipArchives } from '../standIns/zipArchives';
 import { printPdf } from './chromium';
 import { claimDatabase, patchDatabase } from './databaseFile';
 import { createDiskFiles } from './diskFiles';
@@ -15,6 +16,7 @@ type SampleStores = ReturnType<typeof createSampleStores>;
 
 const callsOn = (folder: string, samples: SampleStores) => ({
   ...createDiskFiles(folder),
+  ...createZipArchives(createDiskFiles(folder)),
   createSample: samples.create,
   claimDatabase: (writer: string) => claimDatabase(folder, writer),
   patchDatabase: (patch: DatabasePatch) => patchDatabase(folder, patch),
@@ -24,7 +26,7 @@ const callsOn = (folder: string, samples: SampleStores) => ({
 
 export type DeviceCalls = ReturnType<typeof callsOn>;
 
-/** Gives the page what a browser lacks: a disk and a PDF printer. */
+/** Gives the page what a browser lacks: a disk, ZIP files and a PDF printer. */
 export function devicePlugin(dataFolder: string): Plugin {
   const samples = createSampleStores(dataFolder);
   const serveFile = sirv(dataFolder, { dev: true, extensions: [] });

@@ -1,6 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
-import { FOLDERS } from '../../src/domain/storage/folders';
+import { DATABASE_FILE, DATABASE_FILES, FOLDERS } from '../../src/domain/storage/folders';
+import { DATABASE_FILE as DATABASE_ON_DISK } from './protocol';
 
 export class Refusal extends Error {
   status: number;
@@ -30,6 +31,9 @@ export function storeFolder(dataFolder: string, store: string) {
 }
 
 export function fileInStore(folder: string, path: string) {
+  if (DATABASE_FILES.includes(path)) {
+    return join(folder, path.replace(DATABASE_FILE, DATABASE_ON_DISK));
+  }
   const parts = path.split('/');
   const isAppFolder = Object.values<string>(FOLDERS).includes(parts[0]);
   if (!isAppFolder || parts.includes('..') || /[\\\0]/.test(path)) {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { posix } from 'node:path';
 import { FOLDERS } from '../../src/domain/storage/folders';
 import type { Files } from '../../src/types';
@@ -8,10 +9,16 @@ interface MemoryFiles extends Files {
   paths(): string[];
 }
 
+const isWithin = (path: string, parent: string) => `${path}/`.startsWith(`${parent}/`);
+
 /** Files in memory, as strict as the phone's about missing folders and reads past the end. */
 export function createMemoryFiles(): MemoryFiles {
   const pieces = new Map<string, Buffer[]>();
-  const folders = new Set<string>();
+  const folders = new Set(['.']);
+  const modifiedAtMs = new Map<string, number>();
+  const paths = () => [...pieces.keys()];
+  const sizeOf = (path: string) =>
+    pieces.get(path)?.reduce((sum, { length }) => sum + length, 0) ?? null;
 
   function bytesOf(path: string) {
     const file = pieces.get(path);
@@ -23,10 +30,22 @@ export function createMemoryFiles(): MemoryFiles {
     return whole;
   }
 
-  function appendBytes(path: string, bytes: Uint8Array) {
+  function assertFolderOf(path: string) {
     if (!folders.has(posix.dirname(path))) {
       throw new Error(`No such folder: ${posix.dirname(path)}`);
     }
+  }
+
+  function assertNew(path: string) {
+    assertFolderOf(path);
+    if (pieces.has(path) || folders.has(path)) {
+      throw new Error(`It exists already: ${path}`);
+    }
+  }
+
+  function appendBytes(path: string, bytes: Uint8Array) {
+    assertFolderOf(path);
+    modifiedAtMs.set(path, Date.now());
     const file = pieces.get(path) ?? [];
     file.push(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
     pieces.set(path, file);
@@ -35,7 +54,7 @@ export function createMemoryFiles(): MemoryFiles {
   async function remove(path: string) {
     for (const known of [pieces, folders]) {
       [...known.keys()]
-        .filter(other => `${other}/`.startsWith(`${path}/`))
+        .filter(other => isWithin(other, path))
         .forEach(other => known.delete(other));
     }
   }
@@ -43,14 +62,18 @@ export function createMemoryFiles(): MemoryFiles {
   return {
     bytesOf,
     appendBytes,
-    paths: () => [...pieces.keys()],
+    paths,
     remove,
     async makeFolder(path) {
       for (let folder = path; folder !== '.'; folder = posix.dirname(folder)) {
         folders.add(folder);
       }
     },
-    size: async path => (pieces.has(path) ? bytesOf(path).length : null),
+    size: async path => sizeOf(path),
+    list: async folder =>
+      paths()
+        .filter(path => isWithin(path, folder))
+        .map(path => ({ path, bytes: sizeOf(path)!, modifiedAtMs: modifiedAtMs.get(path)! })),
     async read(path, position, length) {
       const bytes = bytesOf(path);
       if (length <= 0 || position + length > bytes.length) {
@@ -66,6 +89,24 @@ export function createMemoryFiles(): MemoryFiles {
     async writeText(path, text) {
       pieces.delete(path);
       appendBytes(path, Buffer.from(text));
+    },
+    readText: async path => bytesOf(path).toString(),
+    sha256: async path => createHash('sha256').update(bytesOf(path)).digest('hex'),
+    async copy(from, to) {
+      assertNew(to);
+      appendBytes(to, bytesOf(from));
+    },
+    async move(from, to) {
+      assertNew(to);
+      if (!pieces.has(from) && !folders.has(from)) {
+        throw new Error(`No such file or folder: ${from}`);
+      }
+      const moved = (path: string) => to + path.slice(from.length);
+      [...folders].filter(path => isWithin(path, from)).forEach(path => folders.add(moved(path)));
+      paths()
+        .filter(path => isWithin(path, from))
+        .forEach(path => appendBytes(moved(path), bytesOf(path)));
+      await remove(from);
     },
     clearTemporary: () => remove(FOLDERS.temporary),
     freeBytes: async () => 64e9,

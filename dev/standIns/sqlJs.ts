@@ -1,7 +1,7 @@
 import type { Database, Statement } from 'sql.js';
 import type { Sql, SqlValue } from '../../src/types';
 
-interface SqlJsConnection extends Sql {
+export interface SqlJsConnection extends Sql {
   /** The database file as it stands. Call it between transactions. */
   snapshot(): Uint8Array;
 }

@@ -4,9 +4,9 @@ import { FOLDERS } from '../domain/storage/folders';
 import type { Files } from '../types';
 import { absolutePathOf } from './paths';
 
-const EVIDENCE_FILE = /\.(pdf|csv|wav)$/i;
+const EVIDENCE_FILE = /\.(pdf|csv|wav|zip)$/i;
 
-/** Printing and the share sheet leave copies among the system's own temporary files. */
+/** Printing, sharing and picking leave copies among the system's own temporary files. */
 async function removeEvidenceUnder(folder: string): Promise<void> {
   // The system may lock or remove a folder of its own at any time.
   const entries = await fs.readDir(folder).catch(() => []);
@@ -27,6 +27,22 @@ export const files: Files = {
   // Async, because the library throws at once on text that it cannot encode.
   writeText: async (path, text) => fs.writeFile(absolutePathOf(path), text, 'utf8'),
 
+  readText: path => fs.readFile(absolutePathOf(path), 'utf8'),
+  sha256: path => fs.hash(absolutePathOf(path), 'sha256'),
+  copy: (from, to) => fs.copyFile(absolutePathOf(from), absolutePathOf(to)),
+  move: (from, to) => fs.moveFile(absolutePathOf(from), absolutePathOf(to)),
+
+  async list(folder) {
+    const entries = (await exists(folder)) ? await fs.readDir(absolutePathOf(folder)) : [];
+    const listed = entries.map(entry => {
+      const path = `${folder}/${entry.name}`;
+      return entry.isDirectory()
+        ? files.list(path)
+        : { path, bytes: entry.size, modifiedAtMs: Number(entry.mtime) };
+    });
+    return (await Promise.all(listed)).flat();
+  },
+
   async remove(path) {
     if (await exists(path)) await fs.unlink(absolutePathOf(path));
   },
@@ -34,6 +50,7 @@ export const files: Files = {
   async clearTemporary() {
     await files.remove(FOLDERS.temporary);
     await removeEvidenceUnder(fs.TemporaryDirectoryPath);
+    await removeEvidenceUnder(fs.CachesDirectoryPath);
   },
 
   async freeBytes() {

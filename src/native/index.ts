@@ -1,7 +1,9 @@
 import { systemClock } from '../domain/time/timestamps';
 import type { Device } from '../types';
-import { openDatabase } from './database';
+import { archives } from './archives';
+import { databaseAccess } from './database';
 import { info } from './deviceInfo';
+import { filePicker } from './filePicker';
 import { files } from './files';
 import { locator } from './locator';
 import { microphone } from './microphone';
@@ -20,10 +22,12 @@ export const device: Device = {
   locator,
   permissions,
   files,
+  archives,
+  filePicker,
   player,
   printer,
   sharer,
   clock: systemClock,
   info,
-  openDatabase,
+  ...databaseAccess,
 };

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ExportKind } from '../types';
 
 export type JobKind =
-  ExportKind | 'shareClip' | 'keepClips' | 'sendEvidence' | 'backup' | 'restore';
+  ExportKind | 'shareClip' | 'keepClips' | 'logStretch' | 'sendEvidence' | 'backup' | 'restore';
 
 interface JobState {
   kind: JobKind | null;

@@ -1,8 +1,8 @@
-import initSqlJs from 'sql.js';
-import { createMemoryFiles } from '../../dev/standIns/memoryFiles';
-import { connectSqlJs } from '../../dev/standIns/sqlJs';
 import { startRuntime } from '../../src/runtime';
+import { createFakeArchives } from './archives';
 import { createFakeClock } from './clock';
+import { createFakeDisk } from './disk';
+import { createFakeFilePicker } from './filePicker';
 import { createFakeMicrophone } from './microphone';
 import { createFakeNotifier } from './notifier';
 import { createFakePlayer } from './player';
@@ -20,12 +20,13 @@ export async function createPhone({
   ...recorder
 } = {}) {
   jest.setSystemTime(new Date(now));
-  const files = createMemoryFiles();
-  const sql = connectSqlJs(new (await initSqlJs()).Database());
+  const { files, sql, databaseAccess } = await createFakeDisk();
   const isGranted = async kind => !phone.refused.includes(kind);
 
   const parts = {
     files,
+    archives: createFakeArchives(files),
+    filePicker: createFakeFilePicker(files),
     microphone: createFakeMicrophone(files, recorder),
     notifier: createFakeNotifier(),
     player: createFakePlayer(files),
@@ -64,8 +65,9 @@ export async function createPhone({
         ),
         clock: phone.clock,
         info: { model: 'Test phone', appVersion: '1.0.0', locale: 'en-GB' },
+        ...process.guard(databaseAccess),
         openDatabase: async () =>
-          process.guard(sql, () => {
+          process.guard(await databaseAccess.openDatabase(), () => {
             throw new Error('Killed');
           }),
       };

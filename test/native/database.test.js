@@ -1,6 +1,6 @@
 import { mkdir } from 'react-native-fs';
 import { open } from 'react-native-nitro-sqlite';
-import { openDatabase } from '../../src/native/database';
+import { databaseAccess } from '../../src/native/database';
 
 jest.mock('react-native-fs', () => ({ DocumentDirectoryPath: '/documents', mkdir: jest.fn() }));
 jest.mock('react-native-nitro-sqlite', () => {
@@ -17,6 +17,8 @@ jest.mock('react-native-nitro-sqlite', () => {
     }),
   };
 });
+
+const { openDatabase } = databaseAccess;
 
 beforeEach(() => jest.clearAllMocks());
 

@@ -1,8 +1,9 @@
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import type { Sql } from '../../../src/types';
+import type { Files } from '../../../src/types';
 import type { DatabasePatch } from '../../server/protocol';
-import { connectSqlJs } from '../../standIns/sqlJs';
+import { connectSqlJs, type SqlJsConnection } from '../../standIns/sqlJs';
+import { createSqlJsAccess } from '../../standIns/sqlJsAccess';
 import { usePhone } from '../phoneState';
 import { base64Of } from './base64';
 import type { Store } from './store';
@@ -10,6 +11,8 @@ import type { Store } from './store';
 /** SQLite's page size. */
 const BLOCK_BYTES = 4096;
 const WORD_BYTES = Int32Array.BYTES_PER_ELEMENT;
+
+const loadSqlJs = () => initSqlJs({ locateFile: () => wasmUrl });
 
 const wordsOf = (bytes: Uint8Array) =>
   new Int32Array(bytes.buffer, bytes.byteOffset, Math.floor(bytes.length / WORD_BYTES));
@@ -48,10 +51,10 @@ function deliver(url: string, patch: DatabasePatch) {
 }
 
 /** SQLite runs in the page. After each write, the blocks that changed go to the store's file. */
-export async function openDatabase(store: Store): Promise<Sql> {
+async function openDatabase(store: Store): Promise<SqlJsConnection> {
   const writer = crypto.randomUUID();
   const [{ Database }, file] = await Promise.all([
-    initSqlJs({ locateFile: () => wasmUrl }),
+    loadSqlJs(),
     store.post('claimDatabase', writer).then(response => response.arrayBuffer()),
   ]);
   let previous: Uint8Array = new Uint8Array(file);
@@ -76,6 +79,7 @@ export async function openDatabase(store: Store): Promise<Sql> {
   }
 
   return {
+    snapshot: sql.snapshot,
     execute(statement, params) {
       if (!isSaveQueued && !/^\s*SELECT/.test(statement)) {
         isSaveQueued = true;
@@ -86,3 +90,6 @@ export async function openDatabase(store: Store): Promise<Sql> {
     },
   };
 }
+
+export const createDatabaseAccess = (store: Store, files: Files) =>
+  createSqlJsAccess(loadSqlJs, files, () => openDatabase(store));

@@ -2,7 +2,9 @@ import { version } from '../../../package.json';
 import { systemClock } from '../../../src/domain/time/timestamps';
 import type { Device, Files } from '../../../src/types';
 import { usePhone } from '../phoneState';
-import { openDatabase } from './database';
+import { createArchives } from './archives';
+import { createDatabaseAccess } from './database';
+import { createFilePicker } from './filePicker';
 import { locator } from './locator';
 import { createMicrophone } from './microphone';
 import { notifier } from './notifier';
@@ -20,6 +22,11 @@ export function createBrowserDevice(store: Store) {
     overwriteStart: remote('overwriteStart'),
     append: remote('append'),
     writeText: remote('writeText'),
+    list: remote('list'),
+    readText: remote('readText'),
+    sha256: remote('sha256'),
+    copy: remote('copy'),
+    move: remote('move'),
     remove: remote('remove'),
     clearTemporary: remote('clearTemporary'),
     freeBytes: async () => usePhone.getState().freeBytes ?? remote('freeBytes')(),
@@ -31,11 +38,13 @@ export function createBrowserDevice(store: Store) {
     locator,
     permissions,
     files,
+    archives: createArchives(store),
+    filePicker: createFilePicker(store, files),
     player: createPlayer(store),
     printer: { print: remote('print') },
     sharer: createSharer(store),
     clock: systemClock,
     info: { model: 'Web browser', appVersion: version, locale: navigator.language },
-    openDatabase: () => openDatabase(store),
+    ...createDatabaseAccess(store, files),
   } satisfies Device;
 }

@@ -1,5 +1,7 @@
 import type { ColorScheme } from '../settings';
+import type { Archives } from './archives';
 import type { Clock } from './clock';
+import type { FilePicker } from './filePicker';
 import type { Files } from './files';
 import type { Locator } from './locator';
 import type { Microphone } from './microphone';
@@ -8,9 +10,11 @@ import type { Permissions } from './permissions';
 import type { Player } from './player';
 import type { PdfPrinter } from './printer';
 import type { Sharer } from './sharer';
-import type { Sql } from './sql';
+import type { DatabaseAccess } from './sql';
 
+export type * from './archives';
 export type * from './clock';
+export type * from './filePicker';
 export type * from './files';
 export type * from './locator';
 export type * from './microphone';
@@ -29,18 +33,19 @@ export interface DeviceInfo {
 }
 
 /** Everything that the app needs from the phone. Each entry point builds one and hands it in. */
-export interface Device {
+export interface Device extends DatabaseAccess {
   microphone: Microphone;
   notifier: Notifier;
   locator: Locator;
   permissions: Permissions;
   files: Files;
+  archives: Archives;
+  filePicker: FilePicker;
   player: Player;
   printer: PdfPrinter;
   sharer: Sharer;
   clock: Clock;
   info: DeviceInfo;
-  openDatabase(): Promise<Sql>;
 }
 
 /** The inline date or time wheel, which is handed in as a component. */

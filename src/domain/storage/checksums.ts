@@ -1,0 +1,14 @@
+export const CHECKSUMS_FILE = 'SHA256SUMS';
+
+export interface Checksum {
+  /** Relative to the list. */
+  path: string;
+  sha256: string;
+}
+
+/** The list that `sha256sum -c` checks. */
+export const formatChecksums = (checksums: Checksum[]) =>
+  checksums.map(({ path, sha256 }) => `${sha256}  ${path}\n`).join('');
+
+export const parseChecksums = (list: string): Checksum[] =>
+  [...list.matchAll(/^([\da-f]{64}) [ *](.+)$/gm)].map(([, sha256, path]) => ({ path, sha256 }));
