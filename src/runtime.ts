@@ -36,7 +36,7 @@ export async function startRuntime(device: Device) {
   const monitoring = createMonitoring(core, microphone, permissions);
   const jobs = createJobs(core);
   const evidence = createEvidence(core);
-  const exporting = createExporting(core, evidence, jobs);
+  const exporting = createExporting(core, jobs);
 
   return {
     ...core,

@@ -3,7 +3,7 @@ import type { Sql } from '../types';
 /** A single record kept as a row for each field, so that a field never set keeps its default. */
 export const createFieldRepository = <T extends object>(
   sql: Sql,
-  table: 'profile' | 'settings',
+  table: 'profile' | 'settings' | 'caseMarks',
 ) => ({
   load(defaults: T): T {
     const rows = sql.execute<{ field: string; json: string }>(`SELECT field, json FROM ${table}`);

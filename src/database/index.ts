@@ -9,6 +9,7 @@ import { createSampleRepository } from './levelSamples';
 import { createLooseFileRepository } from './looseFiles';
 import { migrate } from './migrations';
 import { createNoticeRepository } from './notices';
+import { createReviewRepositories } from './review';
 import { createSessionRepository } from './sessions';
 
 export function createDatabase(sql: Sql) {
@@ -32,6 +33,7 @@ export function createDatabase(sql: Sql) {
     incidents: createIncidentRepository(announcing),
     exports: createExportRepository(announcing),
     ...createCaseRepositories(announcing),
+    ...createReviewRepositories(announcing),
     notices: createNoticeRepository(sql),
     looseFiles: createLooseFileRepository(sql),
 

@@ -4,6 +4,7 @@ export type * from './documents';
 export type * from './incidents';
 export type * from './letters';
 export type * from './profile';
+export type * from './review';
 export type * from './sessions';
 export type * from './settings';
 export type * from './time';

@@ -18,6 +18,12 @@ const sameYear = (a: Day, b: Day) => a.slice(0, 4) === b.slice(0, 4);
 export const formatDay = (day: Day, today: Day) =>
   inRecordedTime(sameYear(day, today) ? 'EEE d MMMM' : 'EEE d MMM yyyy')(day);
 
+export const formatShortDay = (day: Day, today: Day) =>
+  inRecordedTime(sameYear(day, today) ? 'd MMM' : 'd MMM yyyy')(day);
+
+export const formatLongDay = (day: Day, today: Day) =>
+  inRecordedTime(sameYear(day, today) ? 'd MMMM' : 'd MMMM yyyy')(day);
+
 export function formatRange({ from, to }: DateRange) {
   const start = sameYear(from, to) ? inRecordedTime('d MMM')(from) : formatDate(from);
   return from === to ? formatDate(to) : `${start} – ${formatDate(to)}`;

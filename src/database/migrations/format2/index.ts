@@ -1,6 +1,13 @@
 import { CASE_STEPS } from './case';
 import { storeClockChanges } from './clockChanges';
 import { INCIDENT_STEPS } from './incidents';
+import { REVIEW_STEPS } from './review';
 import { SESSION_STEPS } from './sessions';
 
-export const FORMAT_2 = [...SESSION_STEPS, ...INCIDENT_STEPS, storeClockChanges, ...CASE_STEPS];
+export const FORMAT_2 = [
+  ...SESSION_STEPS,
+  ...INCIDENT_STEPS,
+  storeClockChanges,
+  ...CASE_STEPS,
+  ...REVIEW_STEPS,
+];
