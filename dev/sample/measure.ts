@@ -36,8 +36,9 @@ export function measure(plan: SessionPlan, settings: Settings, random: Random) {
     const tenths = Math.round(levels[read] * 10);
     const second = Math.floor(read / READS_PER_SECOND);
     tenthsBySecond[second] = Math.max(tenthsBySecond[second], tenths);
-    stats.add(tenths / 10);
-    detector.push(tenths / 10);
+    const level = { startMs: read * READ_MS, db: tenths / 10 };
+    stats.addLevel(level);
+    detector.add(level);
     if (read === handMarkRead) {
       detector.markByHand();
     }

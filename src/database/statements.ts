@@ -12,7 +12,7 @@ export type Stored<T> = {
 /** Matches any number of ids, bound as one JSON array. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
-const valuesOf = (columns: Columns) =>
+export const valuesOf = (columns: Columns) =>
   Object.values(columns).map(value => {
     if (Array.isArray(value)) {
       return JSON.stringify(value);

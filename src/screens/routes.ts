@@ -3,11 +3,13 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { CaseEvent, ContactRole, Selection } from '../types';
+import type { CaseEvent, ContactRole, DateRange, Selection } from '../types';
 
 /** Each new one opens the incidents afresh: all of them, or one session's, ready to select. */
 export interface ListOpening {
   selectFromSessionId?: string;
+  /** Those of these dates that are not named yet. */
+  unnamedIn?: DateRange;
 }
 
 export type TabRoutes = {

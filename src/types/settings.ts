@@ -1,4 +1,3 @@
-import type { Room } from './incidents';
 import type { Timestamp } from './time';
 
 export type Weighting = 'flat' | 'A';
@@ -29,11 +28,10 @@ export interface Settings {
   /** A weekday may have several windows, or none. Where they overlap, the time counts once. */
   quietHours: QuietWindow[];
   disclaimerAccepted: boolean;
+  /** Onboarding has still to ask for the permissions. */
+  permissionsPending: boolean;
   nightTipsSeen: boolean;
   freeAudioAfterReview: boolean;
-  /** Offered again for the next account. */
-  lastRoom: Room | null;
-  lastWitness: string;
   lastBackupAt: Timestamp | null;
   /** Null follows the system. */
   colorScheme: ColorScheme | null;

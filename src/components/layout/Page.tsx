@@ -25,14 +25,14 @@ export function Page({ aboveTabs, children }: PropsWithChildren<{ aboveTabs?: bo
   );
 }
 
+export const SCROLLS_WITH_KEYBOARD = {
+  automaticallyAdjustKeyboardInsets: true,
+  keyboardDismissMode: 'interactive',
+  keyboardShouldPersistTaps: 'handled',
+} as const;
+
 export const Content = ({ children }: PropsWithChildren) => (
-  <ScrollView
-    tabIndex={0}
-    automaticallyAdjustKeyboardInsets
-    keyboardDismissMode="interactive"
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.content}
-  >
+  <ScrollView tabIndex={0} {...SCROLLS_WITH_KEYBOARD} contentContainerStyle={styles.content}>
     {children}
   </ScrollView>
 );

@@ -9,6 +9,8 @@ import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 import { ValuePill } from './ValuePill';
 
+type Props<Value> = ChoiceProps<Value> & { error?: string };
+
 // The picker gets positions, because it cannot hold a null.
 const itemsOf = <Value,>(options: Option<Value>[]) =>
   options.map(({ label }, index) => (
@@ -22,7 +24,7 @@ const indexOf = <Value,>({ options, value }: ChoiceProps<Value>) =>
   );
 
 /** iOS draws the picker as a tall wheel, so it goes in a sheet. */
-function WheelSelect<Value>(props: ChoiceProps<Value>) {
+function WheelSelect<Value>(props: Props<Value>) {
   const { label, options, onChange } = props;
   const index = indexOf(props);
   const [open, setOpen] = useState(false);
@@ -43,7 +45,7 @@ function WheelSelect<Value>(props: ChoiceProps<Value>) {
   return (
     <>
       <Touchable aria-label={`${label}: ${options[index].label}`} onPress={show}>
-        <ValuePill text={options[index].label} icon={options[index].icon} />
+        <ValuePill text={options[index].label} icon={options[index].icon} invalid={!!props.error} />
       </Touchable>
       <Sheet
         title={label}
@@ -67,12 +69,12 @@ function WheelSelect<Value>(props: ChoiceProps<Value>) {
 }
 
 /** Elsewhere the picker opens a list of its own, so it lies unseen over our pill. */
-function ListSelect<Value>(props: ChoiceProps<Value>) {
+function ListSelect<Value>(props: Props<Value>) {
   const { label, options, onChange } = props;
   const index = indexOf(props);
   return (
     <View>
-      <ValuePill text={options[index].label} icon={options[index].icon} />
+      <ValuePill text={options[index].label} icon={options[index].icon} invalid={!!props.error} />
       <Picker
         accessibilityLabel={label}
         prompt={label}
@@ -86,8 +88,8 @@ function ListSelect<Value>(props: ChoiceProps<Value>) {
   );
 }
 
-export const SelectField = <Value,>(props: ChoiceProps<Value>) => (
-  <Field label={props.label}>
+export const SelectField = <Value,>(props: Props<Value>) => (
+  <Field label={props.label} error={props.error}>
     {Platform.OS === 'ios' ? <WheelSelect {...props} /> : <ListSelect {...props} />}
   </Field>
 );

@@ -3,11 +3,11 @@ import { RADIUS, themedStyles } from '../../theme';
 import { Icon } from './Icon';
 
 /** The mark on a row that can be selected. The row itself is the control. */
-export function Tick({ checked }: { checked: boolean }) {
+export function Tick({ checked }: { checked: boolean | 'mixed' }) {
   const styles = useStyles();
   return (
     <View style={[styles.ring, checked && styles.checked]}>
-      {checked && <Icon name="check" size={12} color="onFill" />}
+      {checked && <Icon name={checked === 'mixed' ? 'minus' : 'check'} size={12} color="onFill" />}
     </View>
   );
 }

@@ -5,15 +5,26 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** The face of a control that opens a picker. */
-export const ValuePill = ({ text, icon }: { text: string; icon?: IconName }) => (
-  <Row aria-hidden style={[useControlStyles().pill, styles.snug]}>
-    {icon && <Icon name={icon} size={14} color="accent" />}
-    <Text weight="medium" style={styles.text}>
-      {text}
-    </Text>
-    <Icon name="chevron-down" size={12} />
-  </Row>
-);
+export function ValuePill({
+  text,
+  icon,
+  invalid,
+}: {
+  text: string;
+  icon?: IconName;
+  invalid?: boolean;
+}) {
+  const control = useControlStyles();
+  return (
+    <Row aria-hidden style={[control.pill, styles.snug, invalid && control.invalid]}>
+      {icon && <Icon name={icon} size={14} color="accent" />}
+      <Text weight="medium" style={styles.text}>
+        {text}
+      </Text>
+      <Icon name="chevron-down" size={12} />
+    </Row>
+  );
+}
 
 const styles = StyleSheet.create({
   snug: { columnGap: 6, paddingHorizontal: 13 },

@@ -23,10 +23,9 @@ export const DEFAULT_SETTINGS: Settings = {
   alertSound: false,
   quietHours: everyDay({ start: '22:00', end: '06:00' }),
   disclaimerAccepted: false,
+  permissionsPending: false,
   nightTipsSeen: false,
   freeAudioAfterReview: false,
-  lastRoom: null,
-  lastWitness: '',
   lastBackupAt: null,
   colorScheme: null,
 };

@@ -5,8 +5,8 @@ import { REVIEW_STEPS } from './review';
 import { SESSION_STEPS } from './sessions';
 
 export const FORMAT_2 = [
-  ...SESSION_STEPS,
   ...INCIDENT_STEPS,
+  ...SESSION_STEPS,
   storeClockChanges,
   ...CASE_STEPS,
   ...REVIEW_STEPS,
