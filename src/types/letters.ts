@@ -1,13 +1,37 @@
 import type { Country, UsAddressee } from './profile';
 
-export type Addressee = 'landlord' | 'authority' | UsAddressee;
+export type Addressee = 'neighbour' | 'landlord' | 'authority' | 'animals' | UsAddressee;
 
 /** To the neighbour, the first letter is the friendly note. */
 export type LetterStage = 'first' | 'reminder' | 'formal';
 
-/** Picks a letter template. `region` is an ISO 3166-2 code without the country: `TX`, `NIR`. */
-export interface LetterChoice {
+export interface Place {
   country: Country;
+  /** An ISO 3166-2 code without the country: `TX`, `NIR`. */
   region: string | null;
+}
+
+/** Picks a letter template. */
+export interface LetterChoice extends Place {
   addressee: Addressee;
+  stage: LetterStage;
+}
+
+/** What the resident may edit. Each part has its own place on the page, whatever is typed in it. */
+export interface LetterText {
+  subject: string;
+  salutation: string;
+  /** The paragraphs before the reference to the enclosed diary. */
+  opening: string;
+  closing: string;
+  signOff: string;
+  /** Prints under the signature. */
+  postscript: string;
+}
+
+/** Advice for the resident. It is never printed. */
+export interface Caution {
+  english: string;
+  /** In the letter's language; null when that is English. */
+  translated: string | null;
 }

@@ -1,65 +1,101 @@
-import type { Country, Evidence, LetterChoice } from '../../types';
+import type { Evidence, LetterChoice, LetterText } from '../../types';
 import { enclosureOf } from '../diary/enclosure';
 import { fileNameOf } from '../fileName';
-import { localeOf } from '../language/locale';
-import { type Block, keptWithNext, paragraph, space } from '../paper/blocks';
+import { fill } from '../language/fill';
+import { type Block, blockHeight, keptWithNext, paragraph, space } from '../paper/blocks';
 import { printJobOf, type Sheet, sheetOf } from '../paper/sheet';
 import { type Font, FONTS, mm } from '../paper/styles';
-import { withPlainBreaks } from '../paper/text';
-import { lookUp } from './catalogue';
-import type { LetterText } from './draft';
+import { linesOf, withPlainBreaks } from '../paper/text';
+import { inOneLine } from '../parties';
+import { buildingWorkOf } from './buildingWork';
+import { editionOf, isFriendlyNote } from './catalogue';
+import { letterNameOf } from './ladder';
 import { letterheadOf } from './letterhead';
+import { type FixedPart, pageOf, type PagePart } from './page';
+import { type Wording, wordingOf } from './wording';
+
+interface Setting {
+  font: Font;
+  paragraphGap: number;
+}
 
 const MARGINS = { top: mm(18), left: mm(25), right: mm(20) };
-const PARAGRAPH_GAP = 9;
-const SIGNATURE_ROOM = 27;
-const SUBJECT_AFTER_SALUTATION: Country[] = ['GB', 'AU'];
-const SALUTATION = /^\s*(?:Dear .*|.{1,60},) *\r?\n/;
+const SIGNATURE_ROOM = 24;
+const USUAL: Setting = { font: FONTS.letter, paragraphGap: 9 };
+const CLOSE: Setting = { font: FONTS.body, paragraphGap: 6 };
 
-const paragraphsOf = (text: string, { width }: Sheet, font: Font = FONTS.letter) =>
-  withPlainBreaks(text)
-    .trim()
-    .split(/\n\s*\n/)
-    .filter(Boolean)
-    .map(part => paragraph(part, font, width, { gap: PARAGRAPH_GAP }));
+const POSTSCRIPT_LABEL = /^p\.?[ -]?s\b/i;
 
-function openingOf({ subject, opening }: LetterText, country: Country, sheet: Sheet): Block[] {
-  const salutation =
-    (SUBJECT_AFTER_SALUTATION.includes(country) && SALUTATION.exec(opening)?.[0]) || '';
-  return [
-    ...paragraphsOf(salutation, sheet),
-    ...paragraphsOf(subject, sheet, FONTS.subject),
-    ...paragraphsOf(opening.slice(salutation.length), sheet),
-  ];
-}
-
-/** The signature never stands alone on a page: the sign-off and the lines before it go along. */
-function closingOf(closing: string, fullName: string, sheet: Sheet): Block[] {
-  return [
-    ...paragraphsOf(closing, sheet).map((block, index, all) =>
-      index >= all.length - 2 ? keptWithNext(block) : block,
-    ),
-    space(SIGNATURE_ROOM),
-    keptWithNext(paragraph(fullName.trim(), FONTS.letter, sheet.width, { gap: PARAGRAPH_GAP })),
-  ];
-}
-
-export function buildLetter(evidence: Evidence, choice: LetterChoice, text: LetterText) {
-  const locale = localeOf(choice.country);
-  const sheet = sheetOf(locale, MARGINS);
-  const { letter: words } = locale.words;
-  const letter = [
-    ...letterheadOf(evidence, choice.country, sheet),
-    ...openingOf(text, choice.country, sheet),
-    ...paragraphsOf(words.reference, sheet),
-    ...closingOf(text.closing, evidence.profile.fullName, sheet),
-    paragraph(`${locale.enclosureLabel} ${words.enclosureTitle}`, FONTS.letter, sheet.width),
-  ];
+/** The page prints the name and "P.S." itself, so neither is doubled where it was typed too. */
+function tidied(text: LetterText, fullName: string, { words }: Wording): LetterText {
+  const postscript = text.postscript.trim();
+  const signOff = linesOf(text.signOff).join('\n');
+  const name = inOneLine(fullName);
   return {
-    fileName: fileNameOf(`letter-${lookUp(choice).template.id}`, evidence.range, 'pdf'),
-    job: printJobOf(sheet, `${words.name} · ${locale.date(evidence.madeAt)}`, [
-      letter,
-      enclosureOf(evidence, sheet),
-    ]),
+    ...text,
+    signOff: name && signOff.endsWith(name) ? signOff.slice(0, -name.length) : signOff,
+    postscript:
+      postscript && !POSTSCRIPT_LABEL.test(postscript)
+        ? fill(words.postscript, { text: postscript })
+        : postscript,
+  };
+}
+
+function blocksOf(part: PagePart, text: LetterText, setting: Setting, { width }: Sheet): Block[] {
+  const paragraphsIn = (font: Font, gap = setting.paragraphGap) =>
+    withPlainBreaks('text' in part ? part.text : text[part.kind])
+      .trim()
+      .split(/\n\s*\n/)
+      .filter(Boolean)
+      .map(each => paragraph(each, font, width, { gap }));
+
+  // The signature never stands alone on a page: the sign-off and the lines before it go along.
+  switch (part.kind) {
+    case 'subject':
+      return paragraphsIn(FONTS.subject);
+    case 'closing':
+      return paragraphsIn(setting.font).map((block, index, all) =>
+        index === all.length - 1 ? keptWithNext(block) : block,
+      );
+    case 'signOff':
+    case 'enclosure':
+      return paragraphsIn(setting.font).map(keptWithNext);
+    case 'name':
+      return [space(SIGNATURE_ROOM), ...paragraphsIn(setting.font).map(keptWithNext)];
+    case 'smallPrint':
+      return paragraphsIn(FONTS.aside, 0);
+    default:
+      return paragraphsIn(setting.font);
+  }
+}
+
+export function buildLetter(evidence: Evidence, choice: LetterChoice, typed: LetterText) {
+  const profile = { ...evidence.profile, country: choice.country, region: choice.region };
+  const wording = wordingOf(profile);
+  const sheet = sheetOf(wording.locale, MARGINS);
+  const text = tidied(typed, profile.fullName, wording);
+  const page = pageOf(evidence, choice);
+  const bodyAt = page.findIndex(part => !('text' in part));
+  const head = page.slice(0, bodyAt).filter((part): part is FixedPart => 'text' in part);
+
+  // A letter is set closer only where that lets it be signed on its first page.
+  const settings = [USUAL, CLOSE].map(setting => [
+    ...letterheadOf(editionOf(profile).letterhead.layout, head, setting.font, sheet),
+    ...page.slice(bodyAt).flatMap(part => blocksOf(part, text, setting, sheet)),
+  ]);
+  const fitsOnePage = (blocks: Block[]) =>
+    blocks.reduce((sum, block) => sum + blockHeight(block), 0) <= sheet.height;
+  const letter = settings.find(fitsOnePage) ?? settings[0];
+
+  const date = wording.locale.date(evidence.madeAt);
+  const placed = { ...evidence, profile };
+  return {
+    fileName: fileNameOf(letterNameOf({ ...choice, region: null }), evidence.range, 'pdf'),
+    job: isFriendlyNote(choice)
+      ? printJobOf(sheet, date, [letter])
+      : printJobOf(sheet, `${wording.words.name} · ${date}`, [
+          letter,
+          enclosureOf(placed, sheet, buildingWorkOf(placed, wording)?.quoted),
+        ]),
   };
 }

@@ -1,61 +1,117 @@
+import { figuresOf } from '../../domain/diary/figures';
 import { dayOf, shiftDay } from '../../domain/time/timestamps';
-import type { Evidence, LetterChoice } from '../../types';
-import { fill } from '../language/fill';
-import { type Locale, localeOf } from '../language/locale';
-import { partiesOf } from '../parties';
-import { lookUp } from './catalogue';
+import type { Caution, Day, Evidence, LetterChoice, LetterText, Profile } from '../../types';
+import { fill, type Values } from '../language/fill';
+import { inOneLine, partyValuesOf } from '../parties';
+import { accountOf, examplesOf, kindsHeardIn, quietHoursOf } from './account';
+import { type FoundLetter, isFriendlyNote, lookUp } from './catalogue';
+import { earlierLettersOf, historyValuesOf } from './history';
+import { dateRangeOf, type Diary, disturbancesAfter, effectOf, impactOf } from './impact';
 import { legalBasisOf } from './legalBasis';
-import { narrativeOf } from './narrative';
-
-/** What the resident may edit. The incident table has its place between opening and closing. */
-export interface LetterText {
-  subject: string;
-  opening: string;
-  closing: string;
-}
+import { pageOf, type PagePart } from './page';
+import { cautionOf, type Wording, wordingOf } from './wording';
 
 export interface LetterDraft {
   text: LetterText;
-  /** The paragraph that stands for the enclosed table, with the disclaimer. It cannot be edited. */
-  reference: string;
-  /** In English, for the resident. It is not printed. */
+  page: PagePart[];
+  /** The date by which the text asks for an answer. The friendly note asks for none. */
+  replyBy: Day | null;
+  /** In English, for the resident. The title is empty when the letter has no legal paragraph. */
   legalBasis: { title: string; caveat: string };
+  cautions: Caution[];
+  reference: string;
 }
 
-const CUSTOMARY_REPLY_DAYS = 14;
+/** An abbreviation's own full stop also ends the sentence: "2027 r.", "11:30 p.m.". */
+const DOUBLED_STOP = /\b(r|[ap]\.m)\.\.(?!\.)/g;
 
-function dateRangeOf({ incidents }: Evidence, { words, date }: Locale) {
-  const [from, to] = [incidents[0], incidents[incidents.length - 1]].map(({ startedAt }) =>
-    date(startedAt),
+/** Fills each paragraph, and closes the gaps that empty placeholders leave. */
+const written = (paragraphs: string[], values: Values) =>
+  paragraphs
+    .map(each => fill(each, values).replace(/ {2,}/g, ' ').replace(DOUBLED_STOP, '$1.').trim())
+    .filter(Boolean)
+    .join('\n\n');
+
+function reachOf(profile: Profile, { words: { reach } }: Wording) {
+  const [phone, email] = [profile.phone, profile.email].map(inOneLine);
+  const sentence = phone && email ? reach.both : (phone && reach.phone) || (email && reach.email);
+  return fill(sentence, { phone, email });
+}
+
+const diaryValuesOf = (diary: Diary, lastLetterDay: Day | undefined, wording: Wording) => ({
+  dateRange: dateRangeOf(diary, wording),
+  incidentCount: wording.locale.whole(diary.incidents.length),
+  impact: impactOf(diary, lastLetterDay, wording),
+  effect: effectOf(diary, wording),
+  account: accountOf(diary, wording),
+  kinds: kindsHeardIn(diary, wording),
+  examples: examplesOf(diary, wording),
+  quietHours: quietHoursOf(diary, wording),
+  repeatedly: diary.figures.count > 1 ? wording.words.impact.repeatedly : '',
+});
+
+function risksOf({ template }: FoundLetter, { disturbances }: Evidence, wording: Wording) {
+  const tips = disturbances.flatMap(
+    ({ noiseType }) => (noiseType && template.tips?.[noiseType]) ?? [],
   );
-  return from === to
-    ? fill(words.letter.onDay, { day: from })
-    : fill(words.letter.between, { from, to });
+  return Array.from(new Set([...template.risks, ...tips]), key =>
+    cautionOf(wording, ({ words }) => words.cautions[key]),
+  );
+}
+
+/** What a reminder or formal letter would rest on, but the case does not show. */
+function gapsOf(lastLetterDay: Day | undefined, evidence: Evidence, wording: Wording) {
+  if (lastLetterDay && disturbancesAfter(lastLetterDay, evidence).length > 0) {
+    return [];
+  }
+  const key = lastLetterDay ? 'nothingSince' : 'noEarlierLetter';
+  return [cautionOf(wording, ({ words }) => words.fit[key])];
 }
 
 export function draftLetter(evidence: Evidence, choice: LetterChoice): LetterDraft {
-  const { incidents, madeAt, profile } = evidence;
-  const locale = localeOf(choice.country);
-  const { template, region } = lookUp(choice);
-  const { text: legalBasisText, ...legalBasis } = legalBasisOf(choice, incidents);
-  const values = {
-    ...partiesOf(profile, choice.country, ', '),
-    dateRange: dateRangeOf(evidence, locale),
-    incidentCount: locale.plural(locale.words.letter.count, incidents.length),
-    incidentNoun: locale.plural(locale.words.letter.incidentNoun, incidents.length),
-    summary: narrativeOf(evidence, locale),
-    legalBasisText,
-    today: locale.date(madeAt),
-    replyDate: locale.date(shiftDay(dayOf(madeAt), region?.replyDays ?? CUSTOMARY_REPLY_DAYS)),
+  const profile = { ...evidence.profile, country: choice.country, region: choice.region };
+  const diary = { ...evidence, profile, figures: figuresOf(evidence) };
+  const found = lookUp(choice, profile);
+  const { template, terms } = found;
+  const wording = wordingOf(profile);
+  const basis = legalBasisOf(found, diary, wording);
+  const { citation = '', topic = '', duty = '', remedy = '', forum = '' } = basis.law ?? {};
+  const replyBy = shiftDay(dayOf(evidence.madeAt), template.waitDays);
+  const isFollowUp = choice.stage !== 'first';
+  const lastLetterDay = isFollowUp ? earlierLettersOf(evidence).pop()?.datedOn : undefined;
+
+  const facts = {
+    ...terms,
+    ...{ citation, topic, duty, remedy, forum },
+    ...partyValuesOf(profile, evidence.recipient),
+    ...diaryValuesOf(diary, lastLetterDay, wording),
+    ...historyValuesOf(diary, terms, wording),
+    reach: reachOf(profile, wording),
+    today: wording.locale.date(evidence.madeAt),
+    replyDate: wording.locale.date(replyBy),
   };
-  const [opening, closing] = template.body
-    .join('\n\n')
-    .split('{incidentTable}')
-    .map(part => fill(part, values).trim());
+  const values = { ...facts, legalBasisText: fill(basis.text, facts) };
+  const { body } = template;
+  const tableAt = [...body, '{incidentTable}'].indexOf('{incidentTable}');
+  const cautions = [
+    ...(isFollowUp ? gapsOf(lastLetterDay, evidence, wording) : []),
+    ...basis.cautions,
+    ...risksOf(found, evidence, wording),
+  ];
 
   return {
-    text: { subject: fill(template.subject, values), opening, closing },
-    reference: locale.words.letter.reference,
-    legalBasis,
+    text: {
+      subject: written([template.subject], values),
+      salutation: written([template.salutation], values),
+      opening: written(body.slice(0, tableAt), values),
+      closing: written(body.slice(tableAt + 1), values),
+      signOff: template.signOff,
+      postscript: '',
+    },
+    page: pageOf(evidence, choice),
+    replyBy: isFriendlyNote(choice) ? null : replyBy,
+    legalBasis: { title: basis.title, caveat: cautions.map(each => each.english).join(' ') },
+    cautions,
+    reference: wording.words.reference,
   };
 }

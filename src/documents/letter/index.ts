@@ -1,4 +1,15 @@
-export { homeOf } from '../parties';
+export type { LetterText } from '../../types';
+export { datelineNeedsTown, envelopeOf, homeOf } from '../parties';
 export { buildLetter } from './build';
-export { addresseesOf, allLetterChoices, regionsOf } from './catalogue';
-export { draftLetter, type LetterDraft, type LetterText } from './draft';
+export { isFriendlyNote, regionsOf } from './catalogue';
+export { draftLetter, type LetterDraft } from './draft';
+export {
+  addresseesOf,
+  allLetterChoices,
+  lastResortOf,
+  type LetterKind,
+  letterNameOf,
+  lettersOf,
+  roleOf,
+} from './ladder';
+export type { PagePart } from './page';

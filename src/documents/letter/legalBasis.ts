@@ -1,79 +1,85 @@
 import { everyDay, quietMsOf } from '../../domain/hours/quietHours';
-import type { Incident, LetterChoice } from '../../types';
+import type { Caution, Disturbance, Evidence } from '../../types';
 import { fill } from '../language/fill';
-import { localeOf } from '../language/locale';
-import { type Law, LETTERS, lookUp } from './catalogue';
-import { kindsOf, sentences } from './narrative';
+import { kindsOf } from './account';
+import type { FoundLetter } from './catalogue';
+import type { Edition, Law } from './templateTypes';
+import { cautionOf, type Wording } from './wording';
 
-/** The app speaks English to the resident, whatever the letter's language. */
-const APP_LOCALE = localeOf('GB');
+interface LegalBasis {
+  title: string;
+  /** The legal paragraph, still to be filled. */
+  text: string;
+  /** Missing when the letter cites nothing. */
+  law?: Law;
+  cautions: Caution[];
+}
 
-/** Whether a law has to give way for these incidents, and what to tell the resident. */
-function fitOf(law: Law, incidents: Incident[], { country, addressee }: LetterChoice) {
-  const isMost = (some: Incident[]) => some.length * 2 > incidents.length;
-  const isExcluded = ({ noiseType }: Incident) => law.excludes.includes(noiseType ?? 'other');
-  const excluded = incidents.filter(isExcluded);
-  const kinds = kindsOf(excluded, APP_LOCALE);
-  const bodies = excluded.flatMap(
-    ({ noiseType }) => LETTERS[country].writeInstead[noiseType ?? 'other'] ?? [],
+/** Noise that is not named yet counts neither as covered nor as left out. */
+function fitOf({ excludes, only, night }: Law, disturbances: Disturbance[]) {
+  const nights = night && everyDay(night);
+  const isLeftOut = ({ noiseType }: Disturbance) =>
+    noiseType && (only ? !only.includes(noiseType) : excludes?.includes(noiseType));
+  const outside = new Set(
+    disturbances.filter(each => isLeftOut(each) || (nights && quietMsOf(each, nights) === 0)),
   );
-  // A lease or covenant can reach noise that the law leaves out, so that letter is still worth sending.
-  const how = addressee === 'landlord' || addressee === 'HOA' ? 'as well' : 'instead';
-  const others = APP_LOCALE.list(Array.from(new Set(bodies)));
-
-  if (isMost(excluded)) {
-    return {
-      givesWay: true,
-      remark: `Most of these incidents are ${kinds}, which the usual legal basis does not cover, so the letter uses general wording. Consider writing to ${others} ${how}.`,
-    };
-  }
-  const nights = law.night && everyDay(law.night);
-  if (
-    nights &&
-    isMost(incidents.filter(incident => isExcluded(incident) || quietMsOf(incident, nights) === 0))
-  ) {
-    return {
-      givesWay: true,
-      remark:
-        'The usual legal basis covers only the night, and most of these incidents fall outside it, so the letter uses general wording.',
-    };
-  }
+  const covered = disturbances.filter(each => each.noiseType && !outside.has(each));
+  const leftOut = disturbances.filter(isLeftOut);
   return {
-    givesWay: false,
-    remark: kinds && `This law does not cover the ${kinds} in your log. For that, try ${others}.`,
+    leftOut,
+    givesWay: outside.size > covered.length,
+    isMostlyLeftOut: leftOut.length * 2 > outside.size + covered.length,
   };
 }
 
-/** The letter's legal paragraph as `text`, with a title and a caveat for the resident. */
-export function legalBasisOf(choice: LetterChoice, incidents: Incident[]) {
-  const { template, region } = lookUp(choice);
-  const regionalLaw = template.lawKind === 'housing' ? region?.housing : region?.noise;
-  const law = regionalLaw ?? template.nationalLaw;
-  const general = (reason: string) => ({
-    ...template.general,
-    caveat: sentences([reason, template.general.caveat, template.caveat]),
+/** Says which noise a law leaves out, and who deals with it. */
+function leftOutText(key: string, leftOut: Disturbance[], edition: Edition, wording: Wording) {
+  const { words, locale } = wording;
+  const types = leftOut.flatMap(({ noiseType }) => noiseType ?? []);
+  const bodies = new Set(types.flatMap(type => edition.writeInstead[type] ?? []));
+  return fill(words.fit[key], {
+    kinds: kindsOf(types, wording),
+    bodies: locale.list(Array.from(bodies, body => words.bodies[body])),
   });
+}
 
+/** The law that fits the resident and the diary, or else the wording that cites nothing. */
+export function legalBasisOf(
+  { template, laws, general, edition, region }: FoundLetter,
+  { disturbances, profile }: Evidence,
+  wording: Wording,
+): LegalBasis {
+  const remarks = (...keys: (string | false | undefined)[]) =>
+    keys.flatMap(key => (key ? cautionOf(wording, ({ words }) => words.fit[key]) : []));
+  if (template.laws.length === 0) {
+    return { title: '', text: '', cautions: [] };
+  }
+  const law = template.laws
+    .flatMap(key => laws[key] ?? [])
+    .find(({ tenure }) => !tenure || tenure === (profile.tenure ?? 'tenant'));
   if (!law) {
-    return general(
-      region
-        ? `No provision has been checked for ${region.name}, so the letter uses general wording.`
-        : 'The letter uses general wording until you choose where you live.',
-    );
+    return { ...general, cautions: remarks(edition.regions.length > 0 && !region && 'noRegion') };
   }
-  const { givesWay, remark } = fitOf(law, incidents, choice);
+
+  const { leftOut, givesWay, isMostlyLeftOut } = fitOf(law, disturbances);
+  const aboutLeftOut = (key: string) =>
+    law.only
+      ? remarks('notBarking')
+      : [cautionOf(wording, each => leftOutText(key, leftOut, edition, each))];
   if (givesWay) {
-    return general(remark);
+    return { ...general, cautions: isMostlyLeftOut ? aboutLeftOut('givesWay') : remarks('night') };
   }
-  const { title, citation = '', topic = '', remedy = '' } = law;
   return {
-    title,
-    text: fill(template.legalBasisText, {
-      citation,
-      topic,
-      remedy,
-      regionName: region?.name ?? '',
-    }),
-    caveat: sentences([template.caveat, law.caveat, remark]),
+    title: law.title,
+    text: law.text ?? template.legalBasisText,
+    law,
+    cautions: [
+      ...(law.caveat ? [{ english: law.caveat, translated: law.translatedCaveat ?? null }] : []),
+      ...(leftOut.length > 0 ? aboutLeftOut('partly') : []),
+      ...remarks(
+        disturbances.some(({ noiseType }) => !noiseType) && 'unnamed',
+        law.tenure && !profile.tenure && 'assumesTenant',
+      ),
+    ],
   };
 }

@@ -1,4 +1,4 @@
-import type { Addressee, Country, LetterChoice, Profile } from '../../types';
+import type { Addressee, Country, LetterChoice, Place, Profile } from '../../types';
 import type { Hours } from '../hours/quietHours';
 
 export const COUNTRIES: Record<Country, { name: string; customaryQuietHours: Hours }> = {
@@ -12,18 +12,28 @@ export const COUNTRIES: Record<Country, { name: string; customaryQuietHours: Hou
 
 export const COUNTRY_CODES = Object.keys(COUNTRIES) as Country[];
 
-/** The country that a new profile starts with. */
-export const countryOfLocale = (locale: string): Country =>
-  COUNTRY_CODES.find(code => locale.split('-').includes(code)) ?? 'GB';
+const COUNTRY_OF_LANGUAGE: Partial<Record<string, Country>> = { de: 'DE', pl: 'PL' };
 
-export const letterChoiceOf = (profile: Profile): LetterChoice =>
-  profile.country === 'US'
-    ? { country: 'US', region: profile.usState, addressee: profile.usAddressee ?? 'HOA' }
-    : {
-        country: profile.country,
-        region: profile.region,
-        addressee: profile.addressee ?? 'landlord',
-      };
+/** The country that a new profile starts with: the locale's own, or else its language's. */
+export function countryOfLocale(locale: string): Country {
+  const [language, ...subtags] = locale.split(/[-_]/);
+  return (
+    COUNTRY_CODES.find(code => subtags.includes(code)) ?? COUNTRY_OF_LANGUAGE[language] ?? 'GB'
+  );
+}
+
+export const placeOf = ({ country, usState, region }: Profile): Place => ({
+  country,
+  region: country === 'US' ? usState : region,
+});
+
+/** The first letter to the addressee that the profile remembers. */
+export const letterChoiceOf = (profile: Profile): LetterChoice => ({
+  ...placeOf(profile),
+  addressee:
+    profile.country === 'US' ? (profile.usAddressee ?? 'HOA') : (profile.addressee ?? 'landlord'),
+  stage: 'first',
+});
 
 /** The profile fields that remember each part of a letter choice. */
 export const countryFields = (country: Country): Partial<Profile> => ({
@@ -35,4 +45,6 @@ export const regionFields = (country: Country, region: string | null): Partial<P
   country === 'US' ? { usState: region } : { region };
 
 export const addresseeFields = (addressee: Addressee): Partial<Profile> =>
-  addressee === 'HOA' || addressee === 'municipal' ? { usAddressee: addressee } : { addressee };
+  addressee === 'HOA' || addressee === 'municipal'
+    ? { usAddressee: addressee }
+    : { addressee: addressee === 'authority' ? addressee : 'landlord' };

@@ -1,0 +1,142 @@
+import { patternOf } from '../../domain/diary/pattern';
+import { uniformHours } from '../../domain/hours/quietHours';
+import { groupedBy } from '../../domain/lists/grouping';
+import { durationOf } from '../../domain/time/periods';
+import { dayOf, nightOf } from '../../domain/time/timestamps';
+import type { Disturbance, NoiseType, Timestamp } from '../../types';
+import { durationText } from '../language/durationText';
+import { fill } from '../language/fill';
+import type { Locale } from '../language/locale';
+import { inOneLine } from '../parties';
+import { buildingWorkOf } from './buildingWork';
+import type { Diary } from './impact';
+import { asSentence, sentences, type Wording } from './wording';
+
+const MAX_KINDS = 3;
+const MAX_EXAMPLES = 2;
+
+const momentOf = (at: Timestamp, { date, time }: Locale) => ({ date: date(at), time: time(at) });
+
+/** The first few that the resident named. "Other" says nothing. */
+export const kindsOf = (types: (NoiseType | null)[], { words, locale }: Wording) =>
+  locale.list(
+    [...new Set(types)]
+      .flatMap(type => (type && type !== 'other' ? words.account.kindNames[type] : []))
+      .slice(0, MAX_KINDS),
+  );
+
+export const kindsHeardIn = ({ figures }: Diary, wording: Wording) =>
+  kindsOf(
+    figures.noiseTypes.map(({ noiseType }) => noiseType),
+    wording,
+  );
+
+/** "between 23:00 and 07:00". Empty when no noise fell in the quiet hours. */
+export function quietHoursOf({ figures, quietHours, madeAt }: Diary, { words, locale }: Wording) {
+  if (figures.quietCount === 0) {
+    return '';
+  }
+  const hours = uniformHours(quietHours);
+  const timeOf = (time: string) => locale.time(`${dayOf(madeAt)}T${time}:00.000+00:00`);
+  return hours && hours.start !== hours.end
+    ? fill(words.account.hours, { start: timeOf(hours.start), end: timeOf(hours.end) })
+    : words.account.listedHours;
+}
+
+/** For the friendly note: the longest noise of each of the latest nights. */
+export function examplesOf({ disturbances }: Diary, { words, locale }: Wording) {
+  const theirs = disturbances.filter(({ noiseType }) => noiseType !== 'traffic');
+  const moments = Array.from(groupedBy(theirs, ({ startedAt }) => nightOf(startedAt)).values())
+    .slice(-MAX_EXAMPLES)
+    .map(night => night.reduce((a, b) => (durationOf(b) > durationOf(a) ? b : a)))
+    .map(({ startedAt }) => fill(words.account.moment, momentOf(startedAt, locale)));
+  return moments.length > 0 ? fill(words.account.examples, { moments: locale.list(moments) }) : '';
+}
+
+function countSentence(diary: Diary, quietHours: string, { words: { account }, locale }: Wording) {
+  const { count, quietCount } = diary.figures;
+  const { length: incidentCount } = diary.incidents;
+  const quiet =
+    quietCount === count
+      ? fill(account.allQuiet, { quietHours })
+      : locale.plural(account.someQuiet, quietCount, { quietHours });
+  const incidents = locale.plural(account.incidents, incidentCount, {
+    incidentCount: locale.whole(incidentCount),
+  });
+  return locale.plural(account.count, count, {
+    incidents: incidentCount > count ? incidents : '',
+    quiet: quietHours && quiet,
+  });
+}
+
+/** How long it went on, in words that never let noise with pauses pass as continuous. */
+function courseOf(disturbance: Disturbance, { words, locale }: Wording) {
+  const pattern = patternOf(disturbance);
+  const length = durationText(durationOf(disturbance), locale);
+  const loud = 'loudMs' in pattern ? durationText(pattern.loudMs, locale) : length;
+  const kind = pattern.kind === 'bursts' && loud === length ? 'onAndOff' : pattern.kind;
+  const times = 'times' in pattern ? locale.whole(pattern.times) : '';
+  return fill(words.account.course[kind], { length, loud, times });
+}
+
+function longestSentence({ figures: { longest, count }, disturbances }: Diary, wording: Wording) {
+  const { account: words } = wording.words;
+  if (!longest) {
+    return '';
+  }
+  const moment = momentOf(longest.startedAt, wording.locale);
+  // A tap on "Log this now" shows that there was noise, but not when it began or how long it lasted.
+  if (longest.incidents.every(({ origin }) => origin === 'markedByHand')) {
+    return count === 1 ? fill(words.noticed, moment) : '';
+  }
+  return fill(count === 1 ? words.single : words.longest, {
+    ...moment,
+    course: courseOf(longest, wording),
+    number: String(disturbances.indexOf(longest) + 1),
+  });
+}
+
+function loudestSentence({ figures, disturbances }: Diary, { words, locale }: Wording) {
+  const { loudest, backgroundDb, count } = figures;
+  if (!loudest) {
+    return '';
+  }
+  const level = locale.level(loudest.peakDb, loudest.weighting);
+  const number = disturbances.findIndex(each => each.loudest === loudest) + 1;
+  return fill(words.account.loudest, {
+    peak: loudest.clipped ? fill(words.account.atLeast, { level }) : level,
+    background: backgroundDb === null ? '' : locale.level(backgroundDb, loudest.weighting),
+    number: count === 1 ? '' : String(number),
+    date: locale.date(loudest.startedAt),
+  });
+}
+
+function hasRecordings({ incidents, sessions }: Diary) {
+  const withAudio = new Set(sessions.filter(each => each.audioBytes > 0).map(({ id }) => id));
+  return incidents.some(({ sessionId }) => sessionId && withAudio.has(sessionId));
+}
+
+/** The diary in a few sentences. It speaks of levels and recordings only where there are some. */
+export function accountOf(diary: Diary, wording: Wording) {
+  const { account: words } = wording.words;
+  const { figures, profile } = diary;
+  if (figures.count === 0) {
+    return '';
+  }
+  const kinds = kindsHeardIn(diary, wording);
+  const sourceDescription = asSentence(inOneLine(profile.sourceDescription));
+  const building = buildingWorkOf(diary, wording);
+  const quietHours = building?.givesHours ? '' : quietHoursOf(diary, wording);
+
+  return sentences([
+    kinds && fill(words.kinds, { kinds }),
+    sourceDescription && fill(words.source, { sourceDescription }),
+    building?.text,
+    countSentence(diary, quietHours, wording),
+    longestSentence(diary, wording),
+    figures.count === 1 && quietHours && fill(words.singleQuiet, { quietHours }),
+    loudestSentence(diary, wording),
+    figures.witnesses.length > 0 && words.witness,
+    hasRecordings(diary) && words.recordings,
+  ]);
+}

@@ -1,0 +1,75 @@
+import { format } from 'date-fns/format';
+import { type DiaryFigures, figuresOf } from '../../domain/diary/figures';
+import { dayOf, nightOf, wallDateOf } from '../../domain/time/timestamps';
+import type { Day, Evidence } from '../../types';
+import { fill } from '../language/fill';
+import { inOneLine } from '../parties';
+import { asSentence, sentences, type Wording } from './wording';
+
+/** What a letter tells of: the evidence, and the figures worked out from it. */
+export type Diary = Evidence & { figures: DiaryFigures };
+
+const firstDateOf = ({ disturbances: [first], figures }: Diary) =>
+  (figures.unit === 'night' ? nightOf : dayOf)(first.startedAt);
+
+/** With its preposition: "between … and …". */
+export function dateRangeOf(diary: Diary, { words, locale }: Wording) {
+  const last = diary.disturbances[diary.disturbances.length - 1];
+  return last
+    ? fill(words.impact.between, {
+        from: locale.date(firstDateOf(diary)),
+        to: locale.date(last.startedAt),
+      })
+    : '';
+}
+
+export function effectOf({ figures }: Diary, { words, locale }: Wording) {
+  const effects = locale.list(figures.effects.map(({ effect }) => words.impact.effects[effect]));
+  return effects && fill(words.impact.effect, { effects });
+}
+
+/** The letter's own day is left out, since its noise may have come before it. */
+export const disturbancesAfter = (day: Day, { disturbances }: Evidence) =>
+  disturbances.filter(({ startedAt }) => dayOf(startedAt) > day);
+
+function sinceSentence(day: Day, diary: Diary, { words, locale }: Wording) {
+  const { sinceLetter } = words.impact;
+  const { unit, count, datesDisturbed } = figuresOf({
+    ...diary,
+    disturbances: disturbancesAfter(day, diary),
+  });
+  if (count === diary.figures.count) {
+    return sinceLetter.all;
+  }
+  return (
+    count > 0 && unit === diary.figures.unit && locale.plural(sinceLetter[unit], datesDisturbed)
+  );
+}
+
+/** What a letter leads with: the nights disturbed, and what that did to the household. */
+export function impactOf(diary: Diary, lastLetterDay: Day | undefined, wording: Wording) {
+  const { figures, profile } = diary;
+  const { locale } = wording;
+  const { impact: words } = wording.words;
+  if (figures.count === 0) {
+    return '';
+  }
+  const firstDate = firstDateOf(diary);
+  const { noiseSince } = profile;
+  const monthOf = (day: Day) => format(wallDateOf(day), 'MMMM yyyy', { locale: locale.dateLocale });
+
+  return sentences([
+    locale.plural(words[figures.unit], figures.datesDisturbed, {
+      atHome: words.atHome[profile.tenure ?? 'unknown'],
+      date: locale.date(firstDate),
+      dateRange: dateRangeOf(diary, wording),
+    }),
+    lastLetterDay && sinceSentence(lastLetterDay, diary, wording),
+    effectOf(diary, wording),
+    asSentence(inOneLine(profile.householdEffect)),
+    noiseSince &&
+      noiseSince < firstDate &&
+      monthOf(noiseSince) !== monthOf(firstDate) &&
+      fill(words.began, { month: monthOf(noiseSince) }),
+  ]);
+}
