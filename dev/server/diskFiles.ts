@@ -27,6 +27,7 @@ export function createDiskFiles(folder: string): Files {
   return {
     size,
     remove,
+    exists: async path => existsSync(onDisk(path)),
     async makeFolder(path) {
       await mkdir(onDisk(path), { recursive: true });
     },

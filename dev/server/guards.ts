@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { DATABASE_FILE, DATABASE_FILES, FOLDERS } from '../../src/domain/storage/folders';
-import { DATABASE_FILE as DATABASE_ON_DISK } from './protocol';
+import { DATABASE_ON_DISK } from './protocol';
 
 export class Refusal extends Error {
   status: number;

@@ -1,7 +1,9 @@
 /** `POST /device/STORE/CALL` takes a JSON array of arguments; `GET /device/STORE/PATH` is a file. */
 export const DEVICE_ROUTE = '/device';
 
-export const DATABASE_FILE = 'earwitness.db';
+/** What the app's database file is called in a store's folder. */
+export const DATABASE_ON_DISK = 'earwitness.db';
+export const DATABASE_FILE = DATABASE_ON_DISK;
 
 /** Sent over Vite's socket, whose closing then tells the server that the sample's page is gone. */
 export const SAMPLE_IN_USE = 'earwitness:sample-in-use';

@@ -17,6 +17,7 @@ export function createMemoryFiles(): MemoryFiles {
   const folders = new Set(['.']);
   const modifiedAtMs = new Map<string, number>();
   const paths = () => [...pieces.keys()];
+  const exists = (path: string) => pieces.has(path) || folders.has(path);
   const sizeOf = (path: string) =>
     pieces.get(path)?.reduce((sum, { length }) => sum + length, 0) ?? null;
 
@@ -38,7 +39,7 @@ export function createMemoryFiles(): MemoryFiles {
 
   function assertNew(path: string) {
     assertFolderOf(path);
-    if (pieces.has(path) || folders.has(path)) {
+    if (exists(path)) {
       throw new Error(`It exists already: ${path}`);
     }
   }
@@ -69,6 +70,7 @@ export function createMemoryFiles(): MemoryFiles {
         folders.add(folder);
       }
     },
+    exists: async path => exists(path),
     size: async path => sizeOf(path),
     list: async folder =>
       paths()
@@ -98,7 +100,7 @@ export function createMemoryFiles(): MemoryFiles {
     },
     async move(from, to) {
       assertNew(to);
-      if (!pieces.has(from) && !folders.has(from)) {
+      if (!exists(from)) {
         throw new Error(`No such file or folder: ${from}`);
       }
       const moved = (path: string) => to + path.slice(from.length);

@@ -19,6 +19,7 @@ async function removeEvidenceUnder(folder: string): Promise<void> {
 const exists = (path: string) => fs.exists(absolutePathOf(path));
 
 export const files: Files = {
+  exists,
   makeFolder: path => fs.mkdir(absolutePathOf(path)),
   size: async path => ((await exists(path)) ? (await fs.stat(absolutePathOf(path))).size : null),
   read: (path, position, length) => fs.read(absolutePathOf(path), length, position, 'base64'),

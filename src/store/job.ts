@@ -2,7 +2,14 @@ import { createStore } from 'zustand/vanilla';
 import type { ExportKind } from '../types';
 
 export type JobKind =
-  ExportKind | 'shareClip' | 'keepClips' | 'logStretch' | 'sendEvidence' | 'backup' | 'restore';
+  | ExportKind
+  | 'shareClip'
+  | 'keepClips'
+  | 'logStretch'
+  | 'sendEvidence'
+  | 'backup'
+  | 'restore'
+  | 'deletion';
 
 interface JobState {
   kind: JobKind | null;

@@ -17,6 +17,7 @@ export function createBrowserDevice(store: Store) {
   const { remote } = store;
   const files: Files = {
     makeFolder: remote('makeFolder'),
+    exists: remote('exists'),
     size: remote('size'),
     read: remote('read'),
     overwriteStart: remote('overwriteStart'),

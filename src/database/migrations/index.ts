@@ -7,6 +7,8 @@ import type { MigrationStep } from './step';
 /** Each takes the format before it to its own. A released one never changes. */
 const MIGRATIONS: MigrationStep[][] = [FORMAT_1, FORMAT_2];
 
+export const DATABASE_FORMAT = MIGRATIONS.length;
+
 function checkForeignKeys(sql: Sql) {
   const [broken] = sql.execute<{ table: string }>('PRAGMA foreign_key_check');
   if (broken) {

@@ -9,6 +9,3 @@ export interface Checksum {
 /** The list that `sha256sum -c` checks. */
 export const formatChecksums = (checksums: Checksum[]) =>
   checksums.map(({ path, sha256 }) => `${sha256}  ${path}\n`).join('');
-
-export const parseChecksums = (list: string): Checksum[] =>
-  [...list.matchAll(/^([\da-f]{64}) [ *](.+)$/gm)].map(([, sha256, path]) => ({ path, sha256 }));

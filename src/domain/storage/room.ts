@@ -35,3 +35,6 @@ export function assertRoom({ bytes, freeBytes }: RoomClaim, isMonitoring: boolea
     throw new NoRoomError(neededBytes, freeBytes, isMonitoring);
   }
 }
+
+export const totalBytesOf = (files: { bytes: number }[]) =>
+  files.reduce((sum, { bytes }) => sum + bytes, 0);

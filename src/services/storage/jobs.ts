@@ -1,7 +1,7 @@
 import { assertRoom, type RoomClaim } from '../../domain/storage/room';
 import { type JobKind, NO_JOB } from '../../store/job';
-import type { OnProgress } from '../../types';
-import type { Core } from '../core';
+import type { Device, OnProgress } from '../../types';
+import type { Stores } from '../../store';
 
 /**
  * `onProgress` throws once the job has to stop, so work clears up as after any failure.
@@ -12,8 +12,13 @@ type Work<Result> = (
   ensureRoom: (bytes: number) => Promise<void>,
 ) => Promise<Result>;
 
+interface JobHost {
+  device: Device;
+  stores: Pick<Stores, 'job' | 'monitoring'>;
+}
+
 /** Long work on files, one job at a time, with its progress in the job store. */
-export function createJobs({ device, stores: { job, monitoring } }: Core) {
+export function createJobs({ device, stores: { job, monitoring } }: JobHost) {
   const isMonitoring = () => monitoring.getState().status !== 'idle';
   let running: Promise<unknown> = Promise.resolve();
 
@@ -53,28 +58,41 @@ export function createJobs({ device, stores: { job, monitoring } }: Core) {
     }
   }
 
+  /** Null when it was cancelled, or is already running, as after a double tap. */
+  async function run<Result>(
+    what: JobKind | { kind: JobKind; subjectId: string },
+    work: Work<Result>,
+  ) {
+    const { kind, subjectId } = typeof what === 'string' ? { kind: what, subjectId: null } : what;
+    const current = job.getState();
+    if (current.kind === kind && current.subjectId === subjectId) {
+      return null;
+    }
+    if (current.kind) {
+      throw new Error('Another file is being made. Try again in a moment.');
+    }
+    job.setState({ kind, subjectId });
+    const result = perform(work);
+    running = result.catch(() => {});
+    return result;
+  }
+
   return {
-    /** Null when it was cancelled, or is already running, as after a double tap. */
-    async run<Result>(what: JobKind | { kind: JobKind; subjectId: string }, work: Work<Result>) {
-      const { kind, subjectId } = typeof what === 'string' ? { kind: what, subjectId: null } : what;
-      const current = job.getState();
-      if (current.kind === kind && current.subjectId === subjectId) {
-        return null;
+    state: job,
+    run,
+    finished: () => running,
+
+    /** Waits its turn, so that no job loses a file or a row that it is working on. */
+    async runDeletion(work: () => Promise<void>) {
+      while (job.getState().kind) {
+        await running;
       }
-      if (current.kind) {
-        throw new Error('Another file is being made. Try again in a moment.');
-      }
-      job.setState({ kind, subjectId });
-      const result = perform(work);
-      running = result.catch(() => {});
-      return result;
+      await run('deletion', work);
     },
 
     cancel() {
       job.setState(({ kind }) => ({ cancelling: kind !== null }));
     },
-
-    finished: () => running,
   };
 }
 

@@ -1,3 +1,4 @@
+import { isDiskFull } from '../../database/errors';
 import type { Core } from '../core';
 
 /** A path that cannot be removed now stays listed for the next launch. */
@@ -22,6 +23,8 @@ export async function writeAtomically<Made>(
   database.looseFiles.add(path);
   let made: Made;
   try {
+    // Otherwise a power cut could keep the file and lose its listing.
+    database.checkpoint();
     made = await make();
     database.transaction(() => {
       adopt(made);
@@ -32,4 +35,34 @@ export async function writeAtomically<Made>(
     throw error;
   }
   return made;
+}
+
+/** Deletes rows and their files. The files are loose once the rows go, so recovery can finish. */
+export async function removeWithFiles(
+  { device, database }: Core,
+  paths: string[],
+  removeRows: () => void,
+) {
+  const removeFiles = () => Promise.all(paths.map(path => device.files.remove(path)));
+
+  function commit() {
+    database.transaction(() => {
+      removeRows();
+      paths.forEach(database.looseFiles.add);
+    });
+    database.checkpoint();
+  }
+
+  try {
+    commit();
+  } catch (error) {
+    if (!isDiskFull(error)) {
+      throw error;
+    }
+    // The database needs the room that the files leave.
+    await removeFiles();
+    commit();
+  }
+  await removeFiles();
+  database.unannounced(() => paths.forEach(database.looseFiles.forget));
 }

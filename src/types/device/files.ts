@@ -11,6 +11,8 @@ export interface ListedFile {
 export interface Files {
   /** Makes the parents too. An existing folder is fine. */
   makeFolder(path: string): Promise<void>;
+  /** A file or a folder. */
+  exists(path: string): Promise<boolean>;
   /** Null when the file is missing. */
   size(path: string): Promise<number | null>;
   /** Every file in a folder and its subfolders. A missing folder has none. */
