@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { formatBytes } from '../../../src/domain/text/format';
-import { type SharedFile, usePhone } from '../phoneState';
+import { type SharedFile, type Sharing, useSharing } from '../device/sharer';
+import { usePhone } from '../phoneState';
 import { Icon } from './Icon';
 import { PermissionSwitches } from './PermissionSwitches';
 
@@ -25,34 +26,68 @@ const Sheet = ({ title, closeLabel, onClose, children }: SheetProps) => (
   </Modal>
 );
 
-const ShareSheet = ({ name, url, mimeType, bytes, close }: SharedFile) => (
-  <Sheet title="Share" closeLabel="Cancel" onClose={close}>
-    <div className="tile">
-      <Icon name={mimeType.startsWith('audio') ? 'file-audio' : 'file-lines'} />
-      <span className="grow">
-        <strong>{name}</strong>
-        <small>
-          {mimeType} · {formatBytes(bytes)}
-        </small>
-      </span>
-    </div>
+const FileTile = ({ name, bytes, children }: SharedFile & { children?: ReactNode }) => (
+  <div className="tile">
+    <Icon name={name.endsWith('.wav') ? 'file-audio' : 'file-lines'} />
+    <span className="grow">
+      <strong>{name}</strong>
+      <small>{formatBytes(bytes)}</small>
+    </span>
+    {children}
+  </div>
+);
+
+const OneFile = (file: SharedFile) => (
+  <>
+    <FileTile {...file} />
     <div className="pair">
-      <a className="pill chosen" href={url} target="_blank" rel="noreferrer">
+      <a className="pill chosen" href={file.url} target="_blank" rel="noreferrer">
         Open
       </a>
-      <a className="pill chosen" href={url} download={name}>
+      <a className="pill chosen" href={file.url} download={file.name}>
         Download
       </a>
     </div>
+  </>
+);
+
+const SCROLLING_LIST: CSSProperties = {
+  display: 'grid',
+  gap: 8,
+  maxHeight: '50vh',
+  overflowY: 'auto',
+};
+
+const SeveralFiles = ({ files }: { files: SharedFile[] }) => (
+  <>
+    <small>
+      {files.length} files · {formatBytes(files.reduce((sum, { bytes }) => sum + bytes, 0))}
+    </small>
+    <div style={SCROLLING_LIST}>
+      {files.map(file => (
+        <FileTile key={file.url} {...file}>
+          <a className="pill" href={file.url} download={file.name}>
+            Download
+          </a>
+        </FileTile>
+      ))}
+    </div>
+  </>
+);
+
+const ShareSheet = ({ files, close }: Sharing) => (
+  <Sheet title="Share" closeLabel="Cancel" onClose={close}>
+    {files.length === 1 ? <OneFile {...files[0]} /> : <SeveralFiles files={files} />}
   </Sheet>
 );
 
 /** What the phone's system would lay over the app. */
 export function SystemSheets() {
-  const { sharedFile, settingsOpen, saveFailure } = usePhone();
+  const { settingsOpen, saveFailure } = usePhone();
+  const sharing = useSharing();
   return (
     <>
-      {sharedFile && <ShareSheet {...sharedFile} />}
+      {sharing && <ShareSheet {...sharing} />}
       {settingsOpen && (
         <Sheet
           title="System settings"

@@ -1,21 +1,41 @@
+import { create } from 'zustand';
 import type { Sharer } from '../../../src/types';
-import { usePhone } from '../phoneState';
 import type { Store } from './store';
 
-export const createSharer = (store: Store): Sharer => ({
-  async share(path, mimeType) {
+export interface SharedFile {
+  name: string;
+  url: string;
+  bytes: number;
+}
+
+export interface Sharing {
+  files: SharedFile[];
+  close(): void;
+}
+
+/** What the share sheet holds, while it is open. */
+export const useSharing = create<Sharing | null>(() => null);
+
+export function createSharer(store: Store): Sharer {
+  async function describe(path: string) {
     const bytes = await store.remote('size')(path);
     if (bytes === null) {
       throw new Error(`There is no file at ${path}.`);
     }
-    usePhone.getState().sharedFile?.close();
-    return new Promise(resolve => {
-      function close() {
-        usePhone.setState({ sharedFile: null });
-        resolve();
-      }
-      const name = path.slice(path.lastIndexOf('/') + 1);
-      usePhone.setState({ sharedFile: { name, url: store.urlOf(path), mimeType, bytes, close } });
-    });
-  },
-});
+    return { name: path.slice(path.lastIndexOf('/') + 1), url: store.urlOf(path), bytes };
+  }
+
+  return {
+    async share(paths) {
+      const files = await Promise.all([paths].flat().map(describe));
+      useSharing.getState()?.close();
+      return new Promise(resolve => {
+        function close() {
+          useSharing.setState(null);
+          resolve();
+        }
+        useSharing.setState({ files, close });
+      });
+    },
+  };
+}

@@ -1,4 +1,4 @@
 export interface Sharer {
-  /** Resolves when the sheet is cancelled too. */
-  share(path: string, mimeType: string): Promise<void>;
+  /** Opens one sheet for a file, or for several. Resolves when the sheet is cancelled too. */
+  share(paths: string | string[], mimeType: string): Promise<void>;
 }
