@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
-import { attempt, Caption, Card, Fill, Icon, Progress, Row, Text, Tile } from '../../components/ui';
+import { Caption, Card, Fill, Icon, Row, Text, Tile } from '../../components/ui';
 import { clipPartsOf, MAX_SHARED_CLIP_MS } from '../../domain/audio/clips';
 import { formatCount, formatTimer } from '../../domain/text/format';
 import { totalLength } from '../../domain/time/spans';
 import { useIsMonitoring, useJobProgress, useRuntime } from '../../hooks';
 import type { MeasuredIncident } from '../../types';
 import { SPEECH_WARNING } from '../settings/texts';
+import { JobProgress } from '../storage/JobProgress';
+import { useJobAttempt } from '../storage/useJobAttempt';
 import { ClipGraph } from './ClipGraph';
 import { HeadphonesHint } from './HeadphonesHint';
 import { PlayButton } from './PlayButton';
@@ -16,6 +18,7 @@ import { describeGain, NOT_WHILE_MONITORING } from './wording';
 /** The graph, the player and Share clip, for one incident or for a disturbance's, oldest first. */
 export function ClipsCard({ incidents }: { incidents: MeasuredIncident[] }) {
   const { sessionAudio } = useRuntime();
+  const attemptJob = useJobAttempt();
   const isMonitoring = useIsMonitoring();
   const progress = useJobProgress('shareClip', incidents[0].id);
   const parts = useMemo(() => clipPartsOf(incidents), [incidents]);
@@ -27,7 +30,7 @@ export function ClipsCard({ incidents }: { incidents: MeasuredIncident[] }) {
   const share = {
     label: 'Share clip',
     disabled: progress !== null,
-    onPress: () => attempt('Could not share the clip', () => sessionAudio.shareClip(incidents)),
+    onPress: () => attemptJob('Could not share the clip', () => sessionAudio.shareClip(incidents)),
   };
 
   return (
@@ -61,7 +64,7 @@ export function ClipsCard({ incidents }: { incidents: MeasuredIncident[] }) {
           </Text>
         </Tile>
       )}
-      {progress !== null && <Progress label="Preparing the clip" fraction={progress} />}
+      {progress !== null && <JobProgress label="Preparing the clip" fraction={progress} />}
       {hasAudio && (
         <Caption>
           {lengthMs > MAX_SHARED_CLIP_MS && 'Share clip takes the five minutes around the peak. '}

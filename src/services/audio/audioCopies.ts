@@ -2,8 +2,9 @@ import { amplify, gainDbFor, peakOf } from '../../domain/audio/gain';
 import type { AudioPart } from '../../domain/audio/parts';
 import { BYTES_PER_MS } from '../../domain/audio/pcm';
 import { WAV_HEADER_BYTES } from '../../domain/audio/wav';
-import { FOLDERS } from '../../domain/storage/folders';
-import type { Files } from '../../types';
+import { FOLDERS, parentFolderOf } from '../../domain/storage/folders';
+import type { Files, OnProgress } from '../../types';
+import { progressBetween } from '../storage/jobs';
 import type { AudioReader } from './audioReader';
 import { type FileBlock, toBase64, writeWav } from './wavFiles';
 
@@ -16,12 +17,12 @@ const PEAK_FRACTION = 0.3;
 export async function writeLouder(
   files: Files,
   { to, blocks, gainDb }: { to: string; blocks: FileBlock[]; gainDb: number },
-  onProgress: (fraction: number) => void,
+  onProgress: OnProgress,
 ) {
   if (blocks.length === 0) {
     throw new Error('The audio is no longer on this phone.');
   }
-  await files.makeFolder(to.slice(0, to.lastIndexOf('/')));
+  await files.makeFolder(parentFolderOf(to));
   const convert = (base64: string) => toBase64(amplify(atob(base64), gainDb));
   try {
     return await writeWav(files, { to, blocks, convert }, onProgress);
@@ -36,7 +37,7 @@ export async function writeRecording(
   files: Files,
   reader: AudioReader,
   { parts, folder, name }: { parts: AudioPart[]; folder: string; name: string },
-  onProgress: (fraction: number) => void,
+  onProgress: OnProgress,
 ) {
   const blocks = await reader.locate(parts);
   let peak = 0;
@@ -47,8 +48,10 @@ export async function writeRecording(
   const gainDb = gainDbFor(peak);
   const fileName = `${name}-gain-${gainDb}dB.wav`;
   const path = `${folder}/${fileName}`;
-  const fileBytes = await writeLouder(files, { to: path, blocks, gainDb }, fraction =>
-    onProgress(PEAK_FRACTION + (1 - PEAK_FRACTION) * fraction),
+  const fileBytes = await writeLouder(
+    files,
+    { to: path, blocks, gainDb },
+    progressBetween(onProgress, PEAK_FRACTION, 1),
   );
   const lengthMs = (fileBytes - WAV_HEADER_BYTES) / BYTES_PER_MS;
   return { path, fileName, fileBytes, lengthMs, gainDb };

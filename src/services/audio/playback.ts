@@ -111,10 +111,10 @@ export function createPlayback(core: Core, microphone: MicrophoneOwner) {
 
   /** Resolves when the playing is over. A failure shows in the store. */
   async function play(parts: AudioPart[], fromMs = 0) {
+    cue(parts, fromMs);
     if (monitoring.getState().status !== 'idle') {
       return;
     }
-    cue(parts, fromMs);
     const turn = { parts, folder: `${AUDIO_COPIES_FOLDER}/playing-${++turns}` };
     current = turn;
     playback.setState({ playing: true });

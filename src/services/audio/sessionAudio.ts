@@ -1,65 +1,59 @@
-import { loudestPartsOf, MAX_SHARED_CLIP_MS, planClipsOnly } from '../../domain/audio/clips';
+import { loudestPartsOf, MAX_SHARED_CLIP_MS } from '../../domain/audio/clips';
 import { wavBytesOf } from '../../domain/audio/wav';
-import { isMeasured } from '../../domain/diary/incidents';
 import { FOLDERS } from '../../domain/storage/folders';
 import { formatForFileName } from '../../domain/text/format';
-import type { MeasuredIncident } from '../../types';
+import type { MeasuredIncident, Span } from '../../types';
 import type { Core } from '../core';
 import type { Jobs } from '../storage/jobs';
 import { removeLoose, writeAtomically } from '../storage/looseFiles';
 import { AUDIO_COPIES_FOLDER, writeRecording } from './audioCopies';
 import { createAudioReader } from './audioReader';
-import { copyWavParts } from './wavFiles';
+import { bytesOfClips, copyClips } from './clipsOnly';
+import { logStretch } from './logStretch';
 
 export const sharedClipsFolderOf = (_sessionId: string) => AUDIO_COPIES_FOLDER;
 
-/** Cuts clips out of a session's audio, to share them or to drop the rest. */
+/** The jobs on a session's audio. Each gives null when it is cancelled. */
 export function createSessionAudio(core: Core, jobs: Jobs) {
   const { database } = core;
   const { files, sharer } = core.device;
 
-  /** One that is set aside keeps its clip, since it can be brought back. */
-  const clipsOf = (sessionId: string) =>
-    database.incidents.all({ sessionId, setAside: 'too' }).filter(isMeasured);
-
-  function moveClips(sessionId: string, moved: MeasuredIncident[]) {
-    const copied = new Set(moved.map(({ id }) => id));
-    if (clipsOf(sessionId).some(({ id }) => !copied.has(id))) {
-      throw new Error('An incident was logged meanwhile, so nothing was freed. Try again.');
+  function savedSession(id: string) {
+    const session = database.sessions.find(id);
+    if (!session || session.state === 'recording') {
+      throw new Error('Stop and save the session first.');
     }
-    moved.forEach(({ id, clipStartMs, clipEndMs }) =>
-      database.incidents.update(id, { clipStartMs, clipEndMs }),
-    );
+    return session;
   }
 
   return {
-    bytesOfClips: (sessionId: string) => wavBytesOf(planClipsOnly(clipsOf(sessionId)).kept),
+    bytesOfClips: (sessionId: string) => bytesOfClips(core, sessionId),
 
     keepOnlyClips: (sessionId: string) =>
       jobs.run({ kind: 'keepClips', subjectId: sessionId }, async (onProgress, ensureRoom) => {
-        const session = database.sessions.find(sessionId);
-        if (!session || session.state === 'recording') {
-          throw new Error('Stop and save the session first.');
-        }
-        const { kept, moved } = planClipsOnly(clipsOf(sessionId));
-        await ensureRoom(wavBytesOf(kept));
-        const from = session.audioUri;
+        const session = savedSession(sessionId);
+        await ensureRoom(bytesOfClips(core, sessionId));
         const to = `${FOLDERS.audio}/${database.newId()}.wav`;
-        const keptBytes = await writeAtomically(
+        const { audioBytes } = await writeAtomically(
           core,
           to,
-          () => copyWavParts(files, { from, to, parts: kept }, onProgress),
-          audioBytes => {
-            moveClips(sessionId, moved);
-            database.sessions.update(sessionId, { audioUri: to, audioBytes, clipsOnly: true });
-            database.looseFiles.add(from);
+          () => copyClips(core, session, to, onProgress),
+          copy => {
+            copy.adopt(to);
+            database.looseFiles.add(session.audioUri);
           },
         );
         // Until then a power cut could bring back the rows that point to the old file.
         database.checkpoint();
-        await removeLoose(core, from);
-        return { freedBytes: session.audioBytes - keptBytes };
+        await removeLoose(core, session.audioUri);
+        return { freedBytes: session.audioBytes - audioBytes };
       }),
+
+    /** Gives the new incident's id. */
+    logStretch: (sessionId: string, stretch: Span) =>
+      jobs.run({ kind: 'logStretch', subjectId: sessionId }, onProgress =>
+        logStretch(core, savedSession(sessionId), stretch, onProgress),
+      ),
 
     /** Shares the clips of one incident or of a disturbance, oldest first, as one file. */
     async shareClip(incidents: MeasuredIncident[]) {

@@ -7,7 +7,7 @@ import {
   withDataLength,
 } from '../../domain/audio/wav';
 import { clamp } from '../../domain/metering/level';
-import type { Files, Span } from '../../types';
+import type { Files, OnProgress, Span } from '../../types';
 
 const COPY_BLOCK_BYTES = 960_000;
 const MAX_CALL_ARGUMENTS = 8192;
@@ -17,6 +17,8 @@ export interface FileBlock {
   position: number;
   length: number;
 }
+
+export const bytesIn = (blocks: FileBlock[]) => blocks.reduce((sum, { length }) => sum + length, 0);
 
 export function toBase64(bytes: Uint8Array) {
   let text = '';
@@ -75,9 +77,9 @@ export function blocksOf(
 export async function writeWav(
   files: Files,
   { to, blocks, convert }: { to: string; blocks: FileBlock[]; convert?(base64: string): string },
-  onProgress: (fraction: number) => void,
+  onProgress: OnProgress,
 ) {
-  const total = blocks.reduce((sum, { length }) => sum + length, 0);
+  const total = bytesIn(blocks);
   await files.remove(to);
   await files.append(to, toBase64(wavHeader(total)));
   let written = 0;
@@ -99,7 +101,7 @@ export async function writeWav(
 export async function copyWavParts(
   files: Files,
   { from, to, parts }: { from: string; to: string; parts: Span[] },
-  onProgress: (fraction: number) => void,
+  onProgress: OnProgress,
 ) {
   const wav = await inspectWav(files, from);
   if (!wav.exists) {

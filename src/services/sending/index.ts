@@ -1,5 +1,5 @@
 import { spreadsheetStyleOf } from '../../documents';
-import { fileNameOf } from '../../documents/fileName';
+import { fileNameOf as documentNameOf } from '../../documents/fileName';
 import { candidatesOf } from '../../domain/sending/candidates';
 import {
   EMAIL_BYTES,
@@ -8,6 +8,8 @@ import {
   recordingsOf,
   sizeOfPack,
 } from '../../domain/sending/pack';
+import { CHECKSUMS_FILE, formatChecksums } from '../../domain/storage/checksums';
+import { fileNameOf } from '../../domain/storage/folders';
 import { formatBytes } from '../../domain/text/format';
 import { stamp } from '../../domain/time/timestamps';
 import type { EnclosedRecording, Export, OnProgress, Selection } from '../../types';
@@ -62,16 +64,16 @@ export function createSending(
     to: string,
     onProgress: OnProgress,
   ) {
-    const sums: string[] = [];
+    const checksums = [];
     for (const { fileUri } of documents) {
-      const name = fileUri.slice(fileUri.lastIndexOf('/') + 1);
-      await files.copy(fileUri, `${CONTENTS_FOLDER}/${name}`);
-      sums.push(`${await files.sha256(fileUri)}  ${name}\n`);
+      const path = fileNameOf(fileUri);
+      await files.copy(fileUri, `${CONTENTS_FOLDER}/${path}`);
+      checksums.push({ path, sha256: await files.sha256(fileUri) });
     }
-    recordings.forEach(({ sha256, fileName }) =>
-      sums.push(`${sha256}  ${RECORDINGS}/${fileName}\n`),
-    );
-    await files.writeText(`${CONTENTS_FOLDER}/SHA256SUMS`, sums.join(''));
+    for (const { fileName, sha256 } of recordings) {
+      checksums.push({ path: `${RECORDINGS}/${fileName}`, sha256 });
+    }
+    await files.writeText(`${CONTENTS_FOLDER}/${CHECKSUMS_FILE}`, formatChecksums(checksums));
     await archives.zip(CONTENTS_FOLDER, to, onProgress);
     await files.remove(CONTENTS_FOLDER);
     return [to];
@@ -106,7 +108,7 @@ export function createSending(
     if (choice.kind === 'email') {
       return forEmail(documents, recordings);
     }
-    const to = `${PACK_FOLDER}/${fileNameOf('evidence', evidence.range, 'zip')}`;
+    const to = `${PACK_FOLDER}/${documentNameOf('evidence', evidence.range, 'zip')}`;
     return asArchive(documents, recordings, to, progressBetween(onProgress, PRINTED, 1));
   }
 
