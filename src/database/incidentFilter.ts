@@ -13,7 +13,7 @@ export interface IncidentFilter extends Partial<Selection> {
   setAside?: 'only' | 'too';
 }
 
-export const SOURCE = 'incidents i LEFT JOIN sessions s ON s.id = i.sessionId';
+export const WEIGHTING = '(SELECT weighting FROM sessions WHERE sessions.id = sessionId)';
 
 export function whereOf(filter: IncidentFilter) {
   const { range, weighting, pickedIds, day, sessionId, noiseType, setAside } = filter;
@@ -26,13 +26,13 @@ export function whereOf(filter: IncidentFilter) {
 
   if (range) {
     demand('day BETWEEN ? AND ?', shiftDay(range.from, -1), range.to);
-    demand('(day >= ? OR substr(i.endedAt, 1, 23) > ?)', range.from, `${range.from}T00:00:00.000`);
+    demand('(day >= ? OR substr(endedAt, 1, 23) > ?)', range.from, `${range.from}T00:00:00.000`);
   }
   if (weighting) {
-    demand('(weighting IS NULL OR weighting = ?)', weighting);
+    demand(`(sessionId IS NULL OR ${WEIGHTING} = ?)`, weighting);
   }
   if (pickedIds) {
-    demand(`i.id ${IN_LIST}`, JSON.stringify(pickedIds));
+    demand(`id ${IN_LIST}`, JSON.stringify(pickedIds));
   }
   if (day) {
     demand('day = ?', day);

@@ -1,14 +1,14 @@
 import { dayOf, epochMsOf } from '../domain/time/timestamps';
 import type { Account, DateRange, Day, Incident, Sql, SqlValue, Timestamp } from '../types';
-import { type IncidentFilter, SOURCE, whereOf } from './incidentFilter';
+import { type IncidentFilter, WEIGHTING, whereOf } from './incidentFilter';
 import { IN_LIST, insertRow, type Stored } from './statements';
 
 type Changes = Partial<Omit<Incident, 'id' | 'weighting'>>;
 
-const COLUMNS = `i.id, origin, i.startedAt, i.endedAt, clockChangedAt, sessionId, startMs, endMs,
-  clipStartMs, clipEndMs, i.peakDb, i.clipped, peakMs, i.avgDb, bursts, loudMs, inQuietHours, lat, lon,
+const COLUMNS = `id, origin, startedAt, endedAt, clockChangedAt, sessionId, startMs, endMs,
+  clipStartMs, clipEndMs, peakDb, clipped, peakMs, avgDb, bursts, loudMs, inQuietHours, lat, lon,
   accuracyM, noiseType, namedBy, setAside, judgedBy, effects, room, witness, note, createdAt,
-  updatedAt, weighting`;
+  updatedAt, ${WEIGHTING} AS weighting`;
 
 const placeOf = (startedAt: Timestamp) => ({
   day: dayOf(startedAt),
@@ -30,7 +30,7 @@ export function createIncidentRepository(sql: Sql) {
 
   function select<Row>(columns: string, filter: IncidentFilter, clauses = '') {
     const { where, params } = whereOf(filter);
-    return sql.execute<Row>(`SELECT ${columns} FROM ${SOURCE} ${where} ${clauses}`, params);
+    return sql.execute<Row>(`SELECT ${columns} FROM incidents ${where} ${clauses}`, params);
   }
 
   /** Oldest first. */
@@ -85,12 +85,12 @@ export function createIncidentRepository(sql: Sql) {
 
     /** As one value, which crosses from SQLite far faster than a row for each. */
     ids: (filter: IncidentFilter): string[] =>
-      JSON.parse(select<{ ids: string }>('json_group_array(i.id) AS ids', filter)[0].ids),
+      JSON.parse(select<{ ids: string }>('json_group_array(id) AS ids', filter)[0].ids),
 
     /** How many there are of each type and weighting. */
     tally: (filter: IncidentFilter) =>
       select<Pick<Incident, 'noiseType' | 'weighting'> & { count: number }>(
-        'noiseType, weighting, count(*) AS count',
+        `noiseType, ${WEIGHTING} AS weighting, count(*) AS count`,
         filter,
         'GROUP BY noiseType, weighting ORDER BY count DESC',
       ),
@@ -104,12 +104,12 @@ export function createIncidentRepository(sql: Sql) {
       ).map(({ day, count }) => ({ day, version: `${count}/${writesByDay.get(day) ?? 0}` })),
 
     starts: (filter: IncidentFilter) =>
-      select<Pick<Incident, 'id' | 'startedAt'>>('i.id, i.startedAt', filter),
+      select<Pick<Incident, 'id' | 'startedAt'>>('id, startedAt', filter),
 
     /** From the day on which the first incident began to the day on which the last ended. */
     extent(): DateRange | null {
       const [{ from, to }] = select<Record<keyof DateRange, Day | null>>(
-        'min(day) AS "from", max(max(day, substr(i.endedAt, 1, 10))) AS "to"',
+        'min(day) AS "from", max(max(day, substr(endedAt, 1, 10))) AS "to"',
         {},
       );
       return from && to ? { from, to } : null;
@@ -118,7 +118,7 @@ export function createIncidentRepository(sql: Sql) {
     /** Each account that these incidents have, with those that share it. */
     accounts: (ids: string[]): (Account & { ids: string[] })[] =>
       select<Stored<Account> & { ids: string }>(
-        'effects, room, witness, json_group_array(i.id) AS ids',
+        'effects, room, witness, json_group_array(id) AS ids',
         { pickedIds: ids, setAside: 'too' },
         'GROUP BY effects, room, witness',
       ).map(row => ({ ...row, effects: JSON.parse(row.effects), ids: JSON.parse(row.ids) })),

@@ -1,3 +1,3 @@
 export * from './accountWording';
-export * from './IncidentRow';
+export * from './DiaryRow';
 export * from './wording';

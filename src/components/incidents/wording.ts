@@ -41,23 +41,33 @@ export const describeTimes = (period: Period) =>
     ? formatClock(period.startedAt)
     : `${formatClock(period.startedAt)} – ${formatClock(shownEndOf(period))}`;
 
+/** Whole minutes, rounded down, or the seconds of what lasted less than one. */
+export const describeLength = (ms: number) =>
+  unbroken(ms < MINUTE_MS ? formatDuration(ms) : formatMinutes(ms).replace(' 00 min', ''));
+
 /** What it was and how much of it there was, such as `Banging, 21 times in 42 min`. */
 export function describeDisturbance(disturbance: Disturbance) {
   const type = describeType(disturbance.noiseType);
   const pattern = patternOf(disturbance);
-  const length = unbroken(formatDuration(durationOf(disturbance)));
+  const ms = durationOf(disturbance);
   switch (pattern.kind) {
     case 'written':
-      return durationOf(disturbance) < MINUTE_MS
-        ? `${type}, briefly`
-        : `${type} for about ${unbroken(formatMinutes(durationOf(disturbance)))}`;
+      return `${type} for about ${describeLength(ms)}`;
     case 'continuous':
-      return `${type} · ${length}`;
+      return `${type} · ${unbroken(formatDuration(ms))}`;
     case 'bursts':
-      return `${type}, ${countOf(pattern.bursts, 'burst')} in ${length}`;
+      return `${type}, ${countOf(pattern.bursts, 'burst')} in ${unbroken(formatDuration(ms))}`;
     case 'times':
-      return `${type}, ${countOf(pattern.times, 'time')} in ${unbroken(formatMinutes(pattern.minutes * MINUTE_MS))}`;
+      return `${type}, ${countOf(pattern.times, 'time')} in ${describeLength(pattern.minutes * MINUTE_MS)}`;
     case 'onAndOff':
-      return `${type}, heard in ${pattern.heardMinutes} of ${unbroken(`${pattern.minutes} min`)}`;
+      return `${type}, on and off for ${describeLength(pattern.minutes * MINUTE_MS)}`;
   }
 }
+
+/** How an incident came to be logged. The usual way needs no word. */
+export const ORIGINS: Record<Incident['origin'], string | false> = {
+  threshold: false,
+  markedByHand: 'Marked by hand',
+  foundInReview: 'Found in review',
+  written: 'Written in the diary',
+};

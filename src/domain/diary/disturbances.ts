@@ -1,9 +1,15 @@
 import type { Disturbance, Incident, NoiseType, Timestamp } from '../../types';
 import { epochSpanOf } from '../time/periods';
-import { MINUTE_MS, offsetMsOf } from '../time/timestamps';
+import { epochMsOf, MINUTE_MS, offsetMsOf } from '../time/timestamps';
 import { isMeasured, loudestOf } from './incidents';
 
 export const DISTURBANCE_GAP_MS = 10 * MINUTE_MS;
+
+/** A list shows a disturbance with fewer incidents than this as the incidents themselves. */
+const FOLD_FROM = 5;
+
+/** Whether what starts then is near enough to join a disturbance that ends then. */
+export const isWithinGap = (endMs: number, startMs: number) => startMs - endMs < DISTURBANCE_GAP_MS;
 
 interface Run {
   incidents: Incident[];
@@ -49,11 +55,7 @@ export function disturbancesOf(incidents: Incident[]): Disturbance[] {
     const { startMs, endMs } = epochSpanOf(incident);
     const { noiseType, endedAt, weighting } = incident;
     const run = latestOfType.get(noiseType);
-    if (
-      run &&
-      run.incidents[0].weighting === weighting &&
-      startMs - run.endMs < DISTURBANCE_GAP_MS
-    ) {
+    if (run && run.incidents[0].weighting === weighting && isWithinGap(run.endMs, startMs)) {
       run.incidents.push(incident);
       if (endMs > run.endMs) {
         Object.assign(run, { endMs, endedAt });
@@ -68,3 +70,13 @@ export function disturbancesOf(incidents: Incident[]): Disturbance[] {
   }
   return runs.map(disturbanceOf);
 }
+
+/** A list's rows, newest first. Each is a whole disturbance, or one incident of a small one. */
+export const rowsOf = (disturbances: Disturbance[]) =>
+  disturbances
+    .flatMap(whole =>
+      whole.incidents.length >= FOLD_FROM
+        ? whole
+        : whole.incidents.flatMap(incident => disturbancesOf([incident])),
+    )
+    .sort((a, b) => epochMsOf(b.startedAt) - epochMsOf(a.startedAt));

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { describePartClaims } from '../../components/incidents';
 import { attempt, Caption, Card } from '../../components/ui';
 import { useRuntime } from '../../hooks';
@@ -5,12 +6,13 @@ import type { Incident } from '../../types';
 import { AccountFields } from './AccountFields';
 
 /** The account of some incidents, given oldest first. Each tap and keystroke is saved. */
-export function AccountCard({ incidents }: { incidents: Incident[] }) {
+export function AccountCard({ incidents, children }: PropsWithChildren<{ incidents: Incident[] }>) {
   const { setAccount } = useRuntime().incidents;
   const partClaims = describePartClaims(incidents);
 
   return (
     <Card title="How did it affect you?">
+      {children}
       <AccountFields
         holders={incidents}
         onChange={(ids, change) =>

@@ -2,16 +2,15 @@ import { MAX_NOTE_LENGTH } from '../../domain/text/typedText';
 import { LimitedTextField } from '../forms/LimitedTextField';
 
 interface Props {
-  label?: string;
   value: string;
   onChangeText(note: string): void;
 }
 
-export const NoteField = ({ label = 'Note', ...text }: Props) => (
+export const NoteField = (text: Props) => (
   <LimitedTextField
     {...text}
     multiline
-    label={label}
+    label="Note"
     placeholder="What you heard, and where it came from"
     maxLength={MAX_NOTE_LENGTH}
   />

@@ -1,56 +1,98 @@
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { Chip, EmptyState, Row } from '../../components/ui';
-import { toggled } from '../../domain/diary/selection';
-import { type RangeChoice, rangeOf } from '../../domain/time/ranges';
-import { useQuery, useToday } from '../../hooks';
+import type { ReactNode } from 'react';
+import { Footer } from '../../components/layout';
+import { Button, Caption, Chip, EmptyState, Row } from '../../components/ui';
+import { formatCount } from '../../domain/text/format';
+import { useQuery } from '../../hooks';
 import { RangeFields } from '../forms/RangeFields';
-import { type ListOpening, useAppNavigation } from '../routes';
+import { useAppNavigation } from '../routes';
 import { DateFilter, SessionFilter } from './filters';
 import { IncidentList } from './IncidentList';
 import { SelectionBar } from './SelectionBar';
+import type { ListView } from './useListView';
 
-export function IncidentBrowser({ header, opening }: { header: ReactNode; opening?: ListOpening }) {
+function Filters({ filters, filter, session, tickedIds, setTickedIds, filterBy }: ListView) {
+  const { dates, unnamed, setAside } = filters;
+  const setAsideCount = useQuery(
+    database => database.incidents.count({ ...filter, setAside: 'only' }),
+    [filter],
+  );
+
+  return (
+    <>
+      <Row wrap>
+        <DateFilter value={dates} onChange={next => filterBy({ dates: next })} />
+        <SessionFilter session={session} onChange={sessionId => filterBy({ sessionId })} />
+        <Chip
+          label="Select"
+          icon="check-double"
+          chosen={!!tickedIds}
+          onPress={() => setTickedIds(tickedIds ? null : [])}
+        />
+        {unnamed && (
+          <Chip
+            role="checkbox"
+            label="Not named yet"
+            icon="xmark"
+            chosen
+            onPress={() => filterBy({ unnamed: false })}
+          />
+        )}
+        {(setAside || setAsideCount > 0) && (
+          <Chip
+            role="checkbox"
+            label={`${formatCount(setAsideCount)} set aside`}
+            icon="box-archive"
+            chosen={setAside}
+            onPress={() => filterBy({ setAside: !setAside })}
+          />
+        )}
+      </Row>
+      {typeof dates === 'object' && (
+        <RangeFields range={dates} onChange={next => filterBy({ dates: next })} />
+      )}
+      {setAside && setAsideCount > 0 && (
+        <Caption>These stay out of your documents. Open or select any to bring it back.</Caption>
+      )}
+    </>
+  );
+}
+
+function NoMatch({ filters, filterBy }: ListView) {
+  const action = { label: 'Clear filters', onPress: () => filterBy(null) };
+  if (filters.setAside) {
+    const help = 'What you set aside is kept here, out of your documents.';
+    return <EmptyState icon="box-archive" title="Nothing is set aside" {...{ help, action }} />;
+  }
+  if (filters.unnamed) {
+    const help = 'Every incident of these dates has a noise type.';
+    return <EmptyState icon="check" title="All are named" {...{ help, action }} />;
+  }
+  if (filters.dates === 'all' && !filters.sessionId) {
+    const help = 'Tap “set aside” above to see them, or to bring one back.';
+    return <EmptyState icon="box-archive" title="Every incident is set aside" help={help} />;
+  }
+  const help = 'Nothing in your diary is from these dates or this session.';
+  return <EmptyState icon="filter" title="No incidents match" {...{ help, action }} />;
+}
+
+export function IncidentBrowser({ header, view }: { header: ReactNode; view: ListView }) {
   const navigation = useAppNavigation();
-  const today = useToday();
-  const [dates, setDates] = useState<RangeChoice>('all');
-  const [wantedSessionId, setSessionId] = useState<string>();
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const hasAny = useQuery(database => database.incidents.extent() !== null, []);
-  // A session that has been deleted since filters nothing.
-  const session = useQuery(
-    database => (wantedSessionId ? database.sessions.find(wantedSessionId) : undefined),
-    [wantedSessionId],
-  );
-  const sessionId = session?.id;
-  const filter = useMemo(
-    () => ({ range: rangeOf(dates, today), sessionId }),
-    [dates, today, sessionId],
-  );
+  const hasAny = useQuery(database => database.incidents.count({ setAside: 'too' }) > 0, []);
+  const { filter, tickedIds } = view;
 
-  function filterBy(nextDates: RangeChoice, nextSessionId: string | undefined) {
-    setDates(nextDates);
-    setSessionId(nextSessionId);
-    // Nothing that the new filter hides may stay selected.
-    setSelectedIds(ids => ids && []);
+  function addToDiary() {
+    // A written entry belongs to no session, and would be hidden as soon as it was saved.
+    view.filterBy({ sessionId: undefined, unnamed: false, setAside: false });
+    navigation.navigate('DiaryEntry');
   }
 
-  useEffect(() => {
-    filterBy('all', opening?.selectFromSessionId);
-    setSelectedIds(opening?.selectFromSessionId ? [] : null);
-  }, [opening]);
-
   const empty = hasAny ? (
-    <EmptyState
-      icon="filter"
-      title="No incidents match"
-      help="Nothing was logged for these dates or this session."
-      action={{ label: 'Clear filters', onPress: () => filterBy('all', undefined) }}
-    />
+    <NoMatch {...view} />
   ) : (
     <EmptyState
       icon="ear-listen"
       title="No incidents yet"
-      help="While you monitor, noise that reaches your threshold is logged here."
+      help="Noise is logged here while you monitor. You can also add it to the diary yourself."
       action={{
         label: 'Go to Meter',
         onPress: () => navigation.navigate('Tabs', { screen: 'Meter' }),
@@ -63,35 +105,21 @@ export function IncidentBrowser({ header, opening }: { header: ReactNode; openin
       <IncidentList
         filter={filter}
         empty={empty}
-        isSelected={selectedIds ? id => selectedIds.includes(id) : undefined}
-        onPress={id =>
-          selectedIds
-            ? setSelectedIds(toggled(selectedIds, [id]))
-            : navigation.navigate('Incident', { id })
-        }
+        tickedIds={tickedIds}
+        onToggle={view.toggle}
         header={
           <>
             {header}
-            {hasAny && (
-              <Row wrap>
-                <DateFilter value={dates} onChange={next => filterBy(next, sessionId)} />
-                <SessionFilter session={session} onChange={next => filterBy(dates, next)} />
-                <Chip
-                  label="Select"
-                  icon="check-double"
-                  chosen={!!selectedIds}
-                  onPress={() => setSelectedIds(selectedIds ? null : [])}
-                />
-              </Row>
-            )}
-            {hasAny && typeof dates === 'object' && (
-              <RangeFields range={dates} onChange={next => filterBy(next, sessionId)} />
-            )}
+            {hasAny && <Filters {...view} />}
           </>
         }
       />
-      {hasAny && selectedIds && (
-        <SelectionBar filter={filter} ids={selectedIds} onChange={setSelectedIds} />
+      {hasAny && tickedIds ? (
+        <SelectionBar filter={filter} ids={tickedIds} onChange={view.setTickedIds} />
+      ) : (
+        <Footer>
+          <Button label="Add to diary" icon="pen" kind="outlined" small onPress={addToDiary} />
+        </Footer>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { describeBursts } from '../../components/incidents';
+import { describeBursts, ORIGINS } from '../../components/incidents';
 import { Card, Facts } from '../../components/ui';
 import { quietMsOf } from '../../domain/hours/quietHours';
 import {
@@ -9,10 +9,9 @@ import {
   formatThreshold,
 } from '../../domain/text/format';
 import { shownEndOf } from '../../domain/time/periods';
-import { useStore } from '../../hooks';
-import type { Incident } from '../../types';
+import { useQuery, useStore } from '../../hooks';
+import type { Incident, MeasuredIncident } from '../../types';
 import { useAppNavigation } from '../routes';
-import type { IncidentProps } from './props';
 
 function describeLocation({ lat, lon, accuracyM }: Incident) {
   if (lat === null || lon === null) {
@@ -22,8 +21,10 @@ function describeLocation({ lat, lon, accuracyM }: Incident) {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}${accuracy}`;
 }
 
-export function IncidentFacts({ incident, session }: IncidentProps) {
+export function IncidentFacts({ incident }: { incident: MeasuredIncident }) {
+  const { sessionId } = incident;
   const navigation = useAppNavigation();
+  const session = useQuery(database => database.sessions.find(sessionId), [sessionId]);
   const quietHours = useStore('settings', settings => settings.quietHours);
   const quietMs = quietMsOf(incident, quietHours);
 
@@ -32,19 +33,19 @@ export function IncidentFacts({ incident, session }: IncidentProps) {
       title="Details"
       action={{
         label: 'Open session',
-        onPress: () => navigation.popTo('Session', { id: session.id }),
+        onPress: () => navigation.push('Session', { id: sessionId }),
       }}
     >
       <Facts
         facts={{
           Date: formatDate(incident.startedAt),
           'Start – end': `${formatClockSeconds(incident.startedAt)} – ${formatClockSeconds(shownEndOf(incident))}`,
-          Logged: incident.origin === 'markedByHand' && 'Marked by hand',
+          Logged: ORIGINS[incident.origin],
           Pattern: describeBursts(incident) ?? (incident.origin === 'threshold' && 'Continuous'),
           'In quiet hours': quietMs > 0 ? formatDuration(quietMs) : 'No',
           Location: describeLocation(incident),
-          Threshold: formatThreshold(session),
-          'Calibration offset': formatOffset(session.calibrationOffsetDb),
+          Threshold: !!session && formatThreshold(session),
+          'Calibration offset': !!session && formatOffset(session.calibrationOffsetDb),
         }}
       />
     </Card>

@@ -1,66 +1,70 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { IncidentRow } from '../../components/incidents';
+import { DiaryRow } from '../../components/incidents';
 import { CardBand, CardSlice } from '../../components/ui';
 import type { IncidentFilter } from '../../database/incidentFilter';
-import { isMeasured } from '../../domain/diary/incidents';
-import { groupedBy } from '../../domain/lists/grouping';
-import { formatDay, formatDuration } from '../../domain/text/format';
-import { durationOf } from '../../domain/time/periods';
-import { dayOf, shownTotalMs } from '../../domain/time/timestamps';
-import { usePagedQuery, useQuery, useToday } from '../../hooks';
+import { idsOf } from '../../domain/diary/incidents';
+import { countOf, formatDay } from '../../domain/text/format';
+import { useQuery, useRuntime, useToday } from '../../hooks';
+import { createDiaryReader } from '../../services/diary/diaryReader';
 import { SPACE } from '../../theme';
+import type { Disturbance } from '../../types';
+import { useOpenRow } from './useOpenRow';
 
 interface Props {
-  /** Memoised by the caller. */
+  /** Memoised by the caller, as is `onToggle`. */
   filter: IncidentFilter;
   header?: ReactNode;
   empty?: ReactElement;
-  isSelected?(id: string): boolean;
-  onPress(id: string): void;
+  /** With these two, a tap ticks a row's incidents and does not open it. */
+  tickedIds?: string[] | null;
+  onToggle?(ids: string[]): void;
 }
 
-/** Incidents, newest first, in a card for each day. */
-export function IncidentList({ filter, header, empty, isSelected, onPress }: Props) {
+const SteadyRow = memo(DiaryRow);
+
+/** The diary, newest first, in a card for each day. */
+export function IncidentList({ filter, header, empty, tickedIds, onToggle }: Props) {
+  const { database } = useRuntime();
   const today = useToday();
-  const [incidents, loadMore] = usePagedQuery(
-    (database, limit) => database.incidents.newest(filter, limit).filter(isMeasured),
-    [filter],
-  );
-  const dayAt = (index: number) => incidents[index] && dayOf(incidents[index].startedAt);
-  const [from, to] = [dayAt(incidents.length - 1), dayAt(0)];
-  // Read whole, since the last day may be only partly loaded.
-  const byDay = useQuery(
-    database =>
-      groupedBy(from ? database.incidents.all({ ...filter, range: { from, to } }) : [], each =>
-        dayOf(each.startedAt),
-      ),
-    [filter, from, to],
-  );
+  const open = useOpenRow();
+  const toggle = useCallback((row: Disturbance) => onToggle?.(idsOf(row.incidents)), [onToggle]);
+  const ticked = useMemo(() => tickedIds && new Set(tickedIds), [tickedIds]);
+
+  const reader = useMemo(() => createDiaryReader(database, filter), [database, filter]);
+  const [scrolled, setScrolled] = useState({ reader, pageCount: 1 });
+  const pageCount = scrolled.reader === reader ? scrolled.pageCount : 1;
+  const { days, hasMore } = useQuery(() => reader.pages(pageCount), [reader, pageCount]);
+  const items = useMemo(() => days.flatMap(day => day.rows.map(row => ({ day, row }))), [days]);
 
   return (
     <FlatList
-      data={incidents}
-      onEndReached={loadMore}
+      data={items}
+      keyExtractor={({ row }) => row.id}
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      onEndReached={() => hasMore && setScrolled({ reader, pageCount: pageCount + 1 })}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={empty}
-      renderItem={({ item, index }) => {
-        const day = dayAt(index);
-        const total = day !== dayAt(index - 1) && byDay.get(day);
+      renderItem={({ item: { day, row } }) => {
+        const isFirst = row === day.rows[0];
         return (
-          <View style={total && styles.day}>
-            {total && (
+          <View style={isFirst && styles.day}>
+            {isFirst && (
               <CardBand
-                title={formatDay(day, today)}
-                summary={`${total.length} · ${formatDuration(shownTotalMs(total.map(durationOf)))}`}
+                title={formatDay(day.day, today)}
+                summary={countOf(day.disturbances.length, 'disturbance')}
               />
             )}
-            <CardSlice first={!!total} last={day !== dayAt(index + 1)}>
-              <IncidentRow
-                incident={item}
-                selected={isSelected?.(item.id)}
-                onPress={() => onPress(item.id)}
+            <CardSlice first={isFirst} last={row === day.rows[day.rows.length - 1]}>
+              <SteadyRow
+                row={row}
+                tickedCount={
+                  ticked ? row.incidents.filter(({ id }) => ticked.has(id)).length : undefined
+                }
+                onPress={ticked ? toggle : open}
               />
             </CardSlice>
           </View>

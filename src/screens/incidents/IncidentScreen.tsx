@@ -1,29 +1,31 @@
+import { describeDisturbance, describeTimes } from '../../components/incidents';
 import { Content } from '../../components/layout';
-import { Figures, IconButton } from '../../components/ui';
+import { Figures, IconButton, LinkTile } from '../../components/ui';
 import { isMeasured } from '../../domain/diary/incidents';
-import { formatDayAndClock, formatDuration, formatLevel } from '../../domain/text/format';
-import { lengthOf } from '../../domain/time/spans';
-import { useQuery } from '../../hooks';
+import { formatDayAndClock, formatDuration, formatPeak } from '../../domain/text/format';
+import { durationOf } from '../../domain/time/periods';
+import { AccountCard } from '../diary/AccountCard';
 import { DeletedPage } from '../pages/DeletedPage';
 import { StackPage } from '../pages/StackPage';
-import { RecordingCard } from '../playback/RecordingCard';
+import { ClipsCard } from '../playback/ClipsCard';
 import type { ScreenProps } from '../routes';
 import { AnnotationCard } from './AnnotationCard';
 import { IncidentFacts } from './IncidentFacts';
+import { SetAsideButton, SetAsideNotice } from './SetAside';
 import { useDeleteIncidents } from './useDeleteIncidents';
+import { useDisturbance } from './useDisturbance';
 
 export function IncidentScreen({ route, navigation }: ScreenProps<'Incident'>) {
   const { id } = route.params;
-  const incident = useQuery(database => database.incidents.find(id), [id]);
-  const session = useQuery(
-    database => incident?.sessionId && database.sessions.find(incident.sessionId),
-    [incident],
-  );
+  const { incident, disturbance } = useDisturbance(id);
   const [askToDelete, dialog] = useDeleteIncidents([id], navigation.goBack);
 
-  if (!incident || !isMeasured(incident) || !session) {
+  if (!incident || !isMeasured(incident) || !disturbance) {
     return <DeletedPage title="Incident" />;
   }
+  const { peakDb, avgDb, weighting, clipped } = incident;
+  const isPart = disturbance.incidents.length > 1;
+
   return (
     <StackPage
       kind="Incident"
@@ -32,17 +34,29 @@ export function IncidentScreen({ route, navigation }: ScreenProps<'Incident'>) {
         <IconButton label="Delete incident" icon="trash-can" color="over" onPress={askToDelete} />
       }
     >
-      <Content>
+      <Content key={id}>
+        <SetAsideNotice incidents={[incident]} />
         <Figures
           figures={[
-            { label: 'Peak', value: formatLevel(incident.peakDb, incident.weighting) },
-            { label: 'Average', value: formatLevel(incident.avgDb, incident.weighting) },
-            { label: 'Duration', value: formatDuration(lengthOf(incident)) },
+            { label: 'Peak', value: formatPeak(peakDb, weighting, clipped) },
+            { label: 'Average', value: formatPeak(avgDb, weighting, clipped) },
+            { label: 'Duration', value: formatDuration(durationOf(incident)) },
           ]}
         />
-        <RecordingCard incident={incident} session={session} />
-        <AnnotationCard key={id} incident={incident} />
-        <IncidentFacts incident={incident} session={session} />
+        <ClipsCard incidents={[incident]} />
+        <AnnotationCard incidents={[incident]} />
+        <AccountCard incidents={disturbance.incidents}>
+          {isPart && (
+            <LinkTile
+              icon="layer-group"
+              title="For the whole disturbance"
+              text={`${describeTimes(disturbance)} · ${describeDisturbance(disturbance)}`}
+              onPress={() => navigation.push('Disturbance', { incidentId: id })}
+            />
+          )}
+        </AccountCard>
+        <IncidentFacts incident={incident} />
+        <SetAsideButton incidents={[incident]} />
       </Content>
       {dialog}
     </StackPage>

@@ -6,39 +6,31 @@ import { TabPage } from '../pages/TabPage';
 import type { TabRoutes } from '../routes';
 import { SessionList } from '../sessions/SessionList';
 import { IncidentBrowser } from './IncidentBrowser';
+import { useListView } from './useListView';
 
 const LISTS = [
   { value: 'incidents', label: 'Incidents' },
   { value: 'sessions', label: 'Sessions' },
 ];
 
-export function IncidentsScreen({
-  route: { params },
-}: BottomTabScreenProps<TabRoutes, 'Incidents'>) {
+export function IncidentsScreen({ route }: BottomTabScreenProps<TabRoutes, 'Incidents'>) {
+  const opening = route.params?.opening;
   const [list, setList] = useState('incidents');
-  const [opening, setOpening] = useState(params?.opening);
+  const view = useListView(opening);
 
-  useEffect(() => {
-    setList('incidents');
-    setOpening(params?.opening);
-  }, [params?.opening]);
-
-  function choose(next: string) {
-    setList(next);
-    setOpening(undefined);
-  }
+  useEffect(() => setList('incidents'), [opening]);
 
   const header = (
     <>
       <Notices />
-      <Segmented label="List" options={LISTS} value={list} onChange={choose} />
+      <Segmented label="List" options={LISTS} value={list} onChange={setList} />
     </>
   );
 
   return (
     <TabPage title="Incidents">
       {list === 'incidents' ? (
-        <IncidentBrowser header={header} opening={opening} />
+        <IncidentBrowser header={header} view={view} />
       ) : (
         <SessionList header={header} />
       )}

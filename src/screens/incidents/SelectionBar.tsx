@@ -14,10 +14,11 @@ import {
   Text,
 } from '../../components/ui';
 import type { IncidentFilter } from '../../database/incidentFilter';
-import { countOf } from '../../domain/text/format';
+import { countOf, formatCount } from '../../domain/text/format';
 import { useRuntime } from '../../hooks';
 import type { NoiseType } from '../../types';
 import { useDeleteIncidents } from './useDeleteIncidents';
+import { useSetAside } from './useSetAside';
 
 interface Props {
   filter: IncidentFilter;
@@ -30,13 +31,15 @@ export function SelectionBar({ filter, ids, onChange }: Props) {
   const { database, incidents } = useRuntime();
   const [choosingType, setChoosingType] = useState(false);
   const [askToDelete, dialog] = useDeleteIncidents(ids, () => onChange(null));
+  const setAside = useSetAside(ids, filter.setAside === 'only', () => onChange(null));
+  const disabled = ids.length === 0;
   const counted = countOf(ids.length, 'incident');
 
   const setType = (type: NoiseType) =>
-    attempt('Could not set the type', () => {
+    attempt('Could not save the type', () => {
       incidents.setType(ids, type);
       onChange(null);
-      showToast('done', `${counted} set to ${NOISE_TYPES[type].label}`);
+      showToast('done', `${counted} named ${NOISE_TYPES[type].label}`);
     });
 
   return (
@@ -45,32 +48,19 @@ export function SelectionBar({ filter, ids, onChange }: Props) {
         <IconButton label="Stop selecting" icon="xmark" onPress={() => onChange(null)} />
         <Fill>
           <Text weight="medium" aria-live="polite">
-            {ids.length} selected
+            {disabled ? 'Tick some rows' : `${formatCount(ids.length)} selected`}
           </Text>
         </Fill>
-        <LinkButton
-          label="Select all"
-          onPress={() => onChange(database.incidents.starts(filter).map(({ id }) => id))}
-        />
+        <LinkButton label="Select all" onPress={() => onChange(database.incidents.ids(filter))} />
       </Row>
       <ButtonRow>
-        <Button
-          label="Delete"
-          icon="trash-can"
-          kind="outlined"
-          disabled={ids.length === 0}
-          onPress={askToDelete}
-        />
-        <Button
-          label="Set type"
-          icon="tag"
-          disabled={ids.length === 0}
-          onPress={() => setChoosingType(true)}
-        />
+        <Button label="Delete" kind="outlined" small disabled={disabled} onPress={askToDelete} />
+        <Button {...setAside} kind="outlined" small disabled={disabled} />
+        <Button label="Name" small disabled={disabled} onPress={() => setChoosingType(true)} />
       </ButtonRow>
       {choosingType && (
         <OptionSheet
-          title={`Type of ${counted}`}
+          title={`Name ${counted}`}
           options={NOISE_TYPE_OPTIONS}
           onChoose={setType}
           onClose={() => setChoosingType(false)}

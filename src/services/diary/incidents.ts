@@ -1,4 +1,6 @@
 import { changedAccount } from '../../domain/diary/account';
+import { newWrittenIncident } from '../../domain/diary/incidents';
+import { type WrittenEntry, writtenEntrySchema } from '../../domain/diary/writtenEntry';
 import { tidyText } from '../../domain/text/typedText';
 import { stamp } from '../../domain/time/timestamps';
 import type { AccountChange, Incident, NoiseType } from '../../types';
@@ -38,6 +40,30 @@ export function createIncidents({ device, database, stores }: Core) {
     setAside: (ids: string[]) => change(ids, { setAside: true, judgedBy: 'resident' }),
 
     bringBack: (ids: string[]) => change(ids, { setAside: false, judgedBy: 'resident' }),
+
+    /** Adds a written entry or, given its id, changes one. */
+    saveEntry(entry: WrittenEntry, id = database.newId()) {
+      const { error } = writtenEntrySchema(device.clock).safeParse(entry);
+      if (error) {
+        throw new Error(error.issues[0].message);
+      }
+      const { quietHours } = stores.settings.getState();
+      const blank = newWrittenIncident(entry.period, { id, now: stamp(device.clock), quietHours });
+      const written = {
+        ...entry.period,
+        ...changedAccount(entry.account, { witness: entry.account.witness }),
+        inQuietHours: blank.inQuietHours,
+        noiseType: entry.noiseType,
+        namedBy: 'resident' as const,
+        note: tidyText(entry.note),
+      };
+      if (database.incidents.find(id)) {
+        change([id], written);
+      } else {
+        database.incidents.insert({ ...blank, ...written });
+      }
+      return id;
+    },
 
     /** The session's audio stays. */
     remove(ids: string[]) {

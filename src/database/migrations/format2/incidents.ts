@@ -45,7 +45,7 @@ export const INCIDENT_STEPS = [
    FROM incidents ORDER BY rowid`,
   'DROP TABLE incidents',
   'ALTER TABLE newIncidents RENAME TO incidents',
-  'CREATE INDEX incidentsByDay ON incidents (day, epochMs)',
+  'CREATE INDEX incidentsByDay ON incidents (day, epochMs, setAside)',
   'CREATE INDEX incidentsBySession ON incidents (sessionId, day, epochMs)',
   // Format 1 did not note overloads. A read above a full-scale sine, at −3 dBFS, can only be one.
   `UPDATE incidents SET clipped = peakDb >

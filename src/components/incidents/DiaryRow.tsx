@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import { UNITS } from '../../domain/metering/level';
+import { countOf, formatCount, formatDb, formatPeak } from '../../domain/text/format';
+import type { Disturbance, MeasuredIncident } from '../../types';
+import { Caption, Fill, Icon, Row, Tag, Text, Tick, Tile } from '../ui';
+import { describeAccount } from './accountWording';
+import { describeDisturbance, describeTimes, ORIGINS } from './wording';
+
+interface Props {
+  /** A whole disturbance, or one of a single incident. */
+  row: Disturbance;
+  /** How many of its incidents are ticked. Set only while the list is selecting. */
+  tickedCount?: number;
+  onPress(row: Disturbance): void;
+}
+
+const Peak = ({ peakDb, weighting, clipped }: MeasuredIncident) => (
+  <View style={styles.peak}>
+    {clipped && <Caption>at least</Caption>}
+    <Text size="lead" weight="semibold">
+      {formatDb(peakDb)} <Caption>{UNITS[weighting]}</Caption>
+    </Text>
+  </View>
+);
+
+export function DiaryRow({ row, tickedCount, onPress }: Props) {
+  const { incidents, loudest, inQuietHours } = row;
+  const isFolded = incidents.length > 1;
+  const isSelecting = tickedCount !== undefined;
+  const checked = !!tickedCount && (tickedCount === incidents.length || 'mixed');
+  const isLocated = incidents.some(({ lat }) => lat !== null);
+  const counted = countOf(incidents.length, 'incident');
+  const details = [
+    isFolded ? counted : ORIGINS[incidents[0].origin],
+    checked === 'mixed' && `${formatCount(tickedCount!)} ticked`,
+    ...describeAccount(incidents),
+  ].filter(Boolean);
+  const kind = isFolded ? 'Disturbance' : loudest ? 'Incident' : 'Written entry';
+  const [times, description] = [describeTimes(row), describeDisturbance(row)];
+  const spoken = [
+    `${kind} at ${times}`,
+    loudest && `peak ${formatPeak(loudest.peakDb, loudest.weighting, loudest.clipped)}`,
+    description,
+    inQuietHours && 'in quiet hours',
+    ...details,
+    loudest && (isLocated ? 'with location' : 'no location'),
+  ];
+
+  return (
+    <Tile
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelecting ? checked : undefined}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      stripe={isSelecting ? undefined : loudest && !loudest.setAside ? 'over' : 'controlOutline'}
+      onPress={() => onPress(row)}
+    >
+      {isSelecting && <Tick checked={checked} />}
+      <Fill>
+        <Row wrap>
+          <Text size="lead" weight="semibold">
+            {times}
+          </Text>
+          {inQuietHours && <Tag label="Quiet hours" icon="moon" color="quietHours" />}
+        </Row>
+        <Row>
+          <Caption color="text">{description}</Caption>
+          {isLocated && <Icon name="location-dot" size={11} color="muted" />}
+          {incidents.some(({ note }) => note) && (
+            <Icon name="note-sticky" size={11} color="muted" />
+          )}
+        </Row>
+        {details.length > 0 && <Caption numberOfLines={2}>{details.join(' · ')}</Caption>}
+      </Fill>
+      {loudest ? <Peak {...loudest} /> : <Icon name="pen" color="muted" />}
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({ peak: { alignItems: 'flex-end' } });

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { describeLength } from '../../components/incidents';
+import { Caption, Card, ChipChoice, Field, Row } from '../../components/ui';
+import { type EntryTimes, justNow, periodAt, timesOf } from '../../domain/diary/writtenEntry';
+import { durationOf } from '../../domain/time/periods';
+import { dayOf, MINUTE_MS } from '../../domain/time/timestamps';
+import { useRuntime, useToday } from '../../hooks';
+import type { Period } from '../../types';
+import { WheelField } from '../forms/WheelField';
+
+const LENGTHS = [1, 5, 15, 30, 60].map(minutes => ({
+  value: minutes,
+  label: describeLength(minutes * MINUTE_MS),
+}));
+
+interface Props {
+  period: Required<Period>;
+  error?: string;
+  /** An entry that is already in the diary is not moved to the present by one tap. */
+  offersJustNow: boolean;
+  onChange(period: Required<Period>): void;
+}
+
+export function WhenCard({ period, error, offersJustNow, onChange }: Props) {
+  const { clock } = useRuntime().device;
+  const today = useToday();
+  const [justNowMinutes, setJustNowMinutes] = useState<number | null>(null);
+  const times = timesOf(period);
+  const nextDay = dayOf(period.endedAt) === times.day ? '' : ', ending on the next day';
+
+  function chooseJustNow(minutes: number) {
+    setJustNowMinutes(minutes);
+    onChange(justNow(clock, minutes));
+  }
+
+  const wheelFor = (part: keyof EntryTimes) => ({
+    value: times[part],
+    onChange(value: string) {
+      if (value !== times[part]) {
+        setJustNowMinutes(null);
+        onChange(periodAt(clock, { ...times, [part]: value }));
+      }
+    },
+  });
+
+  return (
+    <Card title="When was it?">
+      {offersJustNow && (
+        <Field label="Just now, for about">
+          <ChipChoice
+            label="Just now, for about"
+            options={LENGTHS}
+            chosen={[justNowMinutes]}
+            onPress={chooseJustNow}
+          />
+        </Field>
+      )}
+      <Row>
+        <WheelField
+          mode="date"
+          label="Began on"
+          title="Date"
+          maximum={today}
+          {...wheelFor('day')}
+        />
+      </Row>
+      <Row>
+        <WheelField mode="time" label="From" title="Start" {...wheelFor('start')} />
+        <WheelField mode="time" label="To" title="End" {...wheelFor('end')} />
+      </Row>
+      {error ? (
+        <Caption role="alert" color="over">
+          {error}
+        </Caption>
+      ) : (
+        durationOf(period) > 0 && (
+          <Caption>{`That is ${describeLength(durationOf(period))}${nextDay}.`}</Caption>
+        )
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { describeLength } from '../../components/incidents';
+import { Caption, Figures } from '../../components/ui';
+import { figuresOf } from '../../domain/diary/figures';
+import { patternOf } from '../../domain/diary/pattern';
+import { countOf, formatPeak } from '../../domain/text/format';
+import { dayOf } from '../../domain/time/timestamps';
+import { useQuery, useStore } from '../../hooks';
+import type { Disturbance, MeasuredIncident } from '../../types';
+
+interface Props {
+  disturbance: Disturbance;
+  loudest: MeasuredIncident;
+}
+
+export function DisturbanceFigures({ disturbance, loudest }: Props) {
+  const { sessionId, peakDb, weighting, clipped } = loudest;
+  const quietHours = useStore('settings', settings => settings.quietHours);
+  const session = useQuery(database => database.sessions.find(sessionId), [sessionId]);
+  const { backgroundDb, totalMs, quietMs } = figuresOf({
+    range: { from: dayOf(disturbance.startedAt), to: dayOf(disturbance.endedAt) },
+    disturbances: [disturbance],
+    sessions: session ? [session] : [],
+    quietHours,
+  });
+  const pattern = patternOf(disturbance);
+  const facts = [
+    'minutes' in pattern &&
+      `Heard in ${pattern.heardMinutes} of ${countOf(pattern.minutes, 'minute')}`,
+    quietMs > 0 && `${quietMs === totalMs ? 'All' : describeLength(quietMs)} in quiet hours`,
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Figures
+        figures={[
+          { label: 'Loudest', value: formatPeak(peakDb, weighting, clipped) },
+          backgroundDb === null
+            ? { label: 'First to last', value: describeLength(totalMs).replace(/\s/g, ' ') }
+            : { label: 'Over the room', value: `+${Math.floor(peakDb - backgroundDb)} dB` },
+          { label: 'Heard', value: countOf(disturbance.incidents.length, 'time') },
+        ]}
+      />
+      {facts.length > 0 && <Caption centered>{facts.join(' · ')}</Caption>}
+    </>
+  );
+}

@@ -1,6 +1,0 @@
-import type { MeasuredIncident, Session } from '../../types';
-
-export interface IncidentProps {
-  incident: MeasuredIncident;
-  session: Session;
-}
