@@ -1,7 +1,7 @@
 import { dayOf, epochMsOf } from '../domain/time/timestamps';
 import type { Account, DateRange, Day, Incident, Sql, SqlValue, Timestamp } from '../types';
 import { type IncidentFilter, WEIGHTING, whereOf } from './incidentFilter';
-import { IN_LIST, insertRow, type Stored } from './statements';
+import { IN_LIST, insertRow, type Stored, valuesOf } from './statements';
 
 type Changes = Partial<Omit<Incident, 'id' | 'weighting'>>;
 
@@ -50,12 +50,12 @@ export function createIncidentRepository(sql: Sql) {
     if (place) {
       noteWrite(place.day);
     }
-    const columns = Object.entries({ ...changes, ...place });
+    const columns = { ...changes, ...place };
     assign(
-      columns.map(([name]) => `${name} = ?`).join(', '),
-      columns.map(([, value]) =>
-        Array.isArray(value) ? JSON.stringify(value) : typeof value === 'boolean' ? +value : value,
-      ),
+      Object.keys(columns)
+        .map(name => `${name} = ?`)
+        .join(', '),
+      valuesOf(columns),
       `id ${IN_LIST}`,
       [JSON.stringify(ids)],
     );
@@ -87,12 +87,14 @@ export function createIncidentRepository(sql: Sql) {
     ids: (filter: IncidentFilter): string[] =>
       JSON.parse(select<{ ids: string }>('json_group_array(id) AS ids', filter)[0].ids),
 
-    /** How many there are of each type and weighting. */
-    tally: (filter: IncidentFilter) =>
-      select<Pick<Incident, 'noiseType' | 'weighting'> & { count: number }>(
-        `noiseType, ${WEIGHTING} AS weighting, count(*) AS count`,
-        filter,
-        'GROUP BY noiseType, weighting ORDER BY count DESC',
+    /** How many there are of each type, or of each weighting. The commonest come first. */
+    countsBy: <Field extends 'noiseType' | 'weighting'>(field: Field, filter: IncidentFilter) =>
+      new Map(
+        select<{ value: Incident[Field]; count: number }>(
+          `${field === 'weighting' ? WEIGHTING : field} AS value, count(*) AS count`,
+          filter,
+          'GROUP BY 1 ORDER BY count DESC',
+        ).map(({ value, count }) => [value, count]),
       ),
 
     /** The days on which any began, newest first. A day's `version` changes when its incidents do. */

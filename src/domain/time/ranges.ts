@@ -12,3 +12,9 @@ export function rangeOf(choice: RangeChoice, today: Day): DateRange | undefined 
   }
   return typeof choice === 'number' ? lastDays(today, choice) : choice;
 }
+
+/** The shortest range that holds both. */
+export const spanning = (one: DateRange, other = one): DateRange => ({
+  from: one.from < other.from ? one.from : other.from,
+  to: one.to > other.to ? one.to : other.to,
+});

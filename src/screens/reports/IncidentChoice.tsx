@@ -1,50 +1,41 @@
 import { useState } from 'react';
 import {
-  Button,
-  ButtonRow,
+  Caption,
   Field,
+  Fill,
+  LinkButton,
   LinkTile,
   NoticeCard,
+  Row,
   Segmented,
-  Sheet,
 } from '../../components/ui';
-import { toggled } from '../../domain/diary/selection';
-import { countOf } from '../../domain/text/format';
-import { IncidentList } from '../incidents/IncidentList';
+import { countOf, formatCount } from '../../domain/text/format';
 import { WEIGHTING_OPTIONS } from '../settings/texts';
+import { ChoiceSheet } from './ChoiceSheet';
 import type { SelectionState } from './useSelection';
 
-export function IncidentChoice({
-  selection,
-  availableIds,
-  chosenCount,
-  hasBothUnits,
-  setWeighting,
-  setPickedIds,
-}: SelectionState) {
+export function IncidentChoice(state: SelectionState) {
+  const { selection, availableCount, chosenCount } = state;
   const [choosing, setChoosing] = useState(false);
-  const { weighting } = selection;
-  const pickedIds = selection.pickedIds ?? availableIds;
-  const isAll = chosenCount === availableIds.length;
-  const summary = `${chosenCount} of ${countOf(availableIds.length, 'incident')}`;
+  const summary = `${formatCount(chosenCount)} of ${countOf(availableCount, 'incident')}`;
 
-  if (availableIds.length === 0) {
+  if (availableCount === 0) {
     return (
       <NoticeCard
         title="No incidents in this range"
-        body="Choose other dates, or monitor a night first."
+        body="Choose other dates, monitor a night, or add to your diary."
       />
     );
   }
   return (
     <>
-      {hasBothUnits && (
+      {state.hasBothUnits && (
         <Field label="Unit" hint="These dates hold both units, and a document holds one.">
           <Segmented
             label="Unit"
             options={WEIGHTING_OPTIONS}
-            value={weighting}
-            onChange={setWeighting}
+            value={selection.weighting}
+            onChange={state.setWeighting}
           />
         </Field>
       )}
@@ -54,28 +45,15 @@ export function IncidentChoice({
         text={chosenCount > 0 ? 'Choose which to include' : 'Choose at least one'}
         onPress={() => setChoosing(true)}
       />
-      {choosing && (
-        <Sheet
-          title={summary}
-          onClose={() => setChoosing(false)}
-          footer={
-            <ButtonRow>
-              <Button
-                label={isAll ? 'Select none' : 'Select all'}
-                kind="outlined"
-                onPress={() => setPickedIds(toggled(pickedIds, availableIds))}
-              />
-              <Button label="Done" onPress={() => setChoosing(false)} />
-            </ButtonRow>
-          }
-        >
-          <IncidentList
-            filter={selection}
-            isSelected={id => pickedIds.includes(id)}
-            onPress={id => setPickedIds(toggled(pickedIds, [id]))}
-          />
-        </Sheet>
+      {selection.pickedIds && (
+        <Row>
+          <Fill>
+            <Caption>You picked these, so new incidents stay out.</Caption>
+          </Fill>
+          <LinkButton label="Include all" onPress={state.includeAll} />
+        </Row>
       )}
+      {choosing && <ChoiceSheet {...state} title={summary} onClose={() => setChoosing(false)} />}
     </>
   );
 }

@@ -1,29 +1,28 @@
 import { Button, ButtonRow, Caption, Card, Progress } from '../../components/ui';
 import { COUNTRIES } from '../../domain/profile/countries';
-import { letterProfileSchema } from '../../domain/profile/formRules';
 import { useProfile, useRuntime, useStore } from '../../hooks';
 import type { Selection } from '../../types';
+import { useOpenLetter } from '../letter/useOpenLetter';
 import { useAppNavigation } from '../routes';
+import { ExportCsvButton } from './ExportCsvButton';
+import { LooseEnd } from './LooseEnd';
 import { useMakeAndShare } from './useMakeAndShare';
 
 export function MakeCard({ selection, isEmpty }: { selection: Selection; isEmpty: boolean }) {
   const { evidence, exporting } = useRuntime();
   const navigation = useAppNavigation();
   const makeAndShare = useMakeAndShare();
+  const openLetter = useOpenLetter();
   const profile = useProfile();
   const job = useStore('job', state => state);
   const disabled = isEmpty || job.kind !== null;
-
-  const openLetter = () =>
-    letterProfileSchema.safeParse(profile).success
-      ? navigation.navigate('Letter', { selection })
-      : navigation.navigate('Profile', { thenLetter: selection });
 
   return (
     <Card
       title="Paperwork"
       action={{ label: 'Edit profile', onPress: () => navigation.navigate('Profile') }}
     >
+      <LooseEnd selection={selection} />
       <Button
         label="Make PDF"
         icon="file-pdf"
@@ -36,22 +35,22 @@ export function MakeCard({ selection, isEmpty }: { selection: Selection; isEmpty
           icon="envelope"
           kind="outlined"
           disabled={disabled}
-          onPress={openLetter}
+          onPress={() => openLetter(selection)}
         />
-        <Button
-          label="Export CSV"
-          icon="table"
-          kind="outlined"
+        <ExportCsvButton
           disabled={disabled}
-          onPress={() => makeAndShare(() => exporting.makeCsv(evidence.gather(selection)))}
+          onExport={style =>
+            makeAndShare(() => exporting.makeCsv(evidence.gather(selection), style))
+          }
         />
       </ButtonRow>
       {job.kind ? (
         <Progress label="Making the file" fraction={job.progress} />
       ) : (
         <Caption>
-          Send the PDF report with your letter. Language and paper size follow your profile:{' '}
-          {COUNTRIES[profile.country].name}.
+          {isEmpty
+            ? 'A document needs at least one incident or written entry.'
+            : `Language and paper size follow your profile: ${COUNTRIES[profile.country].name}.`}
         </Caption>
       )}
     </Card>

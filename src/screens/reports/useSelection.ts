@@ -1,43 +1,59 @@
-import { useMemo, useState } from 'react';
-import { type RangeChoice, rangeOf, RECENT_DAYS } from '../../domain/time/ranges';
+import { useCallback, useMemo, useState } from 'react';
+import { toggled } from '../../domain/diary/selection';
+import { type RangeChoice, rangeOf, RECENT_DAYS, spanning } from '../../domain/time/ranges';
 import { lastDays } from '../../domain/time/timestamps';
-import { useQuery, useStore, useToday } from '../../hooks';
-import type { Selection, Weighting } from '../../types';
+import { useQuery, useRuntime, useStore, useToday } from '../../hooks';
+import type { DateRange, Selection, Weighting } from '../../types';
 
-/** The dates, unit and incidents that the next document is made from. */
+/** The dates, unit and incidents that the next document is made from. SQLite does the counting. */
 export function useSelection() {
+  const { incidents } = useRuntime().database;
   const today = useToday();
   const usualWeighting = useStore('settings', settings => settings.weighting);
   const [dates, setDates] = useState<RangeChoice>(RECENT_DAYS[0]);
+  const [shownBefore, setShownBefore] = useState<DateRange>();
   const [wantedWeighting, setWeighting] = useState<Weighting>();
   const [pickedIds, setPickedIds] = useState<string[] | null>(null);
 
-  const range = useQuery(
-    database => rangeOf(dates, today) ?? database.incidents.extent() ?? lastDays(today, 1),
-    [dates, today],
+  const { from, to } = useQuery(
+    () => rangeOf(dates, today) ?? incidents.extent() ?? lastDays(today, 1),
+    [incidents, dates, today],
   );
-  const inRange = useQuery(database => database.incidents.all({ range }), [range]);
-  const weightings = [...new Set(inRange.flatMap(incident => incident.weighting ?? []))];
+  const range = useMemo(() => ({ from, to }), [from, to]);
+  const units = useQuery(() => incidents.countsBy('weighting', { range }), [incidents, range]);
+  const weightings = [...units.keys()].filter(unit => unit !== null);
   const weighting = weightings.length === 1 ? weightings[0] : (wantedWeighting ?? usualWeighting);
-
   const selection: Selection = useMemo(
     () => ({ range, weighting, pickedIds }),
     [range, weighting, pickedIds],
   );
-  const availableIds = useQuery(
-    database => database.incidents.ids({ range, weighting }),
-    [range, weighting],
+  const [availableCount, chosenCount] = useQuery(
+    () => [incidents.count({ ...selection, pickedIds: null }), incidents.count(selection)],
+    [incidents, selection],
+  );
+
+  // Picking starts from all that has been shown as included, so narrower dates untick nothing else.
+  const toggle = useCallback(
+    (ids: string[]) =>
+      setPickedIds(picked =>
+        toggled(picked ?? incidents.ids({ range: spanning(range, shownBefore) }), ids),
+      ),
+    [incidents, range, shownBefore],
   );
 
   return {
     selection,
     dates,
-    availableIds,
-    chosenCount: useQuery(database => database.incidents.count(selection), [selection]),
+    availableCount,
+    chosenCount,
     hasBothUnits: weightings.length > 1,
-    setDates,
+    setDates(next: RangeChoice) {
+      setShownBefore(spanning(range, shownBefore));
+      setDates(next);
+    },
     setWeighting,
-    setPickedIds,
+    toggle,
+    includeAll: () => setPickedIds(null),
   };
 }
 

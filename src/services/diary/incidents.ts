@@ -70,7 +70,10 @@ export function createIncidents({ device, database, stores }: Core) {
       if (isOneBeingLogged(ids)) {
         throw new Error('The latest incident is still being logged. Try again when it has ended.');
       }
-      database.incidents.remove(ids);
+      database.transaction(() => {
+        database.reviews.noteDeletion(ids);
+        database.incidents.remove(ids);
+      });
     },
   };
 }

@@ -1,0 +1,49 @@
+import { Caption, Fill, Icon, LinkButton, Row } from '../../components/ui';
+import { countOf } from '../../domain/text/format';
+import { useQuery } from '../../hooks';
+import type { Selection } from '../../types';
+import { useAppNavigation } from '../routes';
+
+const counted = (count: number, noun: string) =>
+  `${countOf(count, noun)} ${count === 1 ? 'is' : 'are'}`;
+
+/** One line on what would make the next document fuller. A review comes first, since it names too. */
+export function LooseEnd({ selection }: { selection: Selection }) {
+  const navigation = useAppNavigation();
+  const { range } = selection;
+  const waiting = useQuery(database => database.reviews.waiting(range), [range]);
+  const unnamedCount = useQuery(
+    database => database.incidents.count({ ...selection, noiseType: null }),
+    [selection],
+  );
+
+  if (waiting.length === 0 && unnamedCount === 0) {
+    return null;
+  }
+  const { text, ...link } =
+    waiting.length > 0
+      ? {
+          text: `${counted(waiting.length, 'session')} not reviewed yet, so some noise may be missing.`,
+          label: 'Review',
+          onPress: () => navigation.navigate('Review', { sessionId: waiting[0] }),
+        }
+      : {
+          text: `${counted(unnamedCount, 'incident')} not named yet.`,
+          label: 'Name',
+          onPress: () =>
+            navigation.navigate('Tabs', {
+              screen: 'Incidents',
+              params: { opening: { unnamedIn: range } },
+            }),
+        };
+
+  return (
+    <Row>
+      <Icon name="circle-info" size={14} color="near" />
+      <Fill>
+        <Caption color="text">{text}</Caption>
+      </Fill>
+      <LinkButton {...link} />
+    </Row>
+  );
+}
