@@ -30,7 +30,9 @@ export function Stepper({ label, help, limits, value, format, onPreview, onChang
 
   function settle(next: number) {
     preview(null);
-    onChange(next);
+    if (next !== value) {
+      onChange(next);
+    }
   }
 
   return (
