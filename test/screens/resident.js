@@ -73,10 +73,17 @@ export async function press(element) {
 export const tapAtOnce = name => fire(button(name), 'press');
 export const tap = name => press(screen.getAllByRole('button', { name }).at(-1));
 export const choose = name => press(screen.getByRole('radio', { name }));
+export const tick = name => press(screen.getByRole('checkbox', { name }));
 export const openTab = name => press(screen.getByRole('tab', { name }));
 export const type = (label, text) => fire(screen.getByLabelText(label), 'changeText', text);
 export const flip = (name, isOn) => fire(screen.getByRole('switch', { name }), 'valueChange', isOn);
 export const slide = (label, steps) => fire(screen.getByLabelText(label), 'slidingComplete', steps);
+
+export async function onboard() {
+  for (const name of ['Get started', 'I understand and accept', 'Continue']) {
+    await tap(name);
+  }
+}
 
 export async function turnWheel(name, date) {
   await tap(name);

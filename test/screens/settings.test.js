@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/defaults';
-import { choose, flip, ONE_INCIDENT, openApp, openTab, tap, turnWheel } from './resident';
+import { choose, flip, ONE_INCIDENT, openApp, openTab, tap, tick, turnWheel } from './resident';
 
 const settingsOf = app => app.database.settings.load(DEFAULT_SETTINGS);
 
@@ -27,18 +27,62 @@ test('each setting is saved at once, and a failed save is shown', async () => {
   expect(screen.getByText('56 dB(A)')).toBeVisible();
 });
 
-test('quiet hours are set for all days or one, and mark stored incidents anew', async () => {
+test('quiet hours take several rules, and mark stored incidents anew', async () => {
   const { app } = await openApp({ now: '2027-01-07T21:30+01:00', recorded: ONE_INCIDENT });
   const isMarked = () => app.database.incidents.all({})[0].inQuietHours;
   await openTab('Settings');
   await tap(/^Quiet hours/);
   await turnWheel(/^Quiet from/, '2027-01-07T21:15');
   expect(isMarked()).toBe(true);
-  await flip('Same for every day', false);
-  await flip('Thursday', false);
+  await tick('Thu');
   expect(isMarked()).toBe(false);
-  await flip('Same for every day', true);
-  await tap('Replace');
+  await tap('Add hours');
+  await choose('All day');
+  await tick('Thu');
+  expect(isMarked()).toBe(true);
   await tap('Back');
-  expect(screen.getByText('21:15–06:00 every day')).toBeVisible();
+  expect(screen.getByText('21:15–06:00 Mon–Wed, Fri–Sun nights · All day Thu')).toBeVisible();
+});
+
+test('Sydney’s building hours are offered as guidance, and take two taps', async () => {
+  const { app } = await openApp({
+    now: '2027-01-09T13:30+01:00',
+    profile: { country: 'AU', region: 'NSW' },
+    recorded: ONE_INCIDENT,
+  });
+  await openTab('Settings');
+  await tap(/^Quiet hours/);
+  expect(screen.getByText('Guidance')).toBeVisible();
+  expect(screen.getByText('07:00–18:00 Mon–Fri · 08:00–13:00 Sat')).toBeVisible();
+  await tap('Make all other hours quiet');
+  await tap('Replace');
+  expect(app.database.incidents.all({})).toMatchObject([{ inQuietHours: true }]);
+});
+
+describe('the threshold’s slider', () => {
+  const send = (...event) =>
+    act(async () => fireEvent(screen.getByLabelText('Threshold'), ...event));
+  const touchAt = (pageX, pageY) => ({ nativeEvent: { touches: [{ pageX, pageY }] } });
+
+  test('saves a screen reader’s change, which has no end', async () => {
+    const { app } = await openApp();
+    await openTab('Settings');
+    await send('valueChange', 15);
+    expect(settingsOf(app).thresholdDb).toBe(45);
+  });
+
+  test.each([
+    ['a scroll', touchAt(202, 260), 55],
+    ['a slide', touchAt(240, 302), 88],
+  ])('after %s', async (_, moved, thresholdDb) => {
+    const { app } = await openApp();
+    await openTab('Settings');
+    await send('touchStart', touchAt(200, 300));
+    await send('slidingStart', 25);
+    await send('touchMove', moved);
+    await send('valueChange', 58);
+    await send('slidingComplete', 58);
+    expect(settingsOf(app).thresholdDb).toBe(thresholdDb);
+    expect(screen.getByText(`${thresholdDb} dB`)).toBeVisible();
+  });
 });

@@ -1,7 +1,7 @@
-import type { Day, Evidence, Period, Span, Timestamp } from '../../types';
+import type { Day, Evidence, Period, Timestamp } from '../../types';
 import { groupedBy } from '../lists/grouping';
-import { clockPartsOf, epochSpanOf, timeWithin } from '../time/periods';
-import { mergeSpans, totalLength } from '../time/spans';
+import { clockPartsOf, timeWithin } from '../time/periods';
+import { mergeSpans, shiftSpans, totalLength } from '../time/spans';
 import { DAY_MS, dayOf, epochMsOf, shiftTime, wallMsOf } from '../time/timestamps';
 import { buildingHoursOf, windowsOutside } from './buildingHours';
 import { quietSpansOf } from './quietHours';
@@ -38,13 +38,8 @@ export function buildingDaysOf({
 }: Pick<Evidence, 'incidents' | 'range' | 'profile' | 'quietHours'>): BuildingDay[] {
   const hours = buildingHoursOf(profile);
   const outside = hours ? windowsOutside(hours) : quietHours;
-  const outsideSpansOf = (piece: Period): Span[] => {
-    const origin = epochSpanOf(piece).startMs;
-    return quietSpansOf(piece, outside).map(({ startMs, endMs }) => ({
-      startMs: origin + startMs,
-      endMs: origin + endMs,
-    }));
-  };
+  const outsideSpansOf = (piece: Period) =>
+    shiftSpans(quietSpansOf(piece, outside), epochMsOf(piece.startedAt));
   const pieces = incidents
     .filter(({ noiseType }) => noiseType === 'construction')
     .flatMap(cutAtMidnights);

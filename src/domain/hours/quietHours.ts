@@ -1,6 +1,6 @@
 import type { Period, QuietWindow, Span, Timestamp } from '../../types';
 import { clockPartsOf } from '../time/periods';
-import { mergeSpans, totalLength } from '../time/spans';
+import { mergeSpans, shiftSpans, totalLength } from '../time/spans';
 import { DAY_MS, epochMsOf, HOUR_MS, MINUTE_MS, wallMsOf } from '../time/timestamps';
 
 export type Hours = Pick<QuietWindow, 'start' | 'end'>;
@@ -24,7 +24,7 @@ const msIntoDay = (time: string) =>
   Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;
 
 /** Counted from the midnight before their start. */
-export function spanFromMidnight({ start, end }: Hours): Span {
+function spanFromMidnight({ start, end }: Hours): Span {
   return { startMs: msIntoDay(start), endMs: msIntoDay(end) + (end > start ? 0 : DAY_MS) };
 }
 
@@ -45,6 +45,13 @@ function quietWallSpans(windows: QuietWindow[], fromMs: number, toMs: number): S
   return mergeSpans(spans);
 }
 
+/** Counted from that day's midnight. */
+export function quietSpansOnWeekday(weekday: number, windows: QuietWindow[]): Span[] {
+  // The epoch's first Sunday was its fourth day.
+  const midnight = (3 + weekday) * DAY_MS;
+  return shiftSpans(quietWallSpans(windows, midnight, midnight + DAY_MS), -midnight);
+}
+
 export function isInQuietHours(at: Timestamp, windows: QuietWindow[]) {
   const wallMs = wallMsOf(at);
   return quietWallSpans(windows, wallMs, wallMs + 1).length > 0;
@@ -55,10 +62,7 @@ export const quietSpansOf = (period: Period, windows: QuietWindow[]): Span[] =>
   mergeSpans(
     clockPartsOf(period).flatMap(({ startMs, endMs, offsetMs }) => {
       const origin = epochMsOf(period.startedAt) + offsetMs;
-      return quietWallSpans(windows, origin + startMs, origin + endMs).map(span => ({
-        startMs: span.startMs - origin,
-        endMs: span.endMs - origin,
-      }));
+      return shiftSpans(quietWallSpans(windows, origin + startMs, origin + endMs), -origin);
     }),
   );
 

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import type { DateRange, Day, QuietWindow, SessionRules, Timestamp, Weighting } from '../../types';
-import { type Hours, uniformHours } from '../hours/quietHours';
+import { type Hours } from '../hours/quietHours';
+import { type QuietRule, quietRulesOf, weekdayRunsOf } from '../hours/quietRules';
 import { UNITS } from '../metering/level';
 import { secondsOf, twoDigits, wallDateOf } from '../time/timestamps';
 
@@ -69,13 +70,23 @@ export const formatThreshold = ({
 
 export const formatHours = ({ start, end }: Hours) => `${start}–${end}`;
 
-export function formatQuietHours(windows: QuietWindow[]) {
-  const hours = uniformHours(windows);
-  if (hours) {
-    return `${formatHours(hours)} every day`;
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+export const formatWeekday = (weekday: number) => WEEKDAY_NAMES[weekday];
+
+export function formatQuietRule(rule: QuietRule) {
+  const { kind, weekdays } = rule;
+  const hours = kind === 'allDay' ? 'All day' : formatHours(rule);
+  if (weekdays.length === WEEKDAY_NAMES.length) {
+    return `${hours} every ${kind === 'nights' ? 'night' : 'day'}`;
   }
-  return windows.length > 0 ? 'Set day by day' : 'None';
+  const days = weekdayRunsOf(weekdays, formatWeekday).join(', ');
+  const nights = kind === 'nights' ? ` night${weekdays.length > 1 ? 's' : ''}` : '';
+  return days ? `${hours} ${days}${nights}` : 'No days chosen';
 }
+
+export const formatQuietHours = (windows: QuietWindow[]) =>
+  quietRulesOf(windows).map(formatQuietRule).join(' · ') || 'None';
 
 export const formatOffset = (db: number) =>
   `${db < 0 ? '−' : ''}${db > 0 ? '+' : ''}${formatDb(Math.abs(db))} dB`;

@@ -4,6 +4,9 @@ export const lengthOf = (span: Span) => span.endMs - span.startMs;
 
 export const totalLength = (spans: Span[]) => spans.reduce((sum, span) => sum + lengthOf(span), 0);
 
+export const shiftSpans = (spans: Span[], ms: number): Span[] =>
+  spans.map(({ startMs, endMs }) => ({ startMs: startMs + ms, endMs: endMs + ms }));
+
 /** The same time in order, with empty spans dropped and those that touch joined. */
 export function mergeSpans(spans: Span[]): Span[] {
   const merged: Span[] = [];

@@ -1,118 +1,82 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { Content } from '../../components/layout';
-import { Card, Divider, Point, Row, SwitchRow } from '../../components/ui';
-import { everyDay, type Hours, uniformHours, WEEKDAYS } from '../../domain/hours/quietHours';
-import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
-import { formatHours } from '../../domain/text/format';
+import { Button, Caption, Card, LinkTile } from '../../components/ui';
+import { type QuietRule, quietRulesOf, windowsOf } from '../../domain/hours/quietRules';
+import { formatQuietRule } from '../../domain/text/format';
 import { useSettings } from '../../hooks';
-import { useConfirm } from '../forms/useConfirm';
 import { useSaveSettings } from '../forms/useSave';
-import { WheelField } from '../forms/WheelField';
 import { StackPage } from '../pages/StackPage';
+import { BuildingHoursCard } from './BuildingHoursCard';
+import { RuleFields, USUAL_HOURS } from './RuleFields';
+import { WeekPicture } from './WeekPicture';
 
-const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
-
-const HoursFields = ({
-  name,
-  hours: { start, end },
-  onChange,
-}: {
-  name: string;
-  hours: Hours;
-  onChange(hours: Hours): void;
-}) => (
-  <Row>
-    <WheelField
-      mode="time"
-      label="From"
-      title={`${name} from`}
-      value={start}
-      onChange={time => onChange({ start: time, end })}
-    />
-    <WheelField
-      mode="time"
-      label={end > start ? 'Until' : 'Until, next day'}
-      title={`${name} until`}
-      value={end}
-      onChange={time => onChange({ start, end: time })}
-    />
-  </Row>
-);
+const NEW_RULE: QuietRule = { kind: 'nights', weekdays: [], ...USUAL_HOURS.nights };
 
 export function QuietHoursScreen() {
   const { quietHours } = useSettings();
   const saveSettings = useSaveSettings();
-  const [ask, dialog] = useConfirm();
-  const uniform = uniformHours(quietHours);
-  const [byDay, setByDay] = useState(!uniform);
-  const windows = WEEKDAYS.map(weekday => quietHours.find(window => window.weekday === weekday));
-  const usual: Hours = windows.find(Boolean) ?? DEFAULT_SETTINGS.quietHours[0];
+  // Held here, so that a rule neither joins another nor vanishes while it is being edited.
+  const [rules, setRules] = useState(() => quietRulesOf(quietHours));
+  const [openIndex, setOpenIndex] = useState(rules.length === 1 ? 0 : null);
 
-  const setEveryDay = (hours: Hours) => saveSettings({ quietHours: everyDay(hours) });
-
-  function setDay(weekday: number, hours: Hours | null) {
-    const others = quietHours.filter(window => window.weekday !== weekday);
-    saveSettings({ quietHours: hours ? [...others, { ...hours, weekday }] : others });
-  }
-
-  function switchSame(isSame: boolean) {
-    if (!isSame || uniform) {
-      setByDay(!isSame);
-      return;
+  async function save(next: QuietRule[], nextOpenIndex: number | null) {
+    if (await saveSettings({ quietHours: windowsOf(next) })) {
+      setRules(next);
+      setOpenIndex(nextOpenIndex);
     }
-    ask({
-      title: `Use ${formatHours(usual)} every day?`,
-      body: 'The hours that you set for single days are replaced.',
-      confirmLabel: 'Replace',
-      onConfirm: async () => setByDay(!(await setEveryDay(usual))),
-    });
   }
 
   return (
     <StackPage title="Quiet hours">
       <Content>
-        <Card title="When it should be quiet">
-          <SwitchRow label="Same for every day" value={!byDay} onChange={switchSame} />
-          {byDay ? (
-            WEEKDAYS.map((weekday, index) => {
-              const hours = windows[index];
-              return (
-                <Fragment key={weekday}>
-                  <Divider />
-                  <SwitchRow
-                    label={DAY_NAMES[weekday]}
-                    help={hours ? undefined : 'No quiet hours'}
-                    value={!!hours}
-                    onChange={isOn => setDay(weekday, isOn ? usual : null)}
-                  />
-                  {hours && (
-                    <HoursFields
-                      name={DAY_NAMES[weekday]}
-                      hours={hours}
-                      onChange={next => setDay(weekday, next)}
-                    />
-                  )}
-                </Fragment>
-              );
-            })
+        <Card title="Your week">
+          <WeekPicture windows={quietHours} />
+          <Caption>
+            Use the hours in your lease, house rules or local bylaw. They mark past incidents too.
+          </Caption>
+        </Card>
+        {rules.map((rule, index) =>
+          index === openIndex ? (
+            <Card
+              key={index}
+              title={formatQuietRule(rule)}
+              action={{
+                label: 'Remove',
+                onPress: () =>
+                  save(
+                    rules.filter(other => other !== rule),
+                    null,
+                  ),
+              }}
+            >
+              <RuleFields
+                rule={rule}
+                onChange={changed =>
+                  save(
+                    rules.map(other => (other === rule ? changed : other)),
+                    index,
+                  )
+                }
+              />
+            </Card>
           ) : (
-            <HoursFields name="Quiet" hours={usual} onChange={setEveryDay} />
-          )}
-        </Card>
-        <Card title="Good to know">
-          <Point
-            icon="file-contract"
-            title="Use the hours that apply to you"
-            text="Look in your lease, house rules or local bylaw. Letters and reports print them."
-          />
-          <Point
-            icon="moon"
-            title="Past incidents follow"
-            text="Every incident that starts in these hours gets the badge. A night belongs to the day on which it begins."
-          />
-        </Card>
+            <LinkTile
+              key={index}
+              icon={rule.kind === 'nights' ? 'moon' : 'calendar-day'}
+              title={formatQuietRule(rule)}
+              text="Change or remove"
+              onPress={() => setOpenIndex(index)}
+            />
+          ),
+        )}
+        <Button
+          label="Add hours"
+          icon="plus"
+          kind="outlined"
+          onPress={() => save([...rules, { ...NEW_RULE }], rules.length)}
+        />
+        <BuildingHoursCard onUse={windows => save(quietRulesOf(windows), null)} />
       </Content>
-      {dialog}
     </StackPage>
   );
 }
