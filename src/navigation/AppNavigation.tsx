@@ -11,13 +11,17 @@ import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import type { Routes } from '../screens/routes';
 import { SessionScreen } from '../screens/sessions/SessionScreen';
 import { NightTipsScreen } from '../screens/settings/NightTipsScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { usePalette } from '../theme';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
 export function AppNavigation() {
-  const isOnboarded = useStore('settings', settings => settings.disclaimerAccepted);
+  const isOnboarded = useStore(
+    'settings',
+    settings => settings.disclaimerAccepted && !settings.permissionsPending,
+  );
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: usePalette().page },
@@ -36,6 +40,7 @@ export function AppNavigation() {
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="QuietHours" component={QuietHoursScreen} />
             <Stack.Screen name="Calibration" component={CalibrationScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="NightTips" component={NightTipsScreen} />
           </>
         ) : (

@@ -41,6 +41,7 @@ export type Routes = {
   CaseEvent: { id: string } | { kind: CaseEvent['kind']; role: ContactRole } | undefined;
   /** With a size, some work was refused because less than that was free. */
   FreeSpace: { neededBytes: number } | undefined;
+  Privacy: undefined;
   QuietHours: undefined;
   Calibration: undefined;
   NightTips: undefined;

@@ -10,6 +10,7 @@ export function stepsIn(page) {
     tap,
     openTab: name => control('tab', name).click(),
     choose: name => control('radio', name).click(),
+    tick: name => control('checkbox', name).click(),
     flip: name => control('switch', name).click(),
     field: name => control('textbox', name),
     select: (name, label) => control('combobox', name).selectOption({ label }),
@@ -17,13 +18,7 @@ export function stepsIn(page) {
     incidents: button(/^Incident at/),
 
     async onboard() {
-      for (const name of [
-        'Get started',
-        'I understand and accept',
-        'Allow microphone',
-        'Allow notifications',
-        'Allow location',
-      ]) {
+      for (const name of ['Get started', 'I understand and accept', 'Continue']) {
         await tap(name);
       }
     },

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Content, Footer, Logo, Page } from '../../components/layout';
-import { Button, IconDisc, LinkButton, Points, Row, Text } from '../../components/ui';
-import { useRuntime } from '../../hooks';
+import { Button, IconDisc, Points, Row, Text } from '../../components/ui';
+import { useRuntime, useSettings } from '../../hooks';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { useSaveSettings } from '../forms/useSave';
 import { STEPS } from './steps';
@@ -11,24 +11,26 @@ export function OnboardingScreen() {
   const styles = useStyles();
   const { permissions } = useRuntime();
   const saveSettings = useSaveSettings();
-  const [index, setIndex] = useState(0);
+  const { disclaimerAccepted } = useSettings();
+  const [isWelcomed, setWelcomed] = useState(false);
   const [asking, setAsking] = useState(false);
+  const index = disclaimerAccepted ? 2 : Number(isWelcomed);
   const step = STEPS[index];
 
-  function advance(isGranted: boolean) {
-    if (step.asksFor === 'location') {
-      saveSettings({ disclaimerAccepted: true, locationEnabled: isGranted });
-    } else {
-      setIndex(index + 1);
-    }
+  async function askForPermissions() {
+    setAsking(true);
+    await permissions.request('microphone');
+    await permissions.request('notifications');
+    const locationEnabled = await permissions.request('location');
+    await saveSettings({ permissionsPending: false, locationEnabled });
+    setAsking(false);
   }
 
-  async function agree() {
-    setAsking(true);
-    const isGranted = !!step.asksFor && (await permissions.request(step.asksFor));
-    setAsking(false);
-    advance(isGranted);
-  }
+  const goOn = [
+    () => setWelcomed(true),
+    () => saveSettings({ disclaimerAccepted: true, permissionsPending: true }),
+    askForPermissions,
+  ][index];
 
   return (
     <Page>
@@ -51,18 +53,13 @@ export function OnboardingScreen() {
           <Text size="lead" color="muted" centered style={styles.lead}>
             {step.lead}
           </Text>
-          {step.points && (
-            <View style={styles.points}>
-              <Points points={step.points} />
-            </View>
-          )}
+          <View style={styles.points}>
+            <Points points={step.points} />
+          </View>
         </View>
       </Content>
       <Footer key={index}>
-        {step.optional && (
-          <LinkButton label="Not now" disabled={asking} onPress={() => advance(false)} />
-        )}
-        <Button label={step.button} busy={asking} onPress={agree} />
+        <Button label={step.button} busy={asking} onPress={goOn} />
       </Footer>
     </Page>
   );

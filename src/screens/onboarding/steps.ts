@@ -1,5 +1,4 @@
 import type { IconName, PointProps } from '../../components/ui';
-import type { PermissionKind } from '../../types';
 import { DISCLAIMER, PRIVACY, SPEECH_WARNING } from '../settings/texts';
 
 interface Step {
@@ -7,10 +6,8 @@ interface Step {
   icon?: IconName;
   title: string;
   lead: string;
-  points?: PointProps[];
+  points: PointProps[];
   button: string;
-  asksFor?: PermissionKind;
-  optional?: boolean;
 }
 
 export const STEPS: Step[] = [
@@ -20,18 +17,18 @@ export const STEPS: Step[] = [
     points: [
       {
         icon: 'gauge-high',
-        title: 'Meter all night',
-        text: 'Start it, lock the phone and go to bed.',
+        title: 'Start at night',
+        text: 'Lock the phone and go to bed. It listens for you.',
       },
       {
         icon: 'list-ul',
-        title: 'Log every incident',
-        text: 'Each one keeps its time, level and audio.',
+        title: 'Review in the morning',
+        text: 'Hear what stood out, and say what it was.',
       },
       {
         icon: 'file-lines',
         title: 'Send the paperwork',
-        text: 'A report, letter or CSV for your landlord, council or lawyer.',
+        text: 'A diary, letters and recordings for your landlord or council.',
       },
     ],
     button: 'Get started',
@@ -45,25 +42,26 @@ export const STEPS: Step[] = [
   },
   {
     icon: 'microphone',
-    title: 'Microphone',
-    lead: 'Earwitness listens to measure the noise. It records only while you are monitoring.',
-    button: 'Allow microphone',
-    asksFor: 'microphone',
-  },
-  {
-    icon: 'bell',
-    title: 'Notifications',
-    lead: 'Get a silent alert when noise reaches your threshold, and stop a session without opening the app.',
-    button: 'Allow notifications',
-    asksFor: 'notifications',
-    optional: true,
-  },
-  {
-    icon: 'location-dot',
-    title: 'Location',
-    lead: 'Optional. Coordinates on each incident help to show that it was recorded at your home.',
-    button: 'Allow location',
-    asksFor: 'location',
-    optional: true,
+    title: 'Permissions',
+    lead: 'Your phone will now ask about three things.',
+    points: [
+      {
+        icon: 'microphone',
+        title: 'Microphone',
+        text: 'To measure the noise. It records only while you are monitoring.',
+      },
+      {
+        icon: 'bell',
+        title: 'Notifications',
+        text: 'For a silent alert, and to stop without opening the app.',
+      },
+      {
+        icon: 'location-dot',
+        title: 'Location, if you like',
+        text: 'It helps to show that the noise was recorded at your home.',
+      },
+    ],
+    // App Review allows no other word before a system prompt, and no way round it.
+    button: 'Continue',
   },
 ];

@@ -8,7 +8,7 @@ import { TabPage } from '../pages/TabPage';
 import { useAppNavigation } from '../routes';
 import { StorageCard } from '../storage/StorageCard';
 import { SettingsForm } from './SettingsForm';
-import { DISCLAIMER, PRIVACY, SPEECH_WARNING } from './texts';
+import { DISCLAIMER, SPEECH_WARNING } from './texts';
 
 export function SettingsScreen() {
   const { device } = useRuntime();
@@ -59,7 +59,13 @@ export function SettingsScreen() {
         </Card>
         <StorageCard />
         <Card title="About">
-          <Points points={[DISCLAIMER, SPEECH_WARNING, PRIVACY]} />
+          <Points points={[DISCLAIMER, SPEECH_WARNING]} />
+          <LinkTile
+            icon="lock"
+            title="Privacy policy"
+            text="Nothing is collected or uploaded"
+            onPress={() => navigate('Privacy')}
+          />
         </Card>
         <Caption centered>Earwitness {device.info.appVersion}</Caption>
       </Content>

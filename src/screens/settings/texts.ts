@@ -15,8 +15,8 @@ export const SPEECH_WARNING: PointProps = {
 
 export const PRIVACY: PointProps = {
   icon: 'lock',
-  title: 'Everything stays on this phone',
-  text: 'There is no account, upload or cloud backup. Audio leaves only when you share a clip.',
+  title: 'Your records live only on this phone',
+  text: 'Nothing is uploaded, so a lost phone takes them with it. Back up from Settings now and then.',
 };
 
 export const WEIGHTING_OPTIONS: Option<Weighting>[] = [
