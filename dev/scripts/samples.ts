@@ -1,40 +1,34 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import {
-  allLetterChoices,
-  buildCsv,
-  buildLetter,
-  buildReport,
-  draftLetter,
-} from '../../src/documents';
+import { buildCsv, buildReport } from '../../src/documents';
 import { everythingIn } from '../../src/domain/diary/selection';
 import { COUNTRY_CODES } from '../../src/domain/profile/countries';
 import { lastDays } from '../../src/domain/time/timestamps';
 import { startRuntime } from '../../src/runtime';
+import { reportLevelsOf } from '../../src/services/paperwork/reportLevels';
 import type { Country } from '../../src/types';
 import { latestMorning, SAMPLE_NIGHTS, seedSample } from '../sample';
-import { profileFor, PROFILES } from '../sample/people';
+import { PROFILES } from '../sample/people';
 import { createHeadlessDevice } from '../standIns/headlessDevice';
+import { sampleLettersOf } from './sampleLetters';
 
-/** The sample nights as a resident of that country would have them, under its quiet hours. */
-async function evidenceIn(country: Country) {
+/** The app of a resident of that country, and all of their sample nights. */
+async function sampleIn(country: Country) {
   const { device } = createHeadlessDevice();
   const sql = await device.openDatabase();
   seedSample(sql, { clock: device.clock, profile: PROFILES[country] });
-  const { evidence } = await startRuntime({ ...device, openDatabase: async () => sql });
+  const runtime = await startRuntime({ ...device, openDatabase: async () => sql });
   const range = lastDays(latestMorning(device.clock), SAMPLE_NIGHTS + 1);
-  return evidence.withLevels(evidence.gather(everythingIn(range, 'flat')));
+  return { runtime, evidence: runtime.evidence.gather(everythingIn(range, 'flat')) };
 }
 
 async function* documentsOf(country: Country) {
-  const evidence = await evidenceIn(country);
-  for (const choice of allLetterChoices().filter(each => each.country === country)) {
-    const addressed = { ...evidence, profile: profileFor(choice) };
-    const { job } = buildLetter(addressed, choice, draftLetter(addressed, choice).text);
-    const parts = ['letter', country, choice.region, choice.addressee.toLowerCase()];
-    yield { name: `${parts.filter(Boolean).join('-')}.html`, text: job.html };
-  }
-  yield { name: `report-${country}.html`, text: buildReport(evidence).job.html };
+  const { runtime, evidence } = await sampleIn(country);
+  yield* sampleLettersOf(evidence);
+  const { model: deviceModel, appVersion } = runtime.device.info;
+  const levels = reportLevelsOf(runtime, evidence);
+  const { job } = buildReport({ ...evidence, levels, recordings: [], deviceModel, appVersion });
+  yield { name: `report-${country}.html`, text: job.html };
   if (country === 'US') {
     yield { name: 'incidents.csv', text: buildCsv(evidence).text };
   }

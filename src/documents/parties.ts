@@ -67,7 +67,7 @@ export const envelopeOf = (profile: Profile) =>
 export const homeOf = (profile: Profile) => homeLinesOf(profile).join(', ');
 
 export const datelineNeedsTown = (profile: Profile) =>
-  editionOf(profile).letterhead.needsTown ?? false;
+  editionOf(profile).letterhead.dateline.includes('{town}');
 
 /** Who writes to whom, as placeholder values. */
 export function partyValuesOf(profile: Profile, recipient: Contact) {

@@ -81,7 +81,6 @@ export interface Edition extends Rules {
   letterhead: {
     layout: string;
     dateline: string;
-    needsTown?: boolean;
     subjectAfterSalutation?: boolean;
     bareUnit: string;
     /** Where a unit follows the street: whether the house number comes first or last. */
