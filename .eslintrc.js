@@ -1,5 +1,14 @@
 /** What each part of src/ may import besides itself. */
-const ENGINE = ['types', 'domain', 'documents', 'database', 'store', 'services', 'runtime'];
+const ENGINE = [
+  'types',
+  'domain',
+  'documents',
+  'database',
+  'store',
+  'services',
+  'runtime',
+  'launcher',
+];
 const LAYERS = {
   types: [],
   domain: ['types'],
@@ -7,7 +16,8 @@ const LAYERS = {
   database: ['types', 'domain'],
   store: ['types', 'domain'],
   services: ['types', 'domain', 'documents', 'database', 'store'],
-  runtime: ENGINE,
+  runtime: ENGINE.filter(layer => layer !== 'launcher'),
+  launcher: ENGINE,
   native: ['types', 'domain'],
   theme: ['types', 'domain'],
   components: ['types', 'domain', 'theme'],
@@ -21,7 +31,7 @@ const importRules = Object.entries(LAYERS).map(([layer, allowed]) => {
   const barred = [...Object.keys(LAYERS), 'dev', 'test'].filter(
     other => other !== layer && !allowed.includes(other),
   );
-  const isFile = layer === 'App' || layer === 'runtime';
+  const isFile = ['App', 'runtime', 'launcher'].includes(layer);
   const patterns = [
     {
       group: barred.map(other => (isFile ? `./${other}` : `../**/${other}`)),

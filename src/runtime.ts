@@ -11,6 +11,7 @@ import { createMicrophoneOwner } from './services/meter/microphoneOwner';
 import { createMonitoring } from './services/monitoring';
 import { createEvidence } from './services/paperwork/evidence';
 import { createExporting } from './services/paperwork/exporting';
+import { createSending } from './services/sending';
 import { createPermissions } from './services/settings/permissions';
 import { createPreferences } from './services/settings/preferences';
 import { createDeletion } from './services/storage/deletion';
@@ -51,6 +52,7 @@ export async function startRuntime(device: Device) {
     incidents: createIncidents(core),
     sessionAudio: createSessionAudio(core, jobs),
     ...createCaseServices(core, exporting),
+    sending: createSending(core, evidence, exporting, jobs),
     deletion: createDeletion(core, monitoring, jobs),
 
     async handleNotificationAction(action: NotificationAction) {

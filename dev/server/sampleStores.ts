@@ -7,7 +7,7 @@ import { MINUTE_MS } from '../../src/domain/time/timestamps';
 import type { Clock } from '../../src/types';
 import { latestMorning, seedSample } from '../sample';
 import { connectSqlJs } from '../standIns/sqlJs';
-import { DATABASE_FILE, type SampleRequest } from './protocol';
+import { DATABASE_ON_DISK, type SampleRequest } from './protocol';
 
 /** The number is the process that made it: two dev servers may share a data folder. */
 const SAMPLE_STORE = /^sample\.(\d+)\.[\da-f-]{36}$/;
@@ -71,7 +71,7 @@ export function createSampleStores(dataFolder: string) {
     async create(request: SampleRequest) {
       const { audioFolder, databaseBytes } = await originalFor(request);
       const folder = newFolder();
-      writeFileSync(join(folder, DATABASE_FILE), databaseBytes);
+      writeFileSync(join(folder, DATABASE_ON_DISK), databaseBytes);
       // Hard links take no space, and the app never rewrites a saved session's file.
       for (const name of readdirSync(audioFolder)) {
         linkSync(join(audioFolder, name), join(folder, FOLDERS.audio, name));

@@ -11,6 +11,7 @@ import { migrate } from './migrations';
 import { createNoticeRepository } from './notices';
 import { createReviewRepositories } from './review';
 import { createSessionRepository } from './sessions';
+import { createStorageRepository } from './storage';
 
 export function createDatabase(sql: Sql) {
   // With these two a commit survives a kill, without a flush to storage every second.
@@ -34,6 +35,7 @@ export function createDatabase(sql: Sql) {
     exports: createExportRepository(announcing),
     ...createCaseRepositories(announcing),
     ...createReviewRepositories(announcing),
+    storage: createStorageRepository(sql),
     notices: createNoticeRepository(sql),
     looseFiles: createLooseFileRepository(sql),
 

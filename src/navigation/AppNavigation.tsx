@@ -3,12 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { TapShield } from '../components/ui';
 import { useAppPresence, useStore } from '../hooks';
 import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
+import { DiaryEntryScreen } from '../screens/diary/DiaryEntryScreen';
 import { QuietHoursScreen } from '../screens/hours/QuietHoursScreen';
+import { DisturbanceScreen } from '../screens/incidents/DisturbanceScreen';
 import { IncidentScreen } from '../screens/incidents/IncidentScreen';
 import { LetterScreen } from '../screens/letter/LetterScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import type { Routes } from '../screens/routes';
+import { SendEvidenceScreen } from '../screens/sending/SendEvidenceScreen';
 import { SessionScreen } from '../screens/sessions/SessionScreen';
 import { NightTipsScreen } from '../screens/settings/NightTipsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
@@ -16,6 +19,13 @@ import { usePalette } from '../theme';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // iOS 26 would take a drag on a graph or a slider for Back.
+  fullScreenGestureEnabled: false,
+} as const;
 
 export function AppNavigation() {
   const isOnboarded = useStore(
@@ -30,7 +40,7 @@ export function AppNavigation() {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
@@ -41,6 +51,9 @@ export function AppNavigation() {
             <Stack.Screen name="QuietHours" component={QuietHoursScreen} />
             <Stack.Screen name="Calibration" component={CalibrationScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="SendEvidence" component={SendEvidenceScreen} />
+            <Stack.Screen name="Disturbance" component={DisturbanceScreen} />
+            <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
             <Stack.Screen name="NightTips" component={NightTipsScreen} />
           </>
         ) : (

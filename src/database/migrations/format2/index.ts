@@ -1,6 +1,7 @@
 import { CASE_STEPS } from './case';
 import { storeClockChanges } from './clockChanges';
 import { INCIDENT_STEPS } from './incidents';
+import { REGION_STEPS } from './regions';
 import { REVIEW_STEPS } from './review';
 import { SESSION_STEPS } from './sessions';
 
@@ -10,4 +11,5 @@ export const FORMAT_2 = [
   storeClockChanges,
   ...CASE_STEPS,
   ...REVIEW_STEPS,
+  ...REGION_STEPS,
 ];

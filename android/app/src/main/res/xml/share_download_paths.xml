@@ -1,4 +1,4 @@
-<!-- Replaces react-native-share's list. Other apps never reach the database or a night's audio. -->
+<!-- Replaces react-native-share's list. Another app gets only the file that is shared. -->
 <paths>
     <files-path name="exports" path="earwitness/exports/" />
     <files-path name="audio" path="earwitness/audio/" />
