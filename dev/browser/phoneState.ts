@@ -7,14 +7,6 @@ export interface PostedMessage extends Message {
   postedAtMs: number;
 }
 
-export interface SharedFile {
-  name: string;
-  url: string;
-  mimeType: string;
-  bytes: number;
-  close(): void;
-}
-
 interface PhoneState {
   ongoing: OngoingMessage | null;
   /** Newest first. */
@@ -23,7 +15,6 @@ interface PhoneState {
   /** Null reports the real disk. */
   freeBytes: number | null;
   microphone: 'closed' | 'live' | 'testSoundsOnly';
-  sharedFile: SharedFile | null;
   settingsOpen: boolean;
   /** Why this page can no longer save. */
   saveFailure: string | null;
@@ -38,7 +29,6 @@ export const usePhone = create<PhoneState>(() => ({
   refused: query.getAll('refuse') as PermissionKind[],
   freeBytes: null,
   microphone: 'closed',
-  sharedFile: null,
   settingsOpen: false,
   saveFailure: null,
 }));

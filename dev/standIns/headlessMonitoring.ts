@@ -1,11 +1,16 @@
+import { BYTES_PER_MS } from '../../src/domain/audio/pcm';
 import { systemClock } from '../../src/domain/time/timestamps';
 import type { Capture, Device } from '../../src/types';
 
 const nothing = async () => {};
 
-/** What a script's session runs on. The microphone hears the chunks passed to `feed`, and keeps no audio. */
+/**
+ * What a script's session runs on. The microphone hears the chunks passed to `feed`, and keeps no
+ * audio. The clock moves with that audio, however fast it is fed.
+ */
 export function createHeadlessMonitoring() {
   let capture: Capture | null = null;
+  let nowMs = Date.now();
 
   const parts: Pick<Device, 'microphone' | 'notifier' | 'clock'> = {
     microphone: {
@@ -22,9 +27,15 @@ export function createHeadlessMonitoring() {
       clearOngoing: nothing,
       showAlert: nothing,
       showNotice: nothing,
+      clearAll: nothing,
     },
-    clock: systemClock,
+    clock: { ...systemClock, now: () => Math.round(nowMs) },
   };
 
-  return { parts, feed: (base64: string) => capture?.onChunk(base64) };
+  function feed(base64: string) {
+    nowMs += Buffer.byteLength(base64, 'base64') / BYTES_PER_MS;
+    capture?.onChunk(base64);
+  }
+
+  return { parts, feed };
 }

@@ -40,28 +40,31 @@ export function createSessionRepository(sql: Sql) {
     sql.execute(`REPLACE INTO silences VALUES (${SERIAL}, ?, ?)`, [id, startMs, endMs]);
   }
 
-  function saveClockMark(id: string, { audioMs, at }: ClockMark) {
-    sql.execute(`REPLACE INTO clockMarks VALUES (${SERIAL}, ?, ?)`, [id, audioMs, at]);
+  function addClockMark(id: string, { audioMs, at }: ClockMark) {
+    sql.execute(`INSERT INTO clockMarks VALUES (${SERIAL}, ?, ?)`, [id, audioMs, at]);
   }
 
   return {
     insert({ silences, clockMarks, ...session }: Session) {
       insertRow(sql, 'sessions', session);
       silences.forEach(silence => saveSilence(session.id, silence));
-      clockMarks.forEach(mark => saveClockMark(session.id, mark));
+      clockMarks.forEach(mark => addClockMark(session.id, mark));
     },
 
     update: (id: string, changes: Partial<Omit<Session, 'silences' | 'clockMarks'>>) =>
       updateRow(sql, 'sessions', id, changes),
 
     saveSilence,
-    saveClockMark,
 
-    removeClockMarksFrom(id: string, audioMs: number) {
+    /** The marks from that audio time on give way to this one, or to none. */
+    replaceClockMarks(id: string, audioMs: number, mark: ClockMark | null) {
       sql.execute(`DELETE FROM clockMarks WHERE sessionSerial = ${SERIAL} AND audioMs >= ?`, [
         id,
         audioMs,
       ]);
+      if (mark) {
+        addClockMark(id, mark);
+      }
     },
 
     find: (id: string): CountedSession | undefined => select('WHERE id = ?', [id])[0],

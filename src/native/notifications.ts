@@ -67,8 +67,9 @@ export function ongoingNotification(message: OngoingMessage): Notification {
       ongoing: true,
       autoCancel: false,
       onlyAlertOnce: true,
-      showChronometer: true,
-      timestamp: message.startedAtMs,
+      ...(message.startedAtMs === null
+        ? { style: { type: AndroidStyle.BIGTEXT, text: message.body } }
+        : { showChronometer: true, timestamp: message.startedAtMs }),
       visibility: AndroidVisibility.PUBLIC,
       actions: [{ title: STOP_BUTTON.title, pressAction: { id: STOP_BUTTON.id } }],
     },

@@ -1,5 +1,5 @@
 import notifee, { AuthorizationStatus, type Notification } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Notifier } from '../types';
 import {
   alertNotification,
@@ -11,6 +11,7 @@ import {
 } from './notifications';
 
 let isRegistered = false;
+let isServiceRunning = false;
 let monitoringEnded: Promise<void> | undefined;
 let endMonitoring: (() => void) | undefined;
 
@@ -24,31 +25,44 @@ async function isRefusedOnIos() {
   return authorizationStatus < AuthorizationStatus.AUTHORIZED;
 }
 
-async function display(notification: Notification) {
-  if (await isRefusedOnIos()) return;
+/** False when nothing can be shown. */
+async function prepare() {
+  if (await isRefusedOnIos()) return false;
   if (!isRegistered) {
     await notifee.createChannels(Object.values(CHANNELS));
     await notifee.setNotificationCategories([ONGOING_CATEGORY]);
     isRegistered = true;
   }
-  await notifee.displayNotification(notification);
+  return true;
+}
+
+async function display(notification: Notification) {
+  if (await prepare()) await notifee.displayNotification(notification);
 }
 
 export const notifier: Notifier = {
-  showOngoing(message) {
+  async showOngoing(message) {
+    if (!(await prepare())) return;
+    // Android would throw later, where JavaScript cannot catch it.
+    if (Platform.OS === 'android' && !isServiceRunning && AppState.currentState === 'background') {
+      throw new Error('The foreground service cannot start from the background.');
+    }
     monitoringEnded ??= new Promise(resolve => {
       endMonitoring = resolve;
     });
-    return display(ongoingNotification(message));
+    await notifee.displayNotification(ongoingNotification(message));
+    isServiceRunning = true;
   },
 
   async clearOngoing() {
     endMonitoring?.();
     monitoringEnded = undefined;
+    isServiceRunning = false;
     await notifee.stopForegroundService();
     await notifee.cancelDisplayedNotification(NOTIFICATION_IDS.ongoing);
   },
 
   showAlert: (message, withSound) => display(alertNotification(message, withSound)),
   showNotice: message => display(noticeNotification(message)),
+  clearAll: () => notifee.cancelDisplayedNotifications(),
 };

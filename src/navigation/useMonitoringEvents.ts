@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { showToast } from '../components/ui';
+import { NOTICES, pauseMessage } from '../domain/sessions/notices';
 import { countOf, formatDuration } from '../domain/text/format';
 import { useRuntime } from '../hooks';
 import { useAppNavigation } from '../screens/routes';
 
-/** Shows in-app alerts and saved sessions, and follows tapped notifications, from any screen. */
+/** On any screen: shows alerts and each pause or end of monitoring, and follows notifications. */
 export function useMonitoringEvents() {
   const { database, stores } = useRuntime();
   const navigation = useAppNavigation();
@@ -12,15 +13,21 @@ export function useMonitoringEvents() {
   useEffect(() => {
     const openIncidents = () =>
       navigation.popTo('Tabs', { screen: 'Incidents', params: { opening: {} } });
+    const openMeter = () => navigation.popTo('Tabs', { screen: 'Meter' });
 
     function follow() {
-      const { inFront, alert, tapped, savedSessionId } = stores.shell.getState();
-      if (!inFront || !(alert || tapped || savedSessionId)) {
+      const { inFront, alert, tapped, savedSessionId, stoppedBy } = stores.shell.getState();
+      if (!inFront || !(alert || tapped || savedSessionId || stoppedBy)) {
         return;
       }
-      stores.shell.setState({ alert: null, tapped: null, savedSessionId: null });
+      stores.shell.setState({ alert: null, tapped: null, savedSessionId: null, stoppedBy: null });
       if (alert) {
         showToast('alert', alert.title, alert.body, openIncidents);
+      }
+      if (stoppedBy) {
+        const { pause } = stores.monitoring.getState();
+        const { title, body } = pause ? pauseMessage(pause) : NOTICES[stoppedBy];
+        showToast('alert', title, body, openMeter);
       }
       const saved = savedSessionId && database.sessions.find(savedSessionId);
       if (saved) {
@@ -31,7 +38,7 @@ export function useMonitoringEvents() {
       if (tapped === 'openIncidents') {
         openIncidents();
       } else if (tapped === 'openMeter') {
-        navigation.popTo('Tabs', { screen: 'Meter' });
+        openMeter();
       }
     }
 

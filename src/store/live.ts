@@ -6,10 +6,14 @@ import type { LevelFigures, LevelSample, Span } from '../types';
 
 export const LIVE_GRAPH_MS = 60_000;
 
-interface LiveState {
+export type LiveRead = Omit<Read, 'pcm'> & { db: number };
+
+export interface LiveState {
   /** Null while the microphone is closed. */
-  read: { db: number; meteringDbFS: number } | null;
+  read: LiveRead | null;
   heardMs: number;
+  /** For how long the microphone has now been blocked. */
+  blockedMs: number;
   /** The reads and incidents of the last minute. */
   history: LevelSample[];
   incidents: Span[];
@@ -23,12 +27,16 @@ interface LiveState {
 const CLOSED: LiveState = {
   read: null,
   heardMs: 0,
+  blockedMs: 0,
   history: [],
   incidents: [],
   loggingSinceMs: null,
   figures: NO_FIGURES,
   microphoneBusy: false,
 };
+
+/** A microphone may give a read or two of zeros as it opens. */
+export const isBlocked = ({ blockedMs }: LiveState) => blockedMs >= 2000;
 
 export function createLiveStore() {
   const store = createStore(() => CLOSED);
@@ -38,11 +46,13 @@ export function createLiveStore() {
 
     clear: () => store.setState(CLOSED),
 
-    addRead: ({ endMs, meteringDbFS }: Read, db: number) =>
-      store.setState(({ history }) => ({
-        read: { db, meteringDbFS },
-        heardMs: endMs,
-        history: history.slice(-LIVE_GRAPH_MS / READ_MS).concat({ t: endMs, db }),
+    addRead: ({ pcm: _audio, ...read }: Read, db: number) =>
+      store.setState(({ history, blockedMs }) => ({
+        read: { ...read, db },
+        heardMs: read.endMs,
+        blockedMs: read.blocked ? blockedMs + READ_MS : 0,
+        microphoneBusy: false,
+        history: history.slice(-LIVE_GRAPH_MS / READ_MS).concat({ t: read.endMs, db }),
       })),
 
     showIncident: ({ startMs, endMs }: Span) =>

@@ -1,9 +1,10 @@
-import type { Session } from '../types';
+import type { MonitoringPause, Session } from '../types';
 
 interface MonitoringState {
-  status: 'idle' | 'starting' | 'recording' | 'stopping';
-  /** As it was when it started. */
+  status: 'idle' | 'starting' | 'recording' | 'paused' | 'stopping';
+  /** As it was when it started. There is none during a pause. */
   session: Session | null;
+  pause: MonitoringPause | null;
   elapsedMs: number;
   incidentCount: number;
 }
@@ -11,6 +12,7 @@ interface MonitoringState {
 export const NOT_MONITORING: MonitoringState = {
   status: 'idle',
   session: null,
+  pause: null,
   elapsedMs: 0,
   incidentCount: 0,
 };

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Message, Notice, NotificationAction, PermissionKind } from '../types';
+import type { Message, Notice, NoticeKind, NotificationAction, PermissionKind } from '../types';
 
 interface ShellState {
   inFront: boolean;
@@ -11,6 +11,8 @@ interface ShellState {
   tapped: Exclude<NotificationAction, 'stop'> | null;
   /** The session that Stop & save has just ended, until the resident has been shown it. */
   savedSessionId: string | null;
+  /** What has just paused or ended monitoring while the app was open, until it is shown. */
+  stoppedBy: NoticeKind | null;
 }
 
 export const createShellStore = () =>
@@ -21,4 +23,5 @@ export const createShellStore = () =>
     alert: null,
     tapped: null,
     savedSessionId: null,
+    stoppedBy: null,
   }));

@@ -34,11 +34,12 @@ export interface LevelFigures {
 
 export type SessionState = 'recording' | 'saved' | 'interrupted';
 
+/** `call` only where the system says that it was one. */
+export type Interruption = 'killed' | 'call' | 'microphoneTaken' | 'microphoneLost';
+
 export type EndReason =
   | 'stopped'
-  | 'killed'
-  | 'call'
-  | 'microphoneLost'
+  | Interruption
   | 'storageFull'
   | 'audioWriteFailed'
   | 'databaseWriteFailed'
@@ -94,11 +95,23 @@ export type NoticeKind =
   | 'microphoneSilent'
   | 'microphoneBusy'
   | 'noRoomToStart'
-  | 'backgroundRefused';
+  | 'backgroundRefused'
+  | 'notResumed';
 
-/** Something that the resident must read. It stays until it is dismissed. */
+/** Something that the resident must read. It stays until it is dismissed, or its cause goes. */
 export interface Notice {
   kind: NoticeKind;
   sessionId: string | null;
   at: Timestamp;
+  /** When a new session followed the interruption by itself. */
+  resumedAt: Timestamp | null;
+}
+
+/** The time between an interrupted session and the next. */
+export interface MonitoringPause {
+  reason: Interruption;
+  /** When the app stops trying. */
+  until: Timestamp;
+  /** The phone has refused the microphone since. */
+  isRefused: boolean;
 }

@@ -15,7 +15,7 @@ function levelsOf(pcm, { weighting = 'flat', correctionDb = 0 } = {}) {
 
 function figuresOf(levels) {
   const stats = createLevelStats();
-  levels.forEach(db => stats.add(db));
+  levels.forEach((db, read) => stats.addLevel({ startMs: read * 250, db }));
   return stats.figures();
 }
 

@@ -15,10 +15,12 @@ export function createFakeMicrophone(
   const microphone = {
     correctionDb,
     busy: false,
+    /** Android lets a capture start during a call, unless it asks not to. */
+    inCall: false,
     isOpen: () => capture !== null,
 
     async start(next) {
-      if (microphone.busy || capture) {
+      if (microphone.busy || capture || (microphone.inCall && next.notDuringCall)) {
         throw new Error('The microphone is busy');
       }
       capture = next;

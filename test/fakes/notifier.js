@@ -7,6 +7,7 @@ export function createFakeNotifier() {
     clearOngoing: async () => (notifier.ongoing = null),
     showAlert: async (message, withSound) => notifier.alerts.push({ ...message, withSound }),
     showNotice: async message => notifier.notices.push(message),
+    clearAll: async () => Object.assign(notifier, { alerts: [], notices: [] }),
   };
   return notifier;
 }

@@ -1,4 +1,5 @@
 import { READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio/pcm';
+import { clamp } from '../../src/domain/metering/level';
 
 export const QUIET_DB = 35;
 
@@ -8,7 +9,8 @@ export const script = (...parts) => parts.flatMap(([db, seconds]) => Array(secon
 export function sine({ amplitude, hertz = 1000, samples = READ_SAMPLES, dc = 0 }) {
   const at = index => dc + amplitude * Math.sin((2 * Math.PI * hertz * index) / SAMPLE_RATE);
   return Buffer.from(
-    Int16Array.from({ length: samples }, (_, index) => Math.round(at(index))).buffer,
+    Int16Array.from({ length: samples }, (_, index) => clamp(Math.round(at(index)), -32768, 32767))
+      .buffer,
   );
 }
 

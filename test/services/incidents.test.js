@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createPhone, record, startMonitoring } from '../fakes/phone';
-import { pcmOf, QUIET_DB, script } from '../fakes/signals';
+import { pcmOf, QUIET_DB, script, sine } from '../fakes/signals';
 
 const quiet = seconds => [QUIET_DB, seconds];
 const BARK = [70, 0.25];
@@ -105,7 +105,46 @@ test('a session stores each second’s maximum, and averages its reads', async (
     { t: 1000, db: 60 },
     { t: 2000, db: 50 },
   ]);
-  expect(session).toMatchObject({ durationMs: 2500, peakDb: 80, avgDb: 70.3, backgroundDb: 50 });
+  expect(session).toMatchObject({ durationMs: 2500, peakDb: 80, avgDb: 70.3 });
+});
+
+test.each([
+  ['the calm before a long incident', [quiet(20), [70, 300]], {}, QUIET_DB],
+  ['unknown after under ten seconds of calm', [quiet(9.75), [70, 60]], {}, null],
+  ['known at once without incidents', [[42, 1]], {}, 42],
+  [
+    'not the pauses between bursts',
+    [[45, 10], BARK, quiet(4), BARK, quiet(4), BARK, [45, 6]],
+    BURSTS,
+    45,
+  ],
+])('the background is %s', async (_, sounds, settings, backgroundDb) => {
+  const { phone, app } = await startMonitoring({ settings });
+  await phone.hear(...sounds);
+  expect(await app.monitoring.stop()).toMatchObject({ backgroundDb });
+});
+
+test.each(['flat', 'A'])('an overload is marked, in %s weighting', async weighting => {
+  const { phone, app } = await startMonitoring({ correctionDb: 12.35, settings: { weighting } });
+  await phone.hear([96, 2], quiet(60));
+  phone.microphone.deliver(sine({ amplitude: 200_000, samples: 32_000 }));
+  expect(await app.monitoring.stop()).toMatchObject({ clipped: true });
+  expect(app.database.incidents.all({})).toMatchObject([{ clipped: false }, { clipped: true }]);
+  expect(phone.notifier.alerts[1].title).toMatch(/^Noise of at least 11\d/);
+});
+
+test('a session counts the incidents that were deleted or set aside', async () => {
+  const phone = await createPhone();
+  const app = await phone.launch();
+  const { id } = await record(phone, app, [70, 2], quiet(5), [70, 2], quiet(5), [70, 2]);
+  const [first, second, third] = app.database.incidents.all({});
+  app.database.incidents.remove([first.id, second.id]);
+  app.database.incidents.update(third.id, { setAside: true });
+  expect(app.database.sessions.find(id)).toMatchObject({
+    incidentCount: 0,
+    deletedCount: 2,
+    setAsideCount: 1,
+  });
 });
 
 test('a session keeps the settings that it started with, and the microphone’s correction', async () => {
@@ -150,6 +189,36 @@ describe('Log this now', () => {
     expect(app.database.incidents.all({})).toMatchObject([
       { startMs: 0, endMs: 25_000, peakDb: 90 },
     ]);
+  });
+
+  test('within 5 s of an incident’s end, makes that incident reach the tap', async () => {
+    const { phone, app } = await startMonitoring();
+    await phone.hear([70, 4]);
+    expect(app.monitoring.logThisNow()).toBe(false);
+    await phone.hear([50, 4]);
+    expect(app.monitoring.logThisNow()).toBe(true);
+    await phone.hear(quiet(6));
+    expect(app.database.incidents.all({})).toMatchObject([
+      { startMs: 0, endMs: 8000, clipEndMs: 11_000, loudMs: 4000, origin: 'threshold' },
+    ]);
+  });
+
+  test.each([
+    ['noise that follows raises its alert', [[72, 15]], 1],
+    ['three barks that follow raise none', [BARK, quiet(1), BARK, quiet(1), BARK], 0],
+  ])('%s', async (_, sounds, alerts) => {
+    const { phone, app } = await startMonitoring();
+    await phone.hear([45, 10]);
+    app.monitoring.logThisNow();
+    await phone.hear([45, 2], ...sounds);
+    expect(phone.notifier.alerts).toHaveLength(alerts);
+    expect(app.database.incidents.all({})).toHaveLength(1);
+  });
+
+  test('logs nothing of a blocked microphone', async () => {
+    const { phone, app } = await startMonitoring();
+    await phone.hear([0, 12]);
+    expect(app.monitoring.logThisNow()).toBe(false);
   });
 
   test('does not reach into the incident before', async () => {

@@ -66,11 +66,42 @@ test('failed notifications end nothing, and the alert falls back to the app', as
 });
 
 test.each([
-  [[], true],
-  [['location'], false],
-])('with %j refused, the foreground service has location: %s', async (refused, withLocation) => {
-  const { phone } = await startMonitoring({ refused, settings: { locationEnabled: true } });
-  expect(phone.notifier.ongoing).toMatchObject({ withLocation });
+  [[], true, true],
+  [[], false, false],
+  [['location'], true, false],
+])(
+  'with %j refused and tagging %s, the foreground service has location: %s',
+  async (refused, locationEnabled, withLocation) => {
+    const { phone } = await startMonitoring({ refused, settings: { locationEnabled } });
+    expect(phone.notifier.ongoing).toMatchObject({ withLocation });
+  },
+);
+
+test('a foreground service that was refused is told of, and starts on return to the app', async () => {
+  const phone = await createPhone();
+  const app = await phone.launch();
+  const showOngoing = jest.spyOn(phone.notifier, 'showOngoing').mockRejectedValue(new Error('No'));
+  await app.monitoring.start();
+  await phone.hear([35, 2]);
+  expect(noticesOf(app)).toEqual(['backgroundRefused']);
+  expect(phone.notifier.notices).toMatchObject([{ title: 'Keep Earwitness open' }]);
+
+  showOngoing.mockRestore();
+  app.stores.shell.setState({ inFront: true });
+  await phone.wait(0);
+  expect([phone.notifier.ongoing.title, noticesOf(app)]).toEqual(['Monitoring noise', []]);
+});
+
+test('the notification is posted every five minutes while the level is steady', async () => {
+  const { phone } = await startMonitoring({ writesAudio: false });
+  await phone.hear([35, 600]);
+  const showOngoing = jest.spyOn(phone.notifier, 'showOngoing');
+  await phone.hear([37, 300], [48, 60], [70, 2]);
+  expect(showOngoing.mock.calls.map(([{ body }]) => body)).toEqual([
+    '15 min · 37.0 dB · 0 incidents',
+    '16 min · 48.0 dB · 0 incidents',
+    '16 min · 70.0 dB · 1 incident',
+  ]);
 });
 
 test('the live meter writes nothing, hands over to a session, and rests in the background', async () => {

@@ -44,7 +44,7 @@ export function Notifications({ onAction }: { onAction(action: NotificationActio
               <strong>{ongoing.title}</strong>
               <small>{ongoing.body}</small>
             </span>
-            <Elapsed sinceMs={ongoing.startedAtMs} />
+            {ongoing.startedAtMs !== null && <Elapsed sinceMs={ongoing.startedAtMs} />}
           </button>
           <button className="pill" onClick={() => onAction('stop')}>
             Stop & save

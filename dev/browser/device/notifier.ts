@@ -31,4 +31,5 @@ export const notifier: Notifier = {
   clearOngoing: async () => usePhone.setState({ ongoing: null }),
   showAlert: (message, withSound) => post('alert', message, withSound),
   showNotice: message => post('notice', message),
+  clearAll: async () => usePhone.setState({ messages: [] }),
 };

@@ -14,6 +14,8 @@ type DetectorRules = Pick<
 interface DetectorListener {
   opened(detection: Detection, markedByHand: boolean): void;
   grew(detection: Detection, markedByHand: boolean): void;
+  /** Noise has met the rules since then. A tap may have opened its incident before it did. */
+  qualified?(detection: Detection, sinceMs: number): void;
   closed(): void;
 }
 
@@ -31,6 +33,8 @@ const candidateFrom = (startMs: number) => ({
   /** The length of the burst in progress, and where it has reached. */
   burstMs: 0,
   burstEndMs: startMs,
+  /** The bursts that count towards the rules. */
+  chain: null as { sinceMs: number; bursts: number; qualified: boolean } | null,
   open: false,
   markedByHand: false,
 });
@@ -65,27 +69,53 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
       const endMs = read.startMs + READ_MS;
       // A burst that outlasts the alert sound went on beneath it.
       const addedMs = into.burstMs > 0 ? endMs - into.burstEndMs : READ_MS;
-      into.bursts += into.burstMs > 0 ? 0 : 1;
+      into.chain ??= { sinceMs: read.startMs, bursts: 0, qualified: false };
+      if (into.burstMs === 0) {
+        into.bursts += 1;
+        into.chain.bursts += 1;
+      }
       into.burstMs += addedMs;
       into.loudMs += addedMs;
       into.burstEndMs = endMs;
     }
   }
 
-  const qualifies = ({ burstMs, bursts, startMs }: Candidate) =>
+  const qualifies = (burstMs: number, { sinceMs, bursts }: NonNullable<Candidate['chain']>) =>
     burstMs >= minDurationMs ||
-    (bursts >= CHAIN_MIN_BURSTS && nowMs - startMs >= Math.max(minDurationMs, CHAIN_MIN_SPAN_MS));
+    (rules.repeatedBursts &&
+      bursts >= CHAIN_MIN_BURSTS &&
+      nowMs - sinceMs >= Math.max(minDurationMs, CHAIN_MIN_SPAN_MS));
 
   function report(current: Candidate) {
     const { startMs, endMs, peakDb, clipped, peakMs, bursts, loudMs, markedByHand } = current;
     const avgDb = energyMean(current.energy, current.reads);
+    const detection = { startMs, endMs, peakDb, clipped, peakMs, avgDb, bursts, loudMs };
     const event = current.open ? 'grew' : 'opened';
     current.open = true;
     previousEndMs = endMs;
-    listener[event](
-      { startMs, endMs, peakDb, clipped, peakMs, avgDb, bursts, loudMs },
-      markedByHand,
-    );
+    listener[event](detection, markedByHand);
+    return detection;
+  }
+
+  function addLoud(current: Candidate, read: Level) {
+    absorb(current, read);
+    current.endMs = nowMs;
+    const { chain, burstMs } = current;
+    if (chain && !chain.qualified && qualifies(burstMs, chain)) {
+      chain.qualified = true;
+      const detection = report(current);
+      listener.qualified?.(detection, chain.sinceMs);
+    } else if (current.open) {
+      report(current);
+    }
+  }
+
+  function close() {
+    const wasOpen = candidate?.open;
+    candidate = null;
+    if (wasOpen) {
+      listener.closed();
+    }
   }
 
   return {
@@ -100,38 +130,45 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
       }
 
       if (isLoud(read)) {
-        candidate ??= candidateFrom(read.startMs);
-        absorb(candidate, read);
-        candidate.endMs = nowMs;
-        if (candidate.open || qualifies(candidate)) {
-          report(candidate);
-        }
+        addLoud((candidate ??= candidateFrom(read.startMs)), read);
       } else if (candidate) {
         absorb(candidate, read);
         const { open, endMs } = candidate;
         if (nowMs - endMs >= rules.endGapSec * 1000 || !(open || rules.repeatedBursts)) {
-          candidate = null;
-          if (open) {
-            listener.closed();
-          }
+          close();
         }
       }
     },
 
-    /** Opens an incident over the last seconds. False when one is open, or nothing was heard yet. */
+    /** No incident reaches from the reads so far into the next. */
+    cut() {
+      recent.length = 0;
+      close();
+    },
+
+    /** Makes an incident reach the present. False when one does already, or nothing was heard. */
     markByHand(): boolean {
-      const reads = recent.filter(read => read.startMs >= previousEndMs && !read.masked);
-      if (candidate?.open || reads.length === 0) {
-        return false;
-      }
-      // Noise that began earlier and has not yet qualified is taken in whole.
-      if (!candidate || candidate.startMs >= reads[0].startMs) {
-        const fresh = candidateFrom(reads[0].startMs);
-        reads.forEach(read => absorb(fresh, read));
-        candidate = fresh;
+      const reads = recent.filter(read => read.startMs >= previousEndMs && !read.blocked);
+      if (candidate?.open) {
+        if (reads.length === 0) {
+          return false;
+        }
+        // Noise that follows would have been an incident of its own, with its own alert.
+        candidate.chain = null;
+      } else {
+        const first = reads.find(read => !read.masked);
+        if (!first) {
+          return false;
+        }
+        // Noise that began earlier and has not yet qualified is taken in whole.
+        if (!candidate || candidate.startMs >= first.startMs) {
+          const fresh = candidateFrom(first.startMs);
+          recent.slice(recent.indexOf(first)).forEach(read => absorb(fresh, read));
+          candidate = fresh;
+        }
+        candidate.markedByHand = true;
       }
       candidate.endMs = nowMs;
-      candidate.markedByHand = true;
       report(candidate);
       return true;
     },

@@ -38,10 +38,6 @@ export function createLevelStats() {
   }
 
   return {
-    add(db: number) {
-      this.addLevel({ startMs: reads * READ_MS, db });
-    },
-
     addLevel(level: Level) {
       // A blocked microphone would otherwise pass for a background of 0 dB.
       const tenths = level.masked || level.blocked ? NOT_COUNTED : Math.round(level.db * 10);

@@ -1,4 +1,15 @@
-import type { EndReason, Message, NoticeKind, SessionState } from '../../types';
+import type {
+  EndReason,
+  Interruption,
+  Message,
+  MonitoringPause,
+  NoticeKind,
+  SessionState,
+} from '../../types';
+import { formatClock } from '../text/format';
+import { MINUTE_MS } from '../time/timestamps';
+
+export const RESUME_LIMIT_MS = 30 * MINUTE_MS;
 
 const KEPT = 'Everything up to then is kept.';
 
@@ -9,7 +20,11 @@ export const NOTICES: Record<NoticeKind, Message> = {
   },
   call: {
     title: 'A call interrupted monitoring',
-    body: `A call, an alarm or another app took over the microphone. ${KEPT}`,
+    body: `The call took over the microphone. ${KEPT}`,
+  },
+  microphoneTaken: {
+    title: 'The microphone was taken over',
+    body: `The phone gave it to something else, such as an alarm, a call or another app. ${KEPT}`,
   },
   microphoneLost: {
     title: 'The microphone stopped',
@@ -33,11 +48,11 @@ export const NOTICES: Record<NoticeKind, Message> = {
   },
   storageLow: {
     title: 'Storage is running low',
-    body: 'Under 200 MB was free, and monitoring stops at 50 MB. To make room, open an older session and choose Keep only the clips.',
+    body: 'Under 200 MB was free, and monitoring stops at 50 MB.',
   },
   microphoneSilent: {
     title: 'The microphone may be blocked',
-    body: 'It gave pure silence for ten seconds. Recording went on, but check that no other app or privacy switch holds the microphone.',
+    body: 'It gave no sound at all for ten seconds or more, and that time does not count as monitored. Check that no other app or privacy switch holds the microphone.',
   },
   microphoneBusy: {
     title: 'The microphone is busy',
@@ -45,15 +60,29 @@ export const NOTICES: Record<NoticeKind, Message> = {
   },
   noRoomToStart: {
     title: 'No room to record',
-    body: 'Monitoring needs more than 50 MB free. Open an older session and choose Keep only the clips, or free some space.',
+    body: 'Monitoring needs more than 50 MB free.',
   },
   backgroundRefused: {
     title: 'Keep Earwitness open',
-    body: 'The phone did not allow monitoring in the background. Stop and start again before you lock the screen.',
+    body: 'The phone has not allowed monitoring in the background. Earwitness asks again each time you open it.',
+  },
+  notResumed: {
+    title: 'Monitoring has stopped',
+    body: 'The phone did not give the microphone back within 30 minutes. Start monitoring again to go on.',
   },
 };
 
-const INTERRUPTIONS: EndReason[] = ['killed', 'call', 'microphoneLost'];
+export const pauseMessage = ({ until, isRefused }: MonitoringPause): Message => ({
+  title: 'Monitoring is paused',
+  body: isRefused
+    ? `The phone refuses the microphone for now. Earwitness tries until ${formatClock(until)}, and may need to be open.`
+    : `Earwitness goes on by itself if the microphone is back by ${formatClock(until)}.`,
+});
+
+const INTERRUPTIONS: EndReason[] = ['killed', 'call', 'microphoneTaken', 'microphoneLost'];
+
+export const isInterruption = (reason: EndReason): reason is Interruption =>
+  INTERRUPTIONS.includes(reason);
 
 export const stateAfter = (reason: EndReason): SessionState =>
-  INTERRUPTIONS.includes(reason) ? 'interrupted' : 'saved';
+  isInterruption(reason) ? 'interrupted' : 'saved';

@@ -1,4 +1,4 @@
-import { Icon, Row, SteadyDigits } from '../../components/ui';
+import { Caption, Icon, Row, SteadyDigits } from '../../components/ui';
 import { formatDuration, formatTimer } from '../../domain/text/format';
 import { useStore } from '../../hooks';
 import { RADIUS, themedStyles } from '../../theme';
@@ -6,7 +6,18 @@ import { RADIUS, themedStyles } from '../../theme';
 export function RecordingTimer() {
   const styles = useStyles();
   const elapsedMs = useStore('monitoring', state => (state.session ? state.elapsedMs : null));
+  const isPaused = useStore('monitoring', state => state.pause !== null);
 
+  if (isPaused) {
+    return (
+      <Row style={styles.pill}>
+        <Icon name="pause" size={10} color="nearText" />
+        <Caption color="text" weight="medium">
+          Paused
+        </Caption>
+      </Row>
+    );
+  }
   return (
     elapsedMs !== null && (
       <Row

@@ -11,7 +11,7 @@ export const NIGHT_TIPS: PointProps[] = [
     ? {
         icon: 'clock',
         title: 'Set no alarm for the night',
-        text: 'A Clock alarm ends the session, and so does swiping Earwitness away. What came before is kept.',
+        text: 'A Clock alarm can end monitoring, and so does swiping Earwitness away. What came before is kept.',
       }
     : {
         icon: 'battery-full',
@@ -21,6 +21,6 @@ export const NIGHT_TIPS: PointProps[] = [
   {
     icon: 'bell-slash',
     title: 'Turn Do Not Disturb on',
-    text: 'A call ends the session, and the phone’s own sounds would be logged as noise.',
+    text: 'A call pauses monitoring, and the phone’s own sounds would be logged as noise.',
   },
 ];

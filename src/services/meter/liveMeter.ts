@@ -1,51 +1,65 @@
 import { displayedLevel } from '../../domain/metering/level';
 import { createLevelStats } from '../../domain/metering/levelStats';
-import { createReadCutter } from '../../domain/metering/reads';
+import { createReadCutter, type Read } from '../../domain/metering/reads';
 import type { Capture } from '../../types';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from './microphoneOwner';
+import { watchForStall } from './stallWatch';
+
+const RETRY_MS = 2000;
 
 /** Meters without recording, while a screen watches and no session has the microphone. */
 export function createLiveMeter({ device, stores }: Core, microphone: MicrophoneOwner) {
   const { live, settings, shell, monitoring } = stores;
   let watchers = 0;
-  let current: Capture | null = null;
+  /** Ends the listening, or the wait for another try at it. */
+  let stop: (() => void) | null = null;
 
-  function open() {
+  function listen() {
     const stats = createLevelStats();
+    const stall = watchForStall(giveUp);
     const { weighting } = settings.getState();
     const capture: Capture = {
       wavPath: null,
-      onChunk: createReadCutter(weighting, device.microphone.correctionDb, read => {
-        if (current !== capture) {
-          return;
-        }
-        const db = displayedLevel(read.meteringDbFS, settings.getState().calibrationOffsetDb);
-        stats.addLevel({ ...read, db });
-        if (read.startMs % 1000 === 0) {
-          live.setState({ figures: stats.figures() });
-        }
-        live.addRead(read, db);
-      }),
+      onChunk: createReadCutter(weighting, device.microphone.correctionDb, show),
       onFault: giveUp,
     };
 
+    function show(read: Read) {
+      if (stop !== stopListening) {
+        return;
+      }
+      stall.onRead();
+      const db = displayedLevel(read.meteringDbFS, settings.getState().calibrationOffsetDb);
+      stats.addLevel({ ...read, db });
+      if (read.startMs % 1000 === 0) {
+        live.setState({ figures: stats.figures() });
+      }
+      live.addRead(read, db);
+    }
+
+    function stopListening() {
+      stall.stop();
+      microphone.close(capture).catch(() => {});
+    }
+
     function giveUp() {
-      if (current === capture) {
+      if (stop === stopListening) {
         close();
         live.setState({ microphoneBusy: true });
+        const timer = setTimeout(listen, RETRY_MS);
+        stop = () => clearTimeout(timer);
       }
     }
 
-    current = capture;
-    live.clear();
+    stop = stopListening;
     microphone.open(capture).catch(giveUp);
   }
 
   function close() {
-    if (current) {
-      microphone.close(current);
-      current = null;
+    if (stop) {
+      stop();
+      stop = null;
       live.clear();
     }
   }
@@ -55,8 +69,8 @@ export function createLiveMeter({ device, stores }: Core, microphone: Microphone
     const isFree = monitoring.getState().status === 'idle';
     if (!(watchers > 0 && inFront && granted.microphone && isFree)) {
       close();
-    } else if (!current) {
-      open();
+    } else if (!stop) {
+      listen();
     }
   }
 
@@ -74,6 +88,5 @@ export function createLiveMeter({ device, stores }: Core, microphone: Microphone
         sync();
       };
     },
-    retry: sync,
   };
 }

@@ -1,20 +1,15 @@
 import { BYTES_PER_MS } from '../../domain/audio/pcm';
 import { stateAfter } from '../../domain/sessions/notices';
 import { periodOf } from '../../domain/sessions/timeline';
-import { epochMsOf, stamp } from '../../domain/time/timestamps';
-import type { Clock, EndReason, Session } from '../../types';
+import type { EndReason } from '../../types';
 import { inspectWav } from '../audio/wavFiles';
 import type { Core } from '../core';
 import { dismissNotice, raiseNotice } from './notices';
 
-function endTimeOf(session: Session, clock: Clock) {
-  const startMs = epochMsOf(session.startedAt);
-  // After a kill, the next launch may be in another time zone.
-  const isSameZone = stamp(clock, startMs) === session.startedAt;
-  return isSameZone ? stamp(clock, startMs + session.durationMs) : periodOf(session).endedAt;
-}
+/** Levels are stored once a second, so a kill leaves the audio a little ahead of them. */
+const UNSTORED_MS = 2000;
 
-/** Ends the session that the database holds as recording, at its last audio. */
+/** Ends the session that the database holds as recording, at its last measured audio. */
 export async function closeSession(core: Core, reason: EndReason) {
   const { device, database } = core;
   const session = database.sessions.findRecording();
@@ -26,8 +21,10 @@ export async function closeSession(core: Core, reason: EndReason) {
   await wav.repair().catch(() => {});
 
   const audioMs = Math.floor(wav.dataBytes / BYTES_PER_MS);
-  const durationMs = Math.max(audioMs, session.durationMs);
-  const endedAt = endTimeOf({ ...session, durationMs }, device.clock);
+  // A power cut can leave much more. Audio that was never measured was not monitored.
+  const isMeasured = audioMs - session.durationMs <= UNSTORED_MS;
+  const durationMs = Math.max(isMeasured ? audioMs : 0, session.durationMs);
+  const { endedAt } = periodOf({ ...session, durationMs });
   database.transaction(() => {
     database.incidents.clampClips(session.id, audioMs);
     database.sessions.update(session.id, {

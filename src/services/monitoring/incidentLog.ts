@@ -1,8 +1,8 @@
 import { clipAround } from '../../domain/audio/clips';
-import { newMeasuredIncident } from '../../domain/diary/incidents';
+import { isMeasured, newMeasuredIncident } from '../../domain/diary/incidents';
 import { isInQuietHours } from '../../domain/hours/quietHours';
-import { periodOnClock } from '../../domain/time/periods';
-import { epochMsOf, stamp } from '../../domain/time/timestamps';
+import { periodInSession } from '../../domain/sessions/timeline';
+import { stamp } from '../../domain/time/timestamps';
 import type { Detection, Session } from '../../types';
 import type { Core } from '../core';
 
@@ -14,7 +14,7 @@ async function tagLocation({ device, database, stores }: Core, incidentId: strin
   }
   const askedAt = device.clock.now();
   const fix = await device.locator.locate(LOCATION_TIMEOUT_MS);
-  // Timers freeze in the background, so a late fix is told by the clock.
+  // The library's timeout is no hard limit.
   if (fix && device.clock.now() - askedAt <= LOCATION_TIMEOUT_MS) {
     database.incidents.update(incidentId, { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM });
   }
@@ -23,38 +23,26 @@ async function tagLocation({ device, database, stores }: Core, incidentId: strin
 /** Inserts an incident when it opens and updates it at every loud read, so a kill loses nothing. */
 export function createIncidentLog(core: Core, session: Session) {
   const { device, database, stores } = core;
-  let latest: { id: string; startMs: number } | null = null;
+  let latest: { id: string; detection: Detection } | null = null;
   let unstored: Parameters<typeof store> | null = null;
 
   function store(detection: Detection, markedByHand: boolean) {
     unstored = [detection, markedByHand];
     const now = stamp(device.clock);
-    const originMs = epochMsOf(session.startedAt);
-    const period = periodOnClock(device.clock, {
-      startMs: originMs + detection.startMs,
-      endMs: originMs + detection.endMs,
-    });
-    if (latest?.startMs === detection.startMs) {
+    if (latest?.detection.startMs === detection.startMs) {
       const { id } = latest;
-      const { endedAt, clockChangedAt } = period;
-      const grown = {
-        ...detection,
-        ...clipAround(detection),
-        endedAt,
-        clockChangedAt,
-        updatedAt: now,
-      };
-      database.unannounced(() => database.incidents.update(id, grown));
+      const { endedAt, clockChangedAt } = periodInSession(session, detection);
+      const grown = { ...detection, ...clipAround(detection), endedAt, clockChangedAt };
+      database.unannounced(() => database.incidents.update(id, { ...grown, updatedAt: now }));
+      latest = { id, detection };
     } else {
       const id = database.newId();
       const { quietHours } = stores.settings.getState();
       const origin = markedByHand ? 'markedByHand' : 'threshold';
-      database.incidents.insert({
-        ...newMeasuredIncident(session, detection, origin, { id, now, quietHours }),
-        ...period,
-        inQuietHours: isInQuietHours(period.startedAt, quietHours),
-      });
-      latest = { id, startMs: detection.startMs };
+      database.incidents.insert(
+        newMeasuredIncident(session, detection, origin, { id, now, quietHours }),
+      );
+      latest = { id, detection };
       tagLocation(core, id).catch(() => {});
     }
     unstored = null;
@@ -64,5 +52,23 @@ export function createIncidentLog(core: Core, session: Session) {
     store,
     /** Gives a write that failed one more try. */
     retry: () => unstored && store(...unstored),
+
+    /** Screens do not read an incident again while it grows, but must once it is whole. */
+    close: () => latest && database.incidents.update(latest.id, { updatedAt: stamp(device.clock) }),
+
+    /** Dates anew what was logged after that audio time, whose clock marks have changed. */
+    redateFrom(audioMs: number) {
+      if (!latest || latest.detection.endMs <= audioMs) {
+        return;
+      }
+      const { quietHours } = stores.settings.getState();
+      for (const incident of database.incidents.all({ sessionId: session.id, setAside: 'too' })) {
+        if (isMeasured(incident) && incident.endMs > audioMs) {
+          const period = periodInSession(session, incident);
+          const inQuietHours = isInQuietHours(period.startedAt, quietHours);
+          database.incidents.update(incident.id, { ...period, inQuietHours });
+        }
+      }
+    },
   };
 }

@@ -1,34 +1,35 @@
-import { newSession } from '../../domain/sessions/newSession';
-import { FOLDERS } from '../../domain/storage/folders';
 import { FULL_BYTES } from '../../domain/storage/limits';
-import { stamp } from '../../domain/time/timestamps';
 import { NOT_MONITORING } from '../../store/monitoring';
-import type { EndReason, NoticeKind } from '../../types';
+import type { NoticeKind } from '../../types';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from '../meter/microphoneOwner';
 import { createQueue } from '../queue';
 import type { PermissionService } from '../settings/permissions';
 import { closeSession } from './closeSession';
+import { createNight, type Night } from './night';
+import { dismissNoticesWithTheirCauses } from './noticeCauses';
 import { dismissNotice, raiseNotice } from './notices';
-import { type Recording, startRecording } from './recording';
 
 /** Notices that a new start makes out of date. */
 const START_NOTICES: NoticeKind[] = [
   'microphoneBusy',
+  'microphoneSilent',
   'noRoomToStart',
   'backgroundRefused',
   'storageLow',
+  'notResumed',
 ];
 
-/** Starts and stops the one session. It needs nothing rendered. */
+/** Starts and stops monitoring. It needs nothing rendered. */
 export function createMonitoring(
   core: Core,
   microphone: MicrophoneOwner,
   permissions: PermissionService,
 ) {
-  const { device, database, stores } = core;
+  const { device, stores } = core;
   const inTurn = createQueue();
-  let recording: Recording | null = null;
+  let latest: Night | null = null;
+  const running = () => (latest?.isOver() ? null : latest);
 
   async function begin() {
     START_NOTICES.forEach(kind => dismissNotice(core, kind));
@@ -41,51 +42,24 @@ export function createMonitoring(
       return;
     }
     await closeLeftover();
-    await device.files.makeFolder(FOLDERS.audio);
-    await microphone.settled();
-
-    // The row comes first, so that no audio is ever without one.
-    const session = newSession(
-      {
-        id: database.newId(),
-        startedAt: stamp(device.clock),
-        micCorrectionDb: device.microphone.correctionDb,
-      },
-      stores.settings.getState(),
-    );
-    database.sessions.insert(session);
-    stores.live.clear();
-    try {
-      recording = await startRecording(core, microphone, session, stop);
-    } catch {
-      raiseNotice(core, 'microphoneBusy', null);
-      await device.files.remove(session.audioUri);
-      database.sessions.remove(session.id);
-      return;
-    }
-    stores.monitoring.setState({ status: 'recording', session });
+    latest = createNight(core, microphone, inTurn);
+    await latest.start();
   }
 
-  /** Every way of ending comes here. It gives the saved session, or nothing if none was running. */
-  async function end(reason: EndReason) {
-    const ended = recording;
-    if (!ended) {
+  /** Gives the saved session, or nothing if none was running. */
+  async function end() {
+    const night = running();
+    if (!night) {
       await device.notifier.clearOngoing();
-      return undefined;
     }
-    recording = null;
-    stores.monitoring.setState({ status: 'stopping' });
-    await ended.stop(reason);
-    stores.live.clear();
-    stores.monitoring.setState(NOT_MONITORING);
-    return database.sessions.find(ended.sessionId);
+    return night?.stop();
   }
 
-  const stop = (reason: EndReason = 'stopped') => inTurn(() => end(reason));
+  const stop = () => inTurn(end);
 
   /** A full disk may have left the last session open. */
   async function closeLeftover() {
-    if (!recording) {
+    if (!running()) {
       await closeSession(core, 'databaseWriteFailed');
     }
   }
@@ -94,6 +68,7 @@ export function createMonitoring(
   const tryClosingLeftover = () => inTurn(closeLeftover).catch(() => {});
   stores.revision.subscribe(tryClosingLeftover);
   stores.shell.subscribe((now, before) => now.inFront && !before.inFront && tryClosingLeftover());
+  dismissNoticesWithTheirCauses(core);
 
   return {
     /** A refusal to start is told in a notice. */
@@ -104,7 +79,7 @@ export function createMonitoring(
       stores.monitoring.setState({ status: 'starting' });
       await inTurn(() =>
         begin().finally(() => {
-          if (!recording) {
+          if (!running()) {
             stores.monitoring.setState(NOT_MONITORING);
           }
         }),
@@ -114,14 +89,14 @@ export function createMonitoring(
     /** The resident's own stop, from the Meter or the notification. */
     async stopAndSave() {
       const session = await stop();
-      if (session?.endReason === 'stopped') {
+      if (session?.endReason && session.endReason !== 'databaseWriteFailed') {
         stores.shell.setState({ savedSessionId: session.id });
       }
     },
     /** Stops, and lets no session start until the task is done. */
-    whileStopped: (task: () => Promise<void>) => inTurn(() => end('stopped').then(task)),
-    /** False when an incident is being logged already. */
-    logThisNow: () => recording?.markByHand() ?? false,
+    whileStopped: (task: () => Promise<void>) => inTurn(() => end().then(task)),
+    /** False when an incident already reaches the present, or nothing is being heard. */
+    logThisNow: () => running()?.markByHand() ?? false,
   };
 }
 

@@ -15,7 +15,7 @@ export function createLevelLog({ database, stores }: Core, session: Session) {
   let isSilenced = false;
 
   return {
-    wasSilenced: () => isSilenced,
+    isSilenced: () => isSilenced,
     leaveOutOfBackground: stats.leaveOutOfBackground,
 
     add(level: Level) {

@@ -1,50 +1,84 @@
 import { createReadCutter } from '../../domain/metering/reads';
-import { NOTICES } from '../../domain/sessions/notices';
-import type { Capture, CaptureFault, EndReason, Session } from '../../types';
+import { newSession } from '../../domain/sessions/newSession';
+import { FOLDERS } from '../../domain/storage/folders';
+import { stamp } from '../../domain/time/timestamps';
+import type { Capture, CaptureFault, EndReason, Session, SessionRules } from '../../types';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from '../meter/microphoneOwner';
 import { closeSession } from './closeSession';
 import { raiseNotice } from './notices';
-import { createOngoingNotification } from './ongoingNotification';
-import { createReadLog } from './readLog';
+import { createReadLog, type ReadLogListener } from './readLog';
 import { createWatchdog } from './watchdog';
 
 const REASONS: Record<CaptureFault, EndReason> = {
-  interrupted: 'call',
+  call: 'call',
+  interrupted: 'microphoneTaken',
   write_failed: 'audioWriteFailed',
   read_failed: 'microphoneLost',
 };
 
-/** One session, from opening the microphone to its saved row. Rejects if the microphone is busy. */
+interface RecordingOptions extends ReadLogListener {
+  rules: SessionRules;
+  /** Started by the app after an interruption, and not by the resident. */
+  isResumed: boolean;
+  /** Called at most once. The caller still has to stop. */
+  onFault(reason: EndReason): void;
+}
+
+async function discard({ device, database }: Core, session: Session) {
+  await device.files.remove(session.audioUri);
+  database.sessions.remove(session.id);
+}
+
+/** One session, from opening the microphone to its saved row. Null if the microphone is busy. */
 export async function startRecording(
   core: Core,
   microphone: MicrophoneOwner,
-  session: Session,
-  requestStop: (reason: EndReason) => void,
+  options: RecordingOptions,
 ) {
+  const { device, database, stores } = core;
+  await device.files.makeFolder(FOLDERS.audio);
+  await microphone.settled();
+
+  // The row comes first, so that no audio is ever without one.
+  const session = newSession(
+    {
+      id: database.newId(),
+      startedAt: stamp(device.clock),
+      micCorrectionDb: device.microphone.correctionDb,
+    },
+    options.rules,
+  );
+  // Most tries at resuming fail, and each would flash a row in the list of sessions.
+  const commit = options.isResumed ? database.unannounced : database.transaction;
+  commit(() => database.sessions.insert(session));
+  stores.live.clear();
+
   let ending = false;
   let logFailed = false;
+  let hasHeard = false;
 
   function end(reason: EndReason) {
     if (!ending) {
       ending = true;
-      requestStop(reason);
+      options.onFault(reason);
     }
   }
 
-  const notification = createOngoingNotification(core, session);
-  const log = createReadLog(core, session, notification.update);
+  const log = createReadLog(core, session, options);
   const watchdog = createWatchdog(core, session, end);
   const capture: Capture = {
     wavPath: session.audioUri,
+    notDuringCall: options.isResumed,
     onFault: fault => end(REASONS[fault]),
     onChunk: createReadCutter(session.weighting, session.micCorrectionDb, read => {
+      hasHeard = true;
       if (logFailed) {
         return;
       }
       try {
         log.add(read);
-        watchdog.onRead(read.endMs, log.wasSilenced());
+        watchdog.onRead(read, log.isSilenced());
       } catch {
         logFailed = true;
         end('databaseWriteFailed');
@@ -54,13 +88,13 @@ export async function startRecording(
 
   try {
     await microphone.open(capture);
-  } catch (error) {
+  } catch {
     watchdog.stop();
-    throw error;
+    await discard(core, session);
+    return null;
   }
-  await notification.show().catch(() => raiseNotice(core, 'backgroundRefused', session.id));
 
-  /** Returns why the session ended in the end. One that cannot be closed is left to recovery. */
+  /** One that cannot be closed is left to recovery. */
   async function save(requested: EndReason): Promise<EndReason> {
     let reason = requested;
     try {
@@ -78,22 +112,24 @@ export async function startRecording(
   }
 
   return {
-    sessionId: session.id,
+    session,
     markByHand: log.markByHand,
 
-    async stop(requested: EndReason) {
+    /** Gives the reason for which it ended, which a failure to save it changes. */
+    async stop(reason: EndReason) {
       ending = true;
       watchdog.stop();
       // The file is closed from its size, whatever the recorder says.
       await microphone.close(capture).catch(() => {});
-      const reason = await save(requested);
-      if (reason !== 'stopped') {
-        await core.device.notifier.showNotice(NOTICES[reason]).catch(() => {});
-      }
-      // Last, because the foreground service is what keeps the process alive.
-      await notification.clear();
+      const isEmptyTry = options.isResumed && !hasHeard && reason !== 'audioWriteFailed';
+      return isEmptyTry
+        ? discard(core, session).then(
+            () => reason,
+            () => save(reason),
+          )
+        : save(reason);
     },
   };
 }
 
-export type Recording = Awaited<ReturnType<typeof startRecording>>;
+export type Recording = NonNullable<Awaited<ReturnType<typeof startRecording>>>;

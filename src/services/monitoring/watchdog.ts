@@ -1,46 +1,54 @@
-import { READ_MS } from '../../domain/audio/pcm';
-import { NOTICES } from '../../domain/sessions/notices';
+import type { Read } from '../../domain/metering/reads';
 import { FULL_BYTES, LOW_SPACE_BYTES, MAX_SESSION_MS } from '../../domain/storage/limits';
+import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { EndReason, NoticeKind, Session } from '../../types';
 import type { Core } from '../core';
-import { raiseNotice } from './notices';
-import { watchForStall } from './stallWatch';
+import { watchForStall } from '../meter/stallWatch';
+import { dismissNotice, raiseNotice, warn } from './notices';
 
 const SPACE_CHECK_MS = 30_000;
+/** A gated microphone opens for each loud sound, and is no better for that. */
+const UNBLOCKED_MS = MINUTE_MS;
 
-/** Watches a session for low space, the time limit, and a silenced or stalled microphone. */
+/** Watches a session for low space, the time limit, and a blocked or stalled microphone. */
 export function createWatchdog(core: Core, session: Session, end: (reason: EndReason) => void) {
-  const { files, notifier } = core.device;
-  const stall = watchForStall(core, () => end('microphoneLost'));
-  const warned = new Set<NoticeKind>();
+  const stall = watchForStall(() => end('microphoneLost'));
+  const standing = new Map<NoticeKind, boolean>();
+  let silencedAtMs = -Infinity;
 
-  function warnOnce(kind: NoticeKind) {
-    if (!warned.has(kind)) {
-      warned.add(kind);
-      raiseNotice(core, kind, session.id);
-      notifier.showNotice(NOTICES[kind]).catch(() => {});
+  function warnWhile(holds: boolean, kind: NoticeKind) {
+    if (holds === !!standing.get(kind)) {
+      return;
     }
+    if (!holds) {
+      dismissNotice(core, kind);
+    } else if (standing.has(kind)) {
+      // Only the first time lights up the lock screen.
+      raiseNotice(core, kind, session.id);
+    } else {
+      warn(core, kind, session.id);
+    }
+    standing.set(kind, holds);
   }
 
   async function checkSpace() {
-    const free = (await files.freeBytes()) ?? Infinity;
+    const free = (await core.device.files.freeBytes()) ?? Infinity;
     if (free < FULL_BYTES) {
       end('storageFull');
-    } else if (free < LOW_SPACE_BYTES) {
-      warnOnce('storageLow');
+    } else {
+      warnWhile(free < LOW_SPACE_BYTES, 'storageLow');
     }
   }
 
   return {
-    onRead(heardMs: number, wasSilenced: boolean) {
-      stall.onRead(heardMs);
-      if (wasSilenced) {
-        warnOnce('microphoneSilent');
-      }
-      if (heardMs % SPACE_CHECK_MS === READ_MS) {
+    onRead({ startMs, endMs }: Read, isSilenced: boolean) {
+      stall.onRead();
+      silencedAtMs = isSilenced ? endMs : silencedAtMs;
+      warnWhile(endMs - silencedAtMs < UNBLOCKED_MS, 'microphoneSilent');
+      if (startMs % SPACE_CHECK_MS === 0) {
         checkSpace();
       }
-      if (heardMs >= MAX_SESSION_MS) {
+      if (endMs >= MAX_SESSION_MS) {
         end('timeLimit');
       }
     },

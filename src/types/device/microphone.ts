@@ -1,8 +1,11 @@
-export type CaptureFault = 'interrupted' | 'write_failed' | 'read_failed';
+/** `call` only where the system says that it is one. */
+export type CaptureFault = 'call' | 'interrupted' | 'write_failed' | 'read_failed';
 
 export interface Capture {
   /** Where the WAV is written in place; null meters without a file. Its folder exists. */
   wavPath: string | null;
+  /** Makes the start fail during anything like a call, where the system would allow it. */
+  notDuringCall?: boolean;
   /** Base64 of 16 kHz mono 16-bit PCM: the file's audio from its first sample, and nothing else. */
   onChunk(base64: string): void;
   /** May repeat. The caller still has to stop. */

@@ -4,8 +4,9 @@ export interface Message {
 }
 
 export interface OngoingMessage extends Message {
-  startedAtMs: number;
-  /** Whether the foreground service may ask for location. Fixed for the session. */
+  /** For the running timer, which a pause lacks. */
+  startedAtMs: number | null;
+  /** Whether the foreground service may ask for location. Fixed until it is cleared. */
   withLocation: boolean;
 }
 
@@ -13,7 +14,10 @@ export type NotificationAction = 'stop' | 'openIncidents' | 'openMeter';
 
 /** Refused notifications are not an error. */
 export interface Notifier {
-  /** Starts or updates the foreground service. Its button gives `stop`, and a tap `openMeter`. */
+  /**
+   * Starts or updates the foreground service. Its button gives `stop`, and a tap `openMeter`.
+   * Rejects where the service would have to start while the app is in the background.
+   */
   showOngoing(message: OngoingMessage): Promise<void>;
   /** Also clears one that an earlier process left. */
   clearOngoing(): Promise<void>;
@@ -21,4 +25,6 @@ export interface Notifier {
   showAlert(message: Message, withSound: boolean): Promise<void>;
   /** Silent. A tap gives `openMeter`. */
   showNotice(message: Message): Promise<void>;
+  /** Removes the alerts and notices that still show. */
+  clearAll(): Promise<void>;
 }

@@ -20,6 +20,16 @@ export const SESSION_STEPS = [
   // Only an overload reads above a full-scale sine, at −3 dBFS.
   'UPDATE sessions SET clipped = 1 WHERE peakDb > 97 + micCorrectionDb + calibrationOffsetDb',
   'ALTER TABLE sessions ADD deletedCount INTEGER NOT NULL DEFAULT 0',
+  `CREATE TRIGGER countDeletedIncidents AFTER DELETE ON incidents
+   WHEN old.origin IN ('threshold', 'markedByHand')
+   BEGIN UPDATE sessions SET deletedCount = deletedCount + 1 WHERE id = old.sessionId; END`,
+  // Format 1 took the background from all reads. Where incidents fill most of them, it is theirs.
+  `UPDATE sessions SET backgroundDb = NULL WHERE durationMs * 0.8 <
+     (SELECT total(endMs - startMs) FROM incidents WHERE sessionId = sessions.id)`,
+  // Format 1 took every interruption for a call.
+  "UPDATE sessions SET endReason = 'microphoneTaken' WHERE endReason = 'call'",
+  "UPDATE notices SET kind = 'microphoneTaken' WHERE kind = 'call'",
+  'ALTER TABLE notices ADD resumedAt TEXT',
   "ALTER TABLE sessions ADD offsetSource TEXT NOT NULL DEFAULT 'unrecorded'",
   `UPDATE settings SET field = 'offsetSource', json = iif(json = 'true', '"unrecorded"', '"none"')
    WHERE field = 'calibrated'`,
