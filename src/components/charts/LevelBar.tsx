@@ -2,12 +2,11 @@ import { View } from 'react-native';
 import { NEAR_THRESHOLD_DB, type Zone, zoneOf } from '../../domain/metering/level';
 import { THRESHOLD_LIMITS } from '../../domain/settings/defaults';
 import { type ColorRole, SPACE, themedStyles, usePalette } from '../../theme';
-import { Caption, Row } from '../ui';
 
 const SEGMENT_DB = NEAR_THRESHOLD_DB / 2;
 const ZONE_COLORS: Record<Zone, ColorRole> = { calm: 'accent', near: 'near', over: 'over' };
 
-/** Whole pairs of segments, so that the ends are whole decibels and the threshold is an edge. */
+/** Whole pairs of segments, so that the zones change at their edges. */
 const segmentsFor = (db: number) => 2 * Math.max(2, Math.round(db / NEAR_THRESHOLD_DB));
 
 export function LevelBar({ db, thresholdDb }: { db: number | null; thresholdDb: number }) {
@@ -18,34 +17,24 @@ export function LevelBar({ db, thresholdDb }: { db: number | null; thresholdDb: 
   const edgeDb = (index: number) => thresholdDb + (index - below) * SEGMENT_DB;
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.segments}>
-        {Array.from({ length: below + above }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.segment,
-              { backgroundColor: palette[ZONE_COLORS[zoneOf(edgeDb(index), thresholdDb)]] },
-              (db === null || (index > 0 && db < edgeDb(index))) && styles.unlit,
-            ]}
-          />
-        ))}
-        <View style={[styles.marker, { left: `${(100 * below) / (below + above)}%` }]} />
-      </View>
-      <Row>
-        <Caption style={[styles.end, { flexGrow: below }]}>{edgeDb(0)}</Caption>
-        <Caption color="text">Threshold {thresholdDb}</Caption>
-        <Caption style={[styles.end, styles.right, { flexGrow: above }]}>
-          {edgeDb(below + above)}
-        </Caption>
-      </Row>
+    <View style={styles.segments}>
+      {Array.from({ length: below + above }, (_, index) => (
+        <View
+          key={index}
+          style={[
+            styles.segment,
+            { backgroundColor: palette[ZONE_COLORS[zoneOf(edgeDb(index), thresholdDb)]] },
+            (db === null || (index > 0 && db < edgeDb(index))) && styles.unlit,
+          ]}
+        />
+      ))}
+      <View style={[styles.marker, { left: `${(100 * below) / (below + above)}%` }]} />
     </View>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  bar: { alignSelf: 'stretch', gap: SPACE.md },
-  segments: { flexDirection: 'row', height: 30 },
+  segments: { alignSelf: 'stretch', flexDirection: 'row', height: 28, marginBottom: SPACE.md },
   segment: { flex: 1, marginHorizontal: 2, borderRadius: 4 },
   unlit: { opacity: 0.16 },
   marker: {
@@ -56,6 +45,4 @@ const useStyles = themedStyles(palette => ({
     marginLeft: -1,
     backgroundColor: palette.text,
   },
-  end: { flexBasis: 24, flexShrink: 0 },
-  right: { textAlign: 'right' },
 }));

@@ -1,12 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
 import { Content } from '../../components/layout';
 import { Card, Figures, type PointProps, Points, Stepper } from '../../components/ui';
 import { displayedLevel } from '../../domain/metering/level';
+import { REFERENCE_MS } from '../../domain/metering/reference';
 import { OFFSET_LIMITS } from '../../domain/settings/defaults';
 import { formatLevel, formatOffset } from '../../domain/text/format';
 import { useRuntime, useSettings, useStore } from '../../hooks';
+import { isBlocked } from '../../store/live';
 import type { OffsetSource } from '../../types';
 import { useSaveSettings } from '../forms/useSave';
+import { useListening } from '../meter/useListening';
 import { useMeterRules } from '../meter/useMeterRules';
 import { MicrophoneProblem } from '../notices/MicrophoneProblem';
 import { StackPage } from '../pages/StackPage';
@@ -32,7 +36,7 @@ const ADVICE: PointProps[] = [
 
 function Readings({ offsetDb }: { offsetDb: number }) {
   const { weighting } = useMeterRules();
-  const read = useStore('live', live => live.read);
+  const read = useStore('live', live => (isBlocked(live) ? null : live.read));
   const levelWith = (offset: number) =>
     formatLevel(read && displayedLevel(read.meteringDbFS, offset), weighting);
 
@@ -49,15 +53,20 @@ function Readings({ offsetDb }: { offsetDb: number }) {
 export function CalibrationScreen() {
   const { calibrationOffsetDb } = useSettings();
   const saveSettings = useSaveSettings();
-  const setOffset = (offsetSource: OffsetSource) => (db: number) =>
-    saveSettings({ calibrationOffsetDb: db, offsetSource });
+  const listening = useListening(REFERENCE_MS);
+  const [slidingDb, setSlidingDb] = useState<number | null>(null);
+  const setOffset = (offsetSource: OffsetSource) => (db: number) => {
+    // A measurement that ended later would overrule the resident.
+    listening.cancel();
+    return saveSettings({ calibrationOffsetDb: db, offsetSource });
+  };
   useFocusEffect(useRuntime().liveMeter.watch);
 
   return (
     <StackPage title="Calibration">
       <Content>
         <MicrophoneProblem />
-        <Readings offsetDb={calibrationOffsetDb} />
+        <Readings offsetDb={slidingDb ?? calibrationOffsetDb} />
         <Card
           title="Set by hand"
           action={{
@@ -71,10 +80,11 @@ export function CalibrationScreen() {
             limits={OFFSET_LIMITS}
             value={calibrationOffsetDb}
             format={formatOffset}
+            onPreview={setSlidingDb}
             onChange={setOffset('hand')}
           />
         </Card>
-        <ReferenceCard onOffset={setOffset('referenceMeter')} />
+        <ReferenceCard listening={listening} onOffset={setOffset('referenceMeter')} />
         <Card title="How to calibrate well">
           <Points points={ADVICE} />
         </Card>

@@ -1,17 +1,17 @@
 import { Figures } from '../../components/ui';
-import { formatLevel } from '../../domain/text/format';
+import { formatLevel, formatPeak } from '../../domain/text/format';
 import { useStore } from '../../hooks';
 import { useMeterRules } from './useMeterRules';
 
 export function LiveFigures() {
   const { weighting } = useMeterRules();
-  const { peakDb, avgDb, backgroundDb } = useStore('live', live => live.figures);
+  const { peakDb, clipped, avgDb, backgroundDb } = useStore('live', live => live.figures);
   const incidents = useStore('monitoring', state => state.session && String(state.incidentCount));
 
   return (
     <Figures
       figures={[
-        { label: 'Peak', value: formatLevel(peakDb, weighting) },
+        { label: 'Peak', value: formatPeak(peakDb, weighting, clipped) },
         { label: 'Average', value: formatLevel(avgDb, weighting) },
         incidents
           ? { label: 'Incidents', value: incidents }

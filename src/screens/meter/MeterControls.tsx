@@ -1,52 +1,76 @@
 import { Footer } from '../../components/layout';
-import { attempt, Button, ButtonRow, Caption, showToast, SwitchRow } from '../../components/ui';
+import {
+  attempt,
+  Button,
+  ButtonRow,
+  Caption,
+  Fill,
+  LinkButton,
+  Row,
+  showToast,
+} from '../../components/ui';
 import { recordableMs } from '../../domain/storage/limits';
 import { formatMinutes } from '../../domain/text/format';
 import { HOUR_MS } from '../../domain/time/timestamps';
 import { useFreeBytes, useRuntime, useStore } from '../../hooks';
-import { useSaveSettings } from '../forms/useSave';
+import { useAppNavigation } from '../routes';
 
 const LONG_NIGHT_MS = 10 * HOUR_MS;
 
 function StartControls({ busy }: { busy: boolean }) {
   const { monitoring } = useRuntime();
-  const saveSettings = useSaveSettings();
-  const repeatedBursts = useStore('settings', settings => settings.repeatedBursts);
+  const navigation = useAppNavigation();
   const canListen = useStore('shell', shell => shell.granted.microphone);
   const roomMs = recordableMs(useFreeBytes() ?? Infinity);
 
   return (
     <Footer>
-      {roomMs < LONG_NIGHT_MS && (
-        <Caption color="nearText" weight="medium">
-          {roomMs > 0
-            ? `Storage has room for about ${formatMinutes(roomMs)} of audio.`
-            : 'Under 50 MB is free. Make room, or keep only the clips of an older session.'}
-        </Caption>
+      {!canListen && <Caption centered>Monitoring needs access to the microphone.</Caption>}
+      {canListen && roomMs < LONG_NIGHT_MS && (
+        <Row>
+          <Fill>
+            <Caption color="nearText" weight="medium">
+              {roomMs > 0
+                ? `Storage has room for about ${formatMinutes(roomMs)} of audio.`
+                : 'Monitoring needs more than 50 MB free.'}
+            </Caption>
+          </Fill>
+          <LinkButton label="Make room" onPress={() => navigation.navigate('FreeSpace')} />
+        </Row>
       )}
-      <SwitchRow
-        label="Also log barking, footsteps and banging"
-        value={repeatedBursts}
-        onChange={value => saveSettings({ repeatedBursts: value })}
-      />
-      <Button
-        label="Start monitoring"
-        icon="microphone"
-        disabled={!canListen || roomMs === 0}
-        busy={busy}
-        onPress={() => attempt('Monitoring did not start', monitoring.start)}
-      />
+      <ButtonRow>
+        <Button
+          label="Diary"
+          icon="pen"
+          kind="outlined"
+          onPress={() => navigation.navigate('DiaryEntry')}
+        />
+        <Button
+          label="Start monitoring"
+          icon="microphone"
+          disabled={!canListen || roomMs === 0}
+          busy={busy}
+          onPress={() => attempt('Monitoring did not start', monitoring.start)}
+        />
+      </ButtonRow>
     </Footer>
   );
 }
 
 function StopControls({ busy }: { busy: boolean }) {
-  const { monitoring } = useRuntime();
-  const logThisNow = () =>
-    showToast(
-      'done',
-      monitoring.logThisNow() ? 'Logged, and marked by hand' : 'This is already being logged',
-    );
+  const { monitoring, stores } = useRuntime();
+  const navigation = useAppNavigation();
+
+  function logThisNow() {
+    if (monitoring.logThisNow()) {
+      showToast('done', 'Logged, up to this moment');
+    } else if (stores.live.getState().loggingSinceMs !== null) {
+      showToast('done', 'This is already being logged');
+    } else {
+      // The microphone is paused or blocked, and the noise is no less real.
+      navigation.navigate('DiaryEntry');
+    }
+  }
 
   return (
     <Footer>

@@ -11,7 +11,7 @@ import { NIGHT_TIPS } from '../settings/nightTips';
 import { LiveFigures } from './LiveFigures';
 import { LiveGraph } from './LiveGraph';
 import { MeterControls } from './MeterControls';
-import { Readout } from './Readout';
+import { MeterPanel } from './MeterPanel';
 
 export function MeterScreen() {
   const navigation = useAppNavigation();
@@ -25,7 +25,7 @@ export function MeterScreen() {
       <Content>
         <MicrophoneProblem />
         <Notices />
-        <Readout />
+        <MeterPanel />
         <LiveFigures />
         {isMonitoring && !nightTipsSeen && (
           <NoticeCard

@@ -1,37 +1,46 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LevelBar } from '../../components/charts';
 import { Fill, Row, SteadyDigits, Tag, type TagProps, Text } from '../../components/ui';
 import { UNITS, type Zone, zoneOf } from '../../domain/metering/level';
+import { dbAboveQuiet } from '../../domain/metering/roomFit';
 import { formatDb, formatDuration, formatLevel } from '../../domain/text/format';
 import { useStore } from '../../hooks';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { isBlocked, type LiveState } from '../../store/live';
 import { useMeterRules } from './useMeterRules';
 
-const STATUS: Record<Zone | 'off', TagProps> = {
+const STATUS: Record<Zone | 'off' | 'blocked', TagProps> = {
   off: { label: 'Not listening', icon: 'microphone-slash', color: 'muted' },
+  blocked: { label: 'Microphone blocked', icon: 'microphone-slash', color: 'nearText' },
   calm: { label: 'Below threshold', icon: 'circle-check', color: 'accent' },
   near: { label: 'Near threshold', icon: 'circle-exclamation', color: 'nearText' },
   over: { label: 'Above threshold', icon: 'triangle-exclamation', color: 'over' },
 };
 
+function statusOf(live: LiveState, thresholdDb: number): TagProps {
+  const { read, figures, heardMs, loggingSinceMs } = live;
+  if (!read || isBlocked(live)) {
+    return STATUS[read ? 'blocked' : 'off'];
+  }
+  const zone = zoneOf(read.db, thresholdDb);
+  if (loggingSinceMs !== null) {
+    const label = `${STATUS[zone].label} · logging for ${formatDuration(heardMs - loggingSinceMs)}`;
+    return { ...STATUS[zone], label, icon: 'circle-dot' };
+  }
+  const aboveDb = zone === 'calm' && dbAboveQuiet(read.db, figures.backgroundDb);
+  return aboveDb
+    ? { label: `${aboveDb} dB above this room’s quiet`, icon: 'wave-square', color: 'nearText' }
+    : STATUS[zone];
+}
+
 export function Readout() {
-  const styles = useStyles();
   const { thresholdDb, weighting } = useMeterRules();
-  const db = useStore('live', live => live.read?.db ?? null);
-  const logging = useStore('live', ({ loggingSinceMs, heardMs }) =>
-    loggingSinceMs === null ? '' : ` · logging for ${formatDuration(heardMs - loggingSinceMs)}`,
-  );
-  const status = STATUS[db === null ? 'off' : zoneOf(db, thresholdDb)];
+  const live = useStore('live', state => state);
+  const db = live.read && !isBlocked(live) ? live.read.db : null;
   const digits = db === null ? '--.-' : formatDb(db);
 
   return (
-    <View style={styles.panel}>
-      <Tag
-        large
-        {...status}
-        icon={logging ? 'circle-dot' : status.icon}
-        label={status.label + logging}
-      />
+    <>
+      <Tag large {...statusOf(live, thresholdDb)} />
       <Row
         accessible
         role="img"
@@ -41,7 +50,7 @@ export function Readout() {
         <Fill />
         <SteadyDigits
           text={digits}
-          fontSize={digits.length > 4 ? 64 : 80}
+          fontSize={digits.length > 4 ? 58 : 68}
           color={db === null ? 'muted' : 'text'}
         />
         <Text size="lead" color="muted" allowFontScaling={false} style={styles.unit}>
@@ -49,20 +58,11 @@ export function Readout() {
         </Text>
       </Row>
       <LevelBar db={db} thresholdDb={thresholdDb} />
-    </View>
+    </>
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  panel: {
-    alignItems: 'center',
-    padding: 14,
-    paddingTop: SPACE.lg,
-    backgroundColor: palette.tile,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: palette.outline,
-  },
-  reading: { alignSelf: 'stretch', height: 112 },
-  unit: { flex: 1, minWidth: 48, marginTop: 44 },
-}));
+const styles = StyleSheet.create({
+  reading: { alignSelf: 'stretch', height: 90 },
+  unit: { flex: 1, minWidth: 48, marginTop: 36 },
+});

@@ -1,34 +1,59 @@
+import { useState } from 'react';
 import { attempt, NoticeCard } from '../../components/ui';
-import { useRuntime, useStore } from '../../hooks';
+import { useIsMonitoring, useRuntime, useStore } from '../../hooks';
+import { isBlocked } from '../../store/live';
+
+function AccessRefused() {
+  const { permissions } = useRuntime();
+  const [wasAskedAgain, setWasAskedAgain] = useState(false);
+  const openSettings = {
+    label: 'Open settings',
+    onPress: () => attempt('Could not open settings', permissions.openSettings),
+  };
+  const askAgain = {
+    label: 'Ask again',
+    onPress: async () => setWasAskedAgain(!(await permissions.request('microphone'))),
+  };
+
+  // A system that no longer asks answers just as one that was told no.
+  const reason = wasAskedAgain
+    ? 'The microphone is still refused, and your phone may no longer ask.'
+    : 'Earwitness needs the microphone to measure noise.';
+  return (
+    <NoticeCard
+      edge="over"
+      title="Microphone access is off"
+      body={`${reason} Allow it in your phone’s settings, and the meter starts when you come back.`}
+      actions={wasAskedAgain ? [openSettings] : [openSettings, askAgain]}
+    />
+  );
+}
 
 /** Says why there is no live level, and offers the way out. */
 export function MicrophoneProblem() {
-  const { permissions, liveMeter } = useRuntime();
   const isGranted = useStore('shell', shell => shell.granted.microphone);
   const isBusy = useStore('live', live => live.microphoneBusy);
+  const isSilent = useStore('live', isBlocked);
+  // A session raises a notice of its own.
+  const isMonitoring = useIsMonitoring();
 
   if (!isGranted) {
+    return <AccessRefused />;
+  }
+  if (isBusy) {
     return (
       <NoticeCard
-        edge="over"
-        title="Microphone access is off"
-        body="Earwitness needs the microphone to measure noise. Allow it in your phone’s settings, and the meter starts when you come back."
-        actions={[
-          {
-            label: 'Open settings',
-            onPress: () => attempt('Could not open settings', permissions.openSettings),
-          },
-          { label: 'Ask again', onPress: () => permissions.request('microphone') },
-        ]}
+        title="The meter cannot listen"
+        body="A call or another app may be using the microphone. The meter starts again once it is free."
       />
     );
   }
   return (
-    isBusy && (
+    isSilent &&
+    !isMonitoring && (
       <NoticeCard
-        title="The meter cannot listen"
-        body="A call or another app is using the microphone."
-        actions={[{ label: 'Try again', onPress: liveMeter.retry }]}
+        title="The microphone gives no sound"
+        body="Check that no other app or privacy switch holds it."
       />
     )
   );
