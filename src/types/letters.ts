@@ -1,3 +1,4 @@
+import type { ContactRole } from './case';
 import type { Country, UsAddressee } from './profile';
 
 export type Addressee = 'neighbour' | 'landlord' | 'authority' | 'animals' | UsAddressee;
@@ -15,6 +16,18 @@ export interface Place {
 export interface LetterChoice extends Place {
   addressee: Addressee;
   stage: LetterStage;
+}
+
+/** A letter that can be written, described in English for the resident. */
+export interface LetterKind {
+  addressee: Addressee;
+  stage: LetterStage;
+  role: ContactRole;
+  label: string;
+  purpose: string;
+  /** How long to wait after it before the next step. */
+  waitDays: number;
+  risks: string[];
 }
 
 /** What the resident may edit. Each part has its own place on the page, whatever is typed in it. */

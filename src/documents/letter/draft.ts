@@ -17,9 +17,8 @@ export interface LetterDraft {
   /** The date by which the text asks for an answer. The friendly note asks for none. */
   replyBy: Day | null;
   /** In English, for the resident. The title is empty when the letter has no legal paragraph. */
-  legalBasis: { title: string; caveat: string };
+  legalBasis: { title: string };
   cautions: Caution[];
-  reference: string;
 }
 
 /** An abbreviation's own full stop also ends the sentence: "2027 r.", "11:30 p.m.". */
@@ -110,8 +109,7 @@ export function draftLetter(evidence: Evidence, choice: LetterChoice): LetterDra
     },
     page: pageOf(evidence, choice),
     replyBy: isFriendlyNote(choice) ? null : replyBy,
-    legalBasis: { title: basis.title, caveat: cautions.map(each => each.english).join(' ') },
+    legalBasis: { title: basis.title },
     cautions,
-    reference: wording.words.reference,
   };
 }

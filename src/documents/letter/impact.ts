@@ -29,7 +29,7 @@ export function effectOf({ figures }: Diary, { words, locale }: Wording) {
 }
 
 /** The letter's own day is left out, since its noise may have come before it. */
-export const disturbancesAfter = (day: Day, { disturbances }: Evidence) =>
+export const disturbancesAfter = (day: Day, { disturbances }: Pick<Evidence, 'disturbances'>) =>
   disturbances.filter(({ startedAt }) => dayOf(startedAt) > day);
 
 function sinceSentence(day: Day, diary: Diary, { words, locale }: Wording) {

@@ -3,11 +3,11 @@ export { datelineNeedsTown, envelopeOf, homeOf } from '../parties';
 export { buildLetter } from './build';
 export { isFriendlyNote, regionsOf } from './catalogue';
 export { draftLetter, type LetterDraft } from './draft';
+export { disturbancesAfter } from './impact';
 export {
   addresseesOf,
   allLetterChoices,
   lastResortOf,
-  type LetterKind,
   letterNameOf,
   lettersOf,
   roleOf,

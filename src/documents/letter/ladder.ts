@@ -4,24 +4,13 @@ import type {
   ContactRole,
   Country,
   LetterChoice,
+  LetterKind,
   LetterStage,
   Place,
   Profile,
 } from '../../types';
 import { EDITIONS, isFriendlyNote, lookUp, regionIn, regionsOf } from './catalogue';
 import { APP_WORDING } from './wording';
-
-/** A letter that can be written, described in English for the resident. */
-export interface LetterKind {
-  addressee: Addressee;
-  stage: LetterStage;
-  role: ContactRole;
-  label: string;
-  purpose: string;
-  /** How long to wait after it before the next step. */
-  waitDays: number;
-  risks: string[];
-}
 
 const FRIENDLY_NOTE = {
   label: 'Friendly note',
