@@ -1,4 +1,7 @@
 import type { DateRange } from '../types';
 
-export const fileNameOf = (kind: string, { from, to }: DateRange, extension: 'pdf' | 'csv') =>
-  `noise-${kind}-${from === to ? from : `${from}-to-${to}`}.${extension}`;
+export const fileNameOf = (
+  kind: string,
+  { from, to }: DateRange,
+  extension: 'pdf' | 'csv' | 'zip',
+) => `noise-${kind}-${from === to ? from : `${from}-to-${to}`}.${extension}`;

@@ -3,8 +3,6 @@ import { quietMsOf } from '../domain/hours/quietHours';
 import { lengthOf } from '../domain/time/spans';
 import { dayOf, shownTotalMs } from '../domain/time/timestamps';
 import type { Evidence, Incident, MeasuredIncident, QuietWindow } from '../types';
-import { fill } from './language/fill';
-import type { Locale } from './language/locale';
 
 /** Figures for at least one incident. */
 export function totalsOf(incidents: MeasuredIncident[], quietHours: QuietWindow[]) {
@@ -35,13 +33,3 @@ export function summaryOf({ incidents, quietHours, sessions }: Evidence) {
 }
 
 export type Summary = ReturnType<typeof summaryOf>;
-
-/** What a reader must know about the count: that it is a selection, or holds hand-marked entries. */
-export function countRemarks({ incidents, incidentsInRange }: Evidence, { words, whole }: Locale) {
-  const byHand = handMarkedCount(incidents);
-  const counts = { n: whole(incidents.length), total: whole(incidentsInRange) };
-  return {
-    selection: incidents.length < incidentsInRange ? fill(words.selection, counts) : '',
-    handMarked: byHand > 0 ? fill(words.handMarked, { n: whole(byHand) }) : '',
-  };
-}

@@ -37,7 +37,7 @@ export interface EnclosedRecording extends Period {
 }
 
 export interface ReportEvidence extends Evidence {
-  /** Each session's maxima by its id, in the buckets that the report asks for. */
+  /** By session id, the maxima that `graphedSessionsOf` asks for. */
   levels: Record<string, LevelSample[]>;
   recordings: EnclosedRecording[];
   deviceModel: string;

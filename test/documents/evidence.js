@@ -1,19 +1,19 @@
-import { buildLetter, draftLetter, reportBucketMs } from '../../src/documents';
+import { buildLetter, draftLetter, graphedSessionsOf } from '../../src/documents';
 import { disturbancesOf } from '../../src/domain/diary/disturbances';
 import { everyDay } from '../../src/domain/hours/quietHours';
 import { HOUR_MS, lastDays, shiftDay } from '../../src/domain/time/timestamps';
 import { incidentIn, sessionAt } from '../records';
 import { fullProfile } from './profiles';
 
-const TODAY = '2027-01-07';
+export const TODAY = '2027-01-07';
 const QUIET_HOURS = everyDay({ start: '22:00', end: '06:00' });
 const NOISE_TYPES = ['music', 'other', 'footsteps', 'other', 'other', 'banging', 'other'];
 
 /** Repeatable, and spread evenly over 0 to 1. */
-const scatter = n => Math.abs(Math.sin(n * 12.9898 + 1) * 43758.5453) % 1;
+export const scatter = n => Math.abs(Math.sin(n * 12.9898 + 1) * 43758.5453) % 1;
 
 /** A quiet room with the incidents in it, as the database would thin it. */
-function levelsOf(session, incidents, bucketMs) {
+function levelsOf({ session, incidents, bucketMs, ...shown }) {
   const samples = Array.from({ length: Math.ceil(session.durationMs / bucketMs) }, (_, bucket) => ({
     t: bucket * bucketMs,
     db: 35 + 6 * scatter(bucket + incidents.length) ** 3,
@@ -21,16 +21,16 @@ function levelsOf(session, incidents, bucketMs) {
   for (const { startMs, endMs, peakMs, peakDb, avgDb } of incidents) {
     for (let t = startMs; t < endMs; t += bucketMs) {
       const [bucket, db] = [Math.floor(t / bucketMs), t === peakMs ? peakDb : avgDb];
-      samples[bucket] = db > samples[bucket].db ? { t, db } : samples[bucket];
+      samples[bucket] = samples[bucket]?.db > db ? samples[bucket] : { t, db };
     }
   }
-  return samples;
+  return samples.filter(({ t }) => t >= shown.startMs && t < shown.endMs);
 }
 
 export function evidenceOf(sessions, incidents, overrides) {
   const evidence = {
     range: lastDays(TODAY, 7),
-    weighting: sessions[0].weighting,
+    weighting: sessions[0]?.weighting ?? 'flat',
     incidents,
     disturbances: disturbancesOf(incidents),
     incidentsInRange: incidents.length,
@@ -47,11 +47,7 @@ export function evidenceOf(sessions, incidents, overrides) {
   };
   const { recipientName: name, recipientAddress: address } = evidence.profile;
   evidence.recipient ??= { role: 'landlord', name, address, reference: '' };
-  const bucketMs = reportBucketMs(evidence);
-  const levels = sessions.map(session => {
-    const own = incidents.filter(incident => incident.sessionId === session.id);
-    return [session.id, levelsOf(session, own, bucketMs)];
-  });
+  const levels = graphedSessionsOf(evidence).map(each => [each.session.id, levelsOf(each)]);
   return { ...evidence, levels: Object.fromEntries(levels) };
 }
 

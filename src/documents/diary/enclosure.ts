@@ -1,32 +1,49 @@
+import { DISTURBANCE_GAP_MS } from '../../domain/diary/disturbances';
+import { figuresOf } from '../../domain/diary/figures';
+import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { Disturbance, Evidence } from '../../types';
-import { incidentTable } from '../incidentTable';
-import { measurementBlocks } from '../measurement';
-import { type Block, heading, paragraph } from '../paper/blocks';
-import { type Sheet } from '../paper/sheet';
+import { fill } from '../language/fill';
+import { disclaimerOf, quietHoursSentence, selectionRemark, sessionsUsed } from '../measurement';
+import { type Block, introduction, keptWithNext, paragraph, space } from '../paper/blocks';
+import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
-import { countRemarks } from '../summary';
+import { joinedBy, sentences } from '../paper/text';
+import { buildingDays } from './buildingDays';
+import { diaryTable } from './diaryTable';
+import { diaryEntriesOf } from './entries';
 
-export const MAX_LETTER_ROWS = 20;
+export const MAX_LETTER_ROWS = 100;
 
-export function enclosureOf(
-  evidence: Evidence,
-  sheet: Sheet,
-  _quoted: Disturbance[] = [],
-): Block[] {
-  const { incidents, quietHours, range } = evidence;
-  const { period, plural, words } = sheet.locale;
-  const { selection, handMarked } = countRemarks(evidence, sheet.locale);
-  const scope = [period(range), selection || plural(words.incidents, incidents.length), handMarked];
-  const usedIds = new Set(incidents.map(incident => incident.sessionId));
-  const sessions = evidence.sessions.filter(session => usedIds.has(session.id));
+/** The diary that goes with a letter. It always holds the longest, the loudest and those `quoted`. */
+export function enclosureOf(evidence: Evidence, sheet: Sheet, quoted: Disturbance[] = []): Block[] {
+  const { disturbances, range } = evidence;
+  const { locale, width } = sheet;
+  const { words, whole } = locale;
+  const { count, longest, loudest } = figuresOf(evidence);
+  const entries = diaryEntriesOf(disturbances, MAX_LETTER_ROWS, [
+    longest,
+    disturbances.find(each => each.loudest === loudest),
+    ...quoted,
+  ]);
+  const scope = joinedBy(' · ', [
+    locale.period(range),
+    locale.plural(words.disturbances, count),
+    selectionRemark(evidence, locale),
+  ]);
+  const cutNotice =
+    entries.length < count &&
+    fill(words.diary.cut, { n: whole(entries.length), total: whole(count) });
+  const smallPrint = sentences([
+    loudest && fill(words.method.disturbance, { gap: String(DISTURBANCE_GAP_MS / MINUTE_MS) }),
+    words.method.localTimes,
+    quietHoursSentence(evidence, locale),
+    disclaimerOf(sessionsUsed(evidence), locale),
+  ]);
+  const tables = [diaryTable(entries, evidence, sheet), ...buildingDays(evidence, sheet)];
   return [
-    heading(words.enclosureTitle),
-    paragraph(scope.filter(Boolean).join(' · '), FONTS.body, sheet.width, { gap: 3 }),
-    ...incidentTable(evidence, sheet, {
-      maxRows: MAX_LETTER_ROWS,
-      cutNotice: words.letter.longest,
-      withLocationAndNote: false,
-    }),
-    ...measurementBlocks(sessions, quietHours, sheet),
+    ...introduction(words.enclosureTitle, joinedBy('\n', [scope, cutNotice]), width),
+    ...tables.map((block, index) => (index === tables.length - 1 ? keptWithNext(block) : block)),
+    space(9),
+    paragraph(smallPrint, FONTS.aside, width),
   ];
 }

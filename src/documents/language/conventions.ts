@@ -17,7 +17,7 @@ interface Conventions {
   thousandsMark: string;
   /** Gives the names of months and weekdays. */
   dateLocale: DateLocale;
-  patterns: { date: string; tableDate: string; dayAndMonth: string; time: string };
+  patterns: Record<'date' | 'tableDate' | 'dayAndMonth' | 'time', string>;
   enclosureLabel: string;
   /** Mends what a date pattern cannot say, such as "1er mars" and "23 h". */
   tidyDate?(formatted: string): string;
@@ -50,9 +50,22 @@ const AMERICAN: Conventions = {
   enclosureLabel: 'Enclosure:',
 };
 
+const US_WORDS = {
+  ...english,
+  roles: { ...english.roles, neighbour: 'Neighbor' },
+  history: {
+    ...english.history,
+    deliveries: {
+      ...english.history.deliveries,
+      post: 'Sent by mail',
+      recordedPost: 'Sent by certified mail',
+    },
+  },
+};
+
 const QUEBEC: Conventions = {
   language: 'fr',
-  words: { ...english, ...french },
+  words: french,
   paper: US_LETTER,
   decimalMark: ',',
   thousandsMark: '\u00a0',
@@ -70,7 +83,7 @@ const QUEBEC: Conventions = {
 const CONVENTIONS: Record<Country, Conventions> = {
   GB: BRITISH,
   AU: { ...BRITISH, patterns: { ...BRITISH.patterns, time: 'h:mm aaa' } },
-  US: AMERICAN,
+  US: { ...AMERICAN, words: US_WORDS },
   CA: { ...AMERICAN, enclosureLabel: 'Encl.' },
   DE: {
     language: 'de',

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
-import { formatDb, formatLevel, formatOffset } from '../../domain/text/format';
-import { wallDateOf } from '../../domain/time/timestamps';
-import type { Country, DateRange, Day, Timestamp, Weighting } from '../../types';
+import { formatCount, formatDb, formatLevel, formatOffset } from '../../domain/text/format';
+import { dayOf, wallDateOf } from '../../domain/time/timestamps';
+import type { DateRange, Day, Language, Timestamp, Weighting } from '../../types';
 import { conventionsOf, type LocaleChoice } from './conventions';
 import { fill, type Values } from './fill';
 
@@ -12,14 +12,14 @@ interface PluralForms {
   other: string;
 }
 
-function formFor({ one, few, other }: PluralForms, n: number) {
+function formFor({ one, few, other }: PluralForms, n: number, language: Language) {
   const isFew = n % 10 >= 2 && n % 10 <= 4 && (n % 100 < 12 || n % 100 > 14);
-  return n === 1 ? one : (isFew && few) || other;
+  return n === 1 || (n === 0 && language === 'fr') ? one : (isFew && few) || other;
 }
 
 /** A resident's words and formats. Nothing here uses Intl, which differs from phone to phone. */
-export function localeOf(profile: LocaleChoice | Country) {
-  const conventions = conventionsOf(typeof profile === 'string' ? { country: profile } : profile);
+export function localeOf(profile: LocaleChoice) {
+  const conventions = conventionsOf(profile);
   const {
     words,
     patterns,
@@ -31,16 +31,24 @@ export function localeOf(profile: LocaleChoice | Country) {
 
   const formatter = (pattern: string) => (at: Timestamp | Day) =>
     tidyDate(format(wallDateOf(at), pattern, { locale: dateLocale }));
-  const date = formatter(patterns.date);
-  const whole = (n: number) => String(n).replace(/\B(?=(\d{3})+$)/g, thousandsMark);
+  /** A long table asks for each day many times, and formatting is its dearest step. */
+  function dayFormatter(pattern: string) {
+    const known: Record<Day, string> = {};
+    return (at: Timestamp | Day) => (known[dayOf(at)] ??= formatter(pattern)(at));
+  }
+  const date = dayFormatter(patterns.date);
+  const whole = (n: number) => formatCount(n, thousandsMark);
   const withDecimalMark = (figure: string) => figure.replace('.', decimalMark);
 
   return {
     ...conventions,
     date,
-    tableDate: formatter(patterns.tableDate),
-    dayAndMonth: formatter(patterns.dayAndMonth),
-    weekday: formatter('EEE'),
+    tableDate: dayFormatter(patterns.tableDate),
+    dayAndMonth: dayFormatter(patterns.dayAndMonth),
+    weekday: dayFormatter('EEE'),
+    tableMonth: formatter('LLL yyyy'),
+    /** As it follows "since". */
+    month: formatter('MMMM yyyy'),
     /** For sentences. Tables keep the app's 24-hour clock. */
     time: formatter(patterns.time),
     period: ({ from, to }: DateRange) => (from === to ? date(from) : `${date(from)} – ${date(to)}`),
@@ -50,7 +58,7 @@ export function localeOf(profile: LocaleChoice | Country) {
     level: (db: number, weighting: Weighting) => withDecimalMark(formatLevel(db, weighting)),
     difference: (db: number) => withDecimalMark(formatOffset(db)),
     plural: (forms: PluralForms, n: number, values: Values = {}) =>
-      fill(formFor(forms, n), { ...values, n: whole(n) }),
+      fill(formFor(forms, n, conventions.language), { ...values, n: whole(n) }),
     list: (items: string[]) =>
       [items.slice(0, -1).join(', '), items[items.length - 1]]
         .filter(Boolean)

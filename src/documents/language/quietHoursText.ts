@@ -1,5 +1,5 @@
-import { type Hours, uniformHours, WEEKDAYS } from '../../domain/hours/quietHours';
-import { runsOf } from '../../domain/lists/grouping';
+import { type Hours, WEEKDAYS } from '../../domain/hours/quietHours';
+import { MIDNIGHT, quietRulesOf, weekdayRunsOf } from '../../domain/hours/quietRules';
 import { shiftDay } from '../../domain/time/timestamps';
 import type { QuietWindow } from '../../types';
 import { fill } from './fill';
@@ -8,31 +8,35 @@ import type { Locale } from './locale';
 /** Lends a date to times and weekdays that have none, so that they can be formatted. */
 const A_SUNDAY = '2023-01-01';
 
-export function hoursText({ start, end }: Hours, locale: Locale) {
-  const timeOf = (time: string) => locale.time(`${A_SUNDAY}T${time}:00.000+00:00`);
-  return fill(locale.words.hoursSpan, { start: timeOf(start), end: timeOf(end) });
+/** `HH:mm` as a sentence has it. */
+export const clockText = (time: string, locale: Locale) =>
+  locale.time(`${A_SUNDAY}T${time}:00.000+00:00`);
+
+/** The two ends of some hours, as placeholder values. */
+export function endsOf({ start, end }: Hours, locale: Locale) {
+  const { midnight } = locale.words.hours;
+  return {
+    start: start === MIDNIGHT ? midnight.asStart : clockText(start, locale),
+    end: end === MIDNIGHT ? midnight.asEnd : clockText(end, locale),
+  };
 }
 
-/** The whole week, with neighbouring days that share their hours named together. */
+export function hoursText(hours: Hours, locale: Locale) {
+  const { span, allDay, roundTheClock } = locale.words.hours;
+  const wholeDay = hours.start === MIDNIGHT ? allDay : roundTheClock;
+  return fill(hours.start === hours.end ? wholeDay : span, endsOf(hours, locale));
+}
+
+/** The whole week, rule by rule. A night goes by the evening on which it begins. */
 export function quietHoursText(windows: QuietWindow[], locale: Locale) {
-  const { words } = locale;
-  if (windows.length === 0) {
-    return words.none;
-  }
-  const uniform = uniformHours(windows);
-  if (uniform) {
-    return fill(words.everyDay, { hours: hoursText(uniform, locale) });
-  }
-  const days = WEEKDAYS.map(weekday => {
-    const window = windows.find(candidate => candidate.weekday === weekday);
-    return {
-      name: locale.weekday(shiftDay(A_SUNDAY, weekday)),
-      hours: window ? hoursText(window, locale) : words.none,
-    };
+  const { hours: words, none } = locale.words;
+  const nameOf = (weekday: number) => locale.weekday(shiftDay(A_SUNDAY, weekday));
+  const rules = quietRulesOf(windows).map(rule => {
+    const onSome = rule.kind === 'nights' ? words.onNights : words.onDays;
+    return fill(rule.weekdays.length === WEEKDAYS.length ? words.everyDay : onSome, {
+      hours: hoursText(rule, locale),
+      days: locale.list(weekdayRunsOf(rule.weekdays, nameOf)),
+    });
   });
-  return runsOf(days, day => day.hours)
-    .map(
-      ({ first, last }) => `${first.hours} (${first.name}${first === last ? '' : `–${last.name}`})`,
-    )
-    .join(', ');
+  return rules.join('; ') || none;
 }

@@ -23,7 +23,11 @@ interface Placement {
   indent?: number;
   minHeight?: number;
   alignRight?: boolean;
+  /** A few of its words, to be set in bold. */
+  emphasis?: string;
 }
+
+export type StyledText = [text: string, font: Font];
 
 const FACT_LABEL_WIDTH = 90;
 const RULED_ROW = { gutter: 18, above: 3.75, below: 6 };
@@ -53,14 +57,15 @@ export const space = (height: number) =>
   keptWithNext(solid({ html: `<div style="height:${pt(height)}"></div>`, height }));
 
 /** Short texts, one under the other. Empty ones take no room. */
-export function stack(texts: [string, Font][], width: number): Piece {
-  const pieces = texts
-    .filter(([text]) => text)
-    .map(([text, font]) => ({
-      html: `<p class="${font.name}">${escapeHtml(text)}</p>`,
-      height: heightOf(text, font, width),
-    }));
-  return { html: joined(pieces), height: totalHeight(pieces) };
+export function stack(texts: StyledText[], width: number): Piece {
+  const piece = { html: '', height: 0 };
+  for (const [text, font] of texts) {
+    if (text) {
+      piece.html += `<p class="${font.name}">${escapeHtml(text)}</p>`;
+      piece.height += heightOf(text, font, width);
+    }
+  }
+  return piece;
 }
 
 export function paragraph(
@@ -69,13 +74,15 @@ export function paragraph(
   width: number,
   placement: Placement = {},
 ): Block {
-  const { gap = 0, indent = 0, minHeight = 0, alignRight } = placement;
+  const { gap = 0, indent = 0, minHeight = 0, alignRight, emphasis } = placement;
+  const emphasised = (html: string) =>
+    emphasis ? html.replace(escapeHtml(emphasis), '<b>$&</b>') : html;
   const lines = wrap(text || ' ', font, width - indent);
   const classes = alignRight ? `${font.name} right` : font.name;
   const style = `width:${pt(width - indent)};min-height:${pt(minHeight)};margin:0 0 ${pt(gap)} ${pt(indent)}`;
   return {
     pieces: lines.map(line => ({ html: escapeHtml(line), height: font.line })),
-    frame: html => `<p class="${classes}" style="${style}">${withTiedWords(html)}</p>`,
+    frame: html => `<p class="${classes}" style="${style}">${withTiedWords(emphasised(html))}</p>`,
     frameHeight: gap + Math.max(0, minHeight - lines.length * font.line),
   };
 }
@@ -90,22 +97,28 @@ function headline(tag: 'h1' | 'h2', font: Font, text: string, above: number, bel
   );
 }
 
-export const title = (text: string) => headline('h1', FONTS.title, text, 0, 9);
+export const title = (text: string) => headline('h1', FONTS.title, text, 0, 1.5);
 
 export const heading = (text: string) => headline('h2', FONTS.heading, text, 12, 3);
+
+/** A heading with the lines that explain what follows. */
+export const introduction = (name: string, text: string, width: number) => [
+  heading(name),
+  ...(text ? [keptWithNext(paragraph(text, FONTS.entry, width, { gap: 3 }))] : []),
+];
 
 /** Labels with their values beside them. A fact with no value is left out. */
 export const facts = (entries: [label: string, value: string][], width: number): Block[] =>
   entries
     .filter(([, value]) => value)
     .map(([label, value]) => {
-      const block = paragraph(value, FONTS.body, width, { gap: 1.5, indent: FACT_LABEL_WIDTH });
-      const labelHtml = `<p class="body label">${escapeHtml(label)}</p>`;
+      const block = paragraph(value, FONTS.entry, width, { gap: 3, indent: FACT_LABEL_WIDTH });
+      const labelHtml = `<p class="entry label">${escapeHtml(label)}</p>`;
       return { ...block, frame: html => labelHtml + block.frame(html) };
     });
 
 /** Stacks of short texts side by side, each under a rule: figures, or lines to sign on. */
-export function ruledRow(columns: [string, Font][][], width: number): Block {
+export function ruledRow(columns: StyledText[][], width: number): Block {
   const { gutter, above, below } = RULED_ROW;
   const columnWidth = (width + gutter) / columns.length - gutter;
   const stacks = columns.map(texts => stack(texts, columnWidth));

@@ -2,15 +2,16 @@ import type { Font } from './styles';
 
 /** Widths in em: the wider of Helvetica and Roboto, rounded up. */
 const WIDTH_CLASSES: [string, number][] = [
-  [" ijlI.,:;!'’|", 0.28],
+  ['\u2068\u2069', 0],
+  [" \u00a0ijlIîï.,:;!'’|", 0.28],
   ['ftrł()[]-·„“”', 0.35],
-  ['cksvxyzćśźż/"*', 0.52],
-  ['abdeghnopquäöüéèàąęńó0123456789J?$_', 0.57],
+  ['cksvxyzçćśźż/"*', 0.52],
+  ['abdeghnopquäöüéèêëàâôùû«»ąęńó0123456789J?$_', 0.57],
   ['FLTZŁŹŻß§#+=<>', 0.62],
-  ['ABEKPSVXYÄĄĘŚ&–', 0.67],
-  ['wCDGHNOQRUÖÜĆŃÓ', 0.78],
+  ['ABEKPSVXYÄÀÂÉÈÊĄĘŚ&–', 0.67],
+  ['wCDGHNOQRUÖÜÇĆŃÓ', 0.78],
   ['mM%', 0.89],
-  ['W@—', 1.02],
+  ['W@—œ…', 1.02],
   ['⸺⸻', 3],
   ['﷽', 11],
 ];
@@ -74,4 +75,6 @@ export function wrap(text: string, font: Font, width: number): string[] {
 }
 
 export const heightOf = (text: string, font: Font, width: number) =>
-  wrap(text, font, width).length * font.line;
+  text && !text.includes('\n') && widthOf(text, font) <= width
+    ? font.line
+    : wrap(text, font, width).length * font.line;

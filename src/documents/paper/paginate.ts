@@ -34,7 +34,10 @@ export function paginate(blocks: Block[], pageHeight: number): string[] {
   let page: Placed[] = [];
   let used = 0;
   const pages = [page];
-  for (const bundle of bundlesOf(blocks)) {
+  const bundles = bundlesOf(blocks).flatMap(bundle =>
+    heightAfter(undefined, bundle) > pageHeight ? bundle.map(piece => [piece]) : [bundle],
+  );
+  for (const bundle of bundles) {
     if (used > 0 && used + heightAfter(page[page.length - 1], bundle) > pageHeight) {
       page = [];
       used = 0;

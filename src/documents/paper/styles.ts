@@ -11,11 +11,12 @@ export const INK = {
   text: '#000',
   muted: '#505050',
   rule: '#c4c4c4',
-  blank: '#e9e9e9',
+  grid: '#dcdcdc',
+  monitored: '#dde2e6',
   paper: '#fff',
   accent: '#17456b',
   /** Tints of the accent, from the palest. */
-  tints: ['#dbe7f1', '#b4cce1', '#84a9c9', '#3f709b'],
+  tints: ['#cfdfee', '#93b4d1', '#4f7fa9'],
 };
 
 export const FONTS = {
@@ -24,13 +25,17 @@ export const FONTS = {
   heading: { name: 'heading', size: 10.5, line: 15, bold: true, color: INK.accent },
   subject: { name: 'subject', size: 11, line: 14.25, bold: true },
   letter: { name: 'letter', size: 10.5, line: 13.5 },
+  closeLetter: { name: 'close-letter', size: 9.75, line: 12.25 },
+  lead: { name: 'lead', size: 10, line: 13.5 },
   body: { name: 'body', size: 9, line: 12 },
+  entry: { name: 'entry', size: 8, line: 10.5 },
+  entryDay: { name: 'entry-day', size: 8, line: 10.5, bold: true },
   column: { name: 'column', size: 7, line: 9, bold: true },
   cell: { name: 'cell', size: 7.5, line: 9.75 },
   aside: { name: 'aside', size: 7, line: 9, color: INK.muted },
 } satisfies Record<string, Font>;
 
-export const CELL_PADDING = { x: 3, y: 1.5 };
+export const CELL_PADDING = { x: 3, y: 2.25 };
 export const RULE = 0.75;
 
 export const mm = (millimetres: number) => (millimetres * 72) / 25.4;
@@ -43,9 +48,9 @@ const fontRule = ({ name, size, line, bold, color = INK.text }: Font) =>
 export const STYLE_SHEET = `
 *{box-sizing:border-box;margin:0;padding:0}
 html{font-family:Helvetica,Arial,Roboto,"Liberation Sans",sans-serif;background:${INK.paper};
-font-variant-ligatures:none;-webkit-text-size-adjust:none;
+text-align:left;font-variant-ligatures:none;-webkit-text-size-adjust:none;
 -webkit-print-color-adjust:exact;print-color-adjust:exact}
-p,h1,h2{white-space:pre-wrap;overflow-wrap:break-word;tab-size:4}
+p,h1,h2{white-space:pre-wrap;overflow-wrap:break-word;tab-size:4;unicode-bidi:plaintext}
 ${Object.values(FONTS).map(fontRule).join('\n')}
 .page{position:relative;page-break-inside:avoid}
 .page+.page{page-break-before:always}
@@ -58,6 +63,7 @@ footer{position:absolute;display:flex;justify-content:space-between}
 svg{display:block}
 table{width:100%;table-layout:fixed;border-spacing:0}
 th,td{padding:${CELL_PADDING.y}pt ${CELL_PADDING.x}pt;text-align:left;vertical-align:top}
+th:first-child,td:first-child{padding-left:0}
 th{vertical-align:bottom;border-bottom:${RULE}pt solid ${INK.accent}}
 tr:last-child td{border-bottom:${RULE}pt solid ${INK.rule}}
 tr+tr td{padding-top:0}

@@ -1,8 +1,5 @@
-import { type Block, joined, type Piece, stack } from './blocks';
-import { CELL_PADDING, type Font, FONTS, RULE } from './styles';
-
-/** A value, or a value with a smaller remark under it. */
-type Cell = string | [value: string, remark: string];
+import { type Block, type Piece, stack, type StyledText } from './blocks';
+import { CELL_PADDING, FONTS, RULE } from './styles';
 
 export const NOTHING = '–';
 
@@ -11,47 +8,53 @@ export interface Column<Item> {
   /** Its width in proportion to the other columns. */
   relativeWidth: number;
   alignRight?: boolean;
-  cell(item: Item): Cell;
+  cell(item: Item, above: Item | undefined): string | StyledText[];
 }
+
+export const withRemark = (value: string, remark: string, font = FONTS.cell): StyledText[] => [
+  [value, font],
+  [remark, FONTS.aside],
+];
+
+const saysSomething = (cell: StyledText[]) => cell.some(([text]) => text && text !== NOTHING);
+
+/** Each column with its cells. One in which nothing stands is left out. */
+const filledColumns = <Item>(columns: Column<Item>[], items: Item[]) =>
+  columns
+    .map(column => ({
+      ...column,
+      cells: items.map((item, index): StyledText[] => {
+        const cell = column.cell(item, items[index - 1]);
+        return typeof cell === 'string' ? [[cell, FONTS.cell]] : cell;
+      }),
+    }))
+    .filter(({ cells }) => cells.some(saysSomething));
 
 /** A table whose headings repeat on every page. An item's note runs under its row, and stays with it. */
 export function table<Item>(
-  columns: Column<Item>[],
+  allColumns: Column<Item>[],
   items: Item[],
   width: number,
-  noteOf?: (item: Item) => string,
+  noteOf?: (item: Item) => StyledText[],
 ): Block {
+  const columns = filledColumns(allColumns, items);
   const totalWidth = columns.reduce((sum, { relativeWidth }) => sum + relativeWidth, 0);
   const roomIn = (relativeWidth: number) =>
     (width * relativeWidth) / totalWidth - 2 * CELL_PADDING.x;
 
-  function row(tag: 'th' | 'td', font: Font, cellOf: (column: Column<Item>) => Cell): Piece {
-    const cells = columns.map(column => {
-      const [value, remark = ''] = [cellOf(column)].flat();
-      const { html, height } = stack(
-        [
-          [value, font],
-          [remark, FONTS.aside],
-        ],
-        roomIn(column.relativeWidth),
-      );
-      return {
-        html: `<${tag}${column.alignRight ? ' class="right"' : ''}>${html}</${tag}>`,
-        height,
-      };
-    });
-    return {
-      html: `<tr>${joined(cells)}</tr>`,
-      height: Math.max(...cells.map(cell => cell.height)) + 2 * CELL_PADDING.y + RULE,
-    };
+  function row(tag: 'th' | 'td', cellOf: (column: (typeof columns)[number]) => StyledText[]) {
+    let [html, height] = ['', 0];
+    for (const column of columns) {
+      const cell = stack(cellOf(column), roomIn(column.relativeWidth));
+      html += `<${tag}${column.alignRight ? ' class="right"' : ''}>${cell.html}</${tag}>`;
+      height = Math.max(height, cell.height);
+    }
+    return { html: `<tr>${html}</tr>`, height: height + 2 * CELL_PADDING.y + RULE };
   }
 
-  function entry(item: Item): Piece {
-    const values = row('td', FONTS.cell, column => column.cell(item));
-    const note = stack(
-      [[noteOf?.(item) ?? '', FONTS.cell]],
-      roomIn(totalWidth - columns[0].relativeWidth),
-    );
+  function entry(item: Item, index: number): Piece {
+    const values = row('td', column => column.cells[index]);
+    const note = stack(noteOf?.(item) ?? [], roomIn(totalWidth - columns[0].relativeWidth));
     const noteRow =
       note.html && `<tr><td></td><td colspan="${columns.length - 1}">${note.html}</td></tr>`;
     return {
@@ -60,7 +63,7 @@ export function table<Item>(
     };
   }
 
-  const head = row('th', FONTS.column, column => column.heading);
+  const head = row('th', column => [[column.heading, FONTS.column]]);
   const widths = columns.map(
     ({ relativeWidth }) =>
       `<col style="width:${((100 * relativeWidth) / totalWidth).toFixed(2)}%">`,

@@ -19,6 +19,26 @@ export function limitLines(text: string, maxLines: number, separator: string) {
   return [...lines, rest].join('\n').trim();
 }
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Typed text for use inside a sentence: on one line, and reordering none of the words around it. */
+export function inline(text: string) {
+  const line = linesOf(text).join(' ');
+  return RIGHT_TO_LEFT.test(line) ? `\u2068${line}\u2069` : line;
+}
+
+type Part = string | false | null | undefined;
+
+/** Joins the parts that there are. */
+export const joinedBy = (separator: string, parts: Part[]) => parts.filter(Boolean).join(separator);
+
+/** A sentence that ends in "p.m." or "2027 r." takes no second full stop. */
+export const sentences = (parts: Part[]) =>
+  joinedBy(
+    ' ',
+    parts.map(part => part && part.replace(/([^.])\.\.$/, '$1.')),
+  );
+
 const NUMBERED_PART = /(?:§|\b(?:art|ust|Abs|lok)\.|\bsections?) \d{1,4}/;
 const FIGURE_WITH_UNIT = /[+−]?\b\d[\d.,:]{0,5} (?:(?:dB|Uhr|min|[ap]\.?m)\b|[hs](?=[ .])|r\.)/;
 const POLISH_SHORT_WORD = /(?<=[ (])(?:[iouwzWZ]|ul\.) [A-Za-ząćęłńóśźż]{1,15}/;

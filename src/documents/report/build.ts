@@ -1,47 +1,65 @@
-import type { ReportEvidence } from '../../types';
+import { spanInRange } from '../../domain/diary/coverage';
+import { figuresOf } from '../../domain/diary/figures';
+import { periodOf } from '../../domain/sessions/timeline';
+import type { Evidence, ReportEvidence } from '../../types';
+import { buildingDays } from '../diary/buildingDays';
+import { diaryTable } from '../diary/diaryTable';
+import { diaryEntriesOf } from '../diary/entries';
 import { fileNameOf } from '../fileName';
-import { incidentTable } from '../incidentTable';
+import { fill } from '../language/fill';
 import { localeOf } from '../language/locale';
-import { heading, together } from '../paper/blocks';
+import { sessionsUsed } from '../measurement';
+import { introduction } from '../paper/blocks';
 import { printJobOf, sheetOf } from '../paper/sheet';
-import { dayCountOf } from './coverage';
-import { dailyTotals } from './dailyTotals';
-import { graphedSessionsOf } from './graphedSessions';
-import { MAX_GRID_DAYS } from './hourGrid';
-import { declaration, method } from './method';
+import { declaration } from './declaration';
+import { history } from './history';
+import { incidentLog } from './incidentLog';
+import { method } from './method';
 import { overview } from './overview';
+import { recordingList } from './recordingList';
 
 const MARGINS = { top: 42, left: 45, right: 39 };
-const MAX_ROWS = 500;
+/** About 40 pages. Far more would be read by nobody, and can outlast a phone's printer. */
+const MAX_DIARY_ENTRIES = 1000;
+
+/** Written entries alone claim no measurement, and a session outside the range made none here. */
+function sessionsOfReport(evidence: Evidence) {
+  const used = new Set(sessionsUsed(evidence));
+  return evidence.sessions.filter(
+    session =>
+      used.has(session) || (used.size > 0 && spanInRange(periodOf(session), evidence.range)),
+  );
+}
 
 export function buildReport(gathered: ReportEvidence) {
-  // A session with no time in the range measured nothing here, so its settings were not used.
-  const evidence = {
-    ...gathered,
-    sessions: graphedSessionsOf(gathered).map(({ session }) => session),
-  };
-  const { incidents, profile, range } = evidence;
-  const locale = localeOf(profile.country);
+  const evidence = { ...gathered, sessions: sessionsOfReport(gathered) };
+  const { disturbances, profile, range, recordings } = evidence;
+  const locale = localeOf(profile);
+  const { words, whole } = locale;
   const sheet = sheetOf(locale, MARGINS);
-  const { report: words } = locale.words;
-  // A grid folded into weekdays no longer shows which days were monitored.
-  const needsDailyTotals = incidents.length > MAX_ROWS || dayCountOf(range) > MAX_GRID_DAYS;
+  const figures = figuresOf(evidence);
+  const entries = diaryEntriesOf(disturbances, MAX_DIARY_ENTRIES, [
+    figures.longest,
+    disturbances.find(each => each.loudest === figures.loudest),
+    ...recordings.map(({ diaryNumber }) => disturbances[diaryNumber - 1]),
+  ]);
+  const counts = { n: whole(entries.length), total: whole(figures.count) };
+  const cutNotice = entries.length < figures.count ? fill(words.diary.cut, counts) : '';
 
   const details = [
-    ...(needsDailyTotals ? dailyTotals(evidence, sheet) : []),
-    heading(words.log),
-    ...incidentTable(evidence, sheet, {
-      maxRows: MAX_ROWS,
-      cutNotice: words.longest,
-      withLocationAndNote: true,
-    }),
-    ...together([...method(evidence, sheet), ...declaration(evidence, sheet)], sheet.height),
+    ...introduction(words.diary.heading, cutNotice, sheet.width),
+    diaryTable(entries, evidence, sheet, recordings),
+    ...buildingDays(evidence, sheet),
+    ...history(evidence, sheet),
+    ...incidentLog(entries, evidence, sheet),
+    ...recordingList(evidence, sheet),
+    ...method(evidence, figures, sheet),
+    ...declaration(evidence, sheet),
   ];
   return {
     fileName: fileNameOf('report', range, 'pdf'),
-    job: printJobOf(sheet, `${words.title} · ${locale.period(range)}`, [
-      overview(evidence, sheet),
-      details,
+    job: printJobOf(sheet, `${words.report.title} · ${locale.period(range)}`, [
+      [...overview(evidence, figures, sheet), ...details],
     ]),
   };
 }

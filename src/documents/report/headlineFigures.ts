@@ -1,82 +1,81 @@
-import { formatDuration } from '../../domain/text/format';
-import { secondsOf } from '../../domain/time/timestamps';
+import type { DiaryFigures } from '../../domain/diary/figures';
+import { durationOf } from '../../domain/time/periods';
 import type { Evidence } from '../../types';
+import { shortDuration } from '../language/durationText';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
+import { selectionRemark } from '../measurement';
 import { type Block, ruledRow } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
-import { countRemarks, summaryOf } from '../summary';
-import { dayCountOf, monitoredMsOf, overrunMsOf } from './coverage';
+import { joinedBy } from '../paper/text';
 
-const lines = (parts: (string | false)[]) => parts.filter(Boolean).join('\n');
+type Figure = (
+  evidence: Evidence,
+  figures: DiaryFigures,
+  locale: Locale,
+) => { name: string; value: string; remark: string } | null;
 
-function figuresOf(evidence: Evidence, locale: Locale) {
-  const { quietHours, range, sessions, weighting } = evidence;
-  const { difference, level, plural, whole } = locale;
-  const { report: words } = locale.words;
-  const { loudest, backgroundDb, ...summary } = summaryOf(evidence);
-  const overrunMs = overrunMsOf(evidence);
-  return [
-    [
-      {
-        name: words.incidents,
-        value: whole(summary.count),
-        remark: lines(Object.values(countRemarks(evidence, locale))),
-      },
-      {
-        name: words.days,
-        value: whole(summary.days),
-        remark: plural(words.ofDays, dayCountOf(range)),
-      },
-      {
-        name: words.loudest,
-        value: level(loudest.peakDb, weighting),
-        remark:
-          backgroundDb === null
-            ? ''
-            : fill(words.background, {
-                background: level(backgroundDb, weighting),
-                difference: difference(loudest.peakDb - backgroundDb),
-              }),
-      },
-    ],
-    [
-      {
-        name: words.total,
-        value: formatDuration(summary.totalMs),
-        remark: lines([
-          summary.loudMs > 0 &&
-            summary.loudMs < summary.totalMs &&
-            fill(words.loudFor, { loud: formatDuration(summary.loudMs) }),
-          secondsOf(overrunMs) > 0 && fill(words.overrun, { time: formatDuration(overrunMs) }),
-        ]),
-      },
-      {
-        name: words.quiet,
-        value: formatDuration(summary.quietMs),
-        remark:
-          quietHours.length > 0
-            ? plural(words.beganInQuiet, summary.beganInQuietHours)
-            : words.noQuietHours,
-      },
-      {
-        name: words.monitored,
-        value: formatDuration(monitoredMsOf(evidence)),
-        remark: plural(words.sessions, sessions.length),
-      },
-    ],
-  ];
-}
+const howMany: Figure = (evidence, { count, recordedCount, writtenCount }, locale) => {
+  const { words, whole, plural } = locale;
+  const kinds = joinedBy(', ', [
+    recordedCount > 0 && plural(words.figures.recorded, recordedCount),
+    writtenCount > 0 && plural(words.figures.written, writtenCount),
+  ]);
+  return {
+    name: words.figures.disturbances,
+    value: whole(count),
+    remark: joinedBy('\n', [kinds, selectionRemark(evidence, locale)]),
+  };
+};
 
-export const headlineFigures = (evidence: Evidence, { locale, width }: Sheet): Block[] =>
-  figuresOf(evidence, locale).map(figures =>
-    ruledRow(
-      figures.map(({ name, value, remark }) => [
-        [name, FONTS.cell],
+const howLong: Figure = (_, { totalMs, quietMs, loudest }, { words: { figures: words } }) => ({
+  name: loudest ? words.time : words.writtenTime,
+  value: shortDuration(totalMs),
+  remark: quietMs > 0 ? fill(words.inQuietHours, { time: shortDuration(quietMs) }) : '',
+});
+
+const howLoud: Figure = ({ weighting, incidents }, { loudest, backgroundDb }, locale) => {
+  if (!loudest) {
+    return null;
+  }
+  const { figures: words } = locale.words;
+  const level = locale.level(loudest.peakDb, weighting);
+  return {
+    name: words.highest,
+    value: incidents.some(({ clipped }) => clipped) ? fill(words.atLeast, { level }) : level,
+    remark:
+      backgroundDb === null
+        ? ''
+        : fill(words.background, {
+            difference: locale.level(loudest.peakDb - backgroundDb, 'flat'),
+            background: locale.level(backgroundDb, weighting),
+          }),
+  };
+};
+
+/** Takes the place of the level where nothing was measured. */
+const theLongest: Figure = (_, { loudest, longest }, locale) =>
+  longest && !loudest
+    ? {
+        name: locale.words.figures.longest,
+        value: shortDuration(durationOf(longest)),
+        remark: locale.date(longest.startedAt),
+      }
+    : null;
+
+export const headlineFigures = (
+  evidence: Evidence,
+  figures: DiaryFigures,
+  { locale, width }: Sheet,
+): Block =>
+  ruledRow(
+    [howMany, howLong, howLoud, theLongest]
+      .flatMap(figure => figure(evidence, figures, locale) ?? [])
+      .map(({ name, value, remark }) => [
+        [name, FONTS.aside],
         [value, FONTS.figure],
         [remark, FONTS.aside],
       ]),
-      width,
-    ),
+    width,
   );

@@ -1,53 +1,81 @@
-import { clamp, UNITS } from '../../domain/metering/level';
-import type { ReportEvidence } from '../../types';
+import type { DiaryFigures } from '../../domain/diary/figures';
+import { clamp } from '../../domain/metering/level';
+import type { Evidence, ReportEvidence } from '../../types';
 import { fill } from '../language/fill';
 import { disclaimerOf } from '../measurement';
-import { type Block, blockHeight, facts, heading, paragraph, space, title } from '../paper/blocks';
+import {
+  type Block,
+  blockHeight,
+  heading,
+  paragraph,
+  ruledRow,
+  space,
+  type StyledText,
+  title,
+} from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
-import { homeOf, partiesOf } from '../parties';
+import { inline, joinedBy } from '../paper/text';
+import { homeOf } from '../parties';
+import { dateChart } from './charts/dateChart';
+import { levelGraph } from './charts/levelGraph';
 import { headlineFigures } from './headlineFigures';
-import { hourGrid } from './hourGrid';
-import { levelGraph } from './levelGraph';
-import { drawing } from './svg';
+import { statement } from './statement';
 
-const GRAPH_HEIGHT = { min: 130, max: 260 };
+const GRAPH_HEIGHT = { min: 88, max: 150 };
 
-/** Page one. The graph takes the height that the rest leaves. */
-export function overview(evidence: ReportEvidence, sheet: Sheet): Block[] {
-  const { profile, range, sessions, weighting } = evidence;
-  const { locale, width } = sheet;
+function parties({ profile }: Evidence, { locale, width }: Sheet): Block[] {
   const { report: words } = locale.words;
-  const parties = partiesOf(profile, profile.country, ', ');
-  const graphName = fill(words.graph, { unit: UNITS[weighting] });
+  const { fullName, tenure, phone, email, sourceDescription, noiseSince } = profile;
+  const resident = [
+    joinedBy(', ', [inline(fullName), tenure && words.tenures[tenure]]),
+    homeOf(profile),
+    joinedBy(' · ', [phone, email]),
+  ];
+  const source = [
+    inline(sourceDescription),
+    noiseSince && fill(words.since, { month: locale.month(noiseSince) }),
+  ];
+  const columns = [
+    [words.from, joinedBy('\n', resident)],
+    [words.source, joinedBy('\n', source)],
+  ]
+    .filter(([, text]) => text)
+    .map(([name, text]): StyledText[] => [
+      [name, FONTS.aside],
+      [text, FONTS.body],
+    ]);
+  return columns.length > 0 ? [ruledRow(columns, width)] : [];
+}
 
+function subtitle({ range, recipient }: Evidence, { locale, width }: Sheet) {
+  const text = fill(locale.words.report.subtitle, {
+    period: locale.period(range),
+    recipient: inline(recipient.name),
+    reference: inline(recipient.reference),
+  });
+  return paragraph(text, FONTS.body, width, { gap: 9 });
+}
+
+const heightOfAll = (blocks: Block[]) => blocks.reduce((sum, each) => sum + blockHeight(each), 0);
+
+/** Page one. The chart takes what it needs of the height that is left, and the graph the rest. */
+export function overview(evidence: ReportEvidence, figures: DiaryFigures, sheet: Sheet): Block[] {
+  const { locale, width } = sheet;
   const above = [
-    title(words.title),
-    ...facts(
-      [
-        [words.period, locale.period(range)],
-        [words.resident, parties.fullName],
-        [words.address, homeOf(profile)],
-        [words.source, parties.sourceDescription],
-        [words.recipient, parties.recipientName],
-      ],
-      width,
-    ),
-    space(9),
-    ...headlineFigures(evidence, sheet),
-    paragraph(disclaimerOf(sessions, locale), FONTS.aside, width),
-    heading(graphName),
+    title(locale.words.report.title),
+    subtitle(evidence, sheet),
+    ...parties(evidence, sheet),
+    ...statement(evidence, figures, sheet),
+    headlineFigures(evidence, figures, sheet),
   ];
-  const below = hourGrid(evidence, sheet);
-  const room = [...above, ...below].reduce(
-    (left, block) => left - blockHeight(block),
-    sheet.height,
-  );
-  const height = clamp(Math.floor(room), GRAPH_HEIGHT.min, GRAPH_HEIGHT.max);
+  const below = [space(6), paragraph(disclaimerOf(evidence.sessions, locale), FONTS.aside, width)];
+  const room = Math.floor(sheet.height - heightOfAll([...above, ...below]));
+  const headingHeight = blockHeight(heading(''));
 
-  return [
-    ...above,
-    drawing(graphName, width, height, levelGraph(evidence, sheet, height)),
-    ...below,
-  ];
+  const forGraph = figures.loudest ? headingHeight + GRAPH_HEIGHT.min : 0;
+  const chart = dateChart(evidence, figures, sheet, room - headingHeight - forGraph);
+  const left = Math.floor(room - heightOfAll(chart) - headingHeight);
+  const graphHeight = clamp(left, GRAPH_HEIGHT.min, GRAPH_HEIGHT.max);
+  return [...above, ...chart, ...levelGraph(evidence, sheet, graphHeight), ...below];
 }

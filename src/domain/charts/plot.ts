@@ -40,18 +40,32 @@ export const spreadOver = (samples: LevelSample[], { startMs, endMs }: Span): Le
 
 const toHundredths = (value: number) => Math.round(value * 100) / 100;
 
-/** Places times and levels in a frame, for the screen and for paper alike. */
-export function createPlot(frame: Frame, time: Span, { minDb, maxDb }: LevelScale) {
-  const bottom = frame.top + frame.height;
+/** Places times across a frame. */
+export function createTimeScale(frame: Frame, time: Span) {
   const lengthMs = Math.max(1, lengthOf(time));
   const x = (ms: number) =>
     toHundredths(frame.left + frame.width * clamp((ms - time.startMs) / lengthMs, 0, 1));
+  return {
+    x,
+    /** A span's place on the time axis, widened where it would be too thin to see. */
+    band({ startMs, endMs }: Span, minWidth = 0) {
+      const width = toHundredths(Math.max(minWidth, x(endMs) - x(startMs)));
+      return { x: Math.min(x(startMs), frame.left + frame.width - width), width };
+    },
+  };
+}
+
+/** Places times and levels in a frame, for the screen and for paper alike. */
+export function createPlot(frame: Frame, time: Span, { minDb, maxDb }: LevelScale) {
+  const bottom = frame.top + frame.height;
+  const { x, band } = createTimeScale(frame, time);
   const y = (db: number) =>
     toHundredths(bottom - frame.height * clamp((db - minDb) / (maxDb - minDb), 0, 1));
 
   return {
     x,
     y,
+    band,
     /** SVG path data for the line through the samples, and for the area under it. */
     trace(samples: LevelSample[]) {
       if (samples.length === 0) {
@@ -59,11 +73,6 @@ export function createPlot(frame: Frame, time: Span, { minDb, maxDb }: LevelScal
       }
       const line = `M${samples.map(({ t, db }) => `${x(t)} ${y(db)}`).join('L')}`;
       return { line, area: `${line}V${bottom}H${x(samples[0].t)}Z` };
-    },
-    /** A span's place on the time axis, widened where it would be too thin to see. */
-    band({ startMs, endMs }: Span, minWidth = 0) {
-      const width = toHundredths(Math.max(minWidth, x(endMs) - x(startMs)));
-      return { x: Math.min(x(startMs), frame.left + frame.width - width), width };
     },
   };
 }

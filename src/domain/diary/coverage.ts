@@ -1,18 +1,16 @@
-import type { DateRange, Day, Period, Span } from '../../types';
+import type { DateRange, Period, Span } from '../../types';
 import { clockPartsOf, timeWithin } from '../time/periods';
-import { DAY_MS, dayOf, epochMsOf, offsetMsOf, shiftDay, wallMsOf } from '../time/timestamps';
+import { DAY_MS, dayOf, epochMsOf, offsetMsOf, wallMsOf } from '../time/timestamps';
 
 export const dayCountOf = ({ from, to }: DateRange) => (wallMsOf(to) - wallMsOf(from)) / DAY_MS + 1;
 
-export const daysIn = (range: DateRange): Day[] =>
-  Array.from({ length: dayCountOf(range) }, (_, index) => shiftDay(range.from, index));
-
 /** A period as the wall clock showed it: one span, or two when the clocks changed. */
-export function wallSpansOf(period: Period): Span[] {
+export function wallSpansOf(period: Period) {
   const origin = epochMsOf(period.startedAt);
   return clockPartsOf(period).map(({ startMs, endMs, offsetMs }) => ({
     startMs: origin + offsetMs + startMs,
     endMs: origin + offsetMs + endMs,
+    offsetMs,
   }));
 }
 

@@ -10,11 +10,11 @@ import type {
   QuietWindow,
   Session,
 } from '../../types';
-import { type Hours, quietSpansOf } from '../hours/quietHours';
+import { type Hours, quietSpansOf, spanFromMidnight } from '../hours/quietHours';
 import { groupedBy } from '../lists/grouping';
 import { durationOf, epochSpanOf } from '../time/periods';
 import { mergeSpans, totalLength } from '../time/spans';
-import { dayOf, epochMsOf, HOUR_MS, nightOf, shiftDay, wallMsOf } from '../time/timestamps';
+import { dayOf, epochMsOf, nightOf, shiftDay, wallMsOf } from '../time/timestamps';
 import { cutToRange, dayCountOf } from './coverage';
 import { loudestOf } from './incidents';
 import { usualHoursOf } from './usualHours';
@@ -60,15 +60,16 @@ interface Entry {
   period: Period;
 }
 
-/** Hours from the midnight before a night. Builders who come at six start a day early. */
-const NIGHT = { start: 20, end: 24 + 7, endForConstruction: 24 + 5 };
+export const NIGHT_HOURS: Hours = { start: '20:00', end: '07:00' };
+const NIGHT = spanFromMidnight(NIGHT_HOURS);
+/** Builders who come at six have begun their day early. */
+const BUILDERS_NIGHT = spanFromMidnight({ ...NIGHT_HOURS, end: '05:00' });
 
 function isAtNight({ disturbance, period }: Entry) {
   const midnight = wallMsOf(nightOf(period.startedAt));
-  const end = disturbance.noiseType === 'construction' ? NIGHT.endForConstruction : NIGHT.end;
+  const { startMs, endMs } = disturbance.noiseType === 'construction' ? BUILDERS_NIGHT : NIGHT;
   return (
-    wallMsOf(period.endedAt) > midnight + NIGHT.start * HOUR_MS &&
-    wallMsOf(period.startedAt) < midnight + end * HOUR_MS
+    wallMsOf(period.endedAt) > midnight + startMs && wallMsOf(period.startedAt) < midnight + endMs
   );
 }
 
@@ -107,8 +108,8 @@ function dateFigures(entries: Entry[], range: DateRange) {
     );
   }
 
-  const dates = entries
-    .map(dateOf)
+  const dates = counted
+    .map(({ date }) => date)
     .reduce(
       ({ from, to }, date) => ({ from: date < from ? date : from, to: date > to ? date : to }),
       isByNight ? { ...range, to: shiftDay(range.to, -1) } : range,

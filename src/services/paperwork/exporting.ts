@@ -11,8 +11,8 @@ import type {
 } from '../../types';
 import type { Core } from '../core';
 import type { Jobs } from '../storage/jobs';
-import { writeAtomically } from '../storage/looseFiles';
-import { reportLevelsOf } from './reportLevels';
+import { removeWithFiles, writeAtomically } from '../storage/looseFiles';
+import { withLevels } from './reportLevels';
 
 type Built = { fileName: string } & ({ job: PrintJob } | { text: string });
 type OnProgress = (fraction: number) => void;
@@ -26,10 +26,9 @@ const folderOf = (id: string) => `${FOLDERS.exports}/${id}`;
 const letOthersRun = () => new Promise<void>(resolve => setTimeout(resolve, 0));
 
 /** Makes documents and lists them in Exports. */
-export function createExporting(core: Core, ...rest: [Jobs] | [unknown, Jobs]) {
-  const jobs = rest[rest.length - 1] as Jobs;
+export function createExporting(core: Core, jobs: Jobs) {
   const { database } = core;
-  const { clock, files, info, printer, sharer } = core.device;
+  const { clock, files, printer, sharer } = core.device;
 
   function save(kind: ExportKind, { range, incidents, recipient }: Evidence, built: Built) {
     const id = database.newId();
@@ -65,11 +64,10 @@ export function createExporting(core: Core, ...rest: [Jobs] | [unknown, Jobs]) {
     onProgress?: OnProgress,
   ) {
     await letOthersRun();
-    const levels = reportLevelsOf(core, evidence);
+    const complete = withLevels(core, evidence, recordings);
     onProgress?.(BUILT / 2);
     await letOthersRun();
-    const { model: deviceModel, appVersion } = info;
-    const built = buildReport({ ...evidence, levels, recordings, deviceModel, appVersion });
+    const built = buildReport(complete);
     onProgress?.(BUILT);
     return save('pdfReport', evidence, built);
   }
@@ -101,10 +99,10 @@ export function createExporting(core: Core, ...rest: [Jobs] | [unknown, Jobs]) {
       await sharer.share(fileUri, kind === 'csv' ? 'text/csv' : 'application/pdf');
     },
 
-    async remove(id: string) {
-      await files.remove(folderOf(id));
-      database.exports.remove(id);
-    },
+    remove: (id: string) =>
+      jobs.runDeletion(() =>
+        removeWithFiles(core, [folderOf(id)], () => database.exports.remove(id)),
+      ),
   };
 }
 

@@ -1,14 +1,17 @@
-import { reportBucketMs } from '../../documents';
-import type { Evidence, ReportEvidence } from '../../types';
+import { graphedSessionsOf } from '../../documents';
+import type { EnclosedRecording, Evidence, ReportEvidence } from '../../types';
 import type { Core } from '../core';
 
-/** The levels that the report's graph draws. */
-export function reportLevelsOf({ database }: Core, evidence: Evidence): ReportEvidence['levels'] {
-  const bucketMs = reportBucketMs(evidence);
-  return Object.fromEntries(
-    evidence.sessions.map(({ id, durationMs }) => [
-      id,
-      database.samples.maxima(id, { startMs: 0, endMs: durationMs }, bucketMs),
-    ]),
-  );
+/** Adds what only the report needs. It reads the levels of three sessions at most. */
+export function withLevels(
+  { database, device }: Pick<Core, 'database' | 'device'>,
+  evidence: Evidence,
+  recordings: EnclosedRecording[] = [],
+): ReportEvidence {
+  const levels = graphedSessionsOf(evidence).map(graphed => {
+    const { id } = graphed.session;
+    return [id, database.samples.maxima(id, graphed, graphed.bucketMs)];
+  });
+  const { model: deviceModel, appVersion } = device.info;
+  return { ...evidence, levels: Object.fromEntries(levels), recordings, deviceModel, appVersion };
 }

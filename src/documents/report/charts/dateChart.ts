@@ -1,0 +1,27 @@
+import type { DiaryFigures } from '../../../domain/diary/figures';
+import type { Evidence } from '../../../types';
+import { type Block, heading } from '../../paper/blocks';
+import type { Sheet } from '../../paper/sheet';
+import { calendar } from './calendar';
+import { dateRowsOf } from './dateRows';
+import { drawing } from './svg';
+import { timelines } from './timelines';
+
+/** Ten weeks. More would make lines too thin to read. */
+const MAX_TIMELINES = 71;
+
+/** Night by night, or day by day. It keeps within `room` where it can do so legibly. */
+export function dateChart(
+  evidence: Evidence,
+  figures: DiaryFigures,
+  sheet: Sheet,
+  room: number,
+): Block[] {
+  const name = sheet.locale.words.chart.headings[figures.unit];
+  const rows = dateRowsOf(evidence, figures);
+  const { height, shapes } =
+    rows.length > MAX_TIMELINES
+      ? calendar(rows, sheet, room)
+      : timelines(rows, figures.unit, evidence.quietHours, sheet, room);
+  return [heading(name), drawing(name, sheet.width, height, shapes)];
+}

@@ -1,0 +1,155 @@
+import { createTimeScale } from '../../../domain/charts/plot';
+import type { DiaryFigures } from '../../../domain/diary/figures';
+import { quietSpansOf, uniformHours } from '../../../domain/hours/quietHours';
+import { runsOf } from '../../../domain/lists/grouping';
+import { clamp } from '../../../domain/metering/level';
+import { HOUR_MS, shiftDay, twoDigits } from '../../../domain/time/timestamps';
+import type { Day, QuietWindow, Span } from '../../../types';
+import { shortDuration } from '../../language/durationText';
+import type { Locale } from '../../language/locale';
+import type { Sheet } from '../../paper/sheet';
+import { FONTS, INK } from '../../paper/styles';
+import { type DateRow, MARKS, totalMsOf } from './dateRows';
+import {
+  box,
+  GRID,
+  label,
+  legend,
+  LEGEND_HEIGHT,
+  type LegendEntry,
+  lineSwatch,
+  QUIET_BAR,
+  rule,
+  upright,
+} from './svg';
+
+const NAME_WIDTH = 66;
+const TOTAL_WIDTH = 60;
+const AXIS_HEIGHT = 15;
+/** Rows too low for a name of their own are named by the week. */
+const ROW_HEIGHT = { min: 3, named: 5.75, max: 13 };
+const MIN_MARK_WIDTH = 1;
+const QUIET_LINE = { ...QUIET_BAR, 'stroke-width': 0.5 };
+const KINDS = ['monitored', 'written', 'recorded'] as const;
+/** The least that the axis shows, in hours from a row's midnight. */
+const USUAL_HOURS = { night: [20, 24 + 8], day: [6, 20] };
+const HOURS_PER_TICK = 2;
+
+/** Even hours that take in every disturbance. */
+function ticksOf(rows: DateRow[], unit: DiaryFigures['unit']) {
+  let [first, last] = USUAL_HOURS[unit].map(hour => hour / HOURS_PER_TICK);
+  for (const { startMs, endMs } of rows.flatMap(row => [...row.recorded, ...row.written])) {
+    first = Math.min(first, Math.floor(startMs / HOUR_MS / HOURS_PER_TICK));
+    last = Math.max(last, Math.ceil(endMs / HOUR_MS / HOURS_PER_TICK));
+  }
+  return Array.from({ length: last - first + 1 }, (_, index) => (first + index) * HOURS_PER_TICK);
+}
+
+const quietSpansFrom = (date: Day, quietHours: QuietWindow[]) =>
+  quietSpansOf(
+    { startedAt: `${date}T00:00:00.000+00:00`, endedAt: `${shiftDay(date, 2)}T00:00:00.000+00:00` },
+    quietHours,
+  );
+
+/** A diary with no measurement at all does not call its other nights unmonitored. */
+function totalText(rows: DateRow[], wasEverMonitored: boolean, { words }: Locale) {
+  if (totalMsOf(rows) > 0) {
+    return shortDuration(totalMsOf(rows));
+  }
+  const isUnmonitored = wasEverMonitored && rows.every(row => row.monitored.length === 0);
+  return isUnmonitored ? words.chart.unmonitored : words.chart.noEntry;
+}
+
+function namesAndTotals(rows: DateRow[], rowHeight: number, { locale, width }: Sheet) {
+  const rowsPerName = rowHeight < ROW_HEIGHT.named ? 7 : 1;
+  const size = Math.min(FONTS.aside.size, rowsPerName * rowHeight - 0.25);
+  const wasEverMonitored = rows.some(row => row.monitored.length > 0);
+  // A day or two left over join the last week.
+  const lastGroup = Math.round(rows.length / rowsPerName) - 1;
+  const groupOf = (row: DateRow) =>
+    Math.min(lastGroup, Math.floor(rows.indexOf(row) / rowsPerName));
+  return runsOf(rows, groupOf).flatMap(({ first, last, items }) => {
+    const top = AXIS_HEIGHT + rows.indexOf(first) * rowHeight;
+    const y = top + (items.length * rowHeight) / 2;
+    const name =
+      first === last
+        ? `${locale.weekday(first.date)} ${locale.dayAndMonth(first.date)}`
+        : `${locale.dayAndMonth(first.date)}–${locale.dayAndMonth(last.date)}`;
+    const fill = totalMsOf(items) > 0 ? INK.text : INK.muted;
+    return [
+      first === last ? '' : rule(0, top, width, GRID),
+      label(name, 0, y, { fill: INK.text, size }),
+      label(totalText(items, wasEverMonitored, locale), width, y, { anchor: 'end', fill, size }),
+    ];
+  });
+}
+
+/** Each night or day as a line along the hours of the clock. */
+export function timelines(
+  rows: DateRow[],
+  unit: DiaryFigures['unit'],
+  quietHours: QuietWindow[],
+  sheet: Sheet,
+  room: number,
+) {
+  const { chart: words } = sheet.locale.words;
+  const rowRoom = (room - AXIS_HEIGHT - LEGEND_HEIGHT) / rows.length;
+  const rowHeight = clamp(
+    rowRoom,
+    rows.length > 14 ? ROW_HEIGHT.min : ROW_HEIGHT.named,
+    ROW_HEIGHT.max,
+  );
+  const area = {
+    left: NAME_WIDTH,
+    top: AXIS_HEIGHT,
+    width: sheet.width - NAME_WIDTH - TOTAL_WIDTH,
+    height: rows.length * rowHeight,
+  };
+  const ticks = ticksOf(rows, unit);
+  const hours = { startMs: ticks[0] * HOUR_MS, endMs: ticks[ticks.length - 1] * HOUR_MS };
+  const axis = createTimeScale(area, hours);
+
+  const isUniform = uniformHours(quietHours) !== null;
+  const quietStyle = isUniform ? QUIET_BAR : QUIET_LINE;
+  const quietLines = (date: Day, y: number) =>
+    quietSpansFrom(date, quietHours)
+      .map(span => axis.band(span))
+      .map(({ x, width }) => (width > 0 ? rule(x, y, width, quietStyle) : ''));
+
+  function marksOf(row: DateRow, index: number) {
+    const [top, height] = [area.top + (index + 0.15) * rowHeight, 0.7 * rowHeight];
+    const isShown = (span: Span) => span.endMs > hours.startMs && span.startMs < hours.endMs;
+    return [
+      ...KINDS.flatMap(kind =>
+        row[kind].filter(isShown).map(span => {
+          const { x: left, width } = axis.band(span, MIN_MARK_WIDTH);
+          return box({ left, top, width, height }, MARKS[kind]);
+        }),
+      ),
+      ...(isUniform ? [] : quietLines(row.date, top + height + 0.25)),
+    ];
+  }
+
+  const entries = [...KINDS]
+    .reverse()
+    .map(
+      (kind): LegendEntry =>
+        rows.some(row => row[kind].length > 0) && [at => box(at, MARKS[kind]), words[kind]],
+    );
+  const bottom = area.top + area.height;
+  const shapes = [
+    ...ticks.map(hour => {
+      const x = axis.x(hour * HOUR_MS);
+      const name = label(`${twoDigits(hour % 24)}:00`, x, 5, { anchor: 'middle', fill: INK.text });
+      return upright(x, area.top, area.height, GRID) + name;
+    }),
+    ...(isUniform ? quietLines(rows[0].date, area.top - 2.5) : []),
+    ...namesAndTotals(rows, rowHeight, sheet),
+    ...rows.flatMap(marksOf),
+    ...legend(
+      [...entries, quietHours.length > 0 && [lineSwatch(quietStyle), words.quietHours]],
+      bottom,
+    ),
+  ];
+  return { height: bottom + LEGEND_HEIGHT, shapes };
+}

@@ -1,0 +1,81 @@
+import type { DiaryFigures } from '../../domain/diary/figures';
+import type { ReportEvidence } from '../../types';
+import { fill } from '../language/fill';
+import type { Locale } from '../language/locale';
+import { endsOf } from '../language/quietHoursText';
+import { sessionsUsed } from '../measurement';
+import { type Block, paragraph } from '../paper/blocks';
+import type { Sheet } from '../paper/sheet';
+import { FONTS } from '../paper/styles';
+import { inline, sentences } from '../paper/text';
+
+/** A sentence names no more kinds, effects or witnesses than this. The diary has them all. */
+const MAX_NAMED = 3;
+const MIN_FOR_USUAL_HOURS = 3;
+
+/** Every kind where a few names cover them all, or else those that outweigh all the rest. */
+function kindsOf({ noiseTypes }: DiaryFigures, { words, list }: Locale) {
+  const timeOf = (types: typeof noiseTypes) => types.reduce((sum, each) => sum + each.totalMs, 0);
+  const named = noiseTypes
+    .flatMap(each =>
+      each.noiseType && each.noiseType !== 'other'
+        ? { ...each, name: words.statement.kinds[each.noiseType] }
+        : [],
+    )
+    .slice(0, MAX_NAMED);
+  const names = list(named.map(({ name }) => name));
+  const isAll = named.length === noiseTypes.length;
+  return {
+    allKinds: isAll ? names : '',
+    mainKinds: !isAll && 2 * timeOf(named) > timeOf(noiseTypes) ? names : '',
+  };
+}
+
+function accountSentences({ unit, dateCount, effects, witnesses }: DiaryFigures, locale: Locale) {
+  const { statement: words } = locale.words;
+  const on = (count: number) => (dateCount > 1 ? locale.plural(words[unit].on, count) : '');
+  const felt = effects
+    .slice(0, MAX_NAMED)
+    .map(each => fill(words.effects[each.effect], { dates: on(each.dateCount) }));
+  const heard = witnesses
+    .slice(0, MAX_NAMED)
+    .map(each => fill(words.witness, { name: inline(each.name), dates: on(each.dateCount) }));
+  return [
+    felt.length > 0 && fill(words.effect, { effects: locale.list(felt) }),
+    heard.length > 0 && locale.plural(words.witnesses, heard.length, { names: locale.list(heard) }),
+  ];
+}
+
+function recordingsSentence(evidence: ReportEvidence, { words, plural }: Locale) {
+  if (evidence.recordings.length > 0) {
+    return plural(words.statement.recordings, evidence.recordings.length);
+  }
+  return sessionsUsed(evidence).some(each => each.audioBytes > 0) && words.statement.onRequest;
+}
+
+/** The case in a few plain sentences, in the resident's voice. */
+export function statement(
+  evidence: ReportEvidence,
+  figures: DiaryFigures,
+  { locale, width }: Sheet,
+): Block[] {
+  const { statement: words, quoted } = locale.words;
+  const { unit, count, dateCount, daytimeCount, usualHours } = figures;
+  const dates = locale.plural(words[unit].disturbed, dateCount, {
+    disturbed: locale.whole(figures.datesDisturbed),
+    date: locale.date(figures.dates.from),
+  });
+  const text = sentences([
+    fill(words.opening, { dates, ...kindsOf(figures, locale) }),
+    count >= MIN_FOR_USUAL_HOURS && usualHours && fill(words.usually, endsOf(usualHours, locale)),
+    ...accountSentences(figures, locale),
+    daytimeCount > 0 && locale.plural(words.byDay, daytimeCount),
+    recordingsSentence(evidence, locale),
+  ]);
+  const household = inline(evidence.profile.householdEffect);
+  const ownWords = household && fill(words.household, { text: fill(quoted, { text: household }) });
+  return [
+    paragraph(text, FONTS.lead, width, { gap: ownWords ? 3 : 7.5, emphasis: dates }),
+    ...(ownWords ? [paragraph(ownWords, FONTS.body, width, { gap: 7.5 })] : []),
+  ];
+}
