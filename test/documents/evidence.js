@@ -13,7 +13,8 @@ const NOISE_TYPES = ['music', 'other', 'footsteps', 'other', 'other', 'banging',
 export const scatter = n => Math.abs(Math.sin(n * 12.9898 + 1) * 43758.5453) % 1;
 
 /** A quiet room with the incidents in it, as the database would thin it. */
-function levelsOf({ session, incidents, bucketMs, ...shown }) {
+function levelsOf({ session, bucketMs, ...shown }, all) {
+  const incidents = all.filter(incident => incident.sessionId === session.id);
   const samples = Array.from({ length: Math.ceil(session.durationMs / bucketMs) }, (_, bucket) => ({
     t: bucket * bucketMs,
     db: 35 + 6 * scatter(bucket + incidents.length) ** 3,
@@ -47,7 +48,10 @@ export function evidenceOf(sessions, incidents, overrides) {
   };
   const { recipientName: name, recipientAddress: address } = evidence.profile;
   evidence.recipient ??= { role: 'landlord', name, address, reference: '' };
-  const levels = graphedSessionsOf(evidence).map(each => [each.session.id, levelsOf(each)]);
+  const levels = graphedSessionsOf(evidence).map(each => [
+    each.session.id,
+    levelsOf(each, incidents),
+  ]);
   return { ...evidence, levels: Object.fromEntries(levels) };
 }
 

@@ -7,7 +7,7 @@ import type { Disturbance, Period } from '../../types';
 import { shortDuration } from '../language/durationText';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
-import { inline, joinedBy, limitLines } from '../paper/text';
+import { capitalised, inline, joinedBy, limitLines } from '../paper/text';
 
 /** A row never splits, so its notes must not outgrow a page. */
 const MAX_NOTE_LINES = 8;
@@ -51,7 +51,7 @@ export function whatText(disturbance: Disturbance, { words, plural, whole }: Loc
   }
 }
 
-const asSentence = (text: string) => text && `${text[0].toUpperCase()}${text.slice(1)}.`;
+const asSentence = (text: string) => text && `${capitalised(text)}.`;
 
 /** What was said of only a part of a disturbance is not claimed for the whole. */
 function claimText<Value>({ onlyFor }: Claim<Value>, name: string, { words }: Locale) {

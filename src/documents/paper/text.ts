@@ -27,6 +27,8 @@ export function inline(text: string) {
   return RIGHT_TO_LEFT.test(line) ? `\u2068${line}\u2069` : line;
 }
 
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
 type Part = string | false | null | undefined;
 
 /** Joins the parts that there are. */

@@ -9,7 +9,7 @@ import { fileNameOf } from '../fileName';
 import { fill } from '../language/fill';
 import { localeOf } from '../language/locale';
 import { sessionsUsed } from '../measurement';
-import { introduction } from '../paper/blocks';
+import { introduction, together } from '../paper/blocks';
 import { printJobOf, sheetOf } from '../paper/sheet';
 import { declaration } from './declaration';
 import { history } from './history';
@@ -53,8 +53,10 @@ export function buildReport(gathered: ReportEvidence) {
     ...history(evidence, sheet),
     ...incidentLog(entries, evidence, sheet),
     ...recordingList(evidence, sheet),
-    ...method(evidence, figures, sheet),
-    ...declaration(evidence, sheet),
+    ...together(
+      [...method(evidence, figures, sheet), ...declaration(evidence, sheet)],
+      sheet.height,
+    ),
   ];
   return {
     fileName: fileNameOf('report', range, 'pdf'),

@@ -66,6 +66,7 @@ export function overview(evidence: ReportEvidence, figures: DiaryFigures, sheet:
     title(locale.words.report.title),
     subtitle(evidence, sheet),
     ...parties(evidence, sheet),
+    space(3),
     ...statement(evidence, figures, sheet),
     headlineFigures(evidence, figures, sheet),
   ];

@@ -1,4 +1,6 @@
 import type { DiaryFigures } from '../../domain/diary/figures';
+import { buildingDaysOf } from '../../domain/hours/buildingDays';
+import { buildingHoursOf } from '../../domain/hours/buildingHours';
 import type { ReportEvidence } from '../../types';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
@@ -46,6 +48,12 @@ function accountSentences({ unit, dateCount, effects, witnesses }: DiaryFigures,
   ];
 }
 
+function buildingSentence(evidence: ReportEvidence, { words, plural }: Locale) {
+  const days = buildingHoursOf(evidence.profile) ? buildingDaysOf(evidence) : [];
+  const count = days.filter(({ outsideMs }) => outsideMs > 0).length;
+  return count > 0 && plural(words.statement.outsideHours, count);
+}
+
 function recordingsSentence(evidence: ReportEvidence, { words, plural }: Locale) {
   if (evidence.recordings.length > 0) {
     return plural(words.statement.recordings, evidence.recordings.length);
@@ -70,6 +78,7 @@ export function statement(
     count >= MIN_FOR_USUAL_HOURS && usualHours && fill(words.usually, endsOf(usualHours, locale)),
     ...accountSentences(figures, locale),
     daytimeCount > 0 && locale.plural(words.byDay, daytimeCount),
+    buildingSentence(evidence, locale),
     recordingsSentence(evidence, locale),
   ]);
   const household = inline(evidence.profile.householdEffect);

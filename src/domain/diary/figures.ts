@@ -10,7 +10,7 @@ import type {
   QuietWindow,
   Session,
 } from '../../types';
-import { type Hours, quietSpansOf, spanFromMidnight } from '../hours/quietHours';
+import { type Hours, quietSpansOf } from '../hours/quietHours';
 import { groupedBy } from '../lists/grouping';
 import { durationOf, epochSpanOf } from '../time/periods';
 import { mergeSpans, totalLength } from '../time/spans';
@@ -58,19 +58,18 @@ export interface DiaryFigures {
 interface Entry {
   disturbance: Disturbance;
   period: Period;
+  night: Day;
 }
 
 export const NIGHT_HOURS: Hours = { start: '20:00', end: '07:00' };
-const NIGHT = spanFromMidnight(NIGHT_HOURS);
 /** Builders who come at six have begun their day early. */
-const BUILDERS_NIGHT = spanFromMidnight({ ...NIGHT_HOURS, end: '05:00' });
+const BUILDERS_NIGHT: Hours = { ...NIGHT_HOURS, end: '05:00' };
 
-function isAtNight({ disturbance, period }: Entry) {
-  const midnight = wallMsOf(nightOf(period.startedAt));
-  const { startMs, endMs } = disturbance.noiseType === 'construction' ? BUILDERS_NIGHT : NIGHT;
-  return (
-    wallMsOf(period.endedAt) > midnight + startMs && wallMsOf(period.startedAt) < midnight + endMs
-  );
+function isAtNight({ disturbance, period: { startedAt, endedAt }, night }: Entry) {
+  const { start, end } = disturbance.noiseType === 'construction' ? BUILDERS_NIGHT : NIGHT_HOURS;
+  return dayOf(startedAt) === night
+    ? wallMsOf(endedAt) > wallMsOf(`${night}T${start}:00.000`)
+    : startedAt < `${dayOf(startedAt)}T${end}`;
 }
 
 /** The time that the periods cover, with overlaps counted once. */
@@ -93,7 +92,7 @@ function quietFigures(periods: Period[], quietHours: QuietWindow[]) {
 function dateFigures(entries: Entry[], range: DateRange) {
   const atNight = entries.filter(isAtNight);
   const isByNight = atNight.length * 2 >= entries.length;
-  const dateOf = ({ period }: Entry) => (isByNight ? nightOf : dayOf)(period.startedAt);
+  const dateOf = ({ period, night }: Entry) => (isByNight ? night : dayOf(period.startedAt));
   const counted = (isByNight ? atNight : entries).map(entry => ({ ...entry, date: dateOf(entry) }));
 
   function datesWith<Value>(valuesOf: (disturbance: Disturbance) => Value[]) {
@@ -144,7 +143,7 @@ function backgroundOf(loudest: MeasuredIncident | null, sessions: Session[]) {
 export function figuresOf({ range, disturbances, sessions, quietHours }: DiaryFacts): DiaryFigures {
   const entries = disturbances.flatMap(disturbance => {
     const period = cutToRange(disturbance, range);
-    return period ? { disturbance, period } : [];
+    return period ? { disturbance, period, night: nightOf(period.startedAt) } : [];
   });
   const periods = entries.map(({ period }) => period);
   const lengths = periods.map(durationOf);

@@ -5,6 +5,7 @@ import { MINUTE_MS } from '../../../domain/time/timestamps';
 import { shortDuration } from '../../language/durationText';
 import type { Sheet } from '../../paper/sheet';
 import { INK } from '../../paper/styles';
+import { capitalised } from '../../paper/text';
 import { type DateRow, MARKS, totalMsOf } from './dateRows';
 import { box, GRID, label, legend, LEGEND_HEIGHT, type LegendEntry } from './svg';
 
@@ -43,7 +44,7 @@ function legendEntries(rows: DateRow[], { locale }: Sheet): LegendEntry[] {
       words.written,
     ],
     wasMeasured && [at => box(at, MARKS.monitored), `${words.monitored}, ${words.noEntry}`],
-    [at => box(at, BLANK), wasMeasured ? words.unmonitored : words.noEntry],
+    [at => box(at, BLANK), capitalised(wasMeasured ? words.unmonitored : words.noEntry)],
   ];
 }
 

@@ -8,7 +8,6 @@ import {
 import { quietSpansOf } from '../../../domain/hours/quietHours';
 import { UNITS } from '../../../domain/metering/level';
 import { audioSpansOf, timeInSession } from '../../../domain/sessions/timeline';
-import { mergeSpans } from '../../../domain/time/spans';
 import { dayOf } from '../../../domain/time/timestamps';
 import type { LevelSample, ReportEvidence } from '../../../types';
 import { fill } from '../../language/fill';
@@ -35,11 +34,11 @@ import { AXIS_HEIGHT, type Strip, timeAxis } from './timeAxis';
 const LEVELS_WIDTH = 19;
 const STRIP_GAP = 14;
 const TOP = { alone: 5, underDates: 12 };
-const MIN_INCIDENT_WIDTH = 1.5;
+const MIN_SHADE_WIDTH = 1.5;
 const MIN_RULE_SPACING = 8;
 const TRACE = { fill: 'none', stroke: INK.accent, 'stroke-width': 0.5, 'stroke-linejoin': 'round' };
 const THRESHOLD = { stroke: INK.text, 'stroke-width': 0.6, 'stroke-dasharray': '2.5 2' };
-const INCIDENT = { fill: INK.tints[0] };
+const SHADE = { fill: INK.tints[0] };
 
 function stripsOf(sessions: GraphedSession[], area: Frame, scale: LevelScale): Strip[] {
   const width = (area.width + STRIP_GAP) / sessions.length - STRIP_GAP;
@@ -55,7 +54,7 @@ function ruledLevels({ minDb, maxDb }: LevelScale, { height }: Frame) {
   return Array.from({ length }, (_, step) => minDb + stepDb * step);
 }
 
-/** The trace holds every sound in the room, so the incidents that the report lists are shaded. */
+/** The trace holds every sound in the room, so the diary's disturbances are shaded. */
 function stripShapes(
   strip: Strip,
   samples: LevelSample[],
@@ -66,9 +65,9 @@ function stripShapes(
   const bottom = frame.top + frame.height;
   const quietSpans = audioSpansOf(session, period => quietSpansOf(period, evidence.quietHours));
   return [
-    ...mergeSpans(strip.incidents)
-      .map(span => plot.band(span, MIN_INCIDENT_WIDTH))
-      .map(({ x, width }) => box({ ...frame, left: x, width }, INCIDENT)),
+    ...strip.disturbed
+      .map(span => plot.band(span, MIN_SHADE_WIDTH))
+      .map(({ x, width }) => box({ ...frame, left: x, width }, SHADE)),
     ...levels.map(db => rule(frame.left, plot.y(db), frame.width, GRID)),
     shape('path', { d: plot.trace(spreadOver(samples, strip)).line, ...TRACE }),
     rule(frame.left, plot.y(session.thresholdDb), frame.width, THRESHOLD),
@@ -98,7 +97,7 @@ function legendEntries(strips: Strip[], evidence: ReportEvidence, locale: Locale
   );
   return [
     [lineSwatch(TRACE), words.level],
-    [at => box(at, INCIDENT), words.incident],
+    [at => box(at, SHADE), words.disturbance],
     [lineSwatch(THRESHOLD), `${settings.threshold} ${[...thresholds].join(' / ')}`],
     evidence.quietHours.length > 0 && [lineSwatch(QUIET_BAR), words.quietHours],
   ];

@@ -35,8 +35,7 @@ export function timeAxis(strip: Strip, top: number) {
   for (let ms = startMs + Math.ceil(wallMs / stepMs) * stepMs - wallMs; ms < endMs; ms += stepMs) {
     const [text, x] = [format(timeInSession(session, ms)), plot.x(ms)];
     if (x + labelWidth(text) / 2 < frame.left + frame.width) {
-      const anchor = x - labelWidth(text) / 2 < frame.left - 8 ? 'start' : 'middle';
-      marks.push(upright(x, top, 2.5, TICK) + label(text, x, top + 7, { anchor }));
+      marks.push(upright(x, top, 2.5, TICK) + label(text, x, top + 7, { anchor: 'middle' }));
     }
   }
   return marks;

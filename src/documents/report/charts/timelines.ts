@@ -29,7 +29,7 @@ const AXIS_HEIGHT = 15;
 /** Rows too low for a name of their own are named by the week. */
 const ROW_HEIGHT = { min: 3, named: 5.75, max: 13 };
 const MIN_MARK_WIDTH = 1;
-const QUIET_LINE = { ...QUIET_BAR, 'stroke-width': 0.5 };
+const QUIET_LINE = { ...QUIET_BAR, 'stroke-width': 0.7 };
 const KINDS = ['monitored', 'written', 'recorded'] as const;
 /** The least that the axis shows, in hours from a row's midnight. */
 const USUAL_HOURS = { night: [20, 24 + 8], day: [6, 20] };
@@ -117,7 +117,7 @@ export function timelines(
       .map(({ x, width }) => (width > 0 ? rule(x, y, width, quietStyle) : ''));
 
   function marksOf(row: DateRow, index: number) {
-    const [top, height] = [area.top + (index + 0.15) * rowHeight, 0.7 * rowHeight];
+    const [top, height] = [area.top + (index + 0.17) * rowHeight, 0.66 * rowHeight];
     const isShown = (span: Span) => span.endMs > hours.startMs && span.startMs < hours.endMs;
     return [
       ...KINDS.flatMap(kind =>
@@ -126,7 +126,7 @@ export function timelines(
           return box({ left, top, width, height }, MARKS[kind]);
         }),
       ),
-      ...(isUniform ? [] : quietLines(row.date, top + height + 0.25)),
+      ...(isUniform ? [] : quietLines(row.date, top + height + 0.11 * rowHeight)),
     ];
   }
 
