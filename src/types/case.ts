@@ -1,4 +1,5 @@
-import type { LetterStage } from './letters';
+import type { LetterStage, LetterText } from './letters';
+import type { Language } from './profile';
 import type { Day } from './time';
 
 /** Only in the US is an association written to apart from the landlord. */
@@ -51,3 +52,23 @@ export type FiledEvent = CaseEvent & { copy?: LetterCopy };
 /** An exported letter of which the resident has yet to say whether it was sent. Its id is its export's. */
 export type UnsentLetter = Pick<SentLetter, 'id' | 'contact' | 'stage' | 'datedOn' | 'replyBy'> &
   LetterCopy;
+
+export interface CaseMarks {
+  resolvedOn: Day | null;
+  /** The letter whose overdue reply the Meter no longer mentions. */
+  dismissedLetterId: string | null;
+}
+
+/** Which letter, and to whom. */
+export interface LetterKey {
+  role: ContactRole;
+  stage: LetterStage;
+}
+
+export type DraftKey = LetterKey & { language: Language };
+
+export interface Draft {
+  /** The text that the resident began from. What differs from it is their own. */
+  original: LetterText;
+  edited: LetterText;
+}

@@ -9,15 +9,17 @@ export interface Profile {
   address: string;
   unit: string;
   sourceDescription: string;
+  /** These two are the contact last written to. */
   recipientName: string;
   recipientAddress: string;
   country: Country;
   usState: string | null;
+  /** Who the recipient is, if one of these two. */
   usAddressee: UsAddressee | null;
   /** The nation, state or province outside the US. */
   region: string | null;
-  /** The addressee outside the US. */
-  addressee: 'landlord' | 'authority' | null;
+  /** Who the recipient is otherwise. */
+  addressee: 'neighbour' | 'landlord' | 'authority' | 'animals' | null;
   /** Asks for English documents in Québec. */
   prefersEnglish: boolean;
   /** For a dateline. */

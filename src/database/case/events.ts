@@ -1,4 +1,4 @@
-import type { CaseEvent, Contact, Day, FiledEvent, SentLetter, Sql } from '../../types';
+import type { CaseEvent, Contact, FiledEvent, SentLetter, Sql } from '../../types';
 import { insertRow, updateRow } from '../statements';
 
 type EventRow = Omit<SentLetter, 'kind' | 'contact'> &
@@ -32,14 +32,5 @@ export const createCaseEventRepository = (sql: Sql) => ({
 
   remove(id: string) {
     sql.execute('DELETE FROM caseEvents WHERE id = ?', [id]);
-  },
-
-  resolvedOn: (): Day | null =>
-    sql.execute<{ day: Day | null }>('SELECT max(day) AS day FROM caseResolution')[0].day,
-
-  resolve: (day: Day) => insertRow(sql, 'caseResolution', { day }),
-
-  reopen() {
-    sql.execute('DELETE FROM caseResolution');
   },
 });

@@ -1,10 +1,14 @@
-import type { Sql } from '../../types';
+import type { CaseMarks, Sql } from '../../types';
+import { createFieldRepository } from '../fields';
 import { createContactRepository } from './contacts';
+import { createDraftRepository } from './drafts';
 import { createCaseEventRepository } from './events';
 import { createUnsentLetterRepository } from './unsentLetters';
 
 export const createCaseRepositories = (sql: Sql) => ({
   contacts: createContactRepository(sql),
   caseEvents: createCaseEventRepository(sql),
+  caseMarks: createFieldRepository<CaseMarks>(sql, 'caseMarks'),
+  drafts: createDraftRepository(sql),
   unsentLetters: createUnsentLetterRepository(sql),
 });

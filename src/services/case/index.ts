@@ -1,9 +1,14 @@
 import type { Core } from '../core';
-import type { createExporting } from '../paperwork/exporting';
+import type { Exporting } from '../paperwork/exporting';
 import { createContacts } from './contacts';
+import { createLetterWriting } from './letterWriting';
 import { createTimeline } from './timeline';
 
-export const createCaseServices = (core: Core, _exporting: ReturnType<typeof createExporting>) => ({
-  contacts: createContacts(core),
-  caseTimeline: createTimeline(core),
-});
+export function createCaseServices(core: Core, exporting: Exporting) {
+  const contacts = createContacts(core);
+  return {
+    contacts,
+    caseTimeline: createTimeline(core, contacts),
+    letterWriting: createLetterWriting(core, contacts, exporting),
+  };
+}

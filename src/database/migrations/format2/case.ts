@@ -17,7 +17,7 @@ export const CASE_STEPS = [
       fileUri TEXT,
       incidentCount INTEGER
     )`,
-  'CREATE TABLE caseResolution (day TEXT NOT NULL)',
+  'CREATE TABLE caseMarks (field TEXT PRIMARY KEY, json TEXT NOT NULL) WITHOUT ROWID',
   `CREATE TABLE unsentLetters (
       id TEXT NOT NULL PRIMARY KEY REFERENCES exports (id) ON DELETE CASCADE,
       ${CONTACT_COLUMNS},
@@ -34,6 +34,7 @@ export const CASE_STEPS = [
       language TEXT NOT NULL,
       original TEXT NOT NULL,
       edited TEXT NOT NULL,
+      wasSent INTEGER NOT NULL,
       PRIMARY KEY (role, stage, language)
     )`,
   // The profile's recipient is the contact last written to. In the US, format 1 ignored this field.

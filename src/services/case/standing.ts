@@ -1,0 +1,50 @@
+import type { Database } from '../../database';
+import { lettersOf } from '../../documents';
+import { nextLetterTo } from '../../domain/case/history';
+import { type CaseState, nextStepOf } from '../../domain/case/nextStep';
+import { routeOf } from '../../domain/case/route';
+import { placeOf } from '../../domain/profile/countries';
+import { dayOf, lastDays } from '../../domain/time/timestamps';
+import type { ContactRole, Day, LetterKey, Profile } from '../../types';
+import { addresseesFor, contactOf, recipientRoleOf } from './contacts';
+
+/** The days up to the latest incident that decide what the dispute is about. */
+const TELLING_DAYS = 30;
+
+function latestNoise({ incidents }: Database) {
+  const [latest] = incidents.newest({}, 1);
+  const lastNoiseOn = latest ? dayOf(latest.startedAt) : null;
+  const types = lastNoiseOn ? incidents.tally({ range: lastDays(lastNoiseOn, TELLING_DAYS) }) : [];
+  return { lastNoiseOn, noiseType: types.find(each => each.noiseType)?.noiseType ?? null };
+}
+
+/** Where the case stands today. */
+export function standingOf(database: Database, profile: Profile, today: Day) {
+  const { lastNoiseOn, noiseType } = latestNoise(database);
+  const roles = addresseesFor(profile).map(({ role }) => role);
+  const named = roles.filter(role => contactOf(database, profile, role).name);
+  const state: CaseState = {
+    history: database.caseEvents.all(),
+    letters: lettersOf(placeOf(profile)),
+    route: routeOf({ roles, named, tenure: profile.tenure, noiseType }),
+    lastNoiseOn,
+    today,
+  };
+  return {
+    ...state,
+    ...database.caseMarks.load({ resolvedOn: null, dismissedLetterId: null }),
+    profile,
+    step: nextStepOf(state),
+    unsent: database.unsentLetters.all().at(0),
+  };
+}
+
+export type Standing = ReturnType<typeof standingOf>;
+
+/** The draft last worked on, or else the next letter: for one contact, or whoever it is. */
+export function letterInHand(database: Database, profile: Profile, to?: ContactRole): LetterKey {
+  const draft = database.drafts.unfinished().find(({ role }) => role === (to ?? role));
+  const role = to ?? recipientRoleOf(profile);
+  const next = nextLetterTo(role, lettersOf(placeOf(profile)), database.caseEvents.all());
+  return draft ?? { role, stage: next?.stage ?? 'formal' };
+}
