@@ -1,80 +1,80 @@
-import { View } from 'react-native';
-import { Caption, Divider, GrowingInput, Icon, Row } from '../../components/ui';
-import { homeOf, type LetterText, MAX_LETTER_ROWS } from '../../documents';
-import { countOf } from '../../domain/text/format';
-import { FONTS, RADIUS, SPACE, themedStyles } from '../../theme';
-import type { Evidence } from '../../types';
+import { type PropsWithChildren, useState } from 'react';
+import { Content, Footer } from '../../components/layout';
+import { Caption, LinkButton, NoticeCard, Row } from '../../components/ui';
+import type { FreshLetter } from '../../services/case/letterWriting';
+import type { DraftKey, LetterKind } from '../../types';
+import { useConfirm } from '../forms/useConfirm';
+import { CautionsCard } from './CautionsCard';
+import { ChangedFactsSheet } from './ChangedFactsSheet';
+import { LetterActions } from './LetterActions';
+import { LetterPage } from './LetterPage';
+import { useDraft } from './useDraft';
 
 interface Props {
-  evidence: Evidence;
-  text: LetterText;
-  reference: string;
-  onChange(text: LetterText): void;
+  draftKey: DraftKey;
+  kind: LetterKind;
+  letter: FreshLetter;
+  onOutdated(): void;
 }
 
+/** One draft, below whatever chooses it. */
 export function LetterEditor({
-  evidence: { profile, incidents },
-  text,
-  reference,
-  onChange,
-}: Props) {
-  const styles = useStyles();
-  const bind = (part: keyof LetterText) => ({
-    value: text[part],
-    onChangeText: (typed: string) => onChange({ ...text, [part]: typed }),
-  });
+  draftKey,
+  kind,
+  letter,
+  onOutdated,
+  children,
+}: PropsWithChildren<Props>) {
+  const { text, isEdited, update, edit, bringUpToDate, reset } = useDraft(draftKey, letter.text);
+  const [showsChanges, setShowsChanges] = useState(false);
+  const [ask, dialog] = useConfirm();
 
-  const counted = countOf(incidents.length, 'incident');
+  const askToReset = () =>
+    ask({
+      title: 'Discard your edits?',
+      body: 'The changes that you made to this letter’s text will be lost.',
+      confirmLabel: 'Discard',
+      onConfirm: reset,
+    });
 
   return (
     <>
-      <Caption>
-        From: {profile.fullName}, {homeOf(profile)}
-      </Caption>
-      <Divider />
-      <GrowingInput
-        aria-label="Subject"
-        placeholder="Subject"
-        style={styles.subject}
-        {...bind('subject')}
-      />
-      <GrowingInput
-        aria-label="Letter text before the table"
-        placeholder="Your greeting and complaint"
-        {...bind('opening')}
-      />
-      <View style={styles.table}>
-        <Row>
-          <Icon name="table-list" size={14} color="muted" />
-          <Caption size="body" weight="medium">
-            Table of {incidents.length > MAX_LETTER_ROWS && `the ${MAX_LETTER_ROWS} longest of `}
-            {counted}
-          </Caption>
-        </Row>
-        <Caption>{reference}</Caption>
-      </View>
-      <GrowingInput
-        aria-label="Letter text after the table"
-        placeholder="Your request and sign-off"
-        {...bind('closing')}
-      />
-      <Divider />
-      <Caption>
-        The PDF adds the addresses, the date and room to sign. It encloses the table and your
-        calibration offset.
-      </Caption>
+      <Content>
+        {children}
+        {update && (
+          <NoticeCard
+            title="The facts have changed"
+            body="Some of this draft is out of date. Your own words will be kept."
+            actions={[{ label: 'See what changed', onPress: () => setShowsChanges(true) }]}
+          />
+        )}
+        <LetterPage letter={letter} text={text} onEdit={edit} />
+        {isEdited && (
+          <Row spread>
+            <Caption>Your draft is saved as you type.</Caption>
+            <LinkButton label="Reset text" onPress={askToReset} />
+          </Row>
+        )}
+        <CautionsCard letter={letter} />
+      </Content>
+      <Footer>
+        <LetterActions
+          kind={kind}
+          letter={letter}
+          text={text}
+          isStale={update !== null}
+          onStale={() => setShowsChanges(true)}
+          onOutdated={onOutdated}
+        />
+      </Footer>
+      {showsChanges && update && (
+        <ChangedFactsSheet
+          update={update}
+          onAccept={bringUpToDate}
+          onClose={() => setShowsChanges(false)}
+        />
+      )}
+      {dialog}
     </>
   );
 }
-
-const useStyles = themedStyles(palette => ({
-  subject: { fontFamily: FONTS.semibold },
-  table: {
-    gap: SPACE.xs,
-    padding: SPACE.md,
-    borderStyle: 'dashed',
-    borderWidth: 1,
-    borderColor: palette.controlOutline,
-    borderRadius: RADIUS.box,
-  },
-}));

@@ -1,113 +1,97 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Content, Footer } from '../../components/layout';
-import { Button, Card, Progress } from '../../components/ui';
-import { draftLetter, type LetterText } from '../../documents';
-import { letterChoiceOf } from '../../domain/profile/countries';
-import { letterProfileSchema } from '../../domain/profile/formRules';
-import { useJobProgress, useProfile, useRuntime } from '../../hooks';
-import { useConfirm } from '../forms/useConfirm';
-import { useSaveProfile } from '../forms/useSave';
+import { Button, Caption, Card, EmptyState, IconButton } from '../../components/ui';
+import { lettersOf, localeOf, regionsOf } from '../../documents';
+import { placeOf } from '../../domain/profile/countries';
+import { lacksState } from '../../domain/profile/formRules';
+import { useProfile, useRuntime } from '../../hooks';
+import { recipientRoleOf } from '../../services/case/contacts';
+import { letterInHand } from '../../services/case/standing';
+import type { LetterKey, Profile } from '../../types';
 import { StackPage } from '../pages/StackPage';
-import { useMakeAndShare } from '../reports/useMakeAndShare';
+import { CountryFields } from '../profile/CountryFields';
 import type { ScreenProps } from '../routes';
+import { LetterChoiceBar } from './LetterChoiceBar';
 import { LetterEditor } from './LetterEditor';
-import { TemplateChoice } from './TemplateChoice';
+import { useFreshLetter } from './useFreshLetter';
+
+/** A change of country can leave a letter chosen that does not exist there. */
+function kindOf({ role, stage }: LetterKey, profile: Profile) {
+  const letters = lettersOf(placeOf(profile));
+  return (
+    letters.find(letter => letter.role === role && letter.stage === stage) ??
+    letters.find(letter => letter.role === recipientRoleOf(profile))!
+  );
+}
 
 export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Letter'>) {
-  const runtime = useRuntime();
+  const { database } = useRuntime();
   const profile = useProfile();
-  const saveProfile = useSaveProfile();
-  const makeAndShare = useMakeAndShare();
-  const progress = useJobProgress('letter');
-  const [ask, dialog] = useConfirm();
-  const [edited, setEdited] = useState<LetterText | null>(null);
-  const [exported, setExported] = useState<LetterText | null>(null);
-  // Read once, so that a running session cannot make the table disagree with an edited text.
-  const [gathered] = useState(() => runtime.evidence.gather(params.selection));
+  const [chosen, setChosen] = useState(() => params.letter ?? letterInHand(database, profile));
+  const [asksPlace] = useState(!placeOf(profile).region && regionsOf(profile.country).length > 0);
+  const kind = useMemo(() => kindOf(chosen, profile), [chosen, profile]);
+  const [letter, readAgain] = useFreshLetter(kind, params.selection);
+  const draftKey = { role: kind.role, stage: kind.stage, language: localeOf(profile).language };
 
-  const { evidence, choice, draft } = useMemo(() => {
-    const current = { evidence: { ...gathered, profile }, choice: letterChoiceOf(profile) };
-    const lacksState = profile.country === 'US' && !profile.usState;
-    return { ...current, draft: lacksState ? null : draftLetter(current.evidence, current.choice) };
-  }, [gathered, profile]);
-  const text = edited ?? draft?.text;
-
-  function dropEdits(then?: () => void) {
-    const onConfirm = () => {
-      setEdited(null);
-      then?.();
-    };
-    if (edited) {
-      ask({
-        title: 'Discard your edits?',
-        body: 'The changes that you made to this letter’s text will be lost.',
-        confirmLabel: 'Discard',
-        onConfirm,
-      });
-    } else {
-      onConfirm();
-    }
-  }
-
-  usePreventRemove(edited !== null && edited !== exported, ({ data }) =>
-    dropEdits(() => navigation.dispatch(data.action)),
+  const choices = (
+    <>
+      {(asksPlace || lacksState(profile)) && (
+        <Card title="Where do you live?">
+          <CountryFields isForLetter />
+          <Caption>The letter refers to the law there.</Caption>
+        </Card>
+      )}
+      <LetterChoiceBar kind={kind} onChoose={setChosen} />
+    </>
   );
 
-  function exportLetter() {
-    if (!letterProfileSchema.safeParse(profile).success) {
-      dropEdits(() => navigation.navigate('Profile', { thenLetter: params.selection }));
-    } else if (text) {
-      makeAndShare(async () => {
-        const made = await runtime.exporting.makeLetter(evidence, choice, text);
-        setExported(made && text);
-        return made;
-      });
-    }
-  }
-
   return (
-    <StackPage title="Complaint letter">
-      <Content>
-        <Card
-          title="Who is it for?"
-          action={{
-            label: 'Edit profile',
-            onPress: () => dropEdits(() => navigation.navigate('Profile')),
-          }}
-        >
-          <TemplateChoice
-            profile={profile}
-            legalBasis={draft?.legalBasis}
-            onChange={changes => dropEdits(() => saveProfile(changes))}
-          />
-        </Card>
-        {draft && text && (
-          <Card
-            title="Letter"
-            summary={edited ? undefined : 'Tap the text to edit'}
-            action={edited ? { label: 'Reset text', onPress: dropEdits } : undefined}
-          >
-            <LetterEditor
-              evidence={evidence}
-              text={text}
-              reference={draft.reference}
-              onChange={setEdited}
-            />
-          </Card>
-        )}
-      </Content>
-      <Footer>
-        {progress !== null && <Progress label="Making the letter" fraction={progress} />}
-        <Button
-          label="Export letter"
-          icon="file-pdf"
-          disabled={!text?.opening.trim()}
-          busy={progress !== null}
-          onPress={exportLetter}
+    <StackPage
+      title="Letter"
+      action={
+        <IconButton
+          label="Edit profile"
+          icon="user"
+          onPress={() => navigation.navigate('Profile')}
         />
-      </Footer>
-      {dialog}
+      }
+    >
+      {letter ? (
+        <LetterEditor
+          key={Object.values(draftKey).join()}
+          draftKey={draftKey}
+          kind={kind}
+          letter={letter}
+          onOutdated={readAgain}
+        >
+          {choices}
+        </LetterEditor>
+      ) : (
+        <>
+          <Content>
+            {choices}
+            {!lacksState(profile) && (
+              <EmptyState
+                icon="book-open"
+                title="This letter needs incidents"
+                help="It rests on your diary. A friendly note to the neighbour needs none."
+                action={{ label: 'Add to diary', onPress: () => navigation.navigate('DiaryEntry') }}
+              />
+            )}
+          </Content>
+          <Footer>
+            <Button
+              label="Export letter"
+              whyDisabled={
+                lacksState(profile)
+                  ? 'Choose your state first.'
+                  : 'There is nothing to write about yet.'
+              }
+              onPress={readAgain}
+            />
+          </Footer>
+        </>
+      )}
     </StackPage>
   );
 }

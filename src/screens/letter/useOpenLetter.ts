@@ -1,14 +1,23 @@
+import { attempt } from '../../components/ui';
 import { letterProfileSchema } from '../../domain/profile/formRules';
 import { useRuntime } from '../../hooks';
-import type { Selection } from '../../types';
+import type { LetterKey, Selection } from '../../types';
 import { useAppNavigation } from '../routes';
 
 /** Opens the letter builder, by way of the profile while that lacks something. */
 export function useOpenLetter() {
-  const { stores } = useRuntime();
+  const { contacts, stores } = useRuntime();
   const navigation = useAppNavigation();
-  return (selection: Selection) =>
-    letterProfileSchema.safeParse(stores.profile.getState()).success
-      ? navigation.navigate('Letter', { selection })
-      : navigation.navigate('Profile', { thenLetter: selection });
+
+  return (selection?: Selection, letter?: LetterKey) =>
+    attempt('Could not open the letter', () => {
+      if (letter && !stores.profile.getState().recipientName) {
+        contacts.turnTo(letter.role);
+      }
+      if (letterProfileSchema.safeParse(stores.profile.getState()).success) {
+        navigation.navigate('Letter', { selection, letter });
+      } else {
+        navigation.navigate('Profile', { thenLetter: { selection, letter } });
+      }
+    });
 }

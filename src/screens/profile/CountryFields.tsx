@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { Row, SelectField } from '../../components/ui';
-import { regionsOf } from '../../documents';
+import { localeOf, regionsOf } from '../../documents';
 import {
   COUNTRIES,
   COUNTRY_CODES,
   countryFields,
-  letterChoiceOf,
+  placeOf,
   regionFields,
 } from '../../domain/profile/countries';
+import { lacksState } from '../../domain/profile/formRules';
+import { useProfile } from '../../hooks';
 import { SPACE } from '../../theme';
 import type { Country, Profile } from '../../types';
+import { useSaveProfile } from '../forms/useSave';
 
 const COUNTRY_OPTIONS = COUNTRY_CODES.map(value => ({ value, label: COUNTRIES[value].name }));
 
@@ -20,14 +23,16 @@ const REGION_LABELS: Partial<Record<Country, string>> = {
   US: 'State',
 };
 
-export function CountryFields({
-  profile,
-  onChange,
-}: {
-  profile: Profile;
-  onChange(changes: Partial<Profile>): void;
-}) {
-  const { country, region } = letterChoiceOf(profile);
+/** Whether asking for English changes the documents' language, as it does in Québec. */
+export const offersEnglish = (profile: Profile) =>
+  localeOf({ ...profile, prefersEnglish: true }).language !==
+  localeOf({ ...profile, prefersEnglish: false }).language;
+
+/** For a letter, a missing US state is marked. */
+export function CountryFields({ isForLetter }: { isForLetter: boolean }) {
+  const profile = useProfile();
+  const saveProfile = useSaveProfile();
+  const { country, region } = placeOf(profile);
   const regionLabel = REGION_LABELS[country];
   const regions = [
     { value: null, label: country === 'US' ? 'Choose' : 'Not given' },
@@ -41,7 +46,7 @@ export function CountryFields({
           label="Country"
           options={COUNTRY_OPTIONS}
           value={country}
-          onChange={next => onChange(countryFields(next))}
+          onChange={next => saveProfile(countryFields(next))}
         />
       </View>
       {regionLabel && (
@@ -50,7 +55,8 @@ export function CountryFields({
             label={regionLabel}
             options={regions}
             value={region}
-            onChange={next => onChange(regionFields(country, next))}
+            error={isForLetter && lacksState(profile) ? 'The letter needs your state.' : undefined}
+            onChange={next => saveProfile(regionFields(country, next))}
           />
         </View>
       )}

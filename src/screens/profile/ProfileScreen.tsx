@@ -2,28 +2,32 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { Content, Footer } from '../../components/layout';
-import { Button, Card, NoticeCard, showToast } from '../../components/ui';
-import { letterProfileSchema, type ProfileText } from '../../domain/profile/formRules';
+import { Button, Card, NoticeCard, showToast, SwitchRow } from '../../components/ui';
+import { datelineNeedsTown } from '../../documents';
+import { lacksState, letterProfileSchema, type ProfileText } from '../../domain/profile/formRules';
 import { tidyText } from '../../domain/text/typedText';
 import { useProfile } from '../../hooks';
 import { useSaveProfile } from '../forms/useSave';
 import { StackPage } from '../pages/StackPage';
 import type { ScreenProps } from '../routes';
-import { CountryFields } from './CountryFields';
+import { CountryFields, offersEnglish } from './CountryFields';
+import { DetailsCard } from './DetailsCard';
+import { Envelope } from './Envelope';
 import { ProfileField } from './ProfileField';
 import { QuietHoursOffer } from './QuietHoursOffer';
+import { RecipientCard } from './RecipientCard';
 
 const TEXT_FIELDS = Object.keys(letterProfileSchema.shape) as (keyof ProfileText)[];
 
 export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
-  const selection = route.params?.thenLetter;
+  const thenLetter = route.params?.thenLetter;
   const profile = useProfile();
   const saveProfile = useSaveProfile();
   const { control, handleSubmit, trigger } = useForm<ProfileText>({
     defaultValues: profile,
     mode: 'onChange',
     // Only a letter needs any field.
-    resolver: selection && zodResolver(letterProfileSchema),
+    resolver: thenLetter && zodResolver(letterProfileSchema),
   });
 
   useEffect(() => {
@@ -31,15 +35,12 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
   }, [trigger]);
 
   const finish = handleSubmit(async values => {
-    if (
-      !(await saveProfile(
-        Object.fromEntries(TEXT_FIELDS.map(name => [name, tidyText(values[name])])),
-      ))
-    ) {
+    const texts = Object.fromEntries(TEXT_FIELDS.map(name => [name, tidyText(values[name])]));
+    if (!(await saveProfile(texts))) {
       return;
     }
-    if (selection) {
-      navigation.popTo('Letter', { selection });
+    if (thenLetter) {
+      navigation.popTo('Letter', thenLetter);
     } else {
       navigation.goBack();
       showToast('done', 'Profile saved');
@@ -49,7 +50,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
   return (
     <StackPage title="Profile">
       <Content>
-        {selection && (
+        {thenLetter && (
           <NoticeCard
             edge="accent"
             title="One step before your letter"
@@ -69,13 +70,28 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
             control={control}
             name="unit"
             label="Flat or unit"
-            hint="Optional, such as “Flat 4B” or “Apt 12”."
+            hint="Only if the address above leaves it out."
           />
+          {!!profile.address && <Envelope profile={profile} />}
+          <CountryFields isForLetter={!!thenLetter} />
+          {offersEnglish(profile) && (
+            <SwitchRow
+              label="Documents in English"
+              help="Otherwise letters and reports are in French."
+              value={profile.prefersEnglish}
+              onChange={prefersEnglish => saveProfile({ prefersEnglish })}
+            />
+          )}
+          {datelineNeedsTown(profile) && (
+            <ProfileField
+              control={control}
+              name="town"
+              label="Town"
+              hint="Letters here give it before the date."
+            />
+          )}
         </Card>
-        <Card title="Where you live">
-          <CountryFields profile={profile} onChange={saveProfile} />
-          <QuietHoursOffer country={profile.country} />
-        </Card>
+        <RecipientCard control={control} thenLetter={thenLetter} />
         <Card title="The noise">
           <ProfileField
             control={control}
@@ -85,25 +101,16 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
             autoCapitalize="sentences"
             multiline
           />
+          <QuietHoursOffer country={profile.country} />
         </Card>
-        <Card title="Who you write to">
-          <ProfileField
-            control={control}
-            name="recipientName"
-            label="Recipient name"
-            hint="Your landlord, property manager, association or local authority."
-          />
-          <ProfileField
-            control={control}
-            name="recipientAddress"
-            label="Recipient address"
-            hint="Needed if you post the letter."
-            multiline
-          />
-        </Card>
+        <DetailsCard control={control} />
       </Content>
       <Footer>
-        <Button label={selection ? 'Save and continue' : 'Save'} onPress={finish} />
+        <Button
+          label={thenLetter ? 'Save and continue' : 'Save'}
+          whyDisabled={thenLetter && lacksState(profile) && 'Choose your state first.'}
+          onPress={finish}
+        />
       </Footer>
     </StackPage>
   );

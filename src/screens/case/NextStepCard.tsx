@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { Caption, Fill, Text } from '../../components/ui';
+import type { Outcome } from '../../domain/case/nextStep';
+import { countOf } from '../../domain/text/format';
+import { useQuery, useRuntime } from '../../hooks';
+import { disturbedAfter } from '../../services/case/periods';
+import type { Standing } from '../../services/case/standing';
+import { RADIUS, SPACE, themedStyles } from '../../theme';
+import type { Day } from '../../types';
+import { StepActions } from './StepActions';
+import { stepWordingOf } from './stepWording';
+
+function DisturbedSince({ outcome: { sent, repliedOn }, today }: { outcome: Outcome; today: Day }) {
+  const runtime = useRuntime();
+  const since = repliedOn ?? sent.datedOn;
+  const { unit, count, isAtLeast } = useQuery(
+    () => disturbedAfter(runtime, since, today),
+    [runtime, since, today],
+  );
+  const more = `${isAtLeast ? 'at least ' : ''}${countOf(count, `more disturbed ${unit}`)}`;
+  return count > 0 && ` You have logged ${more} since ${repliedOn ? 'then' : 'you wrote'}.`;
+}
+
+export function NextStepCard({ standing }: { standing: Standing }) {
+  const styles = useStyles();
+  const { step, unsent, resolvedOn, today } = standing;
+  const { title, reason, isDue } = stepWordingOf(standing);
+
+  return (
+    <View style={styles.card}>
+      <View style={[styles.edge, isDue && styles.due]} />
+      <Fill style={styles.content}>
+        <View>
+          {!resolvedOn && <Caption>Next step</Caption>}
+          <Text role="heading" size="lead" weight="semibold">
+            {title}
+          </Text>
+          <Text color="muted">
+            {reason}
+            {isDue && !unsent && step.kind !== 'begin' && (
+              <DisturbedSince outcome={step} today={today} />
+            )}
+          </Text>
+        </View>
+        <StepActions standing={standing} />
+      </Fill>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  card: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: RADIUS.row,
+    backgroundColor: palette.tile,
+  },
+  edge: { width: 4, backgroundColor: palette.accent },
+  due: { backgroundColor: palette.near },
+  content: { gap: SPACE.sm, padding: SPACE.md },
+}));

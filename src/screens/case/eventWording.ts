@@ -1,0 +1,64 @@
+import type { IconName, Option } from '../../components/ui';
+import { countOf } from '../../domain/text/format';
+import type { CaseEvent, Contact, Delivery, FiledEvent, LetterKind, SentLetter } from '../../types';
+import { ROLES } from '../contacts/roles';
+
+export const EVENT_KINDS: Required<Option<CaseEvent['kind']>>[] = [
+  { value: 'spoke', label: 'I spoke to them', icon: 'comments' },
+  { value: 'called', label: 'I called', icon: 'phone' },
+  { value: 'letter', label: 'I wrote', icon: 'envelope' },
+  { value: 'replied', label: 'They replied', icon: 'reply' },
+  { value: 'visited', label: 'They visited', icon: 'door-open' },
+];
+
+export const DELIVERIES: (Option<Delivery> & { told: string })[] = [
+  { value: 'email', label: 'Email', told: 'Sent by email' },
+  { value: 'post', label: 'Post', told: 'Sent by post' },
+  { value: 'recordedPost', label: 'Recorded post', told: 'Sent by recorded post' },
+  { value: 'hand', label: 'By hand', told: 'Delivered by hand' },
+  { value: 'online', label: 'Online form', told: 'Sent through an online form' },
+];
+
+export const deliveryOf = ({ delivery }: SentLetter) =>
+  DELIVERIES.find(({ value }) => value === delivery)!.told;
+
+export const nameOf = ({ name, role }: Contact) => name || ROLES[role].noun;
+
+export function letterTitleOf(
+  { contact, stage }: Pick<SentLetter, 'contact' | 'stage'>,
+  letters: LetterKind[],
+) {
+  const kind = letters.find(each => each.role === contact.role && each.stage === stage);
+  return `${kind?.label ?? 'Letter'} to ${nameOf(contact)}`;
+}
+
+const EXCHANGES = {
+  spoke: 'Spoke to',
+  called: 'Called',
+  visited: 'Visit from',
+  replied: 'Reply from',
+};
+
+export interface EventWording {
+  icon: IconName;
+  title: string;
+  detail: string;
+}
+
+export function wordingOf(event: FiledEvent, letters: LetterKind[]): EventWording {
+  const { contact, copy, note } = event;
+  const details = [
+    event.kind === 'letter' && deliveryOf(event),
+    copy?.incidentCount && countOf(copy.incidentCount, 'incident'),
+    note,
+    contact.reference && `ref. ${contact.reference}`,
+  ];
+  return {
+    icon: EVENT_KINDS.find(({ value }) => value === event.kind)!.icon,
+    title:
+      event.kind === 'letter'
+        ? letterTitleOf(event, letters)
+        : `${EXCHANGES[event.kind]} ${nameOf(contact)}`,
+    detail: details.filter(Boolean).join(' · '),
+  };
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { attempt, Button, ButtonRow, Caption, Progress, showToast } from '../../components/ui';
+import { isFriendlyNote } from '../../documents';
+import { isSameText } from '../../domain/case/drafts';
+import { tidyText } from '../../domain/text/typedText';
+import { useJobProgress, useRuntime } from '../../hooks';
+import type { FreshLetter } from '../../services/case/letterWriting';
+import type { Export, LetterKind, LetterText } from '../../types';
+import { useSentQuestion } from '../case/useSentQuestion';
+import { useAppNavigation } from '../routes';
+
+interface Props {
+  kind: LetterKind;
+  letter: FreshLetter;
+  text: LetterText;
+  /** The draft is behind the letter on screen. */
+  isStale: boolean;
+  onStale(): void;
+  /** The letter on screen is behind the records. */
+  onOutdated(): void;
+}
+
+export function LetterActions({ kind, letter, text, isStale, onStale, onOutdated }: Props) {
+  const { exporting, letterWriting } = useRuntime();
+  const navigation = useAppNavigation();
+  const progress = useJobProgress('letter');
+  const [askWhetherSent, sentSheet] = useSentQuestion();
+  const [last, setLast] = useState<{ letter: FreshLetter; text: LetterText; made: Export }>();
+
+  /** Gives nothing while the resident has yet to see a change in the facts. */
+  async function make() {
+    if (isStale) {
+      return onStale();
+    }
+    const latest = letterWriting.freshLetter(kind, letter.selection);
+    if (!latest || !isSameText(latest.text, letter.text)) {
+      onOutdated();
+      return showToast('failed', 'The facts have just changed', 'Look over the letter once more.');
+    }
+    const made = await letterWriting.make(latest, text);
+    setLast(made ? { letter, text, made } : last);
+    return made;
+  }
+
+  const exportLetter = () =>
+    attempt('Could not make the letter', async () => {
+      const made = await make();
+      if (
+        made &&
+        (await attempt('Saved to Exports, but not shared', () => exporting.share(made)))
+      ) {
+        askWhetherSent(made.id);
+      }
+    });
+
+  const sendEvidence = () =>
+    attempt('Could not make the letter', async () => {
+      const made = last?.letter === letter && last.text === text ? last.made : await make();
+      if (made) {
+        navigation.navigate('SendEvidence', {
+          selection: letter.selection,
+          letterExportId: made.id,
+        });
+      }
+    });
+
+  const whyDisabled =
+    (!letter.evidence.profile.fullName && 'Add your name first.') ||
+    (!letter.evidence.profile.address && 'Add your address first.') ||
+    (!letter.evidence.recipient.name && 'Add the recipient’s name first.') ||
+    (!tidyText(text.opening) && 'The letter needs some text.');
+  const disabled = !!whyDisabled || progress !== null;
+
+  return (
+    <>
+      {progress !== null && <Progress label="Making the letter" fraction={progress} />}
+      {isFriendlyNote(letter.choice) ? (
+        <Button label="Export letter" disabled={disabled} onPress={exportLetter} />
+      ) : (
+        <ButtonRow>
+          <Button
+            label="Send evidence"
+            kind="outlined"
+            disabled={disabled}
+            onPress={sendEvidence}
+          />
+          <Button label="Export letter" disabled={disabled} onPress={exportLetter} />
+        </ButtonRow>
+      )}
+      {whyDisabled && <Caption centered>{whyDisabled}</Caption>}
+      {sentSheet}
+    </>
+  );
+}
