@@ -1,4 +1,4 @@
-import { disturbancesAfter } from '../../documents/letter/impact';
+import { disturbancesAfter } from '../../documents';
 import { sentLetters } from '../../domain/case/history';
 import { figuresOf } from '../../domain/diary/figures';
 import { everythingIn } from '../../domain/diary/selection';

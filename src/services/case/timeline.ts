@@ -2,13 +2,14 @@ import { fileNameOf, FOLDERS } from '../../domain/storage/folders';
 import { dayOf, stamp } from '../../domain/time/timestamps';
 import type { CaseEvent, SentLetter, UnsentLetter } from '../../types';
 import type { Core } from '../core';
-import { writeAtomically } from '../storage/looseFiles';
+import type { Jobs } from '../storage/jobs';
+import { removeWithFiles, writeAtomically } from '../storage/looseFiles';
 import type { Contacts } from './contacts';
 
 const folderOf = (eventId: string) => `${FOLDERS.exports}/${eventId}`;
 
 /** Keeps what the resident says has happened in the case. */
-export function createTimeline(core: Core, contacts: Contacts) {
+export function createTimeline(core: Core, contacts: Contacts, jobs: Jobs) {
   const { database } = core;
   const { clock, files } = core.device;
   const { caseEvents, caseMarks } = database;
@@ -48,10 +49,8 @@ export function createTimeline(core: Core, contacts: Contacts) {
       });
     },
 
-    async remove(id: string) {
-      await files.remove(folderOf(id));
-      caseEvents.remove(id);
-    },
+    remove: (id: string) =>
+      jobs.runDeletion(() => removeWithFiles(core, [folderOf(id)], () => caseEvents.remove(id))),
 
     resolve: () => caseMarks.save({ resolvedOn: dayOf(stamp(clock)) }),
     reopen: () => caseMarks.save({ resolvedOn: null }),
