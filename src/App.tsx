@@ -1,12 +1,15 @@
-import { type ComponentType, type PropsWithChildren, useEffect, useState } from 'react';
+import { Component, type ComponentType, type PropsWithChildren, useEffect } from 'react';
 import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 import { Page } from './components/layout';
 import { Toasts } from './components/ui';
-import { DateWheelContext, RuntimeContext, useStore } from './hooks';
+import { DEFAULT_SETTINGS } from './domain/settings/defaults';
+import { DateWheelContext, RuntimeContext } from './hooks';
+import { LauncherContext } from './hooks/useLauncher';
+import type { Launcher } from './launcher';
 import { AppNavigation } from './navigation/AppNavigation';
-import type { Runtime } from './runtime';
-import { LaunchFailure } from './screens/storage/LaunchFailure';
+import { RescueScreen } from './screens/storage/RescueScreen';
 import { SchemeContext } from './theme';
 import type { ColorScheme, DateWheelProps } from './types';
 
@@ -20,41 +23,56 @@ function Themed({ chosen, children }: PropsWithChildren<{ chosen?: ColorScheme |
     <SchemeContext value={scheme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       {children}
+      <Toasts />
     </SchemeContext>
   );
 }
 
-const Launched = () => (
-  <Themed chosen={useStore('settings', settings => settings.colorScheme)}>
-    <AppNavigation />
-    <Toasts />
-  </Themed>
-);
+/** Without it, a record that cannot be read while a screen is drawn would leave the app blank. */
+class ErrorBoundary extends Component<PropsWithChildren<{ onError(error: Error): void }>> {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError = () => ({ hasFailed: true });
+
+  componentDidCatch(error: Error) {
+    this.props.onError(error);
+  }
+
+  render() {
+    return this.state.hasFailed ? null : this.props.children;
+  }
+}
+
+const NO_SETTINGS = createStore(() => DEFAULT_SETTINGS);
 
 interface Props {
-  launch: Promise<Runtime>;
+  launcher: Launcher;
   DateWheel: ComponentType<DateWheelProps>;
 }
 
-export function App({ launch, DateWheel }: Props) {
-  const [runtime, setRuntime] = useState<Runtime | null>(null);
-  const [error, setError] = useState<Error | null>(null);
-
-  useEffect(() => {
-    launch.then(setRuntime, setError);
-  }, [launch]);
+export function App({ launcher, DateWheel }: Props) {
+  const { runtime, failure, launches } = useStore(launcher.state);
+  const scheme = useStore(
+    runtime?.stores.settings ?? NO_SETTINGS,
+    ({ colorScheme }) => colorScheme,
+  );
 
   return (
     <SafeAreaProvider>
-      <RuntimeContext value={runtime}>
-        <DateWheelContext value={DateWheel}>
-          {runtime ? (
-            <Launched />
-          ) : (
-            <Themed>{error ? <LaunchFailure error={error} /> : <Page />}</Themed>
-          )}
-        </DateWheelContext>
-      </RuntimeContext>
+      <LauncherContext value={launcher}>
+        <RuntimeContext value={runtime}>
+          <DateWheelContext value={DateWheel}>
+            <Themed chosen={scheme}>
+              {failure && <RescueScreen failure={failure} runtime={runtime} />}
+              {!failure && (
+                <ErrorBoundary onError={launcher.fail}>
+                  {runtime ? <AppNavigation key={launches} /> : <Page />}
+                </ErrorBoundary>
+              )}
+            </Themed>
+          </DateWheelContext>
+        </RuntimeContext>
+      </LauncherContext>
     </SafeAreaProvider>
   );
 }

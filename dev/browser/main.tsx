@@ -2,7 +2,7 @@
 import './frameAsWindow';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
-import { startRuntime } from '../../src/runtime';
+import { createLauncher } from '../../src/launcher';
 import { DateWheel } from './components/DateWheel';
 import { Panel } from './components/Panel';
 import { SystemSheets } from './components/SystemSheets';
@@ -15,24 +15,23 @@ import { query } from './phoneState';
 const [store] = await Promise.all([openStore(), ...[...document.fonts].map(font => font.load())]);
 
 const device = createBrowserDevice(store);
-const launch = startRuntime(device);
-onPermissionChange(async () => (await launch).permissions.refresh());
+const launcher = createLauncher(device);
+onPermissionChange(async () => (await launcher.launched())?.permissions.refresh());
 if (query.has('sample')) {
   // The sample skips onboarding, which is where the app asks.
   device.permissions.request('microphone');
 }
 
-createRoot(document.getElementById('app')!).render(<App launch={launch} DateWheel={DateWheel} />);
+createRoot(document.getElementById('app')!).render(
+  <App launcher={launcher} DateWheel={DateWheel} />,
+);
 createRoot(document.getElementById('system')!).render(
   <>
     <SystemSheets />
-    <Panel
-      microphone={device.microphone}
-      onAction={async action => (await launch).handleNotificationAction(action)}
-    />
+    <Panel microphone={device.microphone} onAction={launcher.handleNotificationAction} />
   </>,
 );
 
 // Tells a browser test that the app is up, and where its files are.
-await Promise.allSettled([launch]);
+await launcher.launched();
 document.documentElement.dataset.store = store.name;

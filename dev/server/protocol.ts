@@ -3,7 +3,6 @@ export const DEVICE_ROUTE = '/device';
 
 /** What the app's database file is called in a store's folder. */
 export const DATABASE_ON_DISK = 'earwitness.db';
-export const DATABASE_FILE = DATABASE_ON_DISK;
 
 /** Sent over Vite's socket, whose closing then tells the server that the sample's page is gone. */
 export const SAMPLE_IN_USE = 'earwitness:sample-in-use';

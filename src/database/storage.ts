@@ -1,21 +1,24 @@
 import type { RecordCounts } from '../domain/backup/manifest';
 import type { Session, Sql, Timestamp } from '../types';
 
-type SessionFile = Pick<Session, 'id' | 'state' | 'audioUri' | 'audioBytes'>;
+type SessionFile = Pick<Session, 'id' | 'startedAt' | 'state' | 'audioUri' | 'audioBytes'>;
 
 /** Questions about the stored data as a whole. */
 export const createStorageRepository = (sql: Sql) => ({
+  /** Without the session that is running, which no backup holds. */
   counts: () =>
     sql.execute<RecordCounts>(
-      `SELECT (SELECT count(*) FROM sessions) AS sessions, (SELECT count(*) FROM exports) AS exports,
+      `SELECT (SELECT count(*) FROM sessions WHERE state != 'recording') AS sessions,
+         (SELECT count(*) FROM exports) AS exports,
          count(*) AS incidents, min(day) AS firstDay, max(day) AS lastDay
-       FROM incidents`,
+       FROM incidents
+       WHERE sessionId IS NULL OR sessionId IS NOT (SELECT id FROM sessions WHERE state = 'recording')`,
     )[0],
 
   /** Largest first. */
   sessionFiles: () =>
     sql.execute<SessionFile>(
-      'SELECT id, state, audioUri, audioBytes FROM sessions ORDER BY audioBytes DESC',
+      'SELECT id, startedAt, state, audioUri, audioBytes FROM sessions ORDER BY audioBytes DESC',
     ),
 
   /** When the oldest incident was logged, of those logged since that time. */

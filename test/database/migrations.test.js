@@ -1,39 +1,82 @@
-import { readFileSync } from 'node:fs';
 import { migrate } from '../../src/database/migrations';
-import { createPhone } from '../fakes/phone';
+import { everythingIn } from '../../src/domain/diary/selection';
+import { createPhone, noticesOf } from '../fakes/phone';
+import { FORMAT_1_FILES } from '../formats/format1';
+import { createUsedPhone, filesOf, rowsOf, sha256 } from '../storedData';
 
-test('data in format 1 opens whole', async () => {
-  const phone = await createPhone();
-  const dump = readFileSync(require.resolve('../formats/1.sql'), 'utf8');
-  dump
-    .trim()
-    .split(';\n')
-    .forEach(statement => phone.sql.execute(statement));
+describe('data in format 1', () => {
+  const RANGE = { from: '2026-10-20', to: '2026-10-26' };
+  const releasedCsv = name =>
+    Object.entries(FORMAT_1_FILES).find(([path]) => path.includes(name))[1];
+  const RELEASED_CSVS = [releasedCsv('incidents-2026'), releasedCsv('incidents-dBA')];
 
-  const { database, stores } = await phone.launch();
+  async function csvsOf(phone, { evidence, exporting }) {
+    const csvs = [];
+    for (const weighting of ['flat', 'A']) {
+      const making = exporting.makeCsv(evidence.gather(everythingIn(RANGE, weighting)));
+      await phone.wait(100);
+      csvs.push(phone.files.bytesOf((await making).fileUri));
+    }
+    return csvs;
+  }
 
-  const [session] = database.sessions.newest(9);
-  expect(session).toMatchObject({
-    state: 'interrupted',
-    durationMs: 6000,
-    thresholdDb: 60,
-    avgDb: 67,
+  test('opens whole', async () => {
+    const phone = await createUsedPhone();
+    const before = rowsOf(phone);
+    const [killed, killedIncident] = [before.sessions.pop(), before.incidents.pop()];
+
+    const app = await phone.launch();
+
+    expect(rowsOf(phone)).toMatchObject({
+      sessions: [...before.sessions, { id: killed.id, state: 'interrupted', durationMs: 6000 }],
+      incidents: [...before.incidents, { ...killedIncident, clipEndMs: 6000 }].map(
+        ({ markedByHand, noiseType, ...unchanged }) => ({
+          ...unchanged,
+          origin: markedByHand ? 'markedByHand' : 'threshold',
+          noiseType: noiseType === 'other' ? null : noiseType,
+        }),
+      ),
+      levelSamples: before.levelSamples,
+      exports: before.exports,
+    });
+    expect(phone.files.paths()).toEqual(Object.keys(FORMAT_1_FILES));
+    for (const [path, bytes] of Object.entries(FORMAT_1_FILES)) {
+      const repairedBytes = path === killed.audioUri ? 44 : 0;
+      expect(sha256(phone.files.bytesOf(path).subarray(repairedBytes))).toBe(
+        sha256(bytes.subarray(repairedBytes)),
+      );
+    }
+    expect(app.stores.profile.getState()).toMatchObject({ fullName: 'Zoë Größe', country: 'DE' });
+    expect(app.evidence.gather(everythingIn(RANGE, 'flat')).recipient.name).toBe(
+      'Hausverwaltung Lindner',
+    );
+    expect(app.stores.settings.getState()).toMatchObject({
+      thresholdDb: 60,
+      calibrationOffsetDb: -2.5,
+      disclaimerAccepted: true,
+    });
+    expect(noticesOf(app)).toEqual(['killed', 'call']);
   });
-  expect(database.samples.maxima(session.id, { startMs: 0, endMs: 6000 }, 1000)).toHaveLength(6);
-  expect(database.incidents.all({})).toMatchObject([
-    {
-      startedAt: '2027-01-07T23:30:01.000+01:00',
-      clipEndMs: 6000,
-      peakDb: 70,
-      lat: 52.52,
-      noiseType: 'dog',
-      note: 'Woke us both',
-    },
-  ]);
-  expect(database.exports.newest(9)).toMatchObject([{ kind: 'csv', incidentCount: 1 }]);
-  expect(stores.profile.getState()).toMatchObject({ fullName: 'Zoë Größe', country: 'DE' });
-  expect(stores.settings.getState().thresholdDb).toBe(60);
-  expect(stores.shell.getState().notices).toMatchObject([{ kind: 'killed' }]);
+
+  test('gives the same CSV files as version 1.0.0, byte for byte', async () => {
+    const phone = await createUsedPhone();
+    expect(await csvsOf(phone, await phone.launch())).toEqual(RELEASED_CSVS);
+  });
+
+  test('opens the same after a kill at each step of its first launch', async () => {
+    const unharmed = await createUsedPhone();
+    await unharmed.launch();
+    const [rows, files] = [rowsOf(unharmed), filesOf(unharmed)];
+
+    for (let callsToLive = 0; callsToLive < unharmed.process.calls; callsToLive += 1) {
+      const phone = await createUsedPhone();
+      await phone.launch(callsToLive);
+      expect(phone.process.alive).toBe(false);
+      const app = await phone.launch();
+      expect([rowsOf(phone), filesOf(phone)]).toEqual([rows, files]);
+      expect(await csvsOf(phone, app)).toEqual(RELEASED_CSVS);
+    }
+  });
 });
 
 test('a failed migration changes nothing, and a later one goes on from there', async () => {

@@ -1,4 +1,4 @@
-import { startRuntime } from '../../src/runtime';
+import { createLauncher } from '../../src/launcher';
 import { createFakeArchives } from './archives';
 import { createFakeClock } from './clock';
 import { createFakeDisk } from './disk';
@@ -11,6 +11,13 @@ import { script, toneAt } from './signals';
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 afterEach(() => jest.clearAllTimers());
+
+/** That of the process which this test started last. */
+export let latestLauncher;
+
+async function runtimeOf(launcher) {
+  return (await launcher.launched()) ?? Promise.reject(launcher.state.getState().failure);
+}
 
 /** A phone whose files and database outlast its processes. Time passes only with its audio. */
 export async function createPhone({
@@ -71,7 +78,8 @@ export async function createPhone({
             throw new Error('Killed');
           }),
       };
-      return Promise.race([process.died, startRuntime(device)]);
+      latestLauncher = phone.launcher = createLauncher(device);
+      return Promise.race([process.died, runtimeOf(phone.launcher)]);
     },
 
     wait: ms => jest.advanceTimersByTimeAsync(ms),

@@ -3,7 +3,7 @@ import { AppState, Modal, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import { DOUBLE_TAP_MS } from '../../src/components/ui';
-import { createPhone, record } from '../fakes/phone';
+import { createPhone, latestLauncher, record } from '../fakes/phone';
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -29,10 +29,11 @@ export const THREE_INCIDENTS = [
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export async function show(launch) {
+  await Promise.allSettled([launch]);
   AppState.addEventListener.mockClear();
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
-      <App launch={launch} DateWheel={DateWheel} />
+      <App launcher={latestLauncher} DateWheel={DateWheel} />
     </SafeAreaProvider>,
   );
   await wait();

@@ -13,9 +13,7 @@ test('Acceptance check 12, delete all data', async () => {
   });
   const [incident] = app.database.incidents.all({});
   app.incidents.setNote(incident.id, 'Secret note');
-  await act(() =>
-    app.sessionAudio.shareClip(incident, app.database.sessions.find(incident.sessionId)),
-  );
+  await act(() => app.sessionAudio.shareClip([incident]));
   await tap('Start monitoring');
   await hear([70, 3]);
   await openTab('Reports');

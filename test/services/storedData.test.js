@@ -1,4 +1,6 @@
-import { createPhone, record, startMonitoring } from '../fakes/phone';
+import { monitoredPeriodsOf } from '../../src/domain/sessions/timeline';
+import { createPhone, noticesOf, record, startMonitoring } from '../fakes/phone';
+import { msIn } from '../fakes/wavBytes';
 
 const countIn = (phone, table) => phone.sql.execute(`SELECT count(*) AS n FROM ${table}`)[0].n;
 
@@ -9,7 +11,7 @@ test('deleting an incident keeps the audio; deleting its session removes only th
   const doomed = await record(phone, app, [70, 3], [35, 6], [70, 3]);
   const [first, second] = app.database.incidents.all({ sessionId: doomed.id });
   app.incidents.remove([first.id]);
-  await app.sessionAudio.shareClip(second, doomed);
+  await app.sessionAudio.shareClip([second]);
   expect(phone.files.paths()).toHaveLength(3);
 
   await app.deletion.removeSession(doomed.id);
@@ -59,4 +61,60 @@ test('settings, profile and notes outlast the process, as typed', async () => {
   expect(next.database.incidents.all({})).toMatchObject([{ note: text, inQuietHours: false }]);
   expect(next.stores.profile.getState().fullName).toBe(text);
   expect(next.stores.settings.getState()).toMatchObject({ thresholdDb: 61, minDurationSec: 2 });
+});
+
+test('on a disk too full for the database, a deletion makes its own room', async () => {
+  const phone = await createPhone();
+  const app = await phone.launch();
+  const { id } = await record(phone, app, [70, 3]);
+  const { execute } = phone.sql;
+  phone.sql.execute = (statement, params) => {
+    if (statement === 'COMMIT' && phone.files.paths().length > 0) {
+      throw new Error('database or disk is full');
+    }
+    return execute(statement, params);
+  };
+  await app.deletion.removeSession(id);
+  expect([phone.files.paths(), countIn(phone, 'sessions')]).toEqual([[], 0]);
+});
+
+test('a file that Delete all data could not remove goes at the next launch, and later ones stay', async () => {
+  const phone = await createPhone();
+  const app = await phone.launch();
+  app.preferences.saveProfile({ fullName: 'Secret' });
+  await record(phone, app, [70, 3]);
+  const { remove } = phone.files;
+  phone.files.remove = () => Promise.reject(new Error('Locked'));
+  await expect(app.deletion.removeEverything()).rejects.toThrow('Locked');
+  expect(app.stores.profile.getState().fullName).toBe('');
+  phone.files.remove = remove;
+
+  const { audioUri } = await record(phone, app, [70, 3]);
+  await phone.launch();
+  expect(phone.files.paths()).toEqual([audioUri]);
+});
+
+test('audio whose row a power cut took is listed again, and none of it counts as monitored', async () => {
+  const phone = await createPhone();
+  const app = await phone.launch();
+  const beforeTheSession = phone.sql.snapshot();
+  await app.monitoring.start();
+  await phone.hear([80, 30]);
+  phone.sql.replaceFile(beforeTheSession);
+
+  await phone.launch();
+  const next = await phone.launch();
+
+  const [path] = phone.files.paths();
+  const sessions = next.database.sessions.newest(9);
+  expect(sessions).toMatchObject([
+    {
+      startedAt: '2027-01-07T23:30:00.000+01:00',
+      state: 'interrupted',
+      audioUri: path,
+      audioBytes: 960_044,
+    },
+  ]);
+  expect([monitoredPeriodsOf(sessions[0]), noticesOf(next)]).toEqual([[], ['killed']]);
+  expect(msIn(phone.files.bytesOf(path))).toBe(30_000);
 });

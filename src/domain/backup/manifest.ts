@@ -32,18 +32,25 @@ const manifest = z.extend(heading, {
 export type RecordCounts = z.infer<typeof recordCounts>;
 export type Manifest = z.infer<typeof manifest>;
 
-function parseAs<Value>(schema: z.ZodMiniType<Value>, json: string) {
+function parseAs<Value>(
+  schema: z.ZodMiniType<Value>,
+  json: string,
+  otherwise: 'notABackup' | 'altered',
+) {
   try {
     return schema.parse(JSON.parse(json));
   } catch {
-    throw new BackupRefusal('altered');
+    throw new BackupRefusal(otherwise);
   }
 }
 
 export function parseManifest(json: string, newestDatabaseFormat: number) {
-  const { backupFormat, databaseFormat } = parseAs(heading, json);
+  const { backupFormat, databaseFormat } = parseAs(heading, json, 'notABackup');
   if (backupFormat > BACKUP_FORMAT || databaseFormat > newestDatabaseFormat) {
     throw new BackupRefusal('newer');
   }
-  return parseAs(manifest, json);
+  return parseAs(manifest, json, 'altered');
 }
+
+export const holdsNothing = ({ sessions, incidents, exports }: RecordCounts) =>
+  sessions + incidents + exports === 0;

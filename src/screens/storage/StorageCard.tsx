@@ -1,11 +1,13 @@
 import { useState } from 'react';
-import { attempt, Button, Caption, Card, Facts, showToast } from '../../components/ui';
+import { attempt, Button, Card, Facts, LinkTile, showToast } from '../../components/ui';
 import { countOf, formatBytes } from '../../domain/text/format';
 import { useFreeBytes, useQuery, useRuntime } from '../../hooks';
 import { useConfirm } from '../forms/useConfirm';
+import { useAppNavigation } from '../routes';
 
 export function StorageCard() {
   const { deletion } = useRuntime();
+  const navigation = useAppNavigation();
   const [ask, dialog] = useConfirm();
   const [deleting, setDeleting] = useState(false);
   const sessions = useQuery(database => database.sessions.totals(), []);
@@ -15,7 +17,7 @@ export function StorageCard() {
   const askToDelete = () =>
     ask({
       title: 'Delete all data?',
-      body: 'Monitoring stops. Every session, recording, incident, note and export is deleted for good, with your profile. Settings return to their defaults.',
+      body: 'Monitoring stops. Every session, incident, draft and export is deleted for good, with all audio, your case and your profile. Settings return to their defaults. Backups and files that you have sent stay where they are.',
       confirmLabel: 'Delete all',
       async onConfirm() {
         setDeleting(true);
@@ -35,10 +37,12 @@ export function StorageCard() {
           'Free on this phone': freeBytes !== null && formatBytes(freeBytes),
         }}
       />
-      <Caption>
-        A night takes about 0.9 GB. To free most of it, open the session and choose Keep only the
-        clips.
-      </Caption>
+      <LinkTile
+        icon="scissors"
+        title="Free up space"
+        text="A night takes about 0.9 GB, and most of it can go"
+        onPress={() => navigation.navigate('FreeSpace')}
+      />
       <Button
         label="Delete all data"
         icon="trash-can"

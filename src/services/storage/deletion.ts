@@ -2,53 +2,66 @@ import { countryOfLocale } from '../../domain/profile/countries';
 import { emptyProfile } from '../../domain/profile/emptyProfile';
 import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import { FOLDERS } from '../../domain/storage/folders';
-import { sharedClipsFolderOf } from '../audio/sessionAudio';
+import { AUDIO_COPIES_FOLDER } from '../audio/audioCopies';
 import type { Core } from '../core';
 import type { Monitoring } from '../monitoring';
 import type { Jobs } from './jobs';
+import { removeWithFiles } from './looseFiles';
 
-/** Files go before rows: on a full disk, the database needs the room that they leave. */
-export function createDeletion(
-  { device, database, stores }: Core,
-  monitoring: Monitoring,
-  jobs: Jobs,
-) {
+export function createDeletion(core: Core, monitoring: Monitoring, jobs: Jobs) {
+  const { device, database, stores } = core;
   const { files } = device;
 
-  return {
-    async removeSession(id: string) {
-      await jobs.finished();
-      const session = database.sessions.find(id);
-      if (!session) {
-        return;
-      }
-      if (session.state === 'recording' && stores.monitoring.getState().status !== 'idle') {
-        throw new Error('Stop and save the session first.');
-      }
-      await files.remove(session.audioUri);
-      await files.remove(sharedClipsFolderOf(id));
-      database.sessions.remove(id);
-      stores.shell.setState(({ notices }) => ({
-        notices: notices.filter(notice => notice.sessionId !== id),
-      }));
-    },
+  async function removeSession(id: string) {
+    const session = database.sessions.find(id);
+    if (!session) {
+      return;
+    }
+    if (session.state === 'recording' && stores.monitoring.getState().status !== 'idle') {
+      throw new Error('Stop and save the session first.');
+    }
+    await removeWithFiles(core, [session.audioUri, AUDIO_COPIES_FOLDER], () =>
+      database.sessions.remove(id),
+    );
+    stores.shell.setState(({ notices }) => ({
+      notices: notices.filter(notice => notice.sessionId !== id),
+    }));
+  }
 
-    removeEverything: () =>
-      monitoring.whileStopped(async () => {
-        await jobs.finished();
-        await files.remove(FOLDERS.audio);
-        await files.remove(FOLDERS.exports);
-        await files.clearTemporary();
-
-        const { disclaimerAccepted } = stores.settings.getState();
-        database.transaction(() => {
+  async function removeEverything() {
+    await device.notifier.clearAll();
+    await files.clearTemporary();
+    // One by one: a folder that stayed listed as loose would take later sessions with it.
+    const folders = [FOLDERS.audio, FOLDERS.exports, FOLDERS.staging];
+    const listed = (await Promise.all(folders.map(folder => files.list(folder)))).flat();
+    const { disclaimerAccepted } = stores.settings.getState();
+    try {
+      await removeWithFiles(
+        core,
+        listed.map(({ path }) => path),
+        () => {
           database.removeAllRecords();
           database.settings.save({ disclaimerAccepted });
-        });
-        stores.settings.setState({ ...DEFAULT_SETTINGS, disclaimerAccepted });
-        stores.profile.setState(emptyProfile(countryOfLocale(device.info.locale)));
-        stores.shell.setState({ notices: [], alert: null });
-        database.compact();
-      }),
+        },
+      );
+    } finally {
+      // The rows may be gone even though a file would not go.
+      stores.settings.setState(database.settings.load(DEFAULT_SETTINGS));
+      stores.profile.setState(
+        database.profile.load(emptyProfile(countryOfLocale(device.info.locale))),
+      );
+      stores.shell.setState({
+        notices: database.notices.newestFirst(),
+        alert: null,
+        stoppedBy: null,
+      });
+    }
+    await Promise.all(folders.map(folder => files.remove(folder)));
+    database.compact();
+  }
+
+  return {
+    removeSession: (id: string) => jobs.runDeletion(() => removeSession(id)),
+    removeEverything: () => monitoring.whileStopped(() => jobs.runDeletion(removeEverything)),
   };
 }

@@ -1,7 +1,19 @@
+import { FOLDERS } from '../../domain/storage/folders';
 import type { Core } from '../core';
 import { closeSession } from '../monitoring/closeSession';
 import { raiseNotice } from '../monitoring/notices';
 import { removeLoose } from './looseFiles';
+import { adoptUnlistedAudio } from './unlistedAudio';
+
+/** After a kill, deleted rows linger in the database file until its log is moved into it. */
+async function dropDeletedText({ database }: Core) {
+  const { usedBytes, unusedBytes } = database.storage.databaseSize();
+  if (unusedBytes > 10 * usedBytes) {
+    database.compact();
+  } else {
+    database.checkpoint();
+  }
+}
 
 /**
  * Clears up after the last process, before the microphone opens. A step that fails never keeps the
@@ -13,7 +25,9 @@ export async function recover(core: Core) {
   await Promise.allSettled([
     device.notifier.clearOngoing(),
     device.files.clearTemporary(),
+    device.files.remove(FOLDERS.staging),
     ...database.looseFiles.all().map(path => removeLoose(core, path)),
   ]);
   await closeSession(core, 'killed').catch(() => raiseNotice(core, 'databaseWriteFailed', null));
+  await Promise.allSettled([adoptUnlistedAudio(core), dropDeletedText(core)]);
 }
