@@ -26,7 +26,6 @@ export interface Sound extends Span {
   key: number;
   steady: boolean;
   peakDb: number;
-  peakMs: number;
   clipped: boolean;
   print: Print;
 }

@@ -1,5 +1,5 @@
 import type { Sql } from '../../types';
-import type { Finding } from '../../types/review';
+import type { Finding } from '../../types';
 import { IN_LIST, type Stored } from '../statements';
 
 export const createFindingRepository = (sql: Sql) => ({

@@ -1,5 +1,5 @@
 import type { Sql } from '../../types';
-import type { Answer, KnownSound, Print } from '../../types/review';
+import type { Answer, KnownSound, Print } from '../../types';
 import { insertRow, type Stored } from '../statements';
 
 /** Counted for each answer, so that months of snoring never push out a rare noise. */

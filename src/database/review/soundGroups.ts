@@ -1,5 +1,5 @@
 import type { Sql } from '../../types';
-import type { GroupWithSounds, SoundGroup } from '../../types/review';
+import type { GroupWithSounds, SoundGroup } from '../../types';
 import { IN_LIST, insertRow, updateRow } from '../statements';
 
 type StoredGroup = Omit<SoundGroup, 'summary'> & { summary: string; soundKeys: string };

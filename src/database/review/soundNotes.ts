@@ -1,6 +1,6 @@
 import { clamp } from '../../domain/metering/level';
 import type { Span, Sql } from '../../types';
-import type { SoundNote, Spectrum } from '../../types/review';
+import type { SoundNote, Spectrum } from '../../types';
 import type { Stored } from '../statements';
 
 const SERIAL_OF_SESSION = '(SELECT serial FROM sessions WHERE id = ?)';

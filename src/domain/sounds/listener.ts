@@ -1,18 +1,19 @@
-import type { SoundNote } from '../../types/review';
+import type { SoundNote } from '../../types';
 import { READ_MS } from '../audio/pcm';
 import { createRoomLevel } from './roomLevel';
-import { spectrumOf } from './spectrum';
+import { analyseRead, type ReadAnalysis, spectrumOf, timbreChange } from './spectrum';
 
 /** A short sound stays this far above the room, and reaches the second figure. */
 const RUN_DB = 8;
 const PEAK_DB = 10;
-/** Longer runs, and those that swell again, tend to hold two sources. */
+/** Longer runs, and those that swell again or change their timbre, tend to hold two sources. */
 const MAX_RUN_READS = 4;
 const SWELL_DB = 3;
+const NEW_TIMBRE = 0.35;
 
 const BACKGROUND_READS = 5000 / READ_MS;
 /** A spectrum costs five reads' metering, so a background that holds its level seldom gets one. */
-const NEW_BACKGROUND_DB = 2;
+export const NEW_BACKGROUND_DB = 2;
 const SPECTRUM_LASTS_MS = 15_000;
 
 export interface HeardRead {
@@ -30,10 +31,19 @@ export interface HeardRead {
 export function createSoundListener(onNote: (note: SoundNote) => void) {
   const roomLevelWith = createRoomLevel();
   let run: HeardRead[] = [];
+  let analyses: ReadAnalysis[] = [];
   let runStandsOut = false;
   let waiting: HeardRead[] = [];
   const inShortSounds = new Set<HeardRead>();
   let lastSpectrum = { atMs: -Infinity, flatDb: 0 };
+
+  function continuesRun(read: HeardRead, analysis: ReadAnalysis) {
+    const last = run.length - 1;
+    const swells = last > 0 && read.flatDb >= run[last].flatDb + SWELL_DB;
+    return (
+      run.length < MAX_RUN_READS && !swells && timbreChange(analyses[last], analysis) < NEW_TIMBRE
+    );
+  }
 
   function closeRun() {
     if (runStandsOut) {
@@ -44,10 +54,11 @@ export function createSoundListener(onNote: (note: SoundNote) => void) {
         levels: run.map(({ db }) => db),
         flatDb: Math.max(...run.map(({ flatDb }) => flatDb)),
         clipped: run.some(({ clipped }) => clipped),
-        spectrum: spectrumOf(run.map(({ pcm }) => pcm).join('')),
+        spectrum: spectrumOf(analyses),
       });
     }
     run = [];
+    analyses = [];
     runStandsOut = false;
   }
 
@@ -61,6 +72,7 @@ export function createSoundListener(onNote: (note: SoundNote) => void) {
     }
     const [{ startMs }] = reads;
     const { flatDb } = free[Math.floor(free.length / 4)];
+    const median = free[Math.floor(free.length / 2)];
     const needsSpectrum =
       startMs - lastSpectrum.atMs >= SPECTRUM_LASTS_MS ||
       Math.abs(flatDb - lastSpectrum.flatDb) >= NEW_BACKGROUND_DB;
@@ -73,19 +85,20 @@ export function createSoundListener(onNote: (note: SoundNote) => void) {
       levels,
       flatDb,
       clipped: free.some(({ clipped }) => clipped),
-      spectrum: needsSpectrum ? spectrumOf(free[Math.floor(free.length / 2)].pcm) : null,
+      spectrum: needsSpectrum ? spectrumOf([analyseRead(median.pcm)]) : null,
     });
   }
 
   return {
     push(read: HeardRead) {
       const aboveDb = read.db === null ? 0 : read.flatDb - roomLevelWith(read.flatDb);
-      const swells = run.length >= 2 && read.flatDb >= run[run.length - 1].flatDb + SWELL_DB;
-      if (run.length > 0 && (aboveDb < RUN_DB || swells || run.length === MAX_RUN_READS)) {
+      const analysis = aboveDb >= RUN_DB && analyseRead(read.pcm);
+      if (run.length > 0 && !(analysis && continuesRun(read, analysis))) {
         closeRun();
       }
-      if (aboveDb >= RUN_DB) {
+      if (analysis) {
         run.push(read);
+        analyses.push(analysis);
         runStandsOut ||= aboveDb >= PEAK_DB;
       }
       // By then, a run that began in these five seconds has been closed.

@@ -1,32 +1,31 @@
-import type { SoundNote } from '../../types/review';
-import { createLevelStats } from '../metering/levelStats';
+import type { SoundNote } from '../../types';
+import { createRoomLevel } from './roomLevel';
 
 const STEADY_DB = 4;
 const MIN_FREE_READS = 10;
 
 /** The few reads that lie between short sounds are mostly their echo. */
-const isClearBackground = ({ kind, levels }: SoundNote) =>
+export const isClearBackground = ({ kind, levels }: SoundNote) =>
   kind === 'background' && levels.filter(db => db !== null).length >= MIN_FREE_READS;
 
-export const isSteadySound = (note: SoundNote, quietDb: number) =>
-  note.flatDb >= quietDb + STEADY_DB && isClearBackground(note);
+export const standsAboveQuiet = (flatDb: number, quietDb: number) => flatDb >= quietDb + STEADY_DB;
 
-/** Follows how quiet the whole session has been, in constant memory. */
+/** Follows how quiet the whole session has been, and whether anything has stood out from that. */
 export function createQuietLevel() {
-  const backgrounds = createLevelStats();
-  let loudest: SoundNote | null = null;
+  const quietWith = createRoomLevel(Infinity);
+  let quietDb = 0;
+  let loudestDb = 0;
   let hasShortSounds = false;
-  const quietDb = () => backgrounds.figures().backgroundDb ?? 0;
 
   return {
     add(note: SoundNote) {
       hasShortSounds ||= note.kind === 'short';
       if (isClearBackground(note)) {
-        backgrounds.add(note.flatDb);
-        loudest = loudest && loudest.flatDb >= note.flatDb ? loudest : note;
+        quietDb = quietWith(note.flatDb);
+        loudestDb = Math.max(loudestDb, note.flatDb);
       }
     },
-    quietDb,
-    hasSounds: () => hasShortSounds || (!!loudest && isSteadySound(loudest, quietDb())),
+    quietDb: () => quietDb,
+    hasSounds: () => hasShortSounds || standsAboveQuiet(loudestDb, quietDb),
   };
 }

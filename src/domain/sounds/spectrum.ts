@@ -1,7 +1,9 @@
 /* eslint-disable no-bitwise -- PCM is decoded in the loops: a call for each sample doubles the cost. */
 import FFT from 'fft.js';
-import type { Spectrum } from '../../types/review';
-import { BYTES_PER_SAMPLE, SAMPLE_RATE } from '../audio/pcm';
+import type { Spectrum } from '../../types';
+import { BYTES_PER_SAMPLE, READ_SAMPLES, SAMPLE_RATE } from '../audio/pcm';
+import { clamp } from '../metering/level';
+import { addTo, squaredDistance, sumOf } from './vectors';
 
 const POINTS = 512;
 /** The samples in one transform: an eighth of a read, or a whole read once it is thinned. */
@@ -10,7 +12,6 @@ const FRAME = 500;
 const THINNING = 8;
 /** Loudness is followed in steps of this many thinned samples, which is 10 ms. */
 const STEP = 20;
-const STEPS_PER_READ = FRAME / STEP;
 
 function bandEdges(count: number, fromHz: number, toHz: number, rate: number) {
   const edges: number[] = [];
@@ -30,23 +31,26 @@ const HANN = Array.from(
   { length: FRAME },
   (_, at) => Math.sin((Math.PI * (at + 0.5)) / FRAME) ** 2,
 );
+const HANN_POWER = 3 / 8;
+/** Keeps silence out of divisions and logarithms. */
+const TINY = 1e-9;
 /** Turns the squares of a windowed frame's bins into its mean power. */
-const BIN_POWER = 2 / (POINTS * FRAME * 0.375);
+const BIN_POWER = 2 / (POINTS * FRAME * HANN_POWER);
 
 const fft = new FFT(POINTS);
 const frame: number[] = Array(POINTS).fill(0);
 const bins: number[] = fft.createComplexArray();
 
-export const decibelsOf = (power: number) => 10 * Math.log10(power + 1e-12);
+export const decibelsOf = (power: number) => 10 * Math.log10(power + TINY);
 
-function addBands(bands: number[], firstBand: number, edges: number[], weight: number) {
+function appendBands(bands: number[], edges: number[], weight: number) {
   fft.realTransform(bins, frame);
   for (let band = 0; band < edges.length - 1; band++) {
     let squares = 0;
     for (let at = edges[band] * 2, end = edges[band + 1] * 2; at < end; at++) {
       squares += bins[at] * bins[at];
     }
-    bands[firstBand + band] += squares * BIN_POWER * weight;
+    bands.push(squares * BIN_POWER * weight);
   }
 }
 
@@ -73,50 +77,59 @@ function survey(pcm: string) {
   return { thinned, mean, powers: meanSquares.map(each => Math.max(0, each - mean * mean)) };
 }
 
-/** Takes whole reads of PCM, a byte to a character. */
-export function spectrumOf(pcm: string): Spectrum {
-  const { thinned, mean, powers } = survey(pcm);
-  const reads = thinned.length / FRAME;
-  const bands: number[] = Array(BANDS).fill(0);
-  let peakPower = 1e-6;
-  let energy = 0;
-
-  for (let read = 0; read < reads; read++) {
-    let loudest = { step: 0, power: -1 };
-    let readEnergy = 0;
-    for (let step = read * STEPS_PER_READ; step < (read + 1) * STEPS_PER_READ; step++) {
-      const power = ((powers[step - 1] ?? 0) + powers[step] + (powers[step + 1] ?? 0)) / 3;
-      loudest = power > loudest.power ? { step, power } : loudest;
-      readEnergy += powers[step];
-    }
-    peakPower = Math.max(peakPower, loudest.power);
-    energy += readEnergy;
-
-    let plain = 0;
-    let windowed = 1e-6;
-    for (let at = 0; at < FRAME; at++) {
-      const x = thinned[read * FRAME + at] - mean;
-      const y = (frame[at] = x * HANN[at]);
-      plain += x * x;
-      windowed += y * y;
-    }
-    // The window hides a thud at the read's edge, so the bands are scaled to what was there.
-    addBands(bands, 0, LOW_EDGES, (0.375 * plain) / windowed / reads);
-
-    const centre = (loudest.step + 0.5) * STEP * THINNING;
-    const first = Math.max(0, Math.min(centre - FRAME / 2, pcm.length / BYTES_PER_SAMPLE - FRAME));
-    for (let at = 0, byte = first * BYTES_PER_SAMPLE; at < FRAME; at++, byte += 2) {
-      const x = pcm.charCodeAt(byte) | ((pcm.charCodeAt(byte + 1) << 24) >> 16);
-      frame[at] = (x - mean) * HANN[at];
-    }
-    addBands(
-      bands,
-      LOW_BANDS,
-      HIGH_EDGES,
-      readEnergy / STEPS_PER_READ / (loudest.power + 1e-6) / reads,
-    );
+/** How the power is shared among wide bands. Square roots keep the weak ones from counting. */
+function timbreOf(bands: number[]) {
+  const total = sumOf(bands) + TINY;
+  const timbre: number[] = [];
+  for (let band = 0; band < BANDS; band += 4) {
+    timbre.push(Math.sqrt(sumOf(bands.slice(band, band + 4)) / total));
   }
-  return [...bands, (peakPower * powers.length) / (energy + 1e-6), energy / peakPower].map(
-    decibelsOf,
+  return timbre;
+}
+
+/** Takes one read's PCM, a byte to a character. The high bands are from its loudest 30 ms. */
+export function analyseRead(pcm: string) {
+  const { thinned, mean, powers } = survey(pcm);
+  const power = sumOf(powers) / powers.length + TINY;
+  const smoothed = powers.map(
+    (own, at) => ((powers[at - 1] ?? 0) + own + (powers[at + 1] ?? 0)) / 3,
   );
+  const loudestStep = smoothed.indexOf(Math.max(...smoothed));
+  const peakPower = smoothed[loudestStep] + TINY;
+  const bands: number[] = [];
+
+  let plain = 0;
+  let windowed = TINY;
+  for (let at = 0; at < FRAME; at++) {
+    const x = thinned[at] - mean;
+    const y = (frame[at] = x * HANN[at]);
+    plain += x * x;
+    windowed += y * y;
+  }
+  // The window hides a thud at the read's edge, so the bands are scaled to what was there.
+  appendBands(bands, LOW_EDGES, (HANN_POWER * plain) / windowed);
+
+  const first = clamp((loudestStep + 0.5) * STEP * THINNING - FRAME / 2, 0, READ_SAMPLES - FRAME);
+  for (let at = 0, byte = first * BYTES_PER_SAMPLE; at < FRAME; at++, byte += 2) {
+    const x = pcm.charCodeAt(byte) | ((pcm.charCodeAt(byte + 1) << 24) >> 16);
+    frame[at] = (x - mean) * HANN[at];
+  }
+  appendBands(bands, HIGH_EDGES, power / peakPower);
+
+  return { bands, power, peakPower, timbre: timbreOf(bands) };
+}
+
+export type ReadAnalysis = ReturnType<typeof analyseRead>;
+
+/** From 0 for reads that sound the same, to 2 for reads that share no band. */
+export const timbreChange = (a: ReadAnalysis, b: ReadAnalysis) =>
+  squaredDistance(a.timbre, b.timbre);
+
+/** The bands, the crest and the length. Loud reads count for more, since they hold the least echo. */
+export function spectrumOf(reads: ReadAnalysis[]): Spectrum {
+  const energy = sumOf(reads.map(({ power }) => power));
+  const peakPower = Math.max(...reads.map(read => read.peakPower));
+  const bands: number[] = Array(BANDS).fill(0);
+  reads.forEach(read => addTo(bands, read.bands, read.power / energy));
+  return [...bands, (peakPower * reads.length) / energy, energy / peakPower].map(decibelsOf);
 }

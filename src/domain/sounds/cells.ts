@@ -1,0 +1,57 @@
+import type { Print, Sound } from '../../types';
+import { evenSample, highest } from '../lists/picking';
+import { forEachInSteps, type Steps } from './steps';
+import { differenceOf, dot, meanOf, squaredDistance } from './vectors';
+
+/** Enough sounds to place a centre or a cut. */
+const SAMPLE = 100;
+
+export const centreOf = (sounds: Sound[]) =>
+  meanOf(evenSample(sounds, SAMPLE).map(({ print }) => print));
+
+function* cellOf(sounds: Sound[]) {
+  const centre = centreOf(sounds).map(Math.round);
+  let farthest = { print: centre, distance: 0 };
+  let scatter = 0;
+  yield* forEachInSteps(sounds, ({ print }) => {
+    const distance = squaredDistance(print, centre);
+    scatter += distance;
+    farthest = distance > farthest.distance ? { print, distance } : farthest;
+  });
+  return { sounds, centre, farthest: farthest.print, urge: scatter / Math.sqrt(sounds.length) };
+}
+
+function nearerTo(a: Print, b: Print) {
+  const direction = differenceOf(a, b);
+  const middle = (dot(a, a) - dot(b, b)) / 2;
+  return (print: Print) => dot(print, direction) > middle;
+}
+
+/**
+ * Cuts any number of sounds into at most `count` cells of close prints, in time that grows with
+ * their number alone. Each cut starts from a cell's oddest sound, so that rare ones come out early.
+ */
+export function* cellsOf(all: Sound[], count: number): Steps<Sound[][]> {
+  const cells = [yield* cellOf(all)];
+  while (cells.length < count) {
+    const widest = highest(cells, ({ urge }) => urge);
+    const { sounds, centre, farthest, urge } = widest;
+    if (urge === 0) {
+      break;
+    }
+    const sample = [farthest, ...evenSample(sounds, SAMPLE).map(({ print }) => print)];
+    const seemsOdd = nearerTo(farthest, centre);
+    const isOdd = nearerTo(
+      meanOf(sample.filter(seemsOdd)),
+      meanOf([centre, ...sample.filter(print => !seemsOdd(print))]),
+    );
+    const [odd, usual]: Sound[][] = [[], []];
+    yield* forEachInSteps(sounds, sound => (isOdd(sound.print) ? odd : usual).push(sound));
+    if (odd.length > 0 && usual.length > 0) {
+      cells.splice(cells.indexOf(widest), 1, yield* cellOf(odd), yield* cellOf(usual));
+    } else {
+      widest.urge = 0;
+    }
+  }
+  return cells.map(({ sounds }) => sounds);
+}
