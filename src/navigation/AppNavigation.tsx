@@ -3,6 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { TapShield } from '../components/ui';
 import { useAppPresence, useStore } from '../hooks';
 import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
+import { CaseEventScreen } from '../screens/case/CaseEventScreen';
+import { CaseScreen } from '../screens/case/CaseScreen';
+import { ContactScreen } from '../screens/contacts/ContactScreen';
+import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { DiaryEntryScreen } from '../screens/diary/DiaryEntryScreen';
 import { QuietHoursScreen } from '../screens/hours/QuietHoursScreen';
 import { DisturbanceScreen } from '../screens/incidents/DisturbanceScreen';
@@ -54,6 +58,10 @@ export function AppNavigation() {
             <Stack.Screen name="SendEvidence" component={SendEvidenceScreen} />
             <Stack.Screen name="Disturbance" component={DisturbanceScreen} />
             <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
+            <Stack.Screen name="Case" component={CaseScreen} />
+            <Stack.Screen name="CaseEvent" component={CaseEventScreen} />
+            <Stack.Screen name="Contacts" component={ContactsScreen} />
+            <Stack.Screen name="Contact" component={ContactScreen} />
             <Stack.Screen name="NightTips" component={NightTipsScreen} />
           </>
         ) : (

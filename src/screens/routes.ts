@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { CaseEvent, ContactRole, DateRange, Selection } from '../types';
+import type { CaseEvent, ContactRole, DateRange, LetterKey, Selection } from '../types';
 
 /** Each new one opens the incidents afresh: all of them, or one session's, ready to select. */
 export interface ListOpening {
@@ -33,9 +33,10 @@ export type Routes = {
   Case: undefined;
   Contacts: undefined;
   SendEvidence: { selection: Selection; letterExportId?: string };
-  Letter: { selection: Selection };
-  /** With a selection, the profile is on the way to a letter. */
-  Profile: { thenLetter: Selection } | undefined;
+  /** Without a selection the case chooses the dates, and without a letter the one in hand opens. */
+  Letter: { selection?: Selection; letter?: LetterKey };
+  /** With `thenLetter`, the profile is on the way to that letter. */
+  Profile: { thenLetter: Routes['Letter'] } | undefined;
   Contact: { role: ContactRole };
   /** Without an id, it adds an event. */
   CaseEvent: { id: string } | { kind: CaseEvent['kind']; role: ContactRole } | undefined;
