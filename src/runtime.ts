@@ -51,7 +51,7 @@ export async function startRuntime(device: Device) {
     preferences: createPreferences(core),
     incidents: createIncidents(core),
     sessionAudio: createSessionAudio(core, jobs),
-    ...createCaseServices(core, exporting),
+    ...createCaseServices(core, exporting, jobs),
     sending: createSending(core, evidence, exporting, jobs),
     deletion: createDeletion(core, monitoring, jobs),
 
