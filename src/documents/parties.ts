@@ -4,15 +4,10 @@ import { editionOf } from './letter/catalogue';
 import { linesOf } from './paper/text';
 
 /** `4`, `4B`, `4-B`, `2/1` or `B12`: it needs a word in front to read as part of an address. */
-const UNIT_NUMBER = String.raw`\d+(?:[-/.]\d+|[ -]?[a-z](?![a-zà-ž]))?|[a-z](?:-?\d+)?(?![a-zà-ž])`;
-const UNIT_WORD = String.raw`(?:\b(?:flat|unit|apartment|appartement|apt|app|suite|wohnung|whg|mieszkanie|lokal|lok|m)(?![a-zà-ž])\.? ?#?|#) ?`;
-const BARE_UNIT = new RegExp(`^(?:${UNIT_NUMBER})$`, 'i');
-const TYPED_UNIT = new RegExp(`^(?:${UNIT_WORD})?(${UNIT_NUMBER})$`);
-/** `Flat 4`, or the numbers of `7/18 Wattle Parade`, `ul. Długa 12/8` and `302-615 Elm Street`. */
-const UNIT_IN_ADDRESS = new RegExp(
-  String.raw`${UNIT_WORD}(${UNIT_NUMBER})|(\w+) ?\/ ?(\w+)|^(\w+)-\d+,? .+ `,
-  'gm',
-);
+const BARE_UNIT = /^(?:\d+(?:[ -]?[a-z]|[-/.]\d+)?|[a-z](?:-?\d+)?)$/i;
+/** What may stand before such a number, in the letters' languages. */
+const UNIT_WORD =
+  /(?:^|[ ,])(?:flat|unit|apartment|appartement|apt|app|suite|wohnung|whg|mieszkanie|lokal|lok|m)[. ]+#?|# ?/;
 
 /** A line that holds a street and its house number, and nothing else. */
 const STREET_LINES: Partial<Record<string, RegExp>> = {
@@ -25,15 +20,19 @@ export const addressLinesOf = (text: string) => linesOf(text.replace(/,[ \t]*$/g
 
 export const inOneLine = (text: string) => addressLinesOf(text).join(', ');
 
-/** A unit with a name, such as "Garden", counts only as a whole part of the address. */
-function namesUnit(address: string, unit: string) {
-  const number = TYPED_UNIT.exec(unit)?.[1];
-  return (
-    address.split(/[,\n]/).some(part => part.trim() === unit && !BARE_UNIT.test(unit)) ||
-    Array.from(address.matchAll(UNIT_IN_ADDRESS)).some(
-      ([, ...numbers]) => number && numbers.includes(number),
-    )
-  );
+/** Takes both in lower case. A unit with a name, such as "Garden", must be a whole part of the line. */
+function namesUnit(line: string, unit: string, country: Country) {
+  const number = unit.replace(UNIT_WORD, '');
+  if (!BARE_UNIT.test(number)) {
+    return line.split(/, */).includes(unit);
+  }
+  const afterWords = line
+    .split(UNIT_WORD)
+    .slice(1)
+    .map(rest => rest.split(/[ ,]/)[0]);
+  // `7/18 Wattle Parade` and `ul. Długa 12/8`. Outside Canada, `4-6 High Street` is one building.
+  const pair = (country === 'CA' ? /^(\w+) ?- ?\d/ : /(\d\w*) ?\/ ?(\d\w*)/).exec(line) ?? [];
+  return [...afterWords, ...pair].includes(number);
 }
 
 /**
@@ -44,7 +43,9 @@ function homePartsOf(profile: Profile) {
   const { bareUnit, streetLine = '' } = editionOf(profile).letterhead;
   const lines = addressLinesOf(profile.address);
   const typed = inOneLine(profile.unit);
-  if (!typed || namesUnit(lines.join('\n').toLowerCase(), typed.toLowerCase())) {
+  const hasUnit = (line: string) =>
+    namesUnit(line.toLowerCase(), typed.toLowerCase(), profile.country);
+  if (!typed || lines.some(hasUnit)) {
     return { unit: '', lines };
   }
   const unit = BARE_UNIT.test(typed) ? fill(bareUnit, { unit: typed }) : typed;

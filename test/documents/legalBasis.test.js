@@ -1,133 +1,174 @@
-import { addresseesOf, allLetterChoices, draftLetter, regionsOf } from '../../src/documents';
+import { allLetterChoices } from '../../src/documents';
 import { HOUR_MS } from '../../src/domain/time/timestamps';
 import { incidentIn, sessionAt } from '../records';
-import { evidenceOf, nightsOfNoise } from './evidence';
+import { evidenceOf } from './evidence';
+import { letterOf, namesIn } from './letters';
+import { BROKEN_TEXT } from './reading';
 
 const CITATION = /§|\bAct\b|\bCode\b|\bart\.|\bsections? \d|ILCS|\bch\.|statutory nuisance/;
 
-function draftOf(name, noiseTypes = ['other']) {
-  const [country, region, addressee] = name.split('/');
-  const evidence = nightsOfNoise(noiseTypes.length, {
-    vary: index => ({ noiseType: noiseTypes[index] }),
-  });
-  const { text, legalBasis } = draftLetter(evidence, {
-    country,
-    region: region || null,
-    addressee,
-  });
-  return { closing: text.closing, ...legalBasis };
-}
+const night = sessionAt('2027-01-06T22:00:00.000-05:00', 8 * HOUR_MS);
+const diaryOf = (...noiseTypes) =>
+  evidenceOf(
+    [night],
+    noiseTypes.map((noiseType, hour) => incidentIn(night, hour * HOUR_MS, 9000, { noiseType })),
+  );
+const [BANGING, BARKING, TRAFFIC] = ['banging', 'dog', 'traffic'].map(type => diaryOf(type));
+const usualDiaryFor = name => (name.includes('animals') ? BARKING : BANGING);
 
-const allNames = allLetterChoices().map(({ country, region, addressee }) =>
-  [country, region, addressee].join('/'),
+const allNames = allLetterChoices().map(({ country, region, addressee, stage }) =>
+  [country, region, addressee, stage].join('/'),
 );
-
-test('every region has two letters, and so has no region outside the US', () => {
-  const counts = ['DE', 'PL', 'GB', 'AU', 'CA', 'US'].map(country => regionsOf(country).length);
-  expect(counts).toEqual([0, 0, 3, 8, 13, 51]);
-  expect(new Set(allNames).size).toBe(2 * (75 + 5));
-});
-
-test('the addressee is the body that enforces in the region', () => {
-  const labels = [null, 'VIC', 'ACT', 'NT'].map(region => addresseesOf('AU', region)[1].label);
-  expect(labels).toEqual(['Council', 'Council', 'EPA', 'Police']);
-  expect(addresseesOf('US', 'TX').map(({ value }) => value)).toEqual(['HOA', 'municipal']);
-});
 
 test.each([
   ['DE//landlord', '§ 536c Abs. 1 BGB'],
+  ['DE//landlord', 'ab sofort unter dem Vorbehalt der Rückforderung'],
+  ['DE//landlord/formal', 'den Mangel bis zum 21.01.2027 zu beseitigen'],
   ['DE//authority', '§ 117 Abs. 1 OWiG'],
+  ['PL//authority', 'Jako osoba pokrzywdzona zawiadamiam o możliwości popełnienia wykroczenia'],
   ['PL//authority', 'art. 51 § 1 Kodeksu wykroczeń'],
-  ['GB/EAW/authority', 'section 79(1)(g) of the Environmental Protection Act 1990'],
+  ['PL//authority/formal', 'art. 227 Kodeksu postępowania administracyjnego'],
+  [
+    'GB/ENG/authority',
+    'section 79(1)(g) of the Environmental Protection Act 1990. The council has a duty',
+  ],
+  ['GB/WLS/neighbour/formal', 'section 82(6) of the Environmental Protection Act 1990'],
+  ['GB/SCT/neighbour/formal', 'I intend to bring proceedings before the sheriff'],
+  ['GB/WLS/landlord/formal', 'Public Services Ombudsman for Wales'],
   ['GB/NIR/authority', 'section 63(1)(i) of the Clean Neighbourhoods'],
   ['AU/SA/authority', 'section 17 of the Local Nuisance and Litter Control Act 2016'],
+  ['AU/NSW/landlord', 'Residential Tenancies Act 2010 (NSW)'],
+  ['AU/VIC/landlord', 'owners corporation rules'],
+  ['AU/VIC/landlord', 'section 67 of the Residential Tenancies Act 1997'],
+  ['AU/WA/animals', 'section 38 of the Dog Act 1976'],
   ['CA/BC/landlord', 'section 28 of British Columbia’s Residential Tenancy Act'],
-  ['US/TX/HOA', 'Tex. Prop. Code ch. 209'],
+  ['CA/QC/landlord', 'article 1861'],
+  ['CA/QC/landlord/formal', 'en demeure de faire cesser ce trouble dans les dix jours'],
+  ['US/TX/HOA', '(Tex. Prop. Code ch. 209) or the'],
+  ['US/NY/HOA', '§ 235-b'],
+  ['US/CA/HOA/formal', '§ 5910'],
   ['US/WA/HOA', 'chapter 64.32, 64.34 or 64.38'],
   ['US/TX/municipal', 'Tex. Penal Code § 42.01(a)(5)'],
-])('%s cites %s', (name, citation) => expect(draftOf(name).closing).toContain(citation));
+])('%s says "%s"', (name, words) =>
+  expect(letterOf(name, usualDiaryFor(name)).all).toContain(words),
+);
 
-test('exactly the letters with no checked provision cite nothing', () => {
-  expect(allNames.filter(name => !CITATION.test(draftOf(name).closing)).sort()).toEqual(
+test('every region’s letters are whole, and announce no criminal step', () => {
+  const faulty = allNames.filter(name => {
+    const { all, advice } = letterOf(name, usualDiaryFor(name));
+    return BROKEN_TEXT.test(`${all}\n${advice}`) || /prosecut|police|evict|withh/i.test(all);
+  });
+  expect(faulty).toEqual([]);
+});
+
+test('exactly the first letters with no checked provision cite nothing', () => {
+  const firsts = allNames.filter(name => /^(?!US.*landlord).*(lord|ity|HOA|pal)\/first/.test(name));
+  expect(firsts.filter(name => !CITATION.test(letterOf(name, BANGING).all)).sort()).toEqual(
     [
-      'AU//authority',
-      'AU//landlord',
-      ...['', 'MB', 'NS', 'NU', 'PE', 'SK'].map(code => `CA/${code}/landlord`),
-      ...allNames.filter(name => /^CA.*authority/.test(name)),
+      'AU//authority/first',
+      'AU//landlord/first',
+      ...['', 'MB', 'NS', 'NU', 'PE', 'SK'].map(code => `CA/${code}/landlord/first`),
+      ...firsts.filter(name => /^CA.*authority/.test(name)),
     ].sort(),
   );
 });
 
-test.each(['GB//authority', 'GB/NIR/authority', 'GB/NIR/landlord'])(
-  '%s does not cite the Act for Great Britain',
-  name => expect(draftOf(name).closing).not.toContain('1990'),
+test.each(namesIn('GB/', 'GB/NIR'))('%s does not cite the Act for Great Britain', name =>
+  expect(letterOf(name, BANGING).all).not.toContain('1990'),
 );
 
-test.each(['US//HOA', 'US/ZZ/municipal'])('%s asks for a state', name => {
-  const { closing, caveat } = draftOf(name);
-  expect(closing).not.toMatch(CITATION);
-  expect(caveat).toContain('choose where you live');
+test.each(['US//HOA', 'US/ZZ/municipal', 'GB//neighbour/formal'])('%s asks for a region', name => {
+  const { all, advice } = letterOf(name, BANGING);
+  expect(all).not.toMatch(CITATION);
+  expect(advice).toContain('choose where you live');
 });
 
 test('an act for both HOAs and condominiums is named once', () => {
-  expect(draftOf('US/CA/HOA').closing.match(/Davis-Stirling/g)).toHaveLength(1);
-});
-
-test('no letter about traffic cites a law', () => {
-  expect(allNames.filter(name => CITATION.test(draftOf(name, ['traffic']).closing))).toEqual([]);
+  expect(letterOf('US/CA/HOA', BANGING).all.match(/Davis-Stirling/g)).toHaveLength(1);
 });
 
 test.each([
-  ['GB/EAW/authority', ['traffic', 'traffic', 'other'], 'highway or roads authority instead'],
-  ['AU/SA/authority', ['music', 'voices', 'other'], 'writing to the police instead'],
-  ['AU/SA/landlord', ['music'], 'the police as well'],
-  ['PL//landlord', ['construction'], 'urząd gminy'],
-  ['AU/ACT/authority', ['dog'], 'animal management'],
-  ['DE//authority', ['construction'], 'Umweltamt'],
-])('%s gives way for %j and says where to turn', (name, noiseTypes, body) => {
-  const { closing, title, caveat } = draftOf(name, noiseTypes);
-  expect(closing + title).not.toMatch(CITATION);
-  expect(caveat).toContain('general wording');
-  expect(caveat).toContain(body);
+  ['DE//landlord/formal', /Miet/, /§ 14 Abs. 2 WEG/],
+  ['DE//neighbour/formal', /§ 862/, /§ 1004/],
+  ['PL//neighbour/formal', /art. 690/, /art. 144 Kodeksu/],
+  ['AU/NSW/landlord', /Tenancies Act/, /Strata Schemes/],
+  ['CA/ON/landlord/formal', /Landlord and Tenant Board/, /Condominium Authority/],
+])('%s differs for a tenant and an owner', (name, ...marks) => {
+  const [tenant, owner, unknown] = ['tenant', 'owner', null].map(tenure =>
+    letterOf(name, BANGING, { profile: { tenure } }),
+  );
+  expect(marks.map(mark => mark.test(tenant.all))).toEqual([true, false]);
+  expect(marks.map(mark => mark.test(owner.all))).toEqual([false, true]);
+  expect(unknown.advice).toContain('takes you for a tenant');
 });
 
-test('a law that covers half of the incidents stays, with a warning', () => {
-  const { closing, caveat } = draftOf('AU/SA/authority', ['music', 'other']);
-  expect(closing).toMatch(CITATION);
-  expect(caveat).toContain('does not cover the music');
+test('no letter rests a complaint about traffic on a law', () => {
+  const citing = allNames.filter(name => CITATION.test(letterOf(name, TRAFFIC).text.closing));
+  // This one cites only the procedure for a complaint of delay.
+  expect(citing).toEqual(['PL//authority/formal']);
+});
+
+test.each([
+  ['GB/ENG/authority', ['traffic', 'traffic', 'other'], 'the road authority'],
+  ['GB/ENG/authority', ['traffic', null, null], 'the road authority'],
+  ['AU/SA/authority', ['music', 'voices', 'other'], 'writing to the police.'],
+  ['AU/ACT/authority', ['dog'], 'animal service'],
+  ['US/TX/municipal', ['dog'], 'animal service'],
+  ['US/CA/municipal', ['footsteps'], 'landlord or association'],
+  ['PL//landlord', ['construction'], 'municipal office'],
+])('%s gives way for %j and says where to turn', (name, noiseTypes, body) => {
+  const { all, legalBasis, advice } = letterOf(name, diaryOf(...noiseTypes));
+  expect(all + legalBasis.title).not.toMatch(CITATION);
+  expect(advice).toContain('general wording');
+  expect(advice).toContain(body);
+});
+
+test.each([
+  ['AU/SA/authority', ['music', 'other'], 'not meant for the music'],
+  ['US/TX/HOA', [null], 'not known whether this law covers it'],
+  ['AU/NSW/authority', ['dog'], 'the council and the police'],
+  ['AU/NSW/animals', ['dog', 'music'], 'Choose only the barking'],
+  ['DE//authority', ['construction'], 'Umweltamt'],
+  ['GB/ENG/authority', ['footsteps'], 'rarely count'],
+  ['GB/SCT/authority', ['dog'], 'Justice of the Peace'],
+])('%s keeps its law for %j, with a caution', (name, noiseTypes, caution) => {
+  const { all, advice } = letterOf(name, diaryOf(...noiseTypes));
+  expect(all).toMatch(CITATION);
+  expect(advice).toContain(caution);
 });
 
 test.each(['DC', 'VT'])('the night law of %s is not cited for noise at noon', region => {
   const noon = sessionAt('2027-01-06T12:00:00.000-05:00', 60_000);
   const evidence = evidenceOf([noon], [incidentIn(noon, 0, 9000)]);
-  const { text, legalBasis } = draftLetter(evidence, {
-    country: 'US',
-    region,
-    addressee: 'municipal',
-  });
-  expect(text.closing).not.toMatch(CITATION);
-  expect(legalBasis.caveat).toContain('only the night');
+  const { all, advice } = letterOf(`US/${region}/municipal`, evidence);
+  expect(all).not.toMatch(CITATION);
+  expect(advice).toContain('only the night');
 });
 
 test('daytime noise and excluded noise count together against a night law', () => {
   const evening = sessionAt('2027-01-06T20:00:00.000-05:00', 4 * HOUR_MS);
   const incidents = [
-    incidentIn(evening, 0, 9000),
+    incidentIn(evening, 0, 9000, { noiseType: 'music' }),
     incidentIn(evening, 2.5 * HOUR_MS, 9000, { noiseType: 'traffic' }),
-    incidentIn(evening, 3 * HOUR_MS, 9000),
+    incidentIn(evening, 3 * HOUR_MS, 9000, { noiseType: 'music' }),
   ];
-  const closingOf = chosen =>
-    draftLetter(evidenceOf([evening], chosen), {
-      country: 'US',
-      region: 'DC',
-      addressee: 'municipal',
-    }).text.closing;
-  expect(closingOf(incidents)).not.toMatch(CITATION);
-  expect(closingOf(incidents.slice(1))).toMatch(CITATION);
+  const textFor = chosen => letterOf('US/DC/municipal', evidenceOf([evening], chosen)).all;
+  expect(textFor(incidents)).not.toMatch(CITATION);
+  expect(textFor(incidents.slice(1))).toMatch(CITATION);
 });
 
-test('a landlord has 14 days to reply, or 10 in Quebec, and an authority no deadline', () => {
-  expect(draftOf('CA/ON/landlord').closing).toContain('by January 21, 2027');
-  expect(draftOf('CA/QC/landlord').closing).toContain('by January 17, 2027');
-  expect(draftOf('CA/QC/authority').closing).not.toContain('2027');
+test('cautions come in the letter’s language too, unless that is English', () => {
+  const diaries = [TRAFFIC, diaryOf('construction', 'traffic', 'dog', 'dog', 'dog', null)];
+  const cautions = namesIn('DE/', 'PL/', 'CA/QC').flatMap(name =>
+    diaries.flatMap(diary => letterOf(name, diary).cautions),
+  );
+  for (const { english, translated } of cautions) {
+    expect(translated).not.toMatch(BROKEN_TEXT);
+    expect(translated).not.toBe(english);
+  }
+  const inEnglish = letterOf('CA/QC/landlord/formal', BANGING, {
+    profile: { prefersEnglish: true },
+  });
+  expect(inEnglish.all).toMatch(/peaceable enjoyment.*article 1861.*within ten days/s);
+  expect(inEnglish.cautions.filter(({ translated }) => translated !== null)).toEqual([]);
 });

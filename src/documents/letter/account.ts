@@ -31,16 +31,13 @@ export const kindsHeardIn = ({ figures }: Diary, wording: Wording) =>
     wording,
   );
 
-/** "between 23:00 and 07:00". Empty when no noise fell in the quiet hours. */
+/** "between 23:00 and 07:00". Empty when the quiet hours vary, or no noise fell in them. */
 export function quietHoursOf({ figures, quietHours, madeAt }: Diary, { words, locale }: Wording) {
-  if (figures.quietCount === 0) {
-    return '';
-  }
   const hours = uniformHours(quietHours);
   const timeOf = (time: string) => locale.time(`${dayOf(madeAt)}T${time}:00.000+00:00`);
-  return hours && hours.start !== hours.end
+  return figures.quietCount > 0 && hours && hours.start !== hours.end
     ? fill(words.account.hours, { start: timeOf(hours.start), end: timeOf(hours.end) })
-    : words.account.listedHours;
+    : '';
 }
 
 /** For the friendly note: the longest noise of each of the latest nights. */
@@ -126,7 +123,8 @@ export function accountOf(diary: Diary, wording: Wording) {
   const kinds = kindsHeardIn(diary, wording);
   const sourceDescription = asSentence(inOneLine(profile.sourceDescription));
   const building = buildingWorkOf(diary, wording);
-  const quietHours = building?.givesHours ? '' : quietHoursOf(diary, wording);
+  const tellsOfHours = figures.quietCount > 0 && !building?.givesHours;
+  const quietHours = tellsOfHours ? quietHoursOf(diary, wording) || words.listedHours : '';
 
   return sentences([
     kinds && fill(words.kinds, { kinds }),

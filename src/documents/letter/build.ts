@@ -8,10 +8,10 @@ import { type Font, FONTS, mm } from '../paper/styles';
 import { linesOf, withPlainBreaks } from '../paper/text';
 import { inOneLine } from '../parties';
 import { buildingWorkOf } from './buildingWork';
-import { editionOf, isFriendlyNote } from './catalogue';
+import { editionOf, isFriendlyNote, placedAt } from './catalogue';
 import { letterNameOf } from './ladder';
 import { letterheadOf } from './letterhead';
-import { type FixedPart, pageOf, type PagePart } from './page';
+import { pageOf, type PagePart } from './page';
 import { type Wording, wordingOf } from './wording';
 
 interface Setting {
@@ -69,33 +69,36 @@ function blocksOf(part: PagePart, text: LetterText, setting: Setting, { width }:
   }
 }
 
-export function buildLetter(evidence: Evidence, choice: LetterChoice, typed: LetterText) {
-  const profile = { ...evidence.profile, country: choice.country, region: choice.region };
-  const wording = wordingOf(profile);
-  const sheet = sheetOf(wording.locale, MARGINS);
-  const text = tidied(typed, profile.fullName, wording);
+function layOut(evidence: Evidence, choice: LetterChoice, text: LetterText, sheet: Sheet) {
   const page = pageOf(evidence, choice);
   const bodyAt = page.findIndex(part => !('text' in part));
-  const head = page.slice(0, bodyAt).filter((part): part is FixedPart => 'text' in part);
-
-  // A letter is set closer only where that lets it be signed on its first page.
-  const settings = [USUAL, CLOSE].map(setting => [
-    ...letterheadOf(editionOf(profile).letterhead.layout, head, setting.font, sheet),
+  const head = page.slice(0, bodyAt).filter(part => 'text' in part);
+  const { layout } = editionOf(evidence.profile).letterhead;
+  const setIn = (setting: Setting) => [
+    ...letterheadOf(layout, head, setting.font, sheet),
     ...page.slice(bodyAt).flatMap(part => blocksOf(part, text, setting, sheet)),
-  ]);
+  ];
   const fitsOnePage = (blocks: Block[]) =>
     blocks.reduce((sum, block) => sum + blockHeight(block), 0) <= sheet.height;
-  const letter = settings.find(fitsOnePage) ?? settings[0];
 
+  // A letter is set closer only where that lets it be signed on its first page.
+  const usual = setIn(USUAL);
+  return [usual, setIn(CLOSE)].find(fitsOnePage) ?? usual;
+}
+
+export function buildLetter(gathered: Evidence, choice: LetterChoice, typed: LetterText) {
+  const evidence = placedAt(choice, gathered);
+  const wording = wordingOf(evidence.profile);
+  const sheet = sheetOf(wording.locale, MARGINS);
+  const letter = layOut(evidence, choice, tidied(typed, evidence.profile.fullName, wording), sheet);
   const date = wording.locale.date(evidence.madeAt);
-  const placed = { ...evidence, profile };
   return {
     fileName: fileNameOf(letterNameOf({ ...choice, region: null }), evidence.range, 'pdf'),
     job: isFriendlyNote(choice)
       ? printJobOf(sheet, date, [letter])
       : printJobOf(sheet, `${wording.words.name} · ${date}`, [
           letter,
-          enclosureOf(placed, sheet, buildingWorkOf(placed, wording)?.quoted),
+          enclosureOf(evidence, sheet, buildingWorkOf(evidence, wording)?.quoted),
         ]),
   };
 }

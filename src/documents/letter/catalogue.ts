@@ -1,4 +1,4 @@
-import type { Addressee, Country, LetterChoice, Place, Profile } from '../../types';
+import type { Addressee, Country, Evidence, LetterChoice, Place, Profile } from '../../types';
 import { conventionsOf } from '../language/conventions';
 import auRegions from '../templates/au-regions.json';
 import au from '../templates/au.json';
@@ -28,6 +28,12 @@ const QUEBEC_IN_FRENCH: Edition = { ...caFrench, regions: [] };
 
 export const editionOf = (resident: Place & Preference) =>
   conventionsOf(resident).language === 'fr' ? QUEBEC_IN_FRENCH : EDITIONS[resident.country];
+
+/** A letter follows the customs of the place that it is chosen for. */
+export const placedAt = ({ country, region }: Place, evidence: Evidence): Evidence => ({
+  ...evidence,
+  profile: { ...evidence.profile, country, region },
+});
 
 export const regionsOf = (country: Country) =>
   EDITIONS[country].regions.map(({ code, name }) => ({ code, name }));

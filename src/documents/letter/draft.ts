@@ -4,7 +4,7 @@ import type { Caution, Day, Evidence, LetterChoice, LetterText, Profile } from '
 import { fill, type Values } from '../language/fill';
 import { inOneLine, partyValuesOf } from '../parties';
 import { accountOf, examplesOf, kindsHeardIn, quietHoursOf } from './account';
-import { type FoundLetter, isFriendlyNote, lookUp } from './catalogue';
+import { type FoundLetter, isFriendlyNote, lookUp, placedAt } from './catalogue';
 import { earlierLettersOf, historyValuesOf } from './history';
 import { dateRangeOf, type Diary, disturbancesAfter, effectOf, impactOf } from './impact';
 import { legalBasisOf } from './legalBasis';
@@ -68,8 +68,8 @@ function gapsOf(lastLetterDay: Day | undefined, evidence: Evidence, wording: Wor
 }
 
 export function draftLetter(evidence: Evidence, choice: LetterChoice): LetterDraft {
-  const profile = { ...evidence.profile, country: choice.country, region: choice.region };
-  const diary = { ...evidence, profile, figures: figuresOf(evidence) };
+  const diary = { ...placedAt(choice, evidence), figures: figuresOf(evidence) };
+  const { profile } = diary;
   const found = lookUp(choice, profile);
   const { template, terms } = found;
   const wording = wordingOf(profile);
@@ -107,7 +107,7 @@ export function draftLetter(evidence: Evidence, choice: LetterChoice): LetterDra
       signOff: template.signOff,
       postscript: '',
     },
-    page: pageOf(evidence, choice),
+    page: pageOf(diary, choice),
     replyBy: isFriendlyNote(choice) ? null : replyBy,
     legalBasis: { title: basis.title },
     cautions,

@@ -53,7 +53,11 @@ function stepsText(events: CaseEvent[], evidence: Evidence, terms: Values, wordi
 
 /** The placeholders that tell of the case so far. Each is empty when there is nothing to tell. */
 export function historyValuesOf(evidence: Evidence, terms: Values, wording: Wording) {
-  const { history, recipient, madeAt } = evidence;
+  const { recipient, madeAt } = evidence;
+  // A neighbour does not learn from a letter who else the resident has complained to.
+  const history = evidence.history.filter(
+    ({ contact }) => recipient.role !== 'neighbour' || contact.role === 'neighbour',
+  );
   const { locale } = wording;
   const { history: words } = wording.words;
   const earlierSteps = stepsText(history, evidence, terms, wording);

@@ -53,8 +53,7 @@ function smallPrintOf({ incidents, sessions }: Evidence, { words, locale }: Word
 
 /** The letter's parts in the order in which they print, for the screen and for paper alike. */
 export function pageOf(evidence: Evidence, choice: LetterChoice): PagePart[] {
-  const { recipient, madeAt } = evidence;
-  const profile = { ...evidence.profile, country: choice.country, region: choice.region };
+  const { profile, recipient, madeAt } = evidence;
   const { edition, template } = lookUp(choice, profile);
   const { layout, dateline, subjectAfterSalutation } = edition.letterhead;
   const { order, onTheRight } = LAYOUTS[layout];
@@ -63,7 +62,11 @@ export function pageOf(evidence: Evidence, choice: LetterChoice): PagePart[] {
   const block = (lines: string[]) => limitLines(lines.join('\n'), MAX_ADDRESS_LINES, ', ');
   const head = {
     sender: block(envelopeOf(profile)),
-    dateline: fill(dateline, { town: inOneLine(profile.town), today: locale.date(madeAt) }),
+    dateline: fill(dateline, {
+      town: inOneLine(profile.town),
+      today: locale.date(madeAt),
+      reference: inOneLine(recipient.reference),
+    }),
     marking: template.marking ?? '',
     recipient: block([inOneLine(recipient.name), ...addressLinesOf(recipient.address)]),
   };
