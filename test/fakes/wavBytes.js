@@ -29,3 +29,30 @@ export function pcmIn(file) {
 }
 
 export const msIn = file => pcmIn(file).length / 32;
+
+const samplesOf = pcm => new Int16Array(Uint8Array.from(pcm).buffer);
+
+export const peakDbFSOf = pcm =>
+  20 *
+  Math.log10(
+    samplesOf(pcm).reduce((peak, x) => (x * x > peak * peak ? Math.abs(x) : peak), 0) / 32768,
+  );
+
+/** The one gain, in whole decibels, that turns `original` into `copy`. Null when there is none. */
+export function gainBetween(original, copy) {
+  const gainDb = Math.round(peakDbFSOf(copy) - peakDbFSOf(original));
+  const factor = 10 ** (gainDb / 20);
+  const copied = samplesOf(copy);
+  const isSame =
+    original.length === copy.length &&
+    samplesOf(original).every((x, index) => (x * factor - copied[index]) ** 2 <= 1);
+  return isSame ? gainDb : null;
+}
+
+/** The stored PCM of a whole session's file, between pairs of seconds. */
+export const storedPcm = (phone, { audioUri }, ...spans) =>
+  Buffer.concat(
+    spans.map(([from, to]) =>
+      pcmIn(phone.files.bytesOf(audioUri)).subarray(from * 32_000, to * 32_000),
+    ),
+  );

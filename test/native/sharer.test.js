@@ -23,6 +23,15 @@ test('a cancelled sheet is not a failure', async () => {
   });
 });
 
+test('several files go to one sheet', async () => {
+  await sharer.share(['exports/1/report.pdf', 'temporary/a.wav'], '*/*');
+  expect(Share.open).toHaveBeenLastCalledWith({
+    urls: ['file:///files/earwitness/exports/1/report.pdf', 'file:///cache/temporary/a.wav'],
+    type: '*/*',
+    failOnCancel: false,
+  });
+});
+
 test.each([
   [FOLDERS.exports, true],
   [FOLDERS.temporary, true],

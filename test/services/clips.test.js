@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createPhone, record } from '../fakes/phone';
-import { headerOf, msIn, pcmIn } from '../fakes/wavBytes';
+import { gainBetween, headerOf, msIn, pcmIn, peakDbFSOf, storedPcm } from '../fakes/wavBytes';
+import { incidentIn } from '../records';
 
 const digest = bytes => createHash('sha1').update(bytes).digest('hex');
 
@@ -96,6 +97,47 @@ describe('Keep only the clips', () => {
     expect(phone.files.paths()).toEqual([session.audioUri]);
   });
 
+  test('the old audio stays until the rows that replace it are safe from a power cut', async () => {
+    const { phone, app, session } = await recordNight();
+    const atCheckpoints = [];
+    const { execute } = phone.sql;
+    phone.sql.execute = (statement, params) => {
+      if (statement.includes('wal_checkpoint')) {
+        const [{ clipsOnly }] = execute('SELECT clipsOnly FROM sessions');
+        atCheckpoints.push({
+          clipsOnly,
+          hasOldAudio: phone.files.paths().includes(session.audioUri),
+        });
+      }
+      return execute(statement, params);
+    };
+    await app.sessionAudio.keepOnlyClips(session.id);
+    expect(atCheckpoints).toContainEqual({ clipsOnly: 1, hasOldAudio: true });
+    expect(phone.files.paths()).not.toContain(session.audioUri);
+  });
+
+  test('an incident that is set aside keeps its clip', async () => {
+    const { phone, app, session } = await recordNight();
+    const clips = clipsOf(phone, app);
+    const { id } = app.database.incidents.all({})[2];
+    app.database.incidents.update(id, { setAside: true, judgedBy: 'resident' });
+    await app.sessionAudio.keepOnlyClips(session.id);
+    app.database.incidents.update(id, { setAside: false });
+    expect(clipsOf(phone, app)).toEqual(clips);
+  });
+
+  test('an incident that is logged during the copy keeps the audio whole', async () => {
+    const { phone, app, session } = await recordNight();
+    const stop = app.stores.job.subscribe(({ progress }) => {
+      if (progress > 0) {
+        stop();
+        app.database.incidents.insert(incidentIn(session, 5000, 2000));
+      }
+    });
+    await expect(app.sessionAudio.keepOnlyClips(session.id)).rejects.toThrow(/Try again/);
+    expect(phone.files.paths()).toEqual([session.audioUri]);
+  });
+
   test('an 8-hour night with forty incidents falls from 922 MB to under 50, a block at a time', async () => {
     const phone = await createPhone({ writesAudio: false });
     const app = await phone.launch();
@@ -123,32 +165,72 @@ describe('Keep only the clips', () => {
 });
 
 describe('Share clip', () => {
-  test('shares a valid WAV of that clip alone, which goes at the next launch', async () => {
+  const sharedPcm = phone => pcmIn(phone.files.bytesOf(phone.sharer.share.mock.lastCall[0]));
+
+  test('shares that clip alone, louder by the gain in its name, until the next launch', async () => {
     const { phone, app, session } = await recordNight({ headerBytes: 4096 });
-    await app.sessionAudio.shareClip(app.database.incidents.all({})[1], session);
+    const stored = digest(phone.files.bytesOf(session.audioUri));
+    await app.sessionAudio.shareClip([app.database.incidents.all({})[1]]);
 
     const [[path, type]] = phone.sharer.share.mock.calls;
     expect([path.split('/').pop(), type]).toEqual([
-      'noise-clip-2027-01-07-23-30-28.wav',
+      'noise-clip-2027-01-07-23-30-28-gain-19dB.wav',
       'audio/wav',
     ]);
-    expect(digest(pcmIn(phone.files.bytesOf(path)))).toBe(clipsOf(phone, app)[1]);
+    expect(gainBetween(storedPcm(phone, session, [25, 71]), sharedPcm(phone))).toBe(19);
+    expect(peakDbFSOf(sharedPcm(phone))).toBeCloseTo(-3, 0);
+    expect(digest(phone.files.bytesOf(session.audioUri))).toBe(stored);
     expect(app.database.exports.newest(9)).toEqual([]);
     await phone.launch();
     expect(phone.files.paths()).toEqual([session.audioUri]);
   });
 
-  test.each([
-    [10, 0],
-    [200, 50],
-    [390, 101],
-  ])('a long clip that peaks at %d s shares five minutes from %d s', async (peakAt, from) => {
-    const phone = await createPhone();
-    const app = await phone.launch();
-    const session = await record(phone, app, [60, peakAt], [85, 1], [60, 400 - peakAt]);
-    await app.sessionAudio.shareClip(app.database.incidents.all({})[0], session);
+  test('several incidents are one file, without the pauses and with no moment twice', async () => {
+    const { phone, app, session } = await recordNight();
+    const clips = storedPcm(phone, session, [17, 71], [95, 101]);
+    await app.sessionAudio.keepOnlyClips(session.id);
+    await app.sessionAudio.shareClip(app.database.incidents.all({}));
+    expect(gainBetween(clips, sharedPcm(phone))).toBe(14);
+  });
 
-    const [whole, shared] = phone.files.paths().map(path => pcmIn(phone.files.bytesOf(path)));
-    expect(digest(shared)).toBe(digest(whole.subarray(from * 32_000, (from + 300) * 32_000)));
+  test.each([
+    [10, 47, false],
+    [200, 100, false],
+    [200, 100, true],
+    [390, 151, true],
+  ])(
+    'a long clip that peaks %d s in shares five minutes from %d s (clips only: %s)',
+    async (peakAt, from, clipsOnly) => {
+      const phone = await createPhone();
+      const app = await phone.launch();
+      const before = [
+        [35, 10],
+        [70, 3],
+        [35, 37],
+      ];
+      const session = await record(
+        phone,
+        app,
+        ...before,
+        [60, peakAt],
+        [85, 1],
+        [61, 400 - peakAt],
+      );
+      const wanted = storedPcm(phone, session, [from, from + 300]);
+      if (clipsOnly) {
+        await app.sessionAudio.keepOnlyClips(session.id);
+      }
+      await app.sessionAudio.shareClip([app.database.incidents.all({})[1]]);
+      expect(gainBetween(wanted, sharedPcm(phone))).toBe(9);
+    },
+  );
+
+  test('missing audio is said, and nothing is shared', async () => {
+    const { phone, app } = await recordNight();
+    await phone.files.remove('audio');
+    await expect(app.sessionAudio.shareClip(app.database.incidents.all({}))).rejects.toThrow(
+      /no longer on this phone/,
+    );
+    expect(phone.sharer.share).not.toHaveBeenCalled();
   });
 });

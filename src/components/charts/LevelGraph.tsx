@@ -1,168 +1,64 @@
-import { useId, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  G,
-  Line,
-  LinearGradient,
-  Path,
-  Rect,
-  Stop,
-  Text,
-} from 'react-native-svg';
-import { createPlot, type LevelScale, levelScaleOf } from '../../domain/charts/plot';
-import { NEAR_THRESHOLD_DB } from '../../domain/metering/level';
-import { FONTS, SPACE, TEXT_SIZES, usePalette } from '../../theme';
-import type { LevelSample, Span } from '../../types';
+import { useState } from 'react';
+import { type DimensionValue, View } from 'react-native';
+import { clamp } from '../../domain/metering/level';
+import { lengthOf } from '../../domain/time/spans';
+import { SPACE, themedStyles } from '../../theme';
+import type { Span } from '../../types';
 import { Caption, Row } from '../ui';
+import { type DrawnLevels, LevelDrawing, PLOT_MARGIN } from './LevelDrawing';
+import { Scrubber, type Scrubbing } from './Scrubber';
 
-const AXIS_WIDTH = 28;
-const TOP = 8;
-const QUIET_STRIP = 4;
-const ROUND_LEVELS = [10, 40, 70, 100];
-
-interface Props {
+interface Props extends DrawnLevels {
   label: string;
-  samples: LevelSample[];
-  time: Span;
   timeLabels: string[];
-  thresholdDb: number;
-  incidents: Span[];
-  quietHours?: Span[];
   playheadMs?: number;
+  /** A span that the resident is choosing. */
+  marked?: Span | null;
+  /** With this, the graph moves its playhead. */
+  scrubbing?: Scrubbing;
   height?: number;
 }
 
-/** The threshold, and the round levels whose labels keep clear of its own. */
-function rulesOf({ minDb, maxDb }: LevelScale, thresholdDb: number) {
-  const labelDb = (maxDb - minDb) / 7;
-  const fits = (db: number) =>
-    db >= minDb + labelDb / 2 && db <= maxDb && Math.abs(db - thresholdDb) >= labelDb;
-  return [thresholdDb, ...ROUND_LEVELS.filter(fits)];
-}
-
-function Drawing({
-  samples,
-  time,
-  thresholdDb,
-  incidents,
-  quietHours = [],
+export function LevelGraph({
+  label,
+  timeLabels,
   playheadMs,
-  width,
-  height,
-}: Props & { width: number; height: number }) {
-  const palette = usePalette();
-  const gradientId = `zones${useId().replace(/\W/g, '')}`;
-  const scale = useMemo(() => levelScaleOf(samples, [thresholdDb]), [samples, thresholdDb]);
-  const plot = useMemo(
-    () =>
-      createPlot(
-        { left: AXIS_WIDTH, top: TOP, width: width - AXIS_WIDTH - 4, height: height - TOP },
-        time,
-        scale,
-      ),
-    [width, height, time, scale],
-  );
-  const { line, area } = useMemo(() => plot.trace(samples), [plot, samples]);
-  const overEnds = plot.y(thresholdDb) / height;
-  const nearEnds = plot.y(thresholdDb - NEAR_THRESHOLD_DB) / height;
-
-  return (
-    <Svg width={width} height={height}>
-      <Defs>
-        <LinearGradient
-          id={gradientId}
-          gradientUnits="userSpaceOnUse"
-          x1={0}
-          y1={0}
-          x2={0}
-          y2={height}
-        >
-          <Stop offset={overEnds} stopColor={palette.over} />
-          <Stop offset={overEnds + 0.001} stopColor={palette.near} />
-          <Stop offset={nearEnds} stopColor={palette.near} />
-          <Stop offset={nearEnds + 0.001} stopColor={palette.accent} />
-        </LinearGradient>
-      </Defs>
-      {incidents.map(span => (
-        <Rect
-          key={span.startMs}
-          {...plot.band(span, 2)}
-          y={TOP}
-          height={height - TOP}
-          fill={palette.over}
-          opacity={0.14}
-        />
-      ))}
-      {quietHours.map(span => (
-        <Rect
-          key={span.startMs}
-          {...plot.band(span)}
-          y={0}
-          height={QUIET_STRIP}
-          rx={2}
-          fill={palette.quietHours}
-        />
-      ))}
-      <Path d={area} fill={`url(#${gradientId})`} opacity={0.18} />
-      {rulesOf(scale, thresholdDb).map(db => {
-        const isThreshold = db === thresholdDb;
-        const color = isThreshold ? palette.text : palette.muted;
-        return (
-          <G key={db}>
-            <Line
-              x1={AXIS_WIDTH}
-              x2={width - 4}
-              y1={plot.y(db)}
-              y2={plot.y(db)}
-              stroke={color}
-              strokeDasharray="4 3"
-              opacity={isThreshold ? 0.7 : 0.25}
-            />
-            <Text
-              x={0}
-              y={plot.y(db) + 4}
-              fill={color}
-              fontSize={TEXT_SIZES.caption.fontSize}
-              fontFamily={isThreshold ? FONTS.semibold : FONTS.regular}
-            >
-              {db}
-            </Text>
-          </G>
-        );
-      })}
-      <Path
-        d={line}
-        fill="none"
-        stroke={`url(#${gradientId})`}
-        strokeWidth={1.6}
-        strokeLinejoin="round"
-      />
-      {playheadMs !== undefined && (
-        <G fill={palette.text}>
-          <Rect x={plot.x(playheadMs) - 1} y={TOP} width={2} height={height - TOP} />
-          <Circle cx={plot.x(playheadMs)} cy={TOP} r={4} />
-        </G>
-      )}
-    </Svg>
-  );
-}
-
-export function LevelGraph({ height = 112, ...props }: Props) {
+  marked,
+  scrubbing,
+  height = 112,
+  ...levels
+}: Props) {
+  const styles = useStyles();
   const [width, setWidth] = useState(0);
+  const { time } = levels;
+  const percentAt = (ms: number) => 100 * clamp((ms - time.startMs) / lengthOf(time), 0, 1);
+  const leftAt = (ms: number): DimensionValue => `${percentAt(ms)}%`;
+
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={props.label}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-    >
-      <View style={{ height }}>
-        {width > 0 && <Drawing {...props} width={width} height={height} />}
+    <View>
+      <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        <View accessible role="img" aria-label={label} aria-hidden={!!scrubbing} style={{ height }}>
+          {width > 0 && <LevelDrawing {...levels} width={width} height={height} />}
+        </View>
+        <View style={styles.plot}>
+          {marked && marked.startMs < time.endMs && time.startMs < marked.endMs && (
+            <View
+              style={[
+                styles.marked,
+                { left: leftAt(marked.startMs), right: `${100 - percentAt(marked.endMs)}%` },
+              ]}
+            />
+          )}
+          {playheadMs !== undefined && (
+            <View style={[styles.playhead, { left: leftAt(playheadMs) }]}>
+              <View style={styles.knob} />
+            </View>
+          )}
+          {scrubbing && <Scrubber {...scrubbing} time={time} atMs={playheadMs ?? time.startMs} />}
+        </View>
       </View>
-      <Row spread style={styles.times}>
-        {props.timeLabels.map((text, index) => (
+      <Row spread aria-hidden style={styles.times}>
+        {timeLabels.map((text, index) => (
           <Caption key={index}>{text}</Caption>
         ))}
       </Row>
@@ -170,6 +66,24 @@ export function LevelGraph({ height = 112, ...props }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  times: { marginLeft: AXIS_WIDTH, marginTop: SPACE.xs },
-});
+const useStyles = themedStyles(palette => ({
+  plot: { position: 'absolute', bottom: 0, ...PLOT_MARGIN },
+  marked: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    backgroundColor: palette.accent,
+    opacity: 0.25,
+  },
+  playhead: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 2,
+    marginLeft: -1,
+    alignItems: 'center',
+    backgroundColor: palette.text,
+  },
+  knob: { width: 8, height: 8, marginTop: -4, borderRadius: 4, backgroundColor: palette.text },
+  times: { marginLeft: PLOT_MARGIN.left, marginTop: SPACE.xs },
+}));

@@ -12,9 +12,11 @@ interface Props {
   name?: string;
   /** Filled even at rest. In a list, only the one that plays is. */
   prominent?: boolean;
+  /** For a screen that starts the playing itself. */
+  onPlay?(): void;
 }
 
-export function PlayButton({ parts, name = '', prominent }: Props) {
+export function PlayButton({ parts, name = '', prominent, onPlay }: Props) {
   const styles = useStyles();
   const isMonitoring = useIsMonitoring();
   const { playing, failed, play, pause } = usePlayer(parts);
@@ -32,7 +34,7 @@ export function PlayButton({ parts, name = '', prominent }: Props) {
     } else if (playing) {
       pause();
     } else {
-      play();
+      (onPlay ?? play)();
     }
   }
 

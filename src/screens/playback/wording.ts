@@ -1,7 +1,7 @@
 import type { Loudness } from '../../domain/audio/gain';
 
 export const NOT_WHILE_MONITORING =
-  'Clips do not play while monitoring, because the microphone would log them.';
+  'Audio does not play while monitoring, because the microphone would log it.';
 
 export const describeGain = ({ gainDb }: Loudness) =>
   gainDb > 0 ? `made ${gainDb}\u00a0dB louder to be heard` : 'as loud as it was recorded';

@@ -1,17 +1,45 @@
-import { attempt, Caption, Card, Progress, showToast } from '../../components/ui';
+import { useEffect, useState } from 'react';
+import { Caption, Card, showToast } from '../../components/ui';
 import type { CountedSession } from '../../database/sessions';
+import { WAV_HEADER_BYTES } from '../../domain/audio/wav';
 import { countOf, formatBytes } from '../../domain/text/format';
-import { useJobProgress, useQuery, useRuntime } from '../../hooks';
+import { useJobProgress, useRuntime } from '../../hooks';
 import { useConfirm } from '../forms/useConfirm';
+import { JobProgress } from '../storage/JobProgress';
+import { useJobAttempt } from '../storage/useJobAttempt';
 
-export function AudioCard({ session }: { session: CountedSession }) {
-  const { id, audioBytes, incidentCount } = session;
-  const { sessionAudio } = useRuntime();
+interface Props {
+  session: CountedSession;
+  hasAudio: boolean;
+  waitsForReview: boolean;
+}
+
+function whatGoes({ incidentCount, setAsideCount }: CountedSession, waitsForReview: boolean) {
+  const clipCount = incidentCount + setAsideCount;
+  const unreviewed = waitsForReview
+    ? 'This session has not been reviewed. Its other sounds go too, and can then be neither heard nor logged. '
+    : '';
+  const setAside = setAsideCount > 0 ? `, ${setAsideCount} of them set aside` : '';
+  return clipCount > 0
+    ? `${unreviewed}The graph is kept, with the clips of ${countOf(clipCount, 'incident')}${setAside}. The rest of the audio is deleted for good.`
+    : `${unreviewed}It has no incidents, so all of its audio is deleted for good. The graph is kept.`;
+}
+
+export function AudioCard({ session, hasAudio, waitsForReview }: Props) {
+  const { id, audioBytes, clipsOnly } = session;
+  const { playback, sessionAudio } = useRuntime();
+  const attemptJob = useJobAttempt();
   const [ask, dialog] = useConfirm();
-  const progress = useJobProgress('keepClips');
-  const spareBytes = audioBytes - useQuery(() => sessionAudio.bytesOfClips(id), [sessionAudio, id]);
+  const progress = useJobProgress('keepClips', id);
+  const [spareBytes, setSpareBytes] = useState(0);
+
+  useEffect(
+    () => setSpareBytes(session.audioBytes - sessionAudio.bytesOfClips(session.id)),
+    [sessionAudio, session],
+  );
 
   async function keepOnlyClips() {
+    playback.pause();
     const result = await sessionAudio.keepOnlyClips(id);
     if (result) {
       showToast('done', `${formatBytes(result.freedBytes)} freed`);
@@ -19,30 +47,36 @@ export function AudioCard({ session }: { session: CountedSession }) {
   }
 
   const action = {
-    label: session.clipsOnly ? 'Free the rest' : 'Keep only the clips',
+    label: clipsOnly ? 'Free the rest' : 'Keep only the clips',
     disabled: progress !== null,
     onPress: () =>
       ask({
-        title: `Free ${formatBytes(spareBytes)}?`,
-        body:
-          incidentCount > 0
-            ? `The graph and the audio of ${countOf(incidentCount, 'incident')} are kept. The rest of this session’s audio is deleted for good.`
-            : 'This session has no incidents, so all of its audio is deleted for good. The graph is kept.',
+        title: `Free ${formatBytes(spareBytes)}${waitsForReview ? ' without a review' : ''}?`,
+        body: whatGoes(session, waitsForReview),
         confirmLabel: 'Free the space',
-        onConfirm: () => attempt('Could not free the space', keepOnlyClips),
+        onConfirm: () => attemptJob('Could not free the space', keepOnlyClips),
       }),
   };
 
+  function describe() {
+    if (!hasAudio) {
+      return 'The audio file is missing from this phone. The graph, times and levels are kept.';
+    }
+    if (audioBytes <= WAV_HEADER_BYTES) {
+      return 'No audio is kept.';
+    }
+    const kept = clipsOnly ? 'Only the clips are kept. They take' : 'All of it is kept, and takes';
+    const spare =
+      spareBytes > 0 ? ` You can free ${formatBytes(spareBytes)} that no incident uses.` : '';
+    return `${kept} ${formatBytes(audioBytes)}.${spare}`;
+  }
+
   return (
-    <Card title="Audio" action={spareBytes > 0 ? action : undefined}>
+    <Card title="Audio" action={hasAudio && spareBytes > 0 ? action : undefined}>
       {progress === null ? (
-        <Caption>
-          {session.clipsOnly ? 'Only the clips are kept. They take' : 'The whole recording takes'}{' '}
-          {formatBytes(audioBytes)}.
-          {spareBytes > 0 && ` You can free ${formatBytes(spareBytes)} that no incident uses.`}
-        </Caption>
+        <Caption>{describe()}</Caption>
       ) : (
-        <Progress label="Copying the clips" fraction={progress} />
+        <JobProgress label="Copying the clips" fraction={progress} />
       )}
       {dialog}
     </Card>

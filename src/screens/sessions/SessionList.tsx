@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/ui';
-import { usePagedQuery, useToday } from '../../hooks';
+import { usePagedQuery, useQuery, useToday } from '../../hooks';
 import { SPACE } from '../../theme';
 import { useAppNavigation } from '../routes';
 import { SessionRow } from './SessionRow';
@@ -13,6 +13,7 @@ export function SessionList({ header }: { header: ReactElement }) {
     (database, limit) => database.sessions.newest(limit),
     [],
   );
+  const waiting = useQuery(database => new Set(database.reviews.waiting()), []);
 
   return (
     <FlatList
@@ -21,6 +22,7 @@ export function SessionList({ header }: { header: ReactElement }) {
         <SessionRow
           session={item}
           today={today}
+          waitsForReview={waiting.has(item.id)}
           onPress={() => navigation.navigate('Session', { id: item.id })}
         />
       )}

@@ -1,5 +1,7 @@
-import { Caption, Fill, Icon, Row, Tag, Text, Tile } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Caption, Fill, Icon, Row, Tag, type TagProps, Text, Tile } from '../../components/ui';
 import type { CountedSession } from '../../database/sessions';
+import { WAV_HEADER_BYTES } from '../../domain/audio/wav';
 import { periodOf } from '../../domain/sessions/timeline';
 import {
   countOf,
@@ -10,32 +12,61 @@ import {
 } from '../../domain/text/format';
 import { shownEndOf } from '../../domain/time/periods';
 import { dayOf } from '../../domain/time/timestamps';
-import type { ColorRole } from '../../theme';
-import type { Day, SessionState } from '../../types';
+import type { Day, EndReason } from '../../types';
+import { useHasAudio } from './useHasAudio';
+import { wasBlocked } from './wording';
 
-const STRIPES: Record<SessionState, ColorRole> = {
-  recording: 'over',
-  interrupted: 'near',
-  saved: 'accent',
-};
+const STORAGE_REASONS: (EndReason | null)[] = [
+  'storageFull',
+  'audioWriteFailed',
+  'databaseWriteFailed',
+];
+
+const warning = (label: string, icon: TagProps['icon']): TagProps => ({
+  label,
+  icon,
+  color: 'nearText',
+});
+
+const warningsOf = (session: CountedSession) =>
+  [
+    session.state === 'interrupted' && warning('Interrupted', 'triangle-exclamation'),
+    STORAGE_REASONS.includes(session.endReason) && warning('Cut short', 'hard-drive'),
+    wasBlocked(session) && warning('Microphone blocked', 'microphone-slash'),
+  ].filter(tag => tag !== false);
+
+function describeAudio({ audioBytes, clipsOnly }: CountedSession, hasAudio: boolean) {
+  if (!hasAudio) {
+    return 'audio missing';
+  }
+  return audioBytes > WAV_HEADER_BYTES
+    ? `${formatBytes(audioBytes)} of ${clipsOnly ? 'clips' : 'audio'}`
+    : 'no audio';
+}
 
 interface Props {
   session: CountedSession;
   today: Day;
+  waitsForReview?: boolean;
   onPress(): void;
 }
 
-export function SessionRow({ session, today, onPress }: Props) {
+export function SessionRow({ session, today, waitsForReview, onPress }: Props) {
   const { startedAt, endedAt, state } = session;
+  const hasAudio = useHasAudio(session);
+  const warnings = warningsOf(session);
+  const stripe = warnings.length > 0 ? 'near' : 'accent';
+
   return (
-    <Tile stripe={STRIPES[state]} onPress={onPress}>
+    <Tile stripe={state === 'recording' ? 'over' : stripe} onPress={onPress}>
       <Fill>
-        <Row wrap>
+        <Row wrap style={styles.heading}>
           <Text weight="semibold">{formatDay(dayOf(startedAt), today)}</Text>
           {state === 'recording' && <Tag label="Recording" icon="circle" color="over" />}
-          {state === 'interrupted' && (
-            <Tag label="Interrupted" icon="triangle-exclamation" color="nearText" />
-          )}
+          {waitsForReview && <Tag label="To review" icon="ear-listen" color="accent" />}
+          {warnings.map(tag => (
+            <Tag key={tag.label} {...tag} />
+          ))}
         </Row>
         <Caption>
           {formatClock(startedAt)} – {endedAt ? formatClock(shownEndOf(periodOf(session))) : 'now'}{' '}
@@ -45,10 +76,12 @@ export function SessionRow({ session, today, onPress }: Props) {
           <Caption color="text" weight="medium">
             {countOf(session.incidentCount, 'incident')}
           </Caption>
-          {` · ${formatBytes(session.audioBytes)} of ${session.clipsOnly ? 'clips' : 'audio'}`}
+          {` · ${describeAudio(session, hasAudio)}`}
         </Caption>
       </Fill>
       <Icon name="chevron-right" size={12} color="muted" />
     </Tile>
   );
 }
+
+const styles = StyleSheet.create({ heading: { rowGap: 2 } });

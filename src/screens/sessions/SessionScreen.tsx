@@ -1,45 +1,36 @@
 import { useMemo } from 'react';
 import { attempt, Button, EmptyState, IconButton, showToast } from '../../components/ui';
-import { countOf, formatBytes, formatDayAndClock, formatThreshold } from '../../domain/text/format';
+import type { CountedSession } from '../../database/sessions';
+import { countOf, formatBytes, formatDayAndClock } from '../../domain/text/format';
 import { useIsMonitoring, useQuery, useRuntime } from '../../hooks';
-import type { Session } from '../../types';
 import { useConfirm } from '../forms/useConfirm';
 import { IncidentList } from '../incidents/IncidentList';
 import { DeletedPage } from '../pages/DeletedPage';
 import { StackPage } from '../pages/StackPage';
-import type { ScreenProps } from '../routes';
+import { type ScreenProps, useAppNavigation } from '../routes';
 import { AudioCard } from './AudioCard';
 import { SessionOverview } from './SessionOverview';
+import { useHasAudio } from './useHasAudio';
+import { whyNoIncidents } from './wording';
 
-function NoIncidents(session: Session) {
-  const { peakDb, thresholdDb, minDurationSec, repeatedBursts } = session;
-  const threshold = formatThreshold(session);
-  const forShortSounds = repeatedBursts
-    ? 'shorten the minimum duration in Settings'
-    : 'switch on “Also log barking, footsteps and banging” before you start';
-  const help =
-    (peakDb ?? 0) < thresholdDb
-      ? `Nothing reached ${threshold}. If noise did bother you, lower the threshold in Settings.`
-      : `Nothing stayed above ${threshold} for ${minDurationSec}\u00a0s without a break. To log short sounds, ${forShortSounds}.`;
-  return <EmptyState icon="moon" title="No incidents" help={help} />;
-}
-
-export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
-  const { id } = route.params;
+function SessionPage({ session }: { session: CountedSession }) {
+  const { id, incidentCount, setAsideCount } = session;
   const { deletion } = useRuntime();
+  const navigation = useAppNavigation();
   const [ask, dialog] = useConfirm();
-  const session = useQuery(database => database.sessions.find(id), [id]);
+  const hasAudio = useHasAudio(session);
+  const review = useQuery(database => database.reviews.stateOf(id), [id]);
+  const waitsForReview = hasAudio && review === 'waiting';
   const filter = useMemo(() => ({ sessionId: id }), [id]);
-  const isRecording = useIsMonitoring() && session?.state === 'recording';
-
-  if (!session) {
-    return <DeletedPage title="Session" />;
-  }
+  const isRecording = useIsMonitoring() && session.state === 'recording';
+  const audioAndGraph = hasAudio
+    ? `Its audio (${formatBytes(session.audioBytes)}), its graph`
+    : 'Its graph';
 
   const askToDelete = () =>
     ask({
       title: 'Delete this session?',
-      body: `Its audio (${formatBytes(session.audioBytes)}), its graph and ${countOf(session.incidentCount, 'incident')} are deleted for good.`,
+      body: `${audioAndGraph} and ${countOf(incidentCount + setAsideCount, 'incident')} are deleted for good.`,
       confirmLabel: 'Delete',
       async onConfirm() {
         navigation.goBack();
@@ -67,15 +58,22 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
     >
       <IncidentList
         filter={filter}
-        onPress={incidentId => navigation.navigate('Incident', { id: incidentId })}
-        empty={<NoIncidents {...session} />}
+        empty={
+          <EmptyState
+            icon="moon"
+            title="No incidents"
+            help={whyNoIncidents(session, waitsForReview)}
+          />
+        }
         header={
           <>
-            <SessionOverview session={session} />
-            {session.state !== 'recording' && <AudioCard session={session} />}
-            {session.incidentCount > 1 && (
+            <SessionOverview session={session} hasAudio={hasAudio} />
+            {session.state !== 'recording' && (
+              <AudioCard session={session} hasAudio={hasAudio} waitsForReview={waitsForReview} />
+            )}
+            {incidentCount > 1 && (
               <Button
-                label="Label or delete several"
+                label="Name or delete several"
                 icon="check-double"
                 kind="outlined"
                 onPress={selectSeveral}
@@ -87,4 +85,10 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>) {
       {dialog}
     </StackPage>
   );
+}
+
+export function SessionScreen({ route }: ScreenProps<'Session'>) {
+  const { id } = route.params;
+  const session = useQuery(database => database.sessions.find(id), [id]);
+  return session ? <SessionPage key={id} session={session} /> : <DeletedPage title="Session" />;
 }

@@ -18,6 +18,7 @@ import type { Core } from '../core';
 import type { EvidenceService } from '../paperwork/evidence';
 import type { Exporting } from '../paperwork/exporting';
 import { type Jobs, progressBetween } from '../storage/jobs';
+import { writeRecordings } from './recordings';
 
 /** Holds the latest pack alone. */
 const PACK_FOLDER = `${AUDIO_COPIES_FOLDER}/pack`;

@@ -1,0 +1,56 @@
+import { Caption, Fill, IconButton, Row, Text } from '../../components/ui';
+import { timeInSession } from '../../domain/sessions/timeline';
+import { formatClockSeconds } from '../../domain/text/format';
+import { useIsMonitoring } from '../../hooks';
+import type { Session } from '../../types';
+import { HeadphonesHint } from '../playback/HeadphonesHint';
+import { PlayButton } from '../playback/PlayButton';
+import { describeGain, NOT_WHILE_MONITORING } from '../playback/wording';
+import type { Listening } from './useListening';
+
+const SKIP_MS = 10_000;
+
+interface Props {
+  session: Session;
+  listening: Listening;
+}
+
+export function ListeningControls({ session, listening }: Props) {
+  const { parts, atMs, loudness, play, moveTo } = listening;
+  const isMonitoring = useIsMonitoring();
+
+  return (
+    <>
+      <Row>
+        <PlayButton parts={parts} prominent onPlay={play} />
+        {atMs === undefined ? (
+          <Fill>
+            <Text weight="medium">Listen anywhere</Text>
+            <Caption>Tap or drag on the graph, then log what you hear.</Caption>
+          </Fill>
+        ) : (
+          <>
+            <Fill>
+              <Text weight="medium">{formatClockSeconds(timeInSession(session, atMs))}</Text>
+              {loudness && <Caption>{describeGain(loudness)}</Caption>}
+            </Fill>
+            <IconButton
+              label="Back 10 seconds"
+              icon="backward"
+              repeats
+              onPress={() => moveTo(atMs - SKIP_MS)}
+            />
+            <IconButton
+              label="On 10 seconds"
+              icon="forward"
+              repeats
+              onPress={() => moveTo(atMs + SKIP_MS)}
+            />
+          </>
+        )}
+      </Row>
+      {isMonitoring && <Caption>{NOT_WHILE_MONITORING}</Caption>}
+      <HeadphonesHint loudness={loudness} />
+    </>
+  );
+}

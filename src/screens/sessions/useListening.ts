@@ -1,0 +1,44 @@
+import { useMemo, useState } from 'react';
+import { closeUpAround } from '../../domain/audio/listening';
+import { clamp } from '../../domain/metering/level';
+import { useRuntime } from '../../hooks';
+import type { Session, Span } from '../../types';
+import { usePlayer } from '../playback/usePlayer';
+
+/** With less than this left to hear, a move takes the close-up along. */
+const MIN_AHEAD_MS = 20_000;
+
+/** A playhead that can be put anywhere in a session. What plays is the close-up around it. */
+export function useListening({ id: sessionId, durationMs }: Session) {
+  const { playback } = useRuntime();
+  const [chosen, setChosen] = useState<Span | null>(null);
+  const [draggedMs, dragTo] = useState<number | null>(null);
+  const closeUp = useMemo(() => chosen ?? closeUpAround(0, durationMs), [chosen, durationMs]);
+  const parts = useMemo(() => [{ sessionId, ...closeUp }], [sessionId, closeUp]);
+  const { playing, positionMs, sessionMs, loudness } = usePlayer(parts);
+
+  function go(wantedMs: number, plays: boolean) {
+    const ms = clamp(wantedMs, 0, durationMs);
+    const stays = ms >= closeUp.startMs && ms <= closeUp.endMs - MIN_AHEAD_MS;
+    const span = stays ? closeUp : closeUpAround(ms, durationMs);
+    const start = plays && ms < durationMs ? playback.play : playback.cue;
+    setChosen(span);
+    start([{ sessionId, ...span }], ms - span.startMs);
+  }
+
+  return {
+    closeUp,
+    parts,
+    loudness,
+    /** Undefined until the resident has chosen a moment. */
+    atMs: draggedMs ?? (chosen || positionMs > 0 ? sessionMs : undefined),
+    hasBegun: chosen !== null,
+    dragTo,
+    listenAt: (ms: number) => go(ms, true),
+    moveTo: (ms: number) => go(ms, playing),
+    /** From the close-up's end, it goes on into the next minutes. */
+    play: () => go(sessionMs < durationMs ? sessionMs : closeUp.startMs, true),
+  };
+}
+
+export type Listening = ReturnType<typeof useListening>;
