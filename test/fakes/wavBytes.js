@@ -30,22 +30,27 @@ export function pcmIn(file) {
 
 export const msIn = file => pcmIn(file).length / 32;
 
-const samplesOf = pcm => new Int16Array(Uint8Array.from(pcm).buffer);
+const samplesOf = pcm => new Int16Array(new Uint8Array(pcm).buffer);
 
-export const peakDbFSOf = pcm =>
-  20 *
-  Math.log10(
-    samplesOf(pcm).reduce((peak, x) => (x * x > peak * peak ? Math.abs(x) : peak), 0) / 32768,
-  );
+export function peakDbFSOf(pcm) {
+  const samples = samplesOf(pcm);
+  let square = 0;
+  for (let at = 0; at < samples.length; at++) {
+    square = samples[at] * samples[at] > square ? samples[at] * samples[at] : square;
+  }
+  return 10 * Math.log10(square / 32768 ** 2);
+}
 
 /** The one gain, in whole decibels, that turns `original` into `copy`. Null when there is none. */
 export function gainBetween(original, copy) {
   const gainDb = Math.round(peakDbFSOf(copy) - peakDbFSOf(original));
   const factor = 10 ** (gainDb / 20);
-  const copied = samplesOf(copy);
-  const isSame =
-    original.length === copy.length &&
-    samplesOf(original).every((x, index) => (x * factor - copied[index]) ** 2 <= 1);
+  const [before, after] = [original, copy].map(samplesOf);
+  let isSame = before.length === after.length;
+  for (let at = 0; isSame && at < before.length; at++) {
+    const error = before[at] * factor - after[at];
+    isSame = error * error <= 1;
+  }
   return isSame ? gainDb : null;
 }
 

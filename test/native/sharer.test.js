@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import Share from 'react-native-share';
-import { FOLDERS } from '../../src/domain/storage/folders';
+import { DATABASE_FILE, FOLDERS } from '../../src/domain/storage/folders';
 import { sharer } from '../../src/native/sharer';
 
 jest.mock('react-native-fs', () => ({
@@ -35,7 +35,10 @@ test('several files go to one sheet', async () => {
 test.each([
   [FOLDERS.exports, true],
   [FOLDERS.temporary, true],
-  [FOLDERS.audio, false],
+  // The damaged-database screen shares sessions' own files.
+  [FOLDERS.audio, true],
+  [FOLDERS.staging, false],
+  [DATABASE_FILE, false],
 ])("Android's file provider reaches %s: %s", async (folder, isReachable) => {
   await sharer.share(`${folder}/1/file`, 'audio/wav');
   const [{ url }] = Share.open.mock.lastCall;

@@ -11,19 +11,24 @@ import {
 import { countOf, formatBytes } from '../../domain/text/format';
 import { useJobProgress, useRuntime } from '../../hooks';
 import { SPACE } from '../../theme';
+import { useSentQuestion } from '../case/useSentQuestion';
 import { JobProgress } from '../storage/JobProgress';
 import { useJobAttempt } from '../storage/useJobAttempt';
 
 export function SendFooter({ contents, choice }: { contents: PackContents; choice: PackChoice }) {
   const { playback, sending } = useRuntime();
   const attemptJob = useJobAttempt();
+  const [askWhetherSent, sentSheet] = useSentQuestion();
   const progress = useJobProgress('sendEvidence');
   const { fileCount, bytes } = useMemo(() => sizeOfPack(contents, choice), [contents, choice]);
   const isForEmail = choice.kind === 'email';
 
   async function send() {
     playback.pause();
-    await sending.send(contents, choice);
+    const wasShared = await sending.send(contents, choice);
+    if (wasShared && contents.letter && choice.documents.includes('letter')) {
+      askWhetherSent(contents.letter.id);
+    }
   }
 
   function whyDisabled() {
@@ -56,6 +61,7 @@ export function SendFooter({ contents, choice }: { contents: PackContents; choic
         whyDisabled={whyDisabled()}
         onPress={() => attemptJob('Could not send the evidence', send)}
       />
+      {sentSheet}
     </Footer>
   );
 }
