@@ -1,5 +1,4 @@
-import { spreadsheetStyleOf } from '../../documents';
-import { fileNameOf as documentNameOf } from '../../documents/fileName';
+import { documentNameOf, spreadsheetStyleOf } from '../../documents';
 import { candidatesOf } from '../../domain/sending/candidates';
 import {
   EMAIL_BYTES,
