@@ -10,12 +10,8 @@ import { IncidentList } from './IncidentList';
 import { SelectionBar } from './SelectionBar';
 import type { ListView } from './useListView';
 
-function Filters({ filters, filter, session, tickedIds, setTickedIds, filterBy }: ListView) {
+function Filters({ filters, session, setAsideCount, tickedIds, setTickedIds, filterBy }: ListView) {
   const { dates, unnamed, setAside } = filters;
-  const setAsideCount = useQuery(
-    database => database.incidents.count({ ...filter, setAside: 'only' }),
-    [filter],
-  );
 
   return (
     <>
@@ -37,7 +33,7 @@ function Filters({ filters, filter, session, tickedIds, setTickedIds, filterBy }
             onPress={() => filterBy({ unnamed: false })}
           />
         )}
-        {(setAside || setAsideCount > 0) && (
+        {setAsideCount > 0 && (
           <Chip
             role="checkbox"
             label={`${formatCount(setAsideCount)} set aside`}
@@ -50,7 +46,7 @@ function Filters({ filters, filter, session, tickedIds, setTickedIds, filterBy }
       {typeof dates === 'object' && (
         <RangeFields range={dates} onChange={next => filterBy({ dates: next })} />
       )}
-      {setAside && setAsideCount > 0 && (
+      {setAside && (
         <Caption>These stay out of your documents. Open or select any to bring it back.</Caption>
       )}
     </>
@@ -59,10 +55,6 @@ function Filters({ filters, filter, session, tickedIds, setTickedIds, filterBy }
 
 function NoMatch({ filters, filterBy }: ListView) {
   const action = { label: 'Clear filters', onPress: () => filterBy(null) };
-  if (filters.setAside) {
-    const help = 'What you set aside is kept here, out of your documents.';
-    return <EmptyState icon="box-archive" title="Nothing is set aside" {...{ help, action }} />;
-  }
   if (filters.unnamed) {
     const help = 'Every incident of these dates has a noise type.';
     return <EmptyState icon="check" title="All are named" {...{ help, action }} />;

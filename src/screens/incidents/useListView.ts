@@ -44,21 +44,23 @@ export function useListView(opening: ListOpening | undefined) {
     database => (filters.sessionId ? database.sessions.find(filters.sessionId) : undefined),
     [filters.sessionId],
   );
-  const [sessionId, setAside] = [session?.id, !!filters.setAside];
-  const filter = useMemo(
-    (): IncidentFilter => ({
-      range: rangeOf(dates, today),
-      sessionId,
-      noiseType: unnamed ? null : undefined,
-      setAside: setAside ? 'only' : undefined,
-    }),
-    [dates, today, sessionId, unnamed, setAside],
+  const sessionId = session?.id;
+  const kept = useMemo(
+    () => ({ range: rangeOf(dates, today), sessionId, noiseType: unnamed ? null : undefined }),
+    [dates, today, sessionId, unnamed],
   );
+  const aside = useMemo((): IncidentFilter => ({ ...kept, setAside: 'only' }), [kept]);
+  const setAsideCount = useQuery(database => database.incidents.count(aside), [aside]);
+  if (filters.setAside && setAsideCount === 0) {
+    setFilters({ ...filters, setAside: false });
+  }
+  const filter: IncidentFilter = filters.setAside ? aside : kept;
 
   return {
     filters,
     filter,
     session,
+    setAsideCount,
     /** Null while not selecting. Whatever hides or deletes a row also takes it out of these. */
     tickedIds: useQuery(
       database => wantedIds && database.incidents.ids({ ...filter, pickedIds: wantedIds }),
