@@ -4,7 +4,7 @@ import { countOf, formatCount, formatDb, formatPeak } from '../../domain/text/fo
 import type { Disturbance, MeasuredIncident } from '../../types';
 import { Caption, Fill, Icon, Row, Tag, Text, Tick, Tile } from '../ui';
 import { describeAccount } from './accountWording';
-import { describeDisturbance, describeTimes, ORIGINS } from './wording';
+import { describeBursts, describeDisturbance, describeTimes, ORIGINS } from './wording';
 
 interface Props {
   /** A whole disturbance, or one of a single incident. */
@@ -14,15 +14,6 @@ interface Props {
   onPress(row: Disturbance): void;
 }
 
-const Peak = ({ peakDb, weighting, clipped }: MeasuredIncident) => (
-  <View style={styles.peak}>
-    {clipped && <Caption>at least</Caption>}
-    <Text size="lead" weight="semibold">
-      {formatDb(peakDb)} <Caption>{UNITS[weighting]}</Caption>
-    </Text>
-  </View>
-);
-
 export function DiaryRow({ row, tickedCount, onPress }: Props) {
   const { incidents, loudest, inQuietHours } = row;
   const isFolded = incidents.length > 1;
@@ -31,6 +22,7 @@ export function DiaryRow({ row, tickedCount, onPress }: Props) {
   const isLocated = incidents.some(({ lat }) => lat !== null);
   const counted = countOf(incidents.length, 'incident');
   const details = [
+    !isFolded && describeBursts(incidents[0]),
     isFolded ? counted : ORIGINS[incidents[0].origin],
     checked === 'mixed' && `${formatCount(tickedCount!)} ticked`,
     ...describeAccount(incidents),
@@ -62,18 +54,21 @@ export function DiaryRow({ row, tickedCount, onPress }: Props) {
           </Text>
           {inQuietHours && <Tag label="Quiet hours" icon="moon" color="quietHours" />}
         </Row>
-        <Row>
-          <Caption color="text">{description}</Caption>
-          {isLocated && <Icon name="location-dot" size={11} color="muted" />}
-          {incidents.some(({ note }) => note) && (
-            <Icon name="note-sticky" size={11} color="muted" />
-          )}
-        </Row>
+        <Caption color="text">{description}</Caption>
         {details.length > 0 && <Caption numberOfLines={2}>{details.join(' · ')}</Caption>}
       </Fill>
-      {loudest ? <Peak {...loudest} /> : <Icon name="pen" color="muted" />}
+      <View style={styles.end}>
+{loudest?.clipped && <Caption>at least</Caption>}
+{loudest ? (<Text size="lead" weight="semibold">
+      {formatDb(loudest.peakDb)} <Caption>{UNITS[loudest.weighting]}</Caption>
+    </Text>) : <Icon name="pen" color="muted" />}
+{loudest && (<Row>
+{incidents.some(({ note }) => note) && <Icon name="note-sticky" size={11} color="muted" />}
+{isLocated && <Icon name="location-dot" size={11} color="muted" />}
+</Row>)}
+</View>
     </Tile>
   );
 }
 
-const styles = StyleSheet.create({ peak: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ end: { alignItems: 'flex-end' } });

@@ -54,9 +54,8 @@ export function describeDisturbance(disturbance: Disturbance) {
     case 'written':
       return `${type} for about ${describeLength(ms)}`;
     case 'continuous':
-      return `${type} · ${unbroken(formatDuration(ms))}`;
     case 'bursts':
-      return `${type}, ${countOf(pattern.bursts, 'burst')} in ${unbroken(formatDuration(ms))}`;
+      return `${type} · ${unbroken(formatDuration(ms))}`;
     case 'times':
       return `${type}, ${countOf(pattern.times, 'time')} in ${describeLength(pattern.minutes * MINUTE_MS)}`;
     case 'onAndOff':
