@@ -42,11 +42,3 @@ export function fitText(typed: string, previous: string, maxLength: number) {
   }
   return { text: [...now, ...tail].join(''), wasCut: true };
 }
-
-/** Reads `62.5`, `62,5`, ` 62,5 dB(A) ` and full-width digits alike. NaN for anything else. */
-export function parseLevel(typed: string) {
-  const digits = /^(\d+(?:[.,]\d*)?)\s*(?:dB\s*(?:A|\(A\))?)?$/i.exec(
-    typed.normalize('NFKC').trim(),
-  );
-  return digits ? Number(digits[1].replace(',', '.')) : NaN;
-}

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { EFFECTS, ROOMS } from '../../components/incidents';
 import { Chip, Field, Row } from '../../components/ui';
 import { roomChoice } from '../../domain/diary/account';
@@ -8,12 +7,30 @@ import type { Account, Effect, Room } from '../../types';
 import type { AccountProps } from './accountProps';
 import { WitnessFields } from './WitnessFields';
 
+/** Offers the last room and witness, where none has been given. */
+function AsLastTime({ holders, onChange }: AccountProps) {
+  const last = useQuery(database => database.incidents.lastAccount(), []);
+  const room = (holders.every(holder => !holder.room) && last.room) || undefined;
+  const witness = (holders.every(holder => !holder.witness) && last.witness) || undefined;
+  const offer = [room && ROOMS[room], witness].filter(Boolean).join(', ');
+
+  return (
+    offer !== '' && (
+      <Row>
+        <Chip
+          dashed
+          icon="clock-rotate-left"
+          label={`As last time: ${offer}`}
+          onPress={() => onChange(idsOf(holders), { room, witness })}
+        />
+      </Row>
+    )
+  );
+}
+
 /** The effect, room and witness of some noise. A dashed chip was said of only a part of it. */
 export function AccountFields({ holders, onChange }: AccountProps) {
   const ids = idsOf(holders);
-  const isUnplaced = holders.every(({ room, witness }) => !room && !witness);
-  const last = useQuery(database => isUnplaced && database.incidents.lastAccount(), [isUnplaced]);
-  const offer = last && [last.room && ROOMS[last.room], last.witness].filter(Boolean).join(', ');
 
   function lookOf(label: string, isSaid: (account: Account) => boolean) {
     const chosen = holders.every(isSaid);
@@ -38,30 +55,19 @@ export function AccountFields({ holders, onChange }: AccountProps) {
         })}
       </Row>
       <Field label="Where did you hear it?">
-        <View>
-          <Row wrap role="radiogroup" aria-label="Room">
-            {(Object.keys(ROOMS) as Room[]).map(room => (
-              <Chip
-                key={room}
-                role="radio"
-                {...lookOf(ROOMS[room], account => account.room === room)}
-                onPress={() => chooseRoom(room)}
-              />
-            ))}
-          </Row>
-          {!!offer && (
-            <Row>
-              <Chip
-                dashed
-                icon="clock-rotate-left"
-                label={`As last time: ${offer}`}
-                onPress={() => onChange(ids, last)}
-              />
-            </Row>
-          )}
-        </View>
+        <Row wrap role="radiogroup" aria-label="Room">
+          {(Object.keys(ROOMS) as Room[]).map(room => (
+            <Chip
+              key={room}
+              role="radio"
+              {...lookOf(ROOMS[room], account => account.room === room)}
+              onPress={() => chooseRoom(room)}
+            />
+          ))}
+        </Row>
       </Field>
       <WitnessFields holders={holders} onChange={onChange} />
+      <AsLastTime holders={holders} onChange={onChange} />
     </>
   );
 }

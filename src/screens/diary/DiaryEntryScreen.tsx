@@ -78,16 +78,13 @@ export function DiaryEntryScreen({ route, navigation }: ScreenProps<'DiaryEntry'
     showToast('done', message);
   }
 
-  const save = handleSubmit(
-    entry =>
-      attempt('Could not save the entry', () => {
-        if (isDirty && !isFinished.current) {
-          incidents.saveEntry(entry, id);
-        }
-        finish(id ? 'Entry saved' : 'Added to your diary');
-      }),
-    // The field at fault may have scrolled out of sight.
-    faults => showToast('failed', 'Not saved yet', (faults.noiseType ?? faults.period)?.message),
+  const save = handleSubmit(entry =>
+    attempt('Could not save the entry', () => {
+      if (isDirty && !isFinished.current) {
+        incidents.saveEntry(entry, id);
+      }
+      finish(id ? 'Entry saved' : 'Added to your diary');
+    }),
   );
 
   const askToDelete = (entryId: string) =>
@@ -151,6 +148,12 @@ export function DiaryEntryScreen({ route, navigation }: ScreenProps<'DiaryEntry'
         </Card>
       </Content>
       <Footer>
+        {/* The field at fault may have scrolled out of sight. */}
+        {(errors.noiseType ?? errors.period) && (
+          <Caption centered color="over">
+            Not saved yet. Check {errors.noiseType ? 'what' : 'when'} it was.
+          </Caption>
+        )}
         <Button label="Save" icon="check" onPress={save} />
       </Footer>
       {dialog}

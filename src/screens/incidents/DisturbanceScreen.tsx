@@ -96,8 +96,8 @@ export function DisturbanceScreen({ route, navigation }: ScreenProps<'Disturbanc
             <SetAsideNotice incidents={incidents} />
             <DisturbanceFigures disturbance={disturbance} loudest={disturbance.loudest} />
             <ClipsCard incidents={incidents} />
-            <AnnotationCard incidents={incidents} />
             <AccountCard incidents={incidents} />
+            <AnnotationCard incidents={incidents} />
             <SetAsideButton incidents={incidents} />
             <CardBand title={countOf(incidents.length, 'incident')} />
           </View>
