@@ -122,8 +122,9 @@ test('the list loads whole days, a page at a time', async () => {
     { sessions },
   );
   expect(screen.getAllByText('60 incidents')).toHaveLength(2);
-  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
-  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(3);
+  const list = () => screen.UNSAFE_getAllByType(FlatList)[0];
+  fireEvent(list(), 'endReached');
+  expect(list().props.data).toHaveLength(3);
 });
 
 test('a ticked row that midnight filters out is not deleted', async () => {

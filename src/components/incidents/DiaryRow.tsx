@@ -58,15 +58,23 @@ export function DiaryRow({ row, tickedCount, onPress }: Props) {
         {details.length > 0 && <Caption numberOfLines={2}>{details.join(' · ')}</Caption>}
       </Fill>
       <View style={styles.end}>
-{loudest?.clipped && <Caption>at least</Caption>}
-{loudest ? (<Text size="lead" weight="semibold">
-      {formatDb(loudest.peakDb)} <Caption>{UNITS[loudest.weighting]}</Caption>
-    </Text>) : <Icon name="pen" color="muted" />}
-{loudest && (<Row>
-{incidents.some(({ note }) => note) && <Icon name="note-sticky" size={11} color="muted" />}
-{isLocated && <Icon name="location-dot" size={11} color="muted" />}
-</Row>)}
-</View>
+        {loudest?.clipped && <Caption>at least</Caption>}
+        {loudest ? (
+          <Text size="lead" weight="semibold">
+            {formatDb(loudest.peakDb)} <Caption>{UNITS[loudest.weighting]}</Caption>
+          </Text>
+        ) : (
+          <Icon name="pen" color="muted" />
+        )}
+        {loudest && (
+          <Row>
+            {incidents.some(({ note }) => note) && (
+              <Icon name="note-sticky" size={11} color="muted" />
+            )}
+            {isLocated && <Icon name="location-dot" size={11} color="muted" />}
+          </Row>
+        )}
+      </View>
     </Tile>
   );
 }

@@ -19,7 +19,7 @@ import { SPACE } from '../../theme';
 import type { ExportKind } from '../../types';
 import { useConfirm } from '../forms/useConfirm';
 
-const NAMES: Record<ExportKind, string> = {
+export const EXPORT_NAMES: Record<ExportKind, string> = {
   pdfReport: 'PDF report',
   letter: 'Letter',
   csv: 'CSV file',
@@ -28,7 +28,7 @@ const NAMES: Record<ExportKind, string> = {
 function ExportRow({ record }: { record: ListedExport }) {
   const { exporting } = useRuntime();
   const [ask, dialog] = useConfirm();
-  const name = NAMES[record.kind];
+  const name = EXPORT_NAMES[record.kind];
   const range = formatRange({ from: record.rangeFrom, to: record.rangeTo });
 
   const askToDelete = () =>

@@ -5,6 +5,7 @@ import type { Selection } from '../../types';
 import { useOpenLetter } from '../letter/useOpenLetter';
 import { useAppNavigation } from '../routes';
 import { ExportCsvButton } from './ExportCsvButton';
+import { EXPORT_NAMES } from './ExportList';
 import { LooseEnd } from './LooseEnd';
 import { useMakeAndShare } from './useMakeAndShare';
 
@@ -44,8 +45,18 @@ export function MakeCard({ selection, isEmpty }: { selection: Selection; isEmpty
           }
         />
       </ButtonRow>
+      <Button
+        label="Send evidence"
+        icon="paper-plane"
+        kind="outlined"
+        disabled={disabled}
+        onPress={() => navigation.navigate('SendEvidence', { selection })}
+      />
       {job.kind ? (
-        <Progress label="Making the file" fraction={job.progress} />
+        <Progress
+          label={job.kind in EXPORT_NAMES ? 'Making the file' : 'Waiting for other work to finish'}
+          fraction={job.progress}
+        />
       ) : (
         <Caption>
           {isEmpty
