@@ -72,6 +72,8 @@ export interface Disturbance extends Required<Period> {
   incidents: Incident[];
   /** Null for a written entry. */
   loudest: MeasuredIncident | null;
+  /** One of its incidents overloaded the microphone, so the true peak is at least the loudest's. */
+  clipped: boolean;
   /** One of its incidents, at least, began in quiet hours. */
   inQuietHours: boolean;
   /** These three hold what was said of any part of it. `claimsOf` tells of which. */

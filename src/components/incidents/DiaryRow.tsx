@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { UNITS } from '../../domain/metering/level';
 import { countOf, formatCount, formatDb, formatPeak } from '../../domain/text/format';
-import type { Disturbance, MeasuredIncident } from '../../types';
+import type { Disturbance } from '../../types';
 import { Caption, Fill, Icon, Row, Tag, Text, Tick, Tile } from '../ui';
 import { describeAccount } from './accountWording';
 import { describeBursts, describeDisturbance, describeTimes, ORIGINS } from './wording';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function DiaryRow({ row, tickedCount, onPress }: Props) {
-  const { incidents, loudest, inQuietHours } = row;
+  const { incidents, loudest, clipped, inQuietHours } = row;
   const isFolded = incidents.length > 1;
   const isSelecting = tickedCount !== undefined;
   const checked = !!tickedCount && (tickedCount === incidents.length || 'mixed');
@@ -31,7 +31,7 @@ export function DiaryRow({ row, tickedCount, onPress }: Props) {
   const [times, description] = [describeTimes(row), describeDisturbance(row)];
   const spoken = [
     `${kind} at ${times}`,
-    loudest && `peak ${formatPeak(loudest.peakDb, loudest.weighting, loudest.clipped)}`,
+    loudest && `peak ${formatPeak(loudest.peakDb, loudest.weighting, clipped)}`,
     description,
     inQuietHours && 'in quiet hours',
     ...details,
@@ -58,7 +58,7 @@ export function DiaryRow({ row, tickedCount, onPress }: Props) {
         {details.length > 0 && <Caption numberOfLines={2}>{details.join(' · ')}</Caption>}
       </Fill>
       <View style={styles.end}>
-        {loudest?.clipped && <Caption>at least</Caption>}
+        {clipped && <Caption>at least</Caption>}
         {loudest ? (
           <Text size="lead" weight="semibold">
             {formatDb(loudest.peakDb)} <Caption>{UNITS[loudest.weighting]}</Caption>

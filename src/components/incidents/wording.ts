@@ -1,7 +1,7 @@
 import { burstsOf } from '../../domain/diary/incidents';
 import { patternOf } from '../../domain/diary/pattern';
 import { countOf, formatClock, formatDuration, formatMinutes } from '../../domain/text/format';
-import { durationOf, shownEndOf } from '../../domain/time/periods';
+import { durationOf } from '../../domain/time/periods';
 import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { Disturbance, Incident, NoiseType, Period } from '../../types';
 import type { IconName, Option } from '../ui';
@@ -39,7 +39,7 @@ export const describeType = (noiseType: NoiseType | null) =>
 export const describeTimes = (period: Period) =>
   durationOf(period) < MINUTE_MS
     ? formatClock(period.startedAt)
-    : `${formatClock(period.startedAt)} – ${formatClock(shownEndOf(period))}`;
+    : `${formatClock(period.startedAt)} – ${formatClock(period.endedAt)}`;
 
 /** Whole minutes, rounded down, or the seconds of what lasted less than one. */
 export const describeLength = (ms: number) =>

@@ -37,6 +37,7 @@ function disturbanceOf(run: Run): Disturbance {
     noiseType,
     incidents,
     loudest: loudestOf(incidents),
+    clipped: incidents.some(incident => incident.clipped),
     inQuietHours: incidents.some(incident => incident.inQuietHours),
     effects: distinct(incidents.flatMap(({ effects }) => effects)),
     rooms: distinct(incidents.flatMap(({ room }) => room ?? [])),

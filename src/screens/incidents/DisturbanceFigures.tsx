@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function DisturbanceFigures({ disturbance, loudest }: Props) {
-  const { sessionId, peakDb, weighting, clipped } = loudest;
+  const { sessionId, peakDb, weighting } = loudest;
   const quietHours = useStore('settings', settings => settings.quietHours);
   const session = useQuery(database => database.sessions.find(sessionId), [sessionId]);
   const { backgroundDb, totalMs, quietMs } = figuresOf({
@@ -33,7 +33,7 @@ export function DisturbanceFigures({ disturbance, loudest }: Props) {
     <>
       <Figures
         figures={[
-          { label: 'Loudest', value: formatPeak(peakDb, weighting, clipped) },
+          { label: 'Loudest', value: formatPeak(peakDb, weighting, disturbance.clipped) },
           backgroundDb === null
             ? { label: 'First to last', value: describeLength(totalMs).replace(/\s/g, ' ') }
             : { label: 'Over the room', value: `+${Math.floor(peakDb - backgroundDb)} dB` },

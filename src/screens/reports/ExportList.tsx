@@ -17,6 +17,7 @@ import { countOf, formatDayAndClock, formatRange } from '../../domain/text/forma
 import { usePagedQuery, useRuntime } from '../../hooks';
 import { SPACE } from '../../theme';
 import type { ExportKind } from '../../types';
+import { useSentQuestion } from '../case/useSentQuestion';
 import { useConfirm } from '../forms/useConfirm';
 
 export const EXPORT_NAMES: Record<ExportKind, string> = {
@@ -28,8 +29,15 @@ export const EXPORT_NAMES: Record<ExportKind, string> = {
 function ExportRow({ record }: { record: ListedExport }) {
   const { exporting } = useRuntime();
   const [ask, dialog] = useConfirm();
+  const [askIfSent, sentSheet] = useSentQuestion();
   const name = EXPORT_NAMES[record.kind];
   const range = formatRange({ from: record.rangeFrom, to: record.rangeTo });
+
+  const share = () =>
+    attempt('Could not share the file', async () => {
+      await exporting.share(record);
+      askIfSent(record.id);
+    });
 
   const askToDelete = () =>
     ask({
@@ -50,15 +58,11 @@ function ExportRow({ record }: { record: ListedExport }) {
         <Caption>Made {formatDayAndClock(record.createdAt)}</Caption>
       </Fill>
       <Row style={styles.buttons}>
-        <IconButton
-          label={`Share ${name}`}
-          icon="share-nodes"
-          color="accent"
-          onPress={() => attempt('Could not share the file', () => exporting.share(record))}
-        />
+        <IconButton label={`Share ${name}`} icon="share-nodes" color="accent" onPress={share} />
         <IconButton label={`Delete ${name}`} icon="trash-can" color="over" onPress={askToDelete} />
       </Row>
       {dialog}
+      {sentSheet}
     </Tile>
   );
 }

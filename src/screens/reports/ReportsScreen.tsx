@@ -1,14 +1,15 @@
-import { Card, type Option, Segmented } from '../../components/ui';
-import { type RangeChoice, RECENT_DAYS } from '../../domain/time/ranges';
+import { Card, Chip, type Option, Row, Segmented } from '../../components/ui';
+import { RECENT_DAYS } from '../../domain/time/ranges';
+import { CaseCard } from '../case/CaseCard';
 import { RangeFields } from '../forms/RangeFields';
 import { Notices } from '../notices/Notices';
 import { TabPage } from '../pages/TabPage';
 import { ExportList } from './ExportList';
 import { IncidentChoice } from './IncidentChoice';
 import { MakeCard } from './MakeCard';
-import { useSelection } from './useSelection';
+import { type PeriodChoice, useSelection } from './useSelection';
 
-const PERIODS: Option<RangeChoice>[] = [
+const PERIODS: Option<PeriodChoice>[] = [
   ...RECENT_DAYS.map(days => ({ value: days, label: `${days} days` })),
   { value: 'all', label: 'All time' },
 ];
@@ -22,6 +23,7 @@ export function ReportsScreen() {
         header={
           <>
             <Notices />
+            <CaseCard />
             <Card title="What to include">
               <Segmented
                 label="Period"
@@ -29,6 +31,17 @@ export function ReportsScreen() {
                 value={state.dates}
                 onChange={state.setDates}
               />
+              {state.hasSentLetter && (
+                <Row>
+                  <Chip
+                    role="radio"
+                    label="Since the last letter"
+                    icon="envelope"
+                    chosen={state.dates === 'sinceLetter'}
+                    onPress={() => state.setDates('sinceLetter')}
+                  />
+                </Row>
+              )}
               <RangeFields range={state.selection.range} onChange={state.setDates} />
               <IncidentChoice {...state} />
             </Card>

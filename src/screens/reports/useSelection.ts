@@ -4,20 +4,27 @@ import { type RangeChoice, rangeOf, RECENT_DAYS, spanning } from '../../domain/t
 import { lastDays } from '../../domain/time/timestamps';
 import { useQuery, useRuntime, useStore, useToday } from '../../hooks';
 import type { DateRange, Selection, Weighting } from '../../types';
+import { useSinceLastLetter } from '../case/useSinceLastLetter';
+
+export type PeriodChoice = RangeChoice | 'sinceLetter';
 
 /** The dates, unit and incidents that the next document is made from. SQLite does the counting. */
 export function useSelection() {
   const { incidents } = useRuntime().database;
   const today = useToday();
+  const sinceLetter = useSinceLastLetter();
   const usualWeighting = useStore('settings', settings => settings.weighting);
-  const [dates, setDates] = useState<RangeChoice>(RECENT_DAYS[0]);
+  const [dates, setDates] = useState<PeriodChoice>(RECENT_DAYS[0]);
   const [shownBefore, setShownBefore] = useState<DateRange>();
   const [wantedWeighting, setWeighting] = useState<Weighting>();
   const [pickedIds, setPickedIds] = useState<string[] | null>(null);
 
   const { from, to } = useQuery(
-    () => rangeOf(dates, today) ?? incidents.extent() ?? lastDays(today, 1),
-    [incidents, dates, today],
+    () =>
+      (dates === 'sinceLetter' ? sinceLetter : rangeOf(dates, today)) ??
+      incidents.extent() ??
+      lastDays(today, 1),
+    [incidents, dates, today, sinceLetter],
   );
   const range = useMemo(() => ({ from, to }), [from, to]);
   const units = useQuery(() => incidents.countsBy('weighting', { range }), [incidents, range]);
@@ -46,8 +53,9 @@ export function useSelection() {
     dates,
     availableCount,
     chosenCount,
+    hasSentLetter: sinceLetter !== null,
     hasBothUnits: weightings.length > 1,
-    setDates(next: RangeChoice) {
+    setDates(next: PeriodChoice) {
       setShownBefore(spanning(range, shownBefore));
       setDates(next);
     },

@@ -11,6 +11,10 @@ export function createIncidents({ device, database, stores }: Core) {
   const change = (ids: string[], changes: Partial<Incident>) =>
     database.incidents.updateAll(ids, { ...changes, updatedAt: stamp(device.clock) });
 
+  /** It changes nothing that the diary says, so paper does not call the entry changed. */
+  const judge = (ids: string[], setAside: boolean) =>
+    database.incidents.updateAll(ids, { setAside, judgedBy: 'resident' });
+
   /** With its row gone, the rest of that noise would be logged nowhere. */
   function isOneBeingLogged(ids: string[]) {
     const { loggingSinceMs } = stores.live.getState();
@@ -37,9 +41,9 @@ export function createIncidents({ device, database, stores }: Core) {
           .forEach(alike => change(alike.ids, changedAccount(alike, accountChange))),
       ),
 
-    setAside: (ids: string[]) => change(ids, { setAside: true, judgedBy: 'resident' }),
+    setAside: (ids: string[]) => judge(ids, true),
 
-    bringBack: (ids: string[]) => change(ids, { setAside: false, judgedBy: 'resident' }),
+    bringBack: (ids: string[]) => judge(ids, false),
 
     /** Adds a written entry or, given its id, changes one. */
     saveEntry(entry: WrittenEntry, id = database.newId()) {
