@@ -4,6 +4,7 @@ import { emptyProfile } from './domain/profile/emptyProfile';
 import { DEFAULT_SETTINGS } from './domain/settings/defaults';
 import { createPlayback } from './services/audio/playback';
 import { createSessionAudio } from './services/audio/sessionAudio';
+import { createBackup } from './services/backup/backup';
 import { createCaseServices } from './services/case';
 import { createIncidents } from './services/diary/incidents';
 import { createLiveMeter } from './services/meter/liveMeter';
@@ -20,7 +21,7 @@ import { recover } from './services/storage/recovery';
 import { createStores } from './store';
 import type { Device, NotificationAction } from './types';
 
-/** Builds the app on a device, once a process. It rejects when the database will not open. */
+/** Builds the app on a device. It rejects when the database will not open. */
 export async function startRuntime(device: Device) {
   const database = createDatabase(await device.openDatabase());
   const stores = createStores(
@@ -53,6 +54,7 @@ export async function startRuntime(device: Device) {
     sessionAudio: createSessionAudio(core, jobs),
     ...createCaseServices(core, exporting, jobs),
     sending: createSending(core, evidence, exporting, jobs),
+    backup: createBackup(core, jobs),
     deletion: createDeletion(core, monitoring, jobs),
 
     async handleNotificationAction(action: NotificationAction) {

@@ -9,22 +9,22 @@ interface Pattern {
   seconds: Bounds;
   peakDb: Bounds;
   burstReads: Bounds;
-  /** Under 5 s, so that one disturbance makes one incident. */
+  /** Under 5 s, so that its bursts make one incident. */
   pauseReads: Bounds;
 }
 
 export const PATTERNS = {
-  music: { seconds: [60, 330], peakDb: [64, 76], burstReads: [500, 900], pauseReads: [6, 12] },
-  voices: { seconds: [12, 70], peakDb: [61, 72], burstReads: [9, 30], pauseReads: [2, 9] },
-  footsteps: { seconds: [8, 40], peakDb: [59, 67], burstReads: [1, 1], pauseReads: [1, 5] },
-  banging: { seconds: [6, 14], peakDb: [68, 78], burstReads: [1, 2], pauseReads: [2, 7] },
-  dog: { seconds: [30, 110], peakDb: [63, 71], burstReads: [1, 3], pauseReads: [2, 12] },
+  music: { seconds: [8, 30], peakDb: [60, 68], burstReads: [500, 900], pauseReads: [6, 12] },
+  voices: { seconds: [4, 14], peakDb: [60, 67], burstReads: [9, 30], pauseReads: [2, 9] },
+  footsteps: { seconds: [5, 12], peakDb: [59, 64], burstReads: [1, 1], pauseReads: [1, 5] },
+  banging: { seconds: [6, 9], peakDb: [63, 73], burstReads: [1, 2], pauseReads: [2, 7] },
+  dog: { seconds: [9, 16], peakDb: [60, 66], burstReads: [1, 3], pauseReads: [2, 12] },
 } satisfies Record<string, Pattern>;
 
 export type Source = keyof typeof PATTERNS;
 
-/** A level for each read of a disturbance; 0 in its pauses. */
-export function disturbanceLevels(source: Source, seconds: number, peakDb: number, random: Random) {
+/** A level for each read of an incident; 0 in its pauses. */
+export function incidentLevels(source: Source, seconds: number, peakDb: number, random: Random) {
   const { burstReads, pauseReads } = PATTERNS[source];
   const spreadDb = Math.max(3, (peakDb - 56) * 0.7);
   const levels: number[] = [];

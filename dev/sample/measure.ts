@@ -2,35 +2,33 @@ import { READ_MS } from '../../src/domain/audio/pcm';
 import { createDetector } from '../../src/domain/metering/detector';
 import { createLevelStats } from '../../src/domain/metering/levelStats';
 import type { Detection, Settings, Span } from '../../src/types';
-import type { SessionPlan } from './diary';
 import { readsIn, roomLevels } from './levels';
+import type { SessionPlan } from './nights';
 import type { Random } from './random';
-import type { SoundRead } from './sounds';
+import type { SoundRead, Timbre } from './sounds';
 
 const READS_PER_SECOND = readsIn(1);
 
 /** Puts a planned session through the real detector and statistics, so that its figures agree. */
 export function measure(plan: SessionPlan, settings: Settings, random: Random) {
   const levels = roomLevels(plan.reads, random);
-  let handMarkRead = -1;
-  for (const { firstRead, levels: added, markedByHand } of plan.disturbances) {
-    levels.set(
-      added.map((db, read) => Math.max(db, levels[firstRead + read])),
-      firstRead,
-    );
-    if (markedByHand) {
-      handMarkRead = firstRead + Math.floor(added.length / 2);
-    }
+  const timbres = new Map<number, Timbre>();
+  for (const { timbre, firstRead, levels: added } of plan.noises) {
+    added.forEach((db, index) => {
+      if (db > levels[firstRead + index]) {
+        levels[firstRead + index] = db;
+        timbres.set(firstRead + index, timbre);
+      }
+    });
   }
 
-  const detections: (Detection & { markedByHand: boolean })[] = [];
-  const detector = createDetector(settings, {
-    opened: (detection, markedByHand) => detections.push({ ...detection, markedByHand }),
-    grew: (detection, markedByHand) =>
-      (detections[detections.length - 1] = { ...detection, markedByHand }),
-    closed: () => {},
-  });
   const stats = createLevelStats();
+  const detections = new Map<number, Detection>();
+  function keep(detection: Detection) {
+    detections.set(detection.startMs, detection);
+    stats.leaveOutOfBackground(detection);
+  }
+  const detector = createDetector(settings, { opened: keep, grew: keep, closed: () => {} });
   const tenthsBySecond = new Uint16Array(plan.reads / READS_PER_SECOND);
   for (let read = 0; read < plan.reads; read++) {
     const tenths = Math.round(levels[read] * 10);
@@ -39,27 +37,20 @@ export function measure(plan: SessionPlan, settings: Settings, random: Random) {
     const level = { startMs: read * READ_MS, db: tenths / 10 };
     stats.addLevel(level);
     detector.add(level);
-    if (read === handMarkRead) {
-      detector.markByHand();
-    }
   }
 
-  const latestAt = (read: number) => plan.disturbances.findLast(each => each.firstRead <= read);
+  const timbreAt = (ms: number) => timbres.get(ms / READ_MS) ?? 'room';
 
   return {
-    detections,
+    detections: [...detections.values()],
     tenthsBySecond,
     figures: stats.figures(),
-    sourceOf: ({ startMs }: Detection) => latestAt(startMs / READ_MS)!.source,
+    timbreAt,
     /** What the microphone heard, before calibration. */
     soundOf: ({ startMs, endMs }: Span) =>
       Array.from({ length: (endMs - startMs) / READ_MS }, (_, index): SoundRead => {
-        const read = startMs / READ_MS + index;
-        const latest = latestAt(read);
-        return {
-          timbre: latest?.levels[read - latest.firstRead] ? latest.source : 'room',
-          db: levels[read] - plan.calibrationOffsetDb,
-        };
+        const ms = startMs + index * READ_MS;
+        return { timbre: timbreAt(ms), db: levels[ms / READ_MS] - plan.calibrationOffsetDb };
       }),
   };
 }

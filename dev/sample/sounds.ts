@@ -44,6 +44,7 @@ const TIMBRES = {
     ),
   footsteps: (t, rumble) => (sine(85, t % 0.25) + 2 * rumble) * decay(t, 0.25, 26),
   banging: (t, rumble) => (sine(190, t % 0.25) + 4 * rumble) * decay(t, 0.25, 18),
+  snoring: (t, rumble) => (throat(110, 450, t) + 6 * rumble) * (1.2 + sine(32, t)),
   dog: (t, rumble) => (throat(390, 850, t - 0.006 * sine(4, t)) + 2 * rumble) * swell(t) ** 3,
 } satisfies Record<string, (t: number, rumble: number) => number>;
 

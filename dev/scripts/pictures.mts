@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
-import { disturbanceLevels, readsIn } from '../sample/levels';
+import { incidentLevels, readsIn } from '../sample/levels';
 import { createRandom } from '../sample/random';
 import { wavOf } from '../sample/sounds';
 import { findChromium, QUIET_NETWORK_FLAGS } from '../server/chromium';
@@ -15,9 +15,9 @@ function soundOfAnEvening() {
   const quiet = (seconds: number): number[] => Array(readsIn(seconds)).fill(0);
   const levels = [
     ...quiet(16),
-    ...disturbanceLevels('banging', 6, 66, random),
+    ...incidentLevels('banging', 6, 66, random),
     ...quiet(27),
-    ...disturbanceLevels('music', 60, 70, random),
+    ...incidentLevels('music', 60, 70, random),
   ];
   return wavOf(levels.map(db => ({ timbre: 'tone', db: db || random.between(35, 39) })));
 }

@@ -1,3 +1,4 @@
+import type { Country } from '../../src/types';
 /** `POST /device/STORE/CALL` takes a JSON array of arguments; `GET /device/STORE/PATH` is a file. */
 export const DEVICE_ROUTE = '/device';
 
@@ -9,7 +10,7 @@ export const SAMPLE_IN_USE = 'earwitness:sample-in-use';
 
 export interface SampleRequest {
   nowMs: number;
-  timeZone: string;
+  country: Country;
 }
 
 export interface DatabasePatch {

@@ -3,9 +3,11 @@ import { existsSync, linkSync, mkdirSync, readdirSync, rmSync, writeFileSync } f
 import { basename, join } from 'node:path';
 import initSqlJs from 'sql.js';
 import { FOLDERS } from '../../src/domain/storage/folders';
-import { MINUTE_MS } from '../../src/domain/time/timestamps';
-import type { Clock } from '../../src/types';
+import { systemClock } from '../../src/domain/time/timestamps';
+import type { Clock, Country } from '../../src/types';
 import { latestMorning, seedSample } from '../sample';
+import { PROFILES } from '../sample/people';
+import { clockIn } from '../sample/places';
 import { connectSqlJs } from '../standIns/sqlJs';
 import { DATABASE_ON_DISK, type SampleRequest } from './protocol';
 
@@ -20,16 +22,6 @@ function isRunning(pid: number) {
   }
 }
 
-/** The page's clock, which a test may have set to another time or zone. */
-function clockOf({ nowMs, timeZone }: SampleRequest): Clock {
-  // Swedish dates are written as in ISO 8601.
-  const wall = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
-  return {
-    now: () => nowMs,
-    utcOffsetMinutes: ms => Math.round((Date.parse(`${wall.format(ms)}Z`) - ms) / MINUTE_MS),
-  };
-}
-
 /** Throw-away stores. The nights are generated once, and each page load gets its own copy. */
 export function createSampleStores(dataFolder: string) {
   const originals = new Map<string, ReturnType<typeof generate>>();
@@ -40,21 +32,27 @@ export function createSampleStores(dataFolder: string) {
     return folder;
   }
 
-  async function generate(clock: Clock) {
+  async function generate(country: Country, clock: Clock) {
     const database = new (await initSqlJs()).Database();
     const sql = connectSqlJs(database);
     const folder = newFolder();
-    seedSample(sql, { clock, writeAudio: (path, wav) => writeFileSync(join(folder, path), wav) });
+    seedSample(sql, {
+      clock,
+      profile: PROFILES[country],
+      writeAudio: (path, wav) => writeFileSync(join(folder, path), wav),
+    });
     const databaseBytes = sql.snapshot();
     database.close();
     return { audioFolder: join(folder, FOLDERS.audio), databaseBytes };
   }
 
-  async function originalFor(request: SampleRequest) {
-    const clock = clockOf(request);
-    const key = `${latestMorning(clock)} ${request.timeZone}`;
+  async function originalFor({ nowMs, country }: SampleRequest) {
+    // A test may have set the page's clock to another time.
+    const clock = clockIn(country, { ...systemClock, now: () => nowMs });
+    const key = `${latestMorning(clock)} ${country}`;
     const known = originals.get(key);
-    const original = known && existsSync((await known).audioFolder) ? known : generate(clock);
+    const original =
+      known && existsSync((await known).audioFolder) ? known : generate(country, clock);
     originals.set(key, original);
     return original;
   }

@@ -1,6 +1,7 @@
 export * from './useAppPresence';
 export * from './useFreeBytes';
 export * from './useJobProgress';
+export * from './useLauncher';
 export * from './usePagedQuery';
 export * from './useQuery';
 export * from './useRuntime';

@@ -19,6 +19,7 @@ import { SendEvidenceScreen } from '../screens/sending/SendEvidenceScreen';
 import { SessionScreen } from '../screens/sessions/SessionScreen';
 import { NightTipsScreen } from '../screens/settings/NightTipsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { FreeSpaceScreen } from '../screens/storage/FreeSpaceScreen';
 import { usePalette } from '../theme';
 import { Tabs } from './Tabs';
 
@@ -62,6 +63,7 @@ export function AppNavigation() {
             <Stack.Screen name="CaseEvent" component={CaseEventScreen} />
             <Stack.Screen name="Contacts" component={ContactsScreen} />
             <Stack.Screen name="Contact" component={ContactScreen} />
+            <Stack.Screen name="FreeSpace" component={FreeSpaceScreen} />
             <Stack.Screen name="NightTips" component={NightTipsScreen} />
           </>
         ) : (

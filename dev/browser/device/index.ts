@@ -1,6 +1,7 @@
 import { version } from '../../../package.json';
 import { systemClock } from '../../../src/domain/time/timestamps';
 import type { Device, Files } from '../../../src/types';
+import { clockIn } from '../../sample/places';
 import { usePhone } from '../phoneState';
 import { createArchives } from './archives';
 import { createDatabaseAccess } from './database';
@@ -11,7 +12,7 @@ import { notifier } from './notifier';
 import { permissions } from './permissions';
 import { createPlayer } from './player';
 import { createSharer } from './sharer';
-import type { Store } from './store';
+import { sampleCountry, type Store } from './store';
 
 export function createBrowserDevice(store: Store) {
   const { remote } = store;
@@ -44,7 +45,7 @@ export function createBrowserDevice(store: Store) {
     player: createPlayer(store),
     printer: { print: remote('print') },
     sharer: createSharer(store),
-    clock: systemClock,
+    clock: sampleCountry ? clockIn(sampleCountry, systemClock) : systemClock,
     info: { model: 'Web browser', appVersion: version, locale: navigator.language },
     ...createDatabaseAccess(store, files),
   } satisfies Device;

@@ -1,3 +1,4 @@
+import { COUNTRY_CODES } from '../../../src/domain/profile/countries';
 import type { DeviceCalls } from '../../server/devicePlugin';
 import { DEVICE_ROUTE, SAMPLE_IN_USE } from '../../server/protocol';
 import { query } from '../phoneState';
@@ -39,13 +40,16 @@ function connect(name: string) {
 /** One phone's database and files: a folder that the dev server holds. */
 export type Store = ReturnType<typeof connect>;
 
+export const sampleCountry =
+  query.has('sample') &&
+  (COUNTRY_CODES.find(code => code === query.get('sample')?.toUpperCase()) ?? 'US');
+
 export async function openStore(): Promise<Store> {
   const named = connect(query.get('store') || 'main');
-  if (!query.has('sample')) {
+  if (!sampleCountry) {
     return named;
   }
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const sample = await named.remote('createSample')({ nowMs: Date.now(), timeZone });
+  const sample = await named.remote('createSample')({ nowMs: Date.now(), country: sampleCountry });
   import.meta.hot?.send(SAMPLE_IN_USE, sample);
   return connect(sample);
 }

@@ -4,14 +4,12 @@ import { formatQuietHours } from '../../domain/text/format';
 import { useProfile, useSettings } from '../../hooks';
 import type { QuietWindow } from '../../types';
 import { useConfirm } from '../forms/useConfirm';
-import { useSaveProfile } from '../forms/useSave';
 import { CountryFields } from '../profile/CountryFields';
 
 const STATUS = { law: 'Law', guidance: 'Guidance' };
 
 export function BuildingHoursCard({ onUse }: { onUse(windows: QuietWindow[]): void }) {
   const profile = useProfile();
-  const saveProfile = useSaveProfile();
   const { quietHours } = useSettings();
   const [ask, dialog] = useConfirm();
   const hours = buildingHoursOf(profile);
@@ -27,7 +25,7 @@ export function BuildingHoursCard({ onUse }: { onUse(windows: QuietWindow[]): vo
 
   return (
     <Card title="Building hours" summary={hours ? STATUS[hours.status] : undefined}>
-      <CountryFields profile={profile} onChange={saveProfile} />
+      <CountryFields isForLetter={false} />
       {hours ? (
         <>
           <Text weight="medium">{formatQuietHours(hours.permitted)}</Text>

@@ -4,6 +4,7 @@ import { Content, Footer, Logo, Page } from '../../components/layout';
 import { Button, IconDisc, Points, Row, Text } from '../../components/ui';
 import { useRuntime, useSettings } from '../../hooks';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { RestoreLink } from '../backup/RestoreLink';
 import { useSaveSettings } from '../forms/useSave';
 import { STEPS } from './steps';
 
@@ -59,6 +60,7 @@ export function OnboardingScreen() {
         </View>
       </Content>
       <Footer key={index}>
+        {index === 0 && <RestoreLink />}
         <Button label={step.button} busy={asking} onPress={goOn} />
       </Footer>
     </Page>

@@ -84,7 +84,7 @@ export function SettingsForm() {
         <SwitchRow
           {...alertSound}
           label="Alert sound"
-          help="Off keeps alerts silent, so they do not wake you."
+          help="Off keeps alerts silent. On, the 1.5 seconds after each alert are not measured, so that the phone does not log its own sound."
         />
         <PermissionHint
           kind="notifications"

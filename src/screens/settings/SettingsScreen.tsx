@@ -3,6 +3,7 @@ import { Caption, Card, LinkTile, Points } from '../../components/ui';
 import { COUNTRIES } from '../../domain/profile/countries';
 import { formatOffset, formatQuietHours } from '../../domain/text/format';
 import { useProfile, useRuntime, useSettings } from '../../hooks';
+import { BackupCard } from '../backup/BackupCard';
 import { Notices } from '../notices/Notices';
 import { TabPage } from '../pages/TabPage';
 import { useAppNavigation } from '../routes';
@@ -57,6 +58,7 @@ export function SettingsScreen() {
             onPress={() => navigate('NightTips')}
           />
         </Card>
+        <BackupCard />
         <StorageCard />
         <Card title="About">
           <Points points={[DISCLAIMER, SPEECH_WARNING]} />
