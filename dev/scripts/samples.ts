@@ -5,7 +5,7 @@ import { everythingIn } from '../../src/domain/diary/selection';
 import { COUNTRY_CODES } from '../../src/domain/profile/countries';
 import { lastDays } from '../../src/domain/time/timestamps';
 import { startRuntime } from '../../src/runtime';
-import { reportLevelsOf } from '../../src/services/paperwork/reportLevels';
+import { withLevels } from '../../src/services/paperwork/reportLevels';
 import type { Country } from '../../src/types';
 import { latestMorning, SAMPLE_NIGHTS, seedSample } from '../sample';
 import { PROFILES } from '../sample/people';
@@ -25,9 +25,7 @@ async function sampleIn(country: Country) {
 async function* documentsOf(country: Country) {
   const { runtime, evidence } = await sampleIn(country);
   yield* sampleLettersOf(evidence);
-  const { model: deviceModel, appVersion } = runtime.device.info;
-  const levels = reportLevelsOf(runtime, evidence);
-  const { job } = buildReport({ ...evidence, levels, recordings: [], deviceModel, appVersion });
+  const { job } = buildReport(withLevels(runtime, evidence));
   yield { name: `report-${country}.html`, text: job.html };
   if (country === 'US') {
     yield { name: 'incidents.csv', text: buildCsv(evidence).text };

@@ -83,9 +83,3 @@ export function partyValuesOf(profile: Profile, recipient: Contact) {
     reference: inOneLine(recipient.reference),
   };
 }
-
-export const partiesOf = (profile: Profile, _country: Country, _separator: string) => ({
-  fullName: inOneLine(profile.fullName),
-  sourceDescription: inOneLine(profile.sourceDescription),
-  recipientName: inOneLine(profile.recipientName),
-});

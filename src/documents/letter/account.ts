@@ -2,15 +2,18 @@ import { patternOf } from '../../domain/diary/pattern';
 import { uniformHours } from '../../domain/hours/quietHours';
 import { groupedBy } from '../../domain/lists/grouping';
 import { durationOf } from '../../domain/time/periods';
-import { dayOf, nightOf } from '../../domain/time/timestamps';
+import { nightOf } from '../../domain/time/timestamps';
 import type { Disturbance, NoiseType, Timestamp } from '../../types';
 import { durationText } from '../language/durationText';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
+import { clockText } from '../language/quietHoursText';
+import { sessionsUsed } from '../measurement';
+import { sentences } from '../paper/text';
 import { inOneLine } from '../parties';
 import { buildingWorkOf } from './buildingWork';
 import type { Diary } from './impact';
-import { asSentence, sentences, type Wording } from './wording';
+import { asSentence, type Wording } from './wording';
 
 const MAX_KINDS = 3;
 const MAX_EXAMPLES = 2;
@@ -32,11 +35,13 @@ export const kindsHeardIn = ({ figures }: Diary, wording: Wording) =>
   );
 
 /** "between 23:00 and 07:00". Empty when the quiet hours vary, or no noise fell in them. */
-export function quietHoursOf({ figures, quietHours, madeAt }: Diary, { words, locale }: Wording) {
+export function quietHoursOf({ figures, quietHours }: Diary, { words, locale }: Wording) {
   const hours = uniformHours(quietHours);
-  const timeOf = (time: string) => locale.time(`${dayOf(madeAt)}T${time}:00.000+00:00`);
   return figures.quietCount > 0 && hours && hours.start !== hours.end
-    ? fill(words.account.hours, { start: timeOf(hours.start), end: timeOf(hours.end) })
+    ? fill(words.account.hours, {
+        start: clockText(hours.start, locale),
+        end: clockText(hours.end, locale),
+      })
     : '';
 }
 
@@ -108,11 +113,6 @@ function loudestSentence({ figures, disturbances }: Diary, { words, locale }: Wo
   });
 }
 
-function hasRecordings({ incidents, sessions }: Diary) {
-  const withAudio = new Set(sessions.filter(each => each.audioBytes > 0).map(({ id }) => id));
-  return incidents.some(({ sessionId }) => sessionId && withAudio.has(sessionId));
-}
-
 /** The diary in a few sentences. It speaks of levels and recordings only where there are some. */
 export function accountOf(diary: Diary, wording: Wording) {
   const { account: words } = wording.words;
@@ -135,6 +135,6 @@ export function accountOf(diary: Diary, wording: Wording) {
     figures.count === 1 && quietHours && fill(words.singleQuiet, { quietHours }),
     loudestSentence(diary, wording),
     figures.witnesses.length > 0 && words.witness,
-    hasRecordings(diary) && words.recordings,
+    sessionsUsed(diary).some(({ audioBytes }) => audioBytes > 0) && words.recordings,
   ]);
 }

@@ -22,7 +22,7 @@ interface Setting {
 const MARGINS = { top: mm(18), left: mm(25), right: mm(20) };
 const SIGNATURE_ROOM = 24;
 const USUAL: Setting = { font: FONTS.letter, paragraphGap: 9 };
-const CLOSE: Setting = { font: FONTS.body, paragraphGap: 6 };
+const CLOSE: Setting = { font: FONTS.closeLetter, paragraphGap: 6 };
 
 const POSTSCRIPT_LABEL = /^p\.?[ -]?s\b/i;
 

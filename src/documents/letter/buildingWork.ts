@@ -5,7 +5,8 @@ import { wallDateOf } from '../../domain/time/timestamps';
 import type { Evidence, QuietWindow } from '../../types';
 import { fill } from '../language/fill';
 import { quietHoursText } from '../language/quietHoursText';
-import { sentences, type Wording } from './wording';
+import { sentences } from '../paper/text';
+import { type Wording } from './wording';
 
 const beganEarly = ({ day, firstAt }: BuildingDay, permitted: QuietWindow[]) =>
   permitted.some(

@@ -2,9 +2,10 @@ import { groupedBy } from '../../domain/lists/grouping';
 import { dayOf } from '../../domain/time/timestamps';
 import type { CaseEvent, Day, Evidence, SentLetter } from '../../types';
 import { fill, type Values } from '../language/fill';
+import { sentences } from '../paper/text';
 import { inOneLine } from '../parties';
 import { partyOf } from './ladder';
-import { sentences, type Wording } from './wording';
+import { type Wording } from './wording';
 
 const MAX_LISTED_DATES = 3;
 

@@ -1,10 +1,10 @@
-import { format } from 'date-fns/format';
 import { type DiaryFigures, figuresOf } from '../../domain/diary/figures';
-import { dayOf, nightOf, wallDateOf } from '../../domain/time/timestamps';
+import { dayOf, nightOf } from '../../domain/time/timestamps';
 import type { Day, Evidence } from '../../types';
 import { fill } from '../language/fill';
+import { sentences } from '../paper/text';
 import { inOneLine } from '../parties';
-import { asSentence, sentences, type Wording } from './wording';
+import { asSentence, type Wording } from './wording';
 
 /** What a letter tells of: the evidence, and the figures worked out from it. */
 export type Diary = Evidence & { figures: DiaryFigures };
@@ -56,7 +56,6 @@ export function impactOf(diary: Diary, lastLetterDay: Day | undefined, wording: 
   }
   const firstDate = firstDateOf(diary);
   const { noiseSince } = profile;
-  const monthOf = (day: Day) => format(wallDateOf(day), 'MMMM yyyy', { locale: locale.dateLocale });
 
   return sentences([
     locale.plural(words[figures.unit], figures.datesDisturbed, {
@@ -69,7 +68,7 @@ export function impactOf(diary: Diary, lastLetterDay: Day | undefined, wording: 
     asSentence(inOneLine(profile.householdEffect)),
     noiseSince &&
       noiseSince < firstDate &&
-      monthOf(noiseSince) !== monthOf(firstDate) &&
-      fill(words.began, { month: monthOf(noiseSince) }),
+      locale.month(noiseSince) !== locale.month(firstDate) &&
+      fill(words.began, { month: locale.month(noiseSince) }),
   ]);
 }

@@ -1,9 +1,10 @@
 import type { Evidence, LetterChoice, LetterText } from '../../types';
 import { fill } from '../language/fill';
+import { disclaimerOf, sessionsUsed } from '../measurement';
 import { limitLines } from '../paper/text';
 import { addressLinesOf, envelopeOf, inOneLine } from '../parties';
 import { isFriendlyNote, lookUp } from './catalogue';
-import { sentences, type Wording, wordingOf } from './wording';
+import { type Wording, wordingOf } from './wording';
 
 export type HeadKind = 'sender' | 'dateline' | 'marking' | 'recipient';
 
@@ -35,21 +36,12 @@ const LAYOUTS: Record<string, { order: HeadKind[]; onTheRight: HeadKind[] }> = {
   },
 };
 
-/** The reference-only disclaimer, with the calibration offset of every session behind the letter. */
-function smallPrintOf({ incidents, sessions }: Evidence, { words, locale }: Wording) {
-  const usedIds = new Set(incidents.map(({ sessionId }) => sessionId));
-  const used = sessions.filter(({ id }) => usedIds.has(id));
-  const offsets = Array.from(
-    new Set(used.map(each => each.calibrationOffsetDb)),
-    locale.difference,
-  );
-  return sentences([
-    words.smallPrint.disclaimer,
-    offsets.length > 0
-      ? locale.plural(words.smallPrint.offsets, offsets.length, { offsets: locale.list(offsets) })
-      : words.smallPrint.noOffset,
-  ]);
-}
+/** The disclaimer and the calibration offsets, in words short enough for one line. */
+const smallPrintOf = (evidence: Evidence, { words, locale }: Wording) =>
+  disclaimerOf(sessionsUsed(evidence), {
+    ...locale,
+    words: { ...locale.words, disclaimer: words.smallPrint },
+  });
 
 /** The letter's parts in the order in which they print, for the screen and for paper alike. */
 export function pageOf(evidence: Evidence, choice: LetterChoice): PagePart[] {

@@ -32,9 +32,6 @@ export const cautionOf = (letter: Wording, say: (wording: Wording) => string): C
   translated: letter.words === APP_WORDING.words ? null : say(letter),
 });
 
-export const sentences = (parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' ');
-
 /** The resident's own words, with the full stop that they may have left off. */
 export const asSentence = (typed: string) =>
   !typed || /[.!?…]["”’»)]?$/.test(typed) ? typed : `${typed}.`;

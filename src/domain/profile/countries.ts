@@ -1,4 +1,4 @@
-import type { Addressee, Country, LetterChoice, Place, Profile } from '../../types';
+import type { Country, LetterChoice, Place, Profile } from '../../types';
 import type { Hours } from '../hours/quietHours';
 
 export const COUNTRIES: Record<Country, { name: string; customaryQuietHours: Hours }> = {
@@ -43,8 +43,3 @@ export const countryFields = (country: Country): Partial<Profile> => ({
 
 export const regionFields = (country: Country, region: string | null): Partial<Profile> =>
   country === 'US' ? { usState: region } : { region };
-
-export const addresseeFields = (addressee: Addressee): Partial<Profile> =>
-  addressee === 'HOA' || addressee === 'municipal'
-    ? { usAddressee: addressee }
-    : { addressee: addressee === 'authority' ? addressee : 'landlord' };
