@@ -12,7 +12,7 @@ export function connectSqlJs(database: Database): SqlJsConnection {
   const connectionPragmas = new Set<string>();
 
   function prepare(text: string) {
-    if (/;\s*(?!END$)\S/.test(text)) {
+    if (/;\s*(?!END$)\S/.test(text.replace(/'[^']*'/g, ''))) {
       throw new Error(`The phone's SQLite would silently skip the second statement: ${text}`);
     }
     // A pragma takes effect when it is prepared, so it is never reused.

@@ -28,7 +28,13 @@ describe('data in format 1', () => {
     const app = await phone.launch();
 
     expect(rowsOf(phone)).toMatchObject({
-      sessions: [...before.sessions, { id: killed.id, state: 'interrupted', durationMs: 6000 }],
+      sessions: [
+        ...before.sessions.map(({ silences, endReason, ...unchanged }) => ({
+          ...unchanged,
+          endReason: endReason.replace('call', 'microphoneTaken'),
+        })),
+        { id: killed.id, state: 'interrupted', durationMs: 6000 },
+      ],
       incidents: [...before.incidents, { ...killedIncident, clipEndMs: 6000 }].map(
         ({ markedByHand, noiseType, ...unchanged }) => ({
           ...unchanged,
@@ -55,7 +61,7 @@ describe('data in format 1', () => {
       calibrationOffsetDb: -2.5,
       disclaimerAccepted: true,
     });
-    expect(noticesOf(app)).toEqual(['killed', 'call']);
+    expect(noticesOf(app)).toEqual(['killed', 'microphoneTaken']);
   });
 
   test('gives the same CSV files as version 1.0.0, byte for byte', async () => {

@@ -4,21 +4,27 @@ import { databaseAccess } from '../../src/native/database';
 
 jest.mock('react-native-fs', () => ({ DocumentDirectoryPath: '/documents', mkdir: jest.fn() }));
 jest.mock('react-native-nitro-sqlite', () => {
-  let isOpen = false;
-  function become(state) {
-    if (isOpen === state) throw new Error(state ? 'Already open' : 'Not open');
-    isOpen = state;
+  const openNames = new Set();
+  function close(name) {
+    if (!openNames.delete(name)) throw new Error('Not open');
   }
   return {
-    NitroSQLite: { native: { close: () => become(false) } },
-    open: jest.fn(() => {
-      become(true);
-      return { execute: (statement, params) => ({ rows: { _array: [{ statement, params }] } }) };
+    NitroSQLite: { native: { close } },
+    open: jest.fn(({ name }) => {
+      if (openNames.has(name)) throw new Error('Already open');
+      openNames.add(name);
+      return {
+        execute: (statement, params) => ({ rows: { _array: [{ statement, params }] } }),
+        executeAsync: jest.fn(),
+        attach: jest.fn(),
+        close: jest.fn(() => close(name)),
+        delete: jest.fn(() => close(name)),
+      };
     }),
   };
 });
 
-const { openDatabase } = databaseAccess;
+const { openDatabase, closeDatabase, copyDatabase, withDatabaseCopy } = databaseAccess;
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -41,4 +47,29 @@ test('it opens and answers after a reload left it open', async () => {
   await openDatabase();
   const sql = await openDatabase();
   expect(sql.execute('SELECT ?', [1])).toEqual([{ statement: 'SELECT ?', params: [1] }]);
+});
+
+test('a closed connection cannot reach the database that replaced its own', async () => {
+  const old = await openDatabase();
+  await closeDatabase();
+  await closeDatabase();
+  await openDatabase();
+  expect(() => old.execute('DELETE FROM sessions')).toThrow('closed');
+});
+
+test('a copy is made on a connection of its own, which leaves no file', async () => {
+  await copyDatabase('staging/records.sqlite');
+  const copier = open.mock.results[0].value;
+  expect(copier.attach).toHaveBeenCalledWith('earwitness.sqlite', 'source', 'earwitness');
+  expect(copier.executeAsync).toHaveBeenCalledWith('VACUUM source INTO ?', [
+    '/documents/earwitness/staging/records.sqlite',
+  ]);
+  expect(copier.delete).toHaveBeenCalled();
+});
+
+test('a copy is closed after work that fails', async () => {
+  const work = () => Promise.reject(new Error('Damaged'));
+  await expect(withDatabaseCopy('staging/records.sqlite', work)).rejects.toThrow('Damaged');
+  expect(open).toHaveBeenCalledWith({ name: 'records.sqlite', location: 'earwitness/staging' });
+  expect(open.mock.results[0].value.close).toHaveBeenCalled();
 });

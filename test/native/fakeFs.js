@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 
@@ -17,6 +18,8 @@ export const fakeFs = {
     fs.readdirSync(folder, { withFileTypes: true }).map(entry => ({
       name: entry.name,
       path: `${folder}/${entry.name}`,
+      size: fs.statSync(`${folder}/${entry.name}`).size,
+      mtime: fs.statSync(`${folder}/${entry.name}`).mtime,
       isDirectory: () => entry.isDirectory(),
     })),
   read: async (path, length, position, encoding) =>
@@ -28,6 +31,10 @@ export const fakeFs = {
   },
   appendFile: fs.promises.appendFile,
   writeFile: fs.promises.writeFile,
+  readFile: fs.promises.readFile,
+  hash: async (path, algorithm) =>
+    createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
+  copyFile: (from, to) => fs.promises.copyFile(from, to, fs.constants.COPYFILE_EXCL),
   moveFile: fs.promises.rename,
   unlink: path => fs.promises.rm(path, { recursive: true }),
   getFSInfo: jest.fn(),

@@ -20,6 +20,20 @@ test('a missing path is not an error', async () => {
   await expect(files.remove('audio')).resolves.toBeUndefined();
 });
 
+test('a folder is listed to its depth, also after it has been moved', async () => {
+  await files.makeFolder('staging/exports/1');
+  await files.writeText('staging/a.txt', 'abc');
+  await files.copy('staging/a.txt', 'staging/exports/1/b.txt');
+  await files.move('staging', 'replacement');
+
+  expect(await files.list('staging')).toEqual([]);
+  expect(await files.list('replacement')).toMatchObject([
+    { path: 'replacement/a.txt', bytes: 3 },
+    { path: 'replacement/exports/1/b.txt', bytes: 3 },
+  ]);
+  expect(await files.sha256('replacement/exports/1/b.txt')).toMatch(/^ba7816bf8f01cfea/);
+});
+
 test('clearing removes shared clips and stray copies, and nothing else', async () => {
   await files.makeFolder('exports/1');
   await files.writeText('exports/1/log.csv', 'kept');
@@ -29,6 +43,8 @@ test('clearing removes shared clips and stray copies, and nothing else', async (
   for (const name of ['PDF_1.pdf', 'sheet/log.csv', 'sheet/state.db']) {
     await fakeFs.writeFile(`${sandbox}/tmp/${name}`, '');
   }
+  await fakeFs.mkdir(`${sandbox}/caches/A1B2`);
+  await fakeFs.writeFile(`${sandbox}/caches/A1B2/picked.zip`, '');
   expect(filesInSandbox()).toContain('caches/temporary/session/clip.wav');
 
   await files.clearTemporary();
