@@ -29,7 +29,7 @@ export const offersEnglish = (profile: Profile) =>
   localeOf({ ...profile, prefersEnglish: false }).language;
 
 /** For a letter, a missing US state is marked. */
-export function CountryFields({ isForLetter }: { isForLetter: boolean }) {
+export function CountryFields({ isForLetter }: { isForLetter?: boolean }) {
   const profile = useProfile();
   const saveProfile = useSaveProfile();
   const { country, region } = placeOf(profile);

@@ -14,8 +14,8 @@ const MAX_COUNTED_DAYS = 45;
 function everythingFrom({ database, device, stores }: Core, from: Day | undefined) {
   const today = dayOf(stamp(device.clock));
   const range = { from: from ?? today, to: today };
-  const commonest = database.incidents.tally({ range }).find(({ weighting }) => weighting);
-  return everythingIn(range, commonest?.weighting ?? stores.settings.getState().weighting);
+  const commonest = database.commonest('weighting', range);
+  return everythingIn(range, commonest ?? stores.settings.getState().weighting);
 }
 
 export const wholeCase = (core: Core) =>

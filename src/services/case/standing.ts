@@ -11,11 +11,13 @@ import { addresseesFor, contactOf, recipientRoleOf } from './contacts';
 /** The days up to the latest incident that decide what the dispute is about. */
 const TELLING_DAYS = 30;
 
-function latestNoise({ incidents }: Database) {
+function latestNoise({ incidents, commonest }: Database) {
   const [latest] = incidents.newest({}, 1);
   const lastNoiseOn = latest ? dayOf(latest.startedAt) : null;
-  const types = lastNoiseOn ? incidents.tally({ range: lastDays(lastNoiseOn, TELLING_DAYS) }) : [];
-  return { lastNoiseOn, noiseType: types.find(each => each.noiseType)?.noiseType ?? null };
+  const noiseType = lastNoiseOn
+    ? commonest('noiseType', lastDays(lastNoiseOn, TELLING_DAYS))
+    : null;
+  return { lastNoiseOn, noiseType };
 }
 
 /** Where the case stands today. */
