@@ -1,0 +1,61 @@
+import { stepsIn } from '../steps';
+
+export async function tourCase(page, look) {
+  const { tap, openTab, choose, field, button, confirm } = stepsIn(page);
+  const scrollTo = text => page.getByText(text).filter({ visible: true }).scrollIntoViewIfNeeded();
+  await openTab('Reports');
+  await tap(/^Your case/);
+  await look('case');
+  await button('Mark as resolved').scrollIntoViewIfNeeded();
+  await look('case-end');
+  await tap('Add an event');
+  await choose('I wrote');
+  await look('case-event');
+  await tap('Back');
+  await tap('Contacts');
+  await look('contacts');
+  await tap(/^Neighbour/);
+  await field('Their name').clear();
+  await field('Their address').clear();
+  await look('contact');
+  await tap('Back');
+  await tap('Back');
+
+  await tap('Write another letter');
+  await look('letter-page');
+  await tap(/^Letter: /);
+  await look('letter-stages');
+  await tap('Close');
+  await field('P.S.').fill('I am at home after six.');
+  await scrollTo('This is not legal advice.');
+  await look('letter-cautions');
+  await tap('Edit profile');
+  await look('profile-envelope');
+  await tap(/^(Add|Edit) details/);
+  await field('Phone').fill('555 0199');
+  await field('Where does the phone lie at night?').scrollIntoViewIfNeeded();
+  await look('profile-details');
+  await tap('Back');
+  await button(/^To: /).scrollIntoViewIfNeeded();
+  await look('letter-stale');
+  await tap('See what changed');
+  await look('letter-changes');
+  await tap('Bring up to date');
+  await tap('Export letter');
+  await confirm('Cancel');
+  await look('letter-sent-question');
+  await choose('Email');
+  await tap('It was sent');
+  await tap(/^To: /);
+  await choose('Neighbour');
+  await look('letter-note');
+  await tap('Back');
+
+  await look('case-waiting');
+  await tap(/Sent by email/);
+  await look('sent-letter');
+  await tap('Back');
+  await tap('Mark as resolved');
+  await button('Reopen the case').scrollIntoViewIfNeeded();
+  await look('case-resolved');
+}
