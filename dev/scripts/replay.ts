@@ -3,10 +3,12 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { SAMPLE_RATE } from '../../src/domain/audio/pcm';
 import { readWavLayout } from '../../src/domain/audio/wav';
-import { startRuntime } from '../../src/runtime';
+import { soundsOf } from '../../src/domain/review/groups';
+import { type Runtime, startRuntime } from '../../src/runtime';
 import { createHeadlessDevice } from '../standIns/headlessDevice';
 
-const USAGE = 'Usage: npm run -s replay -- FILE.wav [--weighting A] [--bursts]';
+const USAGE = 'Usage: npm run -s replay -- FILE.wav [--weighting A] [--bursts] [--sounds]';
+const INCIDENT_FIELDS = ['startMs', 'endMs', 'peakDb', 'avgDb', 'bursts', 'loudMs'];
 const CHUNK_BYTES = 32_000;
 const PCM = 1;
 const EXTENSIBLE = 0xfffe;
@@ -45,12 +47,25 @@ function readAudio(path: string) {
   }
 }
 
+async function groupedSounds({ database, review }: Runtime) {
+  const [sessionId] = database.reviews.waiting();
+  if (!sessionId) {
+    return [];
+  }
+  const heard = await review.open(sessionId);
+  return database.soundGroups
+    .withSounds(sessionId)
+    .flatMap((each, group) => soundsOf(each, heard).map(sound => ({ ...sound, group })))
+    .sort((a, b) => a.key - b.key);
+}
+
 async function replay() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       weighting: { type: 'string', default: 'flat' },
       bursts: { type: 'boolean', default: false },
+      sounds: { type: 'boolean', default: false },
     },
   });
   const weighting = (['flat', 'A'] as const).find(
@@ -65,7 +80,8 @@ async function replay() {
   const audio = readAudio(positionals[0]);
 
   const { device, feed } = createHeadlessDevice();
-  const { preferences, monitoring, database } = await startRuntime(device);
+  const runtime = await startRuntime(device);
+  const { preferences, monitoring, database } = runtime;
   preferences.saveSettings({ weighting, repeatedBursts: values.bursts });
   await monitoring.start();
   for (let at = 0; at < audio.length; at += CHUNK_BYTES) {
@@ -73,16 +89,12 @@ async function replay() {
   }
   await monitoring.stop();
 
-  return database.incidents.all({});
+  return values.sounds
+    ? JSON.stringify(await groupedSounds(runtime), ['startMs', 'endMs', 'group'], 2)
+    : JSON.stringify(database.incidents.all({}), INCIDENT_FIELDS, 2);
 }
 
-replay().then(
-  incidents =>
-    console.log(
-      JSON.stringify(incidents, ['startMs', 'endMs', 'peakDb', 'avgDb', 'bursts', 'loudMs'], 2),
-    ),
-  (error: Error) => {
-    console.error(error.message);
-    process.exitCode = 1;
-  },
-);
+replay().then(console.log, (error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

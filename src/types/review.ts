@@ -25,6 +25,8 @@ export interface Sound extends Span {
   /** Tells it from the other sounds of its session. */
   key: number;
   steady: boolean;
+  /** One read barely above the room, whose print says little. */
+  faint: boolean;
   peakDb: number;
   clipped: boolean;
   print: Print;

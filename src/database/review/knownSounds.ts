@@ -6,9 +6,14 @@ import { insertRow, type Stored } from '../statements';
 const KEPT_PER_ANSWER = 200;
 
 export const createKnownSoundRepository = (sql: Sql) => ({
-  all: (): KnownSound[] =>
+  /** Newest first. */
+  fromOtherSessions: (sessionId: string): KnownSound[] =>
     sql
-      .execute<Stored<KnownSound>>('SELECT answer, print FROM knownSounds ORDER BY serial DESC')
+      .execute<Stored<KnownSound>>(
+        `SELECT answer, print FROM knownSounds
+         WHERE groupId NOT IN (SELECT id FROM soundGroups WHERE sessionId = ?) ORDER BY serial DESC`,
+        [sessionId],
+      )
       .map(({ answer, print }) => ({ answer, print: JSON.parse(print) })),
 
   remember(groupId: string, answer: Answer, prints: Print[]) {

@@ -2,8 +2,6 @@ import type { Sound } from '../../types';
 import { type Cluster, joinClusters } from './clusters';
 import { addTo, sumOf } from './vectors';
 
-const SLOT_MS = 10_000;
-
 /** A cluster that knows when it was heard. */
 export interface TimedCluster extends Cluster {
   countBySlot: Map<number, number>;
@@ -13,12 +11,12 @@ export interface TimedCluster extends Cluster {
 }
 
 /** `all` holds the clusters' sounds in order. */
-export function withTimes(clusters: Cluster[], all: Sound[]): TimedCluster[] {
+export function withTimes(clusters: Cluster[], all: Sound[], slotMs: number): TimedCluster[] {
   const originOf = new Map<Sound, number>();
   const timed = clusters.map((cluster, origin) => {
     const countBySlot = new Map<number, number>();
     for (const sound of cluster.sounds) {
-      const slot = Math.floor(sound.startMs / SLOT_MS);
+      const slot = Math.floor(sound.startMs / slotMs);
       countBySlot.set(slot, (countBySlot.get(slot) ?? 0) + 1);
       originOf.set(sound, origin);
     }
@@ -48,7 +46,7 @@ export function joinTimed(a: TimedCluster, b: TimedCluster): TimedCluster {
 }
 
 /**
- * From 0 to 1: how far two clusters come in the same seconds, and run into each other. The two
+ * Each from 0 to 1: how far two clusters share their slots, and run into each other. The two
  * halves of a snore, or a thud and its echo, sound unlike but keep company.
  */
 export function companyOf(a: TimedCluster, b: TimedCluster) {
@@ -59,5 +57,5 @@ export function companyOf(a: TimedCluster, b: TimedCluster) {
   });
   const overlap = shared / Math.sqrt(a.sounds.length * b.sounds.length);
   const touching = sumOf(more.origins.map(origin => fewer.touches[origin])) / fewer.sounds.length;
-  return (2 * overlap + Math.min(1, touching)) / 3;
+  return { overlap, touching: Math.min(1, touching) };
 }

@@ -2,27 +2,43 @@ import type { Sound } from '../../types';
 import { cellsOf, centreOf } from './cells';
 import { joinClusters, mergeDown, wardCost } from './clusters';
 import { companyOf, joinTimed, type TimedCluster, withTimes } from './company';
-import { timbreDistance } from './print';
+import { mergeSameKinds } from './kinds';
 import type { Steps } from './steps';
 import { whiteningOf } from './whitening';
 
 const MAX_GROUPS = 12;
 const CELLS = 200;
 const SMALL_GROUPS = 60;
-const SIZE_POWER = 0.7;
-/** Sounds that always come together count as this many times closer. */
-const COMPANY_PULL = 20;
-/** Groups that are closer than this are one kind of sound, and need only one answer. */
-const SAME_KIND = 200;
+const SIZE_POWER = 0.85;
+const COMPANY_SLOT_MS = 10_000;
+/** A resident who says "It's a mix" has mostly heard a few odd sounds among many. */
+const SPLIT_SIZE_POWER = 0.4;
 
-const inOrder = (sounds: Sound[]) => [...sounds].sort((a, b) => a.key - b.key);
+const tidy = (groups: Sound[][]) =>
+  groups
+    .filter(sounds => sounds.length > 0)
+    .map(sounds => [...sounds].sort((a, b) => a.key - b.key))
+    .sort((a, b) => b.length - a.length);
 
-const mergerCost = (a: TimedCluster, b: TimedCluster) =>
-  wardCost(a, b, SIZE_POWER) / COMPANY_PULL ** companyOf(a, b);
+function mergerCost(a: TimedCluster, b: TimedCluster) {
+  const { overlap, touching } = companyOf(a, b);
+  return wardCost(a, b, SIZE_POWER) / Math.exp(2 * overlap + 1.5 * touching);
+}
 
-function sameKindCost(a: TimedCluster, b: TimedCluster) {
-  const cost = timbreDistance(a.centre, b.centre) / COMPANY_PULL ** companyOf(a, b);
-  return cost < SAME_KIND && a.sounds[0].steady === b.sounds[0].steady ? cost : Infinity;
+/** A faint scrap at the edge of a louder sound is its start or its echo, whatever it sounds like. */
+function withScrapsMoved(groups: Sound[][], all: Sound[]) {
+  const groupOf = new Map<Sound, number>();
+  groups.forEach((sounds, group) => sounds.forEach(sound => groupOf.set(sound, group)));
+  const moved = groups.map((): Sound[] => []);
+  all.forEach((sound, at) => {
+    const owners = (sound.faint ? [all[at - 1], all[at + 1]] : [])
+      .filter(other => other?.endMs === sound.startMs || other?.startMs === sound.endMs)
+      .filter(other => !other.steady && other.peakDb > sound.peakDb)
+      .map(other => groupOf.get(other));
+    const own = groupOf.get(sound) ?? 0;
+    moved[owners.includes(own) ? own : (owners[0] ?? own)].push(sound);
+  });
+  return moved;
 }
 
 function* smallGroupsOf(all: Sound[], count: number) {
@@ -42,20 +58,27 @@ export function* groupSounds(all: Sound[]): Steps<Sound[][]> {
   if (all.length === 0) {
     return [];
   }
-  const small = withTimes(yield* smallGroupsOf(all, SMALL_GROUPS), all);
+  const small = withTimes(yield* smallGroupsOf(all, SMALL_GROUPS), all, COMPANY_SLOT_MS);
   yield 0.9;
   const dozen = yield* mergeDown(small, MAX_GROUPS, mergerCost, joinTimed);
-  const unwhitened = dozen.map(group => ({ ...group, centre: centreOf(group.sounds) }));
-  const kinds = yield* mergeDown(unwhitened, 1, sameKindCost, joinTimed);
-  return kinds.map(({ sounds }) => inOrder(sounds)).sort((a, b) => b.length - a.length);
+  const kinds = yield* mergeSameKinds(
+    dozen.map(({ sounds }) => sounds),
+    all,
+  );
+  return tidy(withScrapsMoved(kinds, all));
 }
 
 /** Parts a mixed group in two by its prints alone, since keeping company may be what mixed it. */
 export function* splitSounds(all: Sound[]): Steps<Sound[][]> {
   const small = yield* smallGroupsOf(all, MAX_GROUPS);
-  const halves = yield* mergeDown(small, 2, (a, b) => wardCost(a, b, SIZE_POWER / 2), joinClusters);
+  const halves = yield* mergeDown(
+    small,
+    2,
+    (a, b) => wardCost(a, b, SPLIT_SIZE_POWER),
+    joinClusters,
+  );
   if (halves.length === 2) {
-    return halves.map(({ sounds }) => inOrder(sounds)).sort((a, b) => b.length - a.length);
+    return tidy(halves.map(({ sounds }) => sounds));
   }
   // Their prints are all the same, so only time can part them.
   const middle = Math.ceil(all.length / 2);

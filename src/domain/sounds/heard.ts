@@ -12,6 +12,7 @@ import { meanOf } from './vectors';
 /** One read's spectrum is rough, so a steady sound's print is the mean of its last few. */
 const SPECTRA_PER_PRINT = 4;
 const ROOM_SPECTRA = 200;
+const FAINT_DB = 14;
 export const NONE = -1;
 
 /** A session as its review sees it. */
@@ -82,15 +83,9 @@ export function* heardIn(notes: SoundNote[]): Steps<Heard> {
       const steady = note.kind === 'background';
       const endMs = startMs + levels.length * READ_MS;
       const peakDb = Math.max(...levels.map(db => db ?? 0));
-      sounds.push({
-        key: startMs + Number(steady),
-        startMs,
-        endMs,
-        steady,
-        peakDb,
-        clipped,
-        print,
-      });
+      const faint = levels.length === 1 && note.flatDb < quiet.quietDb() + FAINT_DB;
+      const key = startMs + Number(steady);
+      sounds.push({ key, startMs, endMs, steady, faint, peakDb, clipped, print });
     }
   });
   return { sounds, tenthsDb, soundAt };

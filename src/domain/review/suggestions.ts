@@ -1,0 +1,33 @@
+import type { Answer, KnownSound, Print, Sound } from '../../types';
+import { evenSample, highest } from '../lists/picking';
+import type { Steps } from '../sounds/steps';
+import { squaredDistance } from '../sounds/vectors';
+
+const PRINTS_REMEMBERED = 20;
+const PRINTS_ASKED = 12;
+/** A print that is further than this from every known one is a new kind of sound. */
+const FAMILIAR = 700;
+const AGREEMENT = 0.65;
+
+function tellingPrints(sounds: Sound[], count: number): Print[] {
+  const clear = sounds.filter(({ faint }) => !faint);
+  return evenSample(clear.length > 0 ? clear : sounds, count).map(({ print }) => print);
+}
+
+export const printsToRemember = (sounds: Sound[]) => tellingPrints(sounds, PRINTS_REMEMBERED);
+
+/** The answer that most of a group's sounds would get from the known sound nearest to each. */
+export function* suggestionFor(sounds: Sound[], known: KnownSound[]): Steps<Answer | null> {
+  if (known.length === 0) {
+    return null;
+  }
+  const votes: (Answer | null)[] = [];
+  for (const print of tellingPrints(sounds, PRINTS_ASKED)) {
+    const nearest = highest(known, each => -squaredDistance(print, each.print));
+    votes.push(squaredDistance(print, nearest.print) <= FAMILIAR ? nearest.answer : null);
+    yield;
+  }
+  const isAgreed = (answer: Answer | null) =>
+    votes.filter(vote => vote === answer).length >= AGREEMENT * votes.length;
+  return votes.find(isAgreed) ?? null;
+}
