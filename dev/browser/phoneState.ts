@@ -15,6 +15,8 @@ interface PhoneState {
   /** Null reports the real disk. */
   freeBytes: number | null;
   microphone: 'closed' | 'live' | 'testSoundsOnly';
+  microphoneFault: 'call' | 'blocked' | 'dropouts' | null;
+  playingFile: { name: string; leftMs: number } | null;
   settingsOpen: boolean;
   /** Why this page can no longer save. */
   saveFailure: string | null;
@@ -29,6 +31,8 @@ export const usePhone = create<PhoneState>(() => ({
   refused: query.getAll('refuse') as PermissionKind[],
   freeBytes: null,
   microphone: 'closed',
+  microphoneFault: null,
+  playingFile: null,
   settingsOpen: false,
   saveFailure: null,
 }));

@@ -1,31 +1,18 @@
-import type { ReactNode } from 'react';
-import { READ_MS } from '../../../src/domain/audio/pcm';
 import type { NotificationAction } from '../../../src/types';
-import { type SoundRead, synthesise } from '../../sample/sounds';
 import type { BrowserMicrophone } from '../device/microphone';
 import { query, usePhone } from '../phoneState';
-import { TEST_SOUNDS } from '../testSounds';
+import { Card } from './Card';
 import { Icon } from './Icon';
 import { Notifications } from './Notifications';
 import { PermissionSwitches } from './PermissionSwitches';
+import { SoundsCard } from './SoundsCard';
 
 const FREE_SPACES = { Plenty: null, '150 MB': 150e6, '40 MB': 40e6 };
-
-const MICROPHONE_HINTS = {
-  closed: 'The app is not listening',
-  live: 'Mixed into your microphone',
-  testSoundsOnly: 'No microphone: only these',
-};
-
-const Card = (props: { title: string; hint?: string; children: ReactNode }) => (
-  <section className="card" aria-label={props.title}>
-    <header>
-      <h3>{props.title}</h3>
-      <small>{props.hint}</small>
-    </header>
-    <div>{props.children}</div>
-  </section>
-);
+const MICROPHONE_FAULTS = {
+  'Phone call': 'call',
+  Blocked: 'blocked',
+  Dropouts: 'dropouts',
+} as const;
 
 /** A popover is drawn in the top layer, which is the way out of the body that frames the app. */
 const showBesideFrame = (panel: HTMLElement | null) => panel?.showPopover();
@@ -36,15 +23,9 @@ interface PanelProps {
 }
 
 export function Panel({ microphone, onAction }: PanelProps) {
-  const microphoneState = usePhone(phone => phone.microphone);
+  const microphoneFault = usePhone(phone => phone.microphoneFault);
   const freeBytes = usePhone(phone => phone.freeBytes);
-  const isClosed = microphoneState === 'closed';
   const isSample = query.has('sample');
-
-  function play(reads: SoundRead[], button: HTMLElement) {
-    microphone.mixIn(synthesise(reads));
-    button.animate({ backgroundSize: ['0% 100%', '100% 100%'] }, reads.length * READ_MS);
-  }
 
   return (
     <aside className="system panel" aria-label="Dev panel" popover="manual" ref={showBesideFrame}>
@@ -60,24 +41,7 @@ export function Panel({ microphone, onAction }: PanelProps) {
         <Notifications onAction={onAction} />
       </Card>
 
-      <Card title="Test sounds" hint={MICROPHONE_HINTS[microphoneState]}>
-        <div className="pair">
-          {TEST_SOUNDS.map(({ name, detail, icon, reads }) => (
-            <button
-              key={name}
-              className="tile sound"
-              disabled={isClosed}
-              onClick={event => play(reads, event.currentTarget)}
-            >
-              <Icon name={icon} />
-              <span>
-                <strong>{name}</strong>
-                <small>{detail}</small>
-              </span>
-            </button>
-          ))}
-        </div>
-      </Card>
+      <SoundsCard microphone={microphone} />
 
       <Card title="Permissions" hint="Switch off to refuse">
         <PermissionSwitches />
@@ -98,12 +62,21 @@ export function Panel({ microphone, onAction }: PanelProps) {
             </button>
           ))}
         </div>
-        <div className="line">
-          <Icon name="phone" />
-          <span className="grow">Interruption</span>
-          <button className="pill" disabled={isClosed} onClick={microphone.interrupt}>
-            Make a phone call
-          </button>
+        <div className="line" role="group" aria-label="Microphone fault">
+          <Icon name="microphone-slash" />
+          <span className="grow">Audio</span>
+          {Object.entries(MICROPHONE_FAULTS).map(([label, fault]) => (
+            <button
+              key={label}
+              className="pill"
+              aria-pressed={fault === microphoneFault}
+              onClick={() =>
+                usePhone.setState({ microphoneFault: fault === microphoneFault ? null : fault })
+              }
+            >
+              {label}
+            </button>
+          ))}
         </div>
       </Card>
     </aside>

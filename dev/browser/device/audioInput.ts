@@ -15,7 +15,10 @@ export const openHardware = () =>
 export const closeHardware = (stream: MediaStream | null) =>
   stream?.getTracks().forEach(track => track.stop());
 
-/** The computer's microphone as chunks of PCM; silence when it has none. */
+/** About 30 dB. Pure silence would be a blocked microphone. */
+const hiss = () => Math.round(36 * (Math.random() - 0.5));
+
+/** The computer's microphone as chunks of PCM; a quiet room when it has none. */
 export async function openAudioInput(onPcm: (pcm: Int16Array) => void, onLost: () => void) {
   const stream = await openHardware();
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
@@ -24,7 +27,8 @@ export async function openAudioInput(onPcm: (pcm: Int16Array) => void, onLost: (
     channelCount: 1,
     channelCountMode: 'explicit',
   });
-  tap.port.onmessage = event => onPcm(event.data);
+  tap.port.onmessage = ({ data }: MessageEvent<Int16Array>) =>
+    onPcm(stream ? data : data.map(hiss));
   // The tap puts out silence; the connection only keeps it running.
   tap.connect(context.destination);
   const hardware = stream && context.createMediaStreamSource(stream);

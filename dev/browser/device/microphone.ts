@@ -3,7 +3,12 @@ import type { Capture, CaptureFault, Files } from '../../../src/types';
 import { usePhone } from '../phoneState';
 import { openAudioInput } from './audioInput';
 import { base64Of } from './base64';
+import { createFilePlayer } from './filePlayer';
 import { createMixer } from './mixer';
+
+const DROPOUT = { lengthMs: 3000, everyMs: 30_000 };
+
+const filePlayer = createFilePlayer();
 
 /** Like the phone, it writes each chunk before reporting it, and the lengths only at the end. */
 async function beginCapture({ wavPath, onChunk, onFault }: Capture, files: Files) {
@@ -27,7 +32,12 @@ async function beginCapture({ wavPath, onChunk, onFault }: Capture, files: Files
   }
 
   function take(pcm: Int16Array) {
-    const base64 = base64Of(mixer.mix(pcm));
+    const heard = mixer.mix(filePlayer.replace(pcm));
+    const { microphoneFault } = usePhone.getState();
+    if (microphoneFault === 'dropouts' && Date.now() % DROPOUT.everyMs < DROPOUT.lengthMs) {
+      return;
+    }
+    const base64 = base64Of(microphoneFault === 'blocked' ? heard.fill(0) : heard);
     write(base64, () => {
       dataBytes += pcm.byteLength;
       onChunk(base64);
@@ -51,15 +61,20 @@ async function beginCapture({ wavPath, onChunk, onFault }: Capture, files: Files
 
 export function createMicrophone(files: Files) {
   let running: Awaited<ReturnType<typeof beginCapture>> | null = null;
-  usePhone.subscribe(
-    ({ refused }) => refused.includes('microphone') && running?.fail('read_failed'),
-  );
+  usePhone.subscribe(({ refused, microphoneFault }) => {
+    if (refused.includes('microphone')) {
+      running?.fail('read_failed');
+    } else if (microphoneFault === 'call') {
+      running?.fail('call');
+    }
+  });
 
   return {
     correctionDb: 0,
 
     async start(capture: Capture) {
-      if (running) {
+      const { refused, microphoneFault } = usePhone.getState();
+      if (running || refused.includes('microphone') || microphoneFault === 'call') {
         throw new Error('The microphone is busy.');
       }
       running = await beginCapture(capture, files);
@@ -74,7 +89,7 @@ export function createMicrophone(files: Files) {
     },
 
     mixIn: (pcm: Int16Array) => running?.mixer.add(pcm),
-    interrupt: () => running?.fail('interrupted'),
+    filePlayer,
   };
 }
 

@@ -1,6 +1,8 @@
 import { READ_SAMPLES } from '../../../src/domain/audio/pcm';
 import { clamp } from '../../../src/domain/metering/level';
 
+export const toSample = (value: number) => clamp(Math.round(value), -32768, 32767);
+
 /** Adds test sounds to the microphone's stream. */
 export function createMixer() {
   let sounds: { start: number; pcm: Int16Array }[] = [];
@@ -18,7 +20,7 @@ export function createMixer() {
           (sum, { start, pcm }) => sum + (pcm[position + at - start] ?? 0),
           0,
         );
-        return clamp(heard + added, -32768, 32767);
+        return toSample(heard + added);
       });
       position += chunk.length;
       sounds = sounds.filter(({ start, pcm }) => start + pcm.length > position);

@@ -86,3 +86,19 @@
 .sound {
   background: linear-gradient(var(--tint), var(--tint)) left / 0% 100% no-repeat var(--tile);
 }
+
+.file {
+  position: relative;
+
+  input {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    opacity: 0;
+  }
+
+  &:has(:focus-visible) {
+    outline: 2px solid var(--accent);
+    outline-offset: 1px;
+  }
+}
