@@ -50,6 +50,10 @@ export function createLevelLog({ database, stores }: Core, session: Session) {
           database.sessions.saveSilence(session.id, unstoredSilence);
         }
       });
+      if (startMs === 0) {
+        // A power cut would otherwise keep the audio and lose its session.
+        database.checkpoint();
+      }
       unstored = unstoredSilence = null;
       stores.live.setState({ figures });
       stores.monitoring.setState({ elapsedMs: endMs });

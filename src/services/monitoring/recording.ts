@@ -25,9 +25,13 @@ interface RecordingOptions extends ReadLogListener {
   onFault(reason: EndReason): void;
 }
 
-async function discard({ device, database }: Core, session: Session) {
+async function discard(
+  { device, database }: Core,
+  session: Session,
+  commit = database.transaction,
+) {
   await device.files.remove(session.audioUri);
-  database.sessions.remove(session.id);
+  commit(() => database.sessions.remove(session.id));
 }
 
 /** One session, from opening the microphone to its saved row. Null if the microphone is busy. */
@@ -90,7 +94,7 @@ export async function startRecording(
     await microphone.open(capture);
   } catch {
     watchdog.stop();
-    await discard(core, session);
+    await discard(core, session, commit);
     return null;
   }
 
