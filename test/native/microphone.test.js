@@ -45,6 +45,11 @@ test('a session gets its own audio from first chunk to last, and none of the pre
   expect(session.onFault.mock.calls).toEqual([['interrupted']]);
 });
 
+test('a capture can ask not to start during a call', async () => {
+  await microphone.start({ ...captureTo('audio/night.wav'), notDuringCall: true });
+  expect(AudioRecord.init.mock.lastCall[0]).toMatchObject({ notDuringCall: true });
+});
+
 test('a busy microphone rejects', async () => {
   AudioRecord.start.mockRejectedValueOnce(new Error('The microphone is busy'));
   await expect(microphone.start(captureTo(null))).rejects.toThrow('busy');

@@ -66,6 +66,26 @@ describe('Android', () => {
     expect(shown().android.foregroundServiceTypes).toEqual([MICROPHONE, LOCATION]);
   });
 
+  test('the service is updated from the background, but never started there', async () => {
+    const { notifier, native, shown } = launchOn('android');
+    const { AppState } = require('react-native');
+    AppState.currentState = 'active';
+    const leftJustAfterStart = notifier.showOngoing(ONGOING);
+    AppState.currentState = 'background';
+    await expect(leftJustAfterStart).rejects.toThrow('background');
+    expect(native.displayNotification).not.toHaveBeenCalled();
+
+    AppState.currentState = 'active';
+    await notifier.showOngoing(ONGOING);
+    AppState.currentState = 'background';
+    await notifier.showOngoing({ ...ONGOING, startedAtMs: null });
+    expect(shown().android).toMatchObject({
+      asForegroundService: true,
+      showChronometer: false,
+      actions: [{ title: 'Stop & save' }],
+    });
+  });
+
   test('with notifications refused, the service still starts', async () => {
     const { notifier, shown } = launchOn('android', { allowed: false });
     await notifier.showOngoing(ONGOING);

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/defaults';
-import { ONE_INCIDENT, openApp, slide, tap, type } from './resident';
+import { button, ONE_INCIDENT, openApp, slide, tap, type } from './resident';
 
 const settingsOf = app => app.database.settings.load(DEFAULT_SETTINGS);
 
@@ -42,4 +42,30 @@ test('reference mode counts five seconds, refuses more than 20 dB, and can be re
   expect(settingsOf(app).calibrationOffsetDb).toBe(2.5);
   await tap('Reset');
   expect(settingsOf(app).calibrationOffsetDb).toBe(0);
+});
+
+test('a knock spoils a measurement, and Reset cancels one', async () => {
+  const { app, hear } = await openApp();
+  await tap('Calibrate');
+  await hear([60, 1]);
+  await type('Level on the trusted meter', '62 dB(C)');
+  await tap('Measure for 5 s');
+  await hear([60, 2], [85, 0.25], [60, 2.75]);
+  expect(screen.getByText(/not steady.*try again/)).toBeVisible();
+
+  await tap('Measure for 5 s');
+  await hear([60, 2]);
+  await tap('Reset');
+  await hear([60, 4]);
+  expect(settingsOf(app)).toMatchObject({ calibrationOffsetDb: 0, offsetSource: 'none' });
+  expect(button('Measure for 5 s')).toBeEnabled();
+});
+
+test('the corrected reading follows the slider before the finger lifts', async () => {
+  const { hear } = await openApp();
+  await tap('Calibrate');
+  await hear([60, 1]);
+  fireEvent(screen.getByLabelText('Offset'), 'slidingStart', 40);
+  fireEvent(screen.getByLabelText('Offset'), 'valueChange', 54);
+  expect(screen.getByLabelText('Corrected reading 67.0 dB')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { everythingIn } from '../../src/domain/diary/selection';
 import { lostMsOf, monitoredPeriodsOf } from '../../src/domain/sessions/timeline';
 import { durationOf } from '../../src/domain/time/periods';
 import { startMonitoring } from '../fakes/phone';
@@ -115,6 +116,30 @@ test.each([
   expect(app.database.incidents.all({})).toMatchObject([
     { endedAt, clockChangedAt: now.slice(0, 11) + changed },
   ]);
+});
+
+test('a session that starts at 00:10 in Berlin and moves to London is evidence of the day before', async () => {
+  const { phone, app } = await startMonitoring({
+    now: '2027-01-08T00:10:00+01:00',
+    settings: { calibrationOffsetDb: 2.5, offsetSource: 'hand' },
+  });
+  await phone.hear([35, 10]);
+  phone.timeZone = 'Europe/London';
+  await phone.hear([35, 10], [70, 4]);
+  const { id } = await app.monitoring.stop();
+
+  const evidence = app.evidence.gather(
+    everythingIn({ from: '2027-01-07', to: '2027-01-07' }, 'flat'),
+  );
+  expect(evidence).toMatchObject({
+    sessions: [{ id }],
+    incidents: [{ startedAt: '2027-01-07T23:10:20.000+00:00' }],
+  });
+  const [report] = await Promise.all([app.exporting.makeReport(evidence), phone.wait(1000)]);
+  const html = phone.files.bytesOf(report.fileUri).toString();
+  expect(html).toMatch(/\+2\.5\sdB/);
+  expect(html).toMatch('23:10:20');
+  expect(html).not.toMatch(/NaN|Infinity|undefined/);
 });
 
 test('whatever is lost, queued or set, each incident is within 2 s of the clock', async () => {

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { Content } from '../../components/layout';
 import { Caption, Card, LinkButton, NoticeCard, Row } from '../../components/ui';
 import { useIsMonitoring, useRuntime, useSettings } from '../../hooks';
+import { OverdueReply } from '../case/OverdueReply';
 import { useSaveSettings } from '../forms/useSave';
 import { MicrophoneProblem } from '../notices/MicrophoneProblem';
 import { Notices } from '../notices/Notices';
@@ -27,6 +28,7 @@ export function MeterScreen() {
         <Notices />
         <MeterPanel />
         <LiveFigures />
+        <OverdueReply />
         {isMonitoring && !nightTipsSeen && (
           <NoticeCard
             edge="accent"
