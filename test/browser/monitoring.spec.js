@@ -1,3 +1,4 @@
+import { wavOf } from '../../dev/sample/sounds';
 import { expect, test } from './fixtures';
 import { stepsIn } from './steps';
 
@@ -54,4 +55,18 @@ test('a reload in mid-recording shows the banner, and keeps the incident and its
     .toBeGreaterThan(4);
   const wav = store.read(store.list('audio')[0]);
   expect(wav.readUInt32LE(40)).toBe(wav.length - 44);
+});
+
+test('the dev panel plays a chosen WAV into the microphone', async ({ page, openApp, panel }) => {
+  const choose = (name, buffer) =>
+    panel.getByLabel('Play a file').setInputFiles({ name, buffer, mimeType: 'audio/wav' });
+  await openApp();
+  await stepsIn(page).onboard();
+
+  await choose('broken.wav', Buffer.from('Not audio'));
+  await expect(panel.getByText('The browser cannot decode broken.wav.')).toBeVisible();
+  await choose('hum.wav', Buffer.from(wavOf(Array(120).fill({ timbre: 'tone', db: 48 }))));
+  await expect(page.getByRole('img', { name: 'Level 48.0 dB' })).toBeVisible();
+  await panel.getByRole('button', { name: 'Stop the file' }).click();
+  await expect(page.getByRole('img', { name: /^Level (3|6|7)\d/ })).toBeVisible();
 });
