@@ -125,6 +125,7 @@ test('a microphone that opens and gives nothing leaves no empty sessions', async
   await phone.hear([35, 4]);
   await phone.wait(33 * MINUTE);
   expect([statusOf(app), noticesOf(app)]).toEqual(['idle', ['notResumed', 'microphoneLost']]);
+  expect(app.stores.shell.getState().notices[1].resumedAt).toBeNull();
   expect([sessionsOf(app).length, phone.files.paths().length]).toEqual([1, 1]);
 });
 

@@ -62,9 +62,9 @@ test.each([
 
 test('a backlog is no loss, and raises one alert', async () => {
   const { phone, app } = await startMonitoring();
-  hearInBacklog(phone, [35, 5], [70, 4], [35, 70], [70, 4], [35, 7]);
-  await phone.hear([35, 5]);
-  expect(await app.monitoring.stop()).toMatchObject({ clockMarks: [] });
+  hearInBacklog(phone, [40, 5], [70, 4], [40, 70], [70, 4], [35, 7]);
+  await phone.hear([35, 3]);
+  expect(await app.monitoring.stop()).toMatchObject({ clockMarks: [], backgroundDb: 35 });
   expect(clockTimesOf(app)).toEqual(['23:30:05–23:30:09', '23:31:19–23:31:23']);
   expect(phone.notifier.alerts).toHaveLength(1);
 });

@@ -62,9 +62,10 @@ function StopControls({ busy }: { busy: boolean }) {
   const navigation = useAppNavigation();
 
   function logThisNow() {
+    const wasLogging = stores.live.getState().loggingSinceMs !== null;
     if (monitoring.logThisNow()) {
-      showToast('done', 'Logged, up to this moment');
-    } else if (stores.live.getState().loggingSinceMs !== null) {
+      showToast('done', wasLogging ? 'Logged up to now' : 'Logged, and marked by hand');
+    } else if (wasLogging) {
       showToast('done', 'This is already being logged');
     } else {
       // The microphone is paused or blocked, and the noise is no less real.

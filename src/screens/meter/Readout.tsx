@@ -8,12 +8,13 @@ import { useStore } from '../../hooks';
 import { isBlocked, type LiveState } from '../../store/live';
 import { useMeterRules } from './useMeterRules';
 
-const STATUS: Record<Zone | 'off' | 'blocked', TagProps> = {
+const STATUS: Record<Zone | 'off' | 'blocked' | 'overloaded', TagProps> = {
   off: { label: 'Not listening', icon: 'microphone-slash', color: 'muted' },
   blocked: { label: 'Microphone blocked', icon: 'microphone-slash', color: 'nearText' },
   calm: { label: 'Below threshold', icon: 'circle-check', color: 'accent' },
   near: { label: 'Near threshold', icon: 'circle-exclamation', color: 'nearText' },
   over: { label: 'Above threshold', icon: 'triangle-exclamation', color: 'over' },
+  overloaded: { label: 'At least this loud', icon: 'triangle-exclamation', color: 'over' },
 };
 
 function statusOf(live: LiveState, thresholdDb: number): TagProps {
@@ -21,7 +22,7 @@ function statusOf(live: LiveState, thresholdDb: number): TagProps {
   if (!read || isBlocked(live)) {
     return STATUS[read ? 'blocked' : 'off'];
   }
-  const zone = zoneOf(read.db, thresholdDb);
+  const zone = read.clipped ? 'overloaded' : zoneOf(read.db, thresholdDb);
   if (loggingSinceMs !== null) {
     const label = `${STATUS[zone].label} · logging for ${formatDuration(heardMs - loggingSinceMs)}`;
     return { ...STATUS[zone], label, icon: 'circle-dot' };

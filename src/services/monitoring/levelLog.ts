@@ -16,12 +16,13 @@ export function createLevelLog({ database, stores }: Core, session: Session) {
 
   return {
     isSilenced: () => isSilenced,
+    /** Takes each read along with the detector, which may get it later than `add` does. */
+    count: stats.addLevel,
     leaveOutOfBackground: stats.leaveOutOfBackground,
 
     add(level: Level) {
       const { startMs, db, blocked } = level;
       const endMs = startMs + READ_MS;
-      stats.addLevel(level);
       unstored ??= { startMs, endMs, db };
       unstored.endMs = endMs;
       unstored.db = Math.max(unstored.db, db);
@@ -31,6 +32,8 @@ export function createLevelLog({ database, stores }: Core, session: Session) {
         unstoredSilence = { startMs: blockedSinceMs, endMs };
       }
     },
+
+    storeFigures: () => database.sessions.update(session.id, stats.figures()),
 
     store() {
       if (!unstored) {

@@ -1,6 +1,6 @@
 import { isInterruption } from '../../domain/sessions/notices';
 import { NOT_MONITORING } from '../../store/monitoring';
-import type { EndReason, Interruption, NoticeKind } from '../../types';
+import type { EndReason, NoticeKind, Session } from '../../types';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from '../meter/microphoneOwner';
 import { createAlerts } from './alerts';
@@ -27,8 +27,8 @@ export function createNight(
   const notification = createOngoingNotification(core);
   const raiseAlert = createAlerts(core, rules);
   let recording: Recording | null = null;
-  let pause: (Pause & { reason: Interruption }) | null = null;
-  let lastSessionId = '';
+  let pause: Pause | null = null;
+  let lastSaved: Session | undefined;
   let isOver = false;
 
   async function record() {
@@ -36,30 +36,16 @@ export function createNight(
       rules,
       isResumed: pause !== null,
       raiseAlert,
+      onFirstRead: ({ startedAt }) => lastSaved && noteResumption(core, lastSaved, startedAt),
       onStatus: notification.update,
       onFault: reason =>
-        inTurn(async () => recording && recording === started && handleFault(reason)),
+        inTurn(async () => started && recording === started && end(started, reason)),
     });
     recording = started;
     if (started) {
-      stores.monitoring.setState({
-        ...NOT_MONITORING,
-        status: 'recording',
-        session: started.session,
-      });
+      stores.monitoring.setState({ status: 'recording', session: started.session, pause: null });
     }
-    return started?.session;
-  }
-
-  async function closeRecording(requested: EndReason) {
-    const ended = recording;
-    recording = null;
-    stores.monitoring.setState({ status: 'stopping' });
-    const reason = ended ? await ended.stop(requested) : requested;
-    const saved = ended && database.sessions.find(ended.session.id);
-    lastSessionId = saved?.id ?? lastSessionId;
-    stores.live.clear();
-    return { reason, saved };
+    return started !== null;
   }
 
   async function finish(cause: NoticeKind | 'stopped') {
@@ -74,29 +60,38 @@ export function createNight(
     stores.monitoring.setState(NOT_MONITORING);
   }
 
-  function holdOn({ reason, until, wait }: NonNullable<typeof pause>, isRefused: boolean) {
-    stores.monitoring.setState({
-      ...NOT_MONITORING,
-      status: 'paused',
-      pause: { reason, until, isRefused },
-    });
+  function giveUp({ until }: Pause) {
+    raiseNotice(core, 'notResumed', null, until);
+    return finish('notResumed');
+  }
+
+  function holdOn({ reason, until, wait }: Pause, isRefused: boolean) {
+    const shown = { reason, until, isRefused };
+    stores.monitoring.setState({ ...NOT_MONITORING, status: 'paused', pause: shown });
     notification.update();
     wait();
   }
 
-  async function handleFault(fault: EndReason) {
-    const { reason, saved } = await closeRecording(fault);
+  /** Every session ends here. */
+  async function end(ended: Recording, requested: EndReason) {
+    recording = null;
+    stores.monitoring.setState({ status: 'stopping' });
+    const { reason, saved } = await ended.stop(requested);
+    lastSaved = saved ?? lastSaved;
+    stores.live.clear();
     if (!isInterruption(reason)) {
       return finish(reason);
     }
     if (pause && (saved?.durationMs ?? 0) < RECOVERED_MS) {
       pause.slowDown();
-      holdOn(pause, true);
-    } else {
-      pause = { reason, ...startPause(core, saved?.endedAt ?? null, () => inTurn(resume)) };
-      holdOn(pause, false);
-      tellIfInFront(core, reason);
+      return holdOn(pause, true);
     }
+    pause = startPause(core, reason, saved?.endedAt, () => inTurn(resume));
+    if (pause.isOver()) {
+      return giveUp(pause);
+    }
+    holdOn(pause, false);
+    tellIfInFront(core, reason);
   }
 
   async function resume() {
@@ -104,12 +99,8 @@ export function createNight(
       return;
     }
     if (pause.isOver()) {
-      raiseNotice(core, 'notResumed', null, pause.until);
-      return finish('notResumed');
-    }
-    const session = await record().catch(() => null);
-    if (session) {
-      noteResumption(core, lastSessionId, session.startedAt);
+      await giveUp(pause);
+    } else if (await record().catch(() => false)) {
       notification.update();
     } else {
       holdOn(pause, true);
@@ -136,9 +127,8 @@ export function createNight(
 
     /** Gives the last session, unless the resident has deleted it during a pause. */
     async stop() {
-      const { reason } = await closeRecording('stopped');
-      await finish(reason);
-      return database.sessions.find(lastSessionId);
+      await (recording ? end(recording, 'stopped') : finish('stopped'));
+      return lastSaved && database.sessions.find(lastSaved.id);
     },
   };
 }

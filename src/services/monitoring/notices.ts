@@ -1,6 +1,6 @@
 import { NOTICES } from '../../domain/sessions/notices';
 import { stamp } from '../../domain/time/timestamps';
-import type { Notice, NoticeKind, Timestamp } from '../../types';
+import type { Notice, NoticeKind, Session, Timestamp } from '../../types';
 import type { Core } from '../core';
 
 /** A notice often reports a full disk, so it must come and go even when it cannot be stored. */
@@ -38,9 +38,8 @@ export function dismissNotice(core: Core, kind: NoticeKind) {
 }
 
 /** Adds to the notice of a session's interruption that monitoring went on. */
-export function noteResumption(core: Core, sessionId: string, resumedAt: Timestamp) {
-  const kind = core.database.sessions.find(sessionId)?.endReason;
-  const notice = core.stores.shell.getState().notices.find(each => each.kind === kind);
+export function noteResumption(core: Core, { endReason }: Session, resumedAt: Timestamp) {
+  const notice = core.stores.shell.getState().notices.find(each => each.kind === endReason);
   if (notice) {
     show(core, { ...notice, resumedAt });
   }

@@ -1,6 +1,6 @@
 import { RESUME_LIMIT_MS } from '../../domain/sessions/notices';
 import { epochMsOf, MINUTE_MS, stamp } from '../../domain/time/timestamps';
-import type { Timestamp } from '../../types';
+import type { Interruption, Timestamp } from '../../types';
 import type { Core } from '../core';
 
 const FIRST_WAIT_MS = 2000;
@@ -8,7 +8,8 @@ const FIRST_WAIT_MS = 2000;
 /** Paces the tries at a new session after an interruption, and knows when their time is up. */
 export function startPause(
   { device: { clock }, stores }: Core,
-  lastHeardAt: Timestamp | null,
+  reason: Interruption,
+  lastHeardAt: Timestamp | null | undefined,
   tryAgain: () => void,
 ) {
   // A phone that suspended the app tells it of the interruption much later.
@@ -18,6 +19,7 @@ export function startPause(
   let cancel = () => {};
 
   return {
+    reason,
     until: stamp(clock, sinceMs + RESUME_LIMIT_MS),
 
     // The clock tells of timers that froze, and the timers of a clock that was set back.

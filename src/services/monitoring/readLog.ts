@@ -71,7 +71,10 @@ export function createReadLog(core: Core, started: Session, listener: ReadLogLis
   }
 
   const clock = createClockFollower(device.clock, session.startedAt, {
-    dated: detector.add,
+    dated(level) {
+      levels.count(level);
+      detector.add(level);
+    },
     broke: detector.cut,
     marked: storeMark,
   });
@@ -112,6 +115,7 @@ export function createReadLog(core: Core, started: Session, listener: ReadLogLis
       incidents.retry();
       clock.flush();
       levels.store();
+      levels.storeFigures();
     },
   };
 }

@@ -21,8 +21,15 @@ interface RecordingOptions extends ReadLogListener {
   rules: SessionRules;
   /** Started by the app after an interruption, and not by the resident. */
   isResumed: boolean;
+  onFirstRead(session: Session): void;
   /** Called at most once. The caller still has to stop. */
   onFault(reason: EndReason): void;
+}
+
+interface Ending {
+  /** A failure to save the session overrules the reason for stopping it. */
+  reason: EndReason;
+  saved?: Session;
 }
 
 async function discard(
@@ -76,7 +83,10 @@ export async function startRecording(
     notDuringCall: options.isResumed,
     onFault: fault => end(REASONS[fault]),
     onChunk: createReadCutter(session.weighting, session.micCorrectionDb, read => {
-      hasHeard = true;
+      if (!hasHeard) {
+        hasHeard = true;
+        options.onFirstRead(session);
+      }
       if (logFailed) {
         return;
       }
@@ -99,7 +109,7 @@ export async function startRecording(
   }
 
   /** One that cannot be closed is left to recovery. */
-  async function save(requested: EndReason): Promise<EndReason> {
+  async function save(requested: EndReason): Promise<Ending> {
     let reason = requested;
     try {
       log.finish();
@@ -108,10 +118,10 @@ export async function startRecording(
     }
     try {
       await closeSession(core, reason);
-      return reason;
+      return { reason, saved: database.sessions.find(session.id) };
     } catch {
       raiseNotice(core, 'databaseWriteFailed', session.id);
-      return 'databaseWriteFailed';
+      return { reason: 'databaseWriteFailed' };
     }
   }
 
@@ -119,8 +129,7 @@ export async function startRecording(
     session,
     markByHand: log.markByHand,
 
-    /** Gives the reason for which it ended, which a failure to save it changes. */
-    async stop(reason: EndReason) {
+    async stop(reason: EndReason): Promise<Ending> {
       ending = true;
       watchdog.stop();
       // The file is closed from its size, whatever the recorder says.
@@ -128,7 +137,7 @@ export async function startRecording(
       const isEmptyTry = options.isResumed && !hasHeard && reason !== 'audioWriteFailed';
       return isEmptyTry
         ? discard(core, session).then(
-            () => reason,
+            () => ({ reason }),
             () => save(reason),
           )
         : save(reason);
