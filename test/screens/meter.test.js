@@ -101,11 +101,12 @@ test('a pause and an end are seen on whatever screen is open', async () => {
 
   phone.microphone.inCall = false;
   await wait(2000);
+  await hear([35, 1]);
   expect(screen.getByText(/Monitoring went on at 23:30/)).toBeVisible();
 
   await tap('Tell me more');
   phone.files.freeBytes = async () => 40e6;
-  await hear([35, 1]);
+  await hear([35, 30]);
   await tap(/Storage ran out/);
   expect(button('Start monitoring')).toBeDisabled();
   expect(screen.getByText('Monitoring needs more than 50 MB free.')).toBeVisible();
