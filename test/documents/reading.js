@@ -18,4 +18,23 @@ export const rowsOf = html =>
 
 export const incidentRowsOf = html => rowsOf(html).filter(([first]) => /^\d+$/.test(first));
 
+const cellsOf = html =>
+  html
+    .match(/<t[hd][ >].*?<\/t[hd]>/gs)
+    .map(textOf)
+    .join('|');
+
+/** The table with that column, over all its pages. Each row is its cells, joined by `|`. */
+export function tableWith(heading, html) {
+  const parts = (html.match(/<table>.*?<\/table>/gs) ?? [])
+    .map(part => ({ part, headings: cellsOf(part.split('</thead>')[0]) }))
+    .filter(({ headings }) => headings.split('|').includes(heading));
+  return {
+    headings: parts[0]?.headings,
+    rows: parts.flatMap(({ part }) => rowsOf(part)).map(cells => cells.join('|')),
+  };
+}
+
+export const diaryOf = html => tableWith('Evidence', html).rows;
+
 export const BROKEN_TEXT = /[{}[\]]|undefined|null|NaN|\(\)|\( | \)| [,.]|,[,.)]|\.\.|^[,.]|\(,/m;

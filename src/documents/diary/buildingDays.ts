@@ -1,4 +1,4 @@
-import { type BuildingDay, buildingDaysOf } from '../../domain/hours/buildingDays';
+import { type BuildingDay } from '../../domain/hours/buildingDays';
 import { buildingHoursOf } from '../../domain/hours/buildingHours';
 import { formatClock } from '../../domain/text/format';
 import type { Evidence } from '../../types';
@@ -12,8 +12,11 @@ import { sentences } from '../paper/text';
 import { dayNamerFor } from './diaryTable';
 
 /** Each day's first and last construction noise, against the hours. Nothing when there was none. */
-export function buildingDays(evidence: Evidence, { locale, width }: Sheet): Block[] {
-  const days = buildingDaysOf(evidence);
+export function buildingDays(
+  days: BuildingDay[],
+  evidence: Evidence,
+  { locale, width }: Sheet,
+): Block[] {
   if (days.length === 0) {
     return [];
   }

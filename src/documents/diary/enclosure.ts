@@ -1,5 +1,6 @@
 import { DISTURBANCE_GAP_MS } from '../../domain/diary/disturbances';
 import { figuresOf } from '../../domain/diary/figures';
+import { buildingDaysOf } from '../../domain/hours/buildingDays';
 import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { Disturbance, Evidence } from '../../types';
 import { fill } from '../language/fill';
@@ -39,7 +40,10 @@ export function enclosureOf(evidence: Evidence, sheet: Sheet, quoted: Disturbanc
     quietHoursSentence(evidence, locale),
     disclaimerOf(sessionsUsed(evidence), locale),
   ]);
-  const tables = [diaryTable(entries, evidence, sheet), ...buildingDays(evidence, sheet)];
+  const tables = [
+    diaryTable(entries, evidence, sheet),
+    ...buildingDays(buildingDaysOf(evidence), evidence, sheet),
+  ];
   return [
     ...introduction(words.enclosureTitle, joinedBy('\n', [scope, cutNotice]), width),
     ...tables.map((block, index) => (index === tables.length - 1 ? keptWithNext(block) : block)),

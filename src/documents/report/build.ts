@@ -1,5 +1,6 @@
 import { spanInRange } from '../../domain/diary/coverage';
 import { figuresOf } from '../../domain/diary/figures';
+import { buildingDaysOf } from '../../domain/hours/buildingDays';
 import { periodOf } from '../../domain/sessions/timeline';
 import type { Evidence, ReportEvidence } from '../../types';
 import { buildingDays } from '../diary/buildingDays';
@@ -9,7 +10,7 @@ import { fileNameOf } from '../fileName';
 import { fill } from '../language/fill';
 import { localeOf } from '../language/locale';
 import { sessionsUsed } from '../measurement';
-import { introduction, together } from '../paper/blocks';
+import { type Block, introduction, together } from '../paper/blocks';
 import { printJobOf, sheetOf } from '../paper/sheet';
 import { declaration } from './declaration';
 import { history } from './history';
@@ -31,7 +32,8 @@ function sessionsOfReport(evidence: Evidence) {
   );
 }
 
-export function buildReport(gathered: ReportEvidence) {
+/** Builds the report a part at a time, and yields the fraction that is done after each. */
+export function* reportSteps(gathered: ReportEvidence) {
   const evidence = { ...gathered, sessions: sessionsOfReport(gathered) };
   const { disturbances, profile, range, recordings } = evidence;
   const locale = localeOf(profile);
@@ -45,23 +47,40 @@ export function buildReport(gathered: ReportEvidence) {
   ]);
   const counts = { n: whole(entries.length), total: whole(figures.count) };
   const cutNotice = entries.length < figures.count ? fill(words.diary.cut, counts) : '';
+  const workDays = buildingDaysOf(evidence);
 
-  const details = [
-    ...introduction(words.diary.heading, cutNotice, sheet.width),
-    diaryTable(entries, evidence, sheet, recordings),
-    ...buildingDays(evidence, sheet),
-    ...history(evidence, sheet),
-    ...incidentLog(entries, evidence, sheet),
-    ...recordingList(evidence, sheet),
-    ...together(
-      [...method(evidence, figures, sheet), ...declaration(evidence, sheet)],
-      sheet.height,
-    ),
+  const parts: (() => Block[])[] = [
+    () => overview(evidence, figures, workDays, sheet),
+    () => [
+      ...introduction(words.diary.heading, cutNotice, sheet.width),
+      diaryTable(entries, evidence, sheet, recordings),
+    ],
+    () => buildingDays(workDays, evidence, sheet),
+    () => history(evidence, sheet),
+    () => incidentLog(entries, evidence, sheet),
+    () => recordingList(evidence, sheet),
+    () =>
+      together(
+        [...method(evidence, figures, sheet), ...declaration(evidence, sheet)],
+        sheet.height,
+      ),
   ];
+  const blocks: Block[] = [];
+  for (const [index, part] of parts.entries()) {
+    yield (index + 1) / (parts.length + 1);
+    blocks.push(...part());
+  }
   return {
     fileName: fileNameOf('report', range, 'pdf'),
-    job: printJobOf(sheet, `${words.report.title} · ${locale.period(range)}`, [
-      [...overview(evidence, figures, sheet), ...details],
-    ]),
+    job: printJobOf(sheet, `${words.report.title} · ${locale.period(range)}`, [blocks]),
   };
+}
+
+export function buildReport(evidence: ReportEvidence) {
+  const steps = reportSteps(evidence);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
 }

@@ -1,4 +1,5 @@
 import type { DiaryFigures } from '../../domain/diary/figures';
+import type { BuildingDay } from '../../domain/hours/buildingDays';
 import { clamp } from '../../domain/metering/level';
 import type { Evidence, ReportEvidence } from '../../types';
 import { fill } from '../language/fill';
@@ -60,14 +61,19 @@ function subtitle({ range, recipient }: Evidence, { locale, width }: Sheet) {
 const heightOfAll = (blocks: Block[]) => blocks.reduce((sum, each) => sum + blockHeight(each), 0);
 
 /** Page one. The chart takes what it needs of the height that is left, and the graph the rest. */
-export function overview(evidence: ReportEvidence, figures: DiaryFigures, sheet: Sheet): Block[] {
+export function overview(
+  evidence: ReportEvidence,
+  figures: DiaryFigures,
+  workDays: BuildingDay[],
+  sheet: Sheet,
+): Block[] {
   const { locale, width } = sheet;
   const above = [
     title(locale.words.report.title),
     subtitle(evidence, sheet),
     ...parties(evidence, sheet),
     space(3),
-    ...statement(evidence, figures, sheet),
+    ...statement(evidence, figures, workDays, sheet),
     headlineFigures(evidence, figures, sheet),
   ];
   const below = [space(6), paragraph(disclaimerOf(evidence.sessions, locale), FONTS.aside, width)];

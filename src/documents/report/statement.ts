@@ -1,5 +1,5 @@
 import type { DiaryFigures } from '../../domain/diary/figures';
-import { buildingDaysOf } from '../../domain/hours/buildingDays';
+import type { BuildingDay } from '../../domain/hours/buildingDays';
 import { buildingHoursOf } from '../../domain/hours/buildingHours';
 import type { ReportEvidence } from '../../types';
 import { fill } from '../language/fill';
@@ -48,12 +48,6 @@ function accountSentences({ unit, dateCount, effects, witnesses }: DiaryFigures,
   ];
 }
 
-function buildingSentence(evidence: ReportEvidence, { words, plural }: Locale) {
-  const days = buildingHoursOf(evidence.profile) ? buildingDaysOf(evidence) : [];
-  const count = days.filter(({ outsideMs }) => outsideMs > 0).length;
-  return count > 0 && plural(words.statement.outsideHours, count);
-}
-
 function recordingsSentence(evidence: ReportEvidence, { words, plural }: Locale) {
   if (evidence.recordings.length > 0) {
     return plural(words.statement.recordings, evidence.recordings.length);
@@ -65,6 +59,7 @@ function recordingsSentence(evidence: ReportEvidence, { words, plural }: Locale)
 export function statement(
   evidence: ReportEvidence,
   figures: DiaryFigures,
+  workDays: BuildingDay[],
   { locale, width }: Sheet,
 ): Block[] {
   const { statement: words, quoted } = locale.words;
@@ -73,12 +68,15 @@ export function statement(
     disturbed: locale.whole(figures.datesDisturbed),
     date: locale.date(figures.dates.from),
   });
+  const daysOutside = workDays.filter(({ outsideMs }) => outsideMs > 0).length;
   const text = sentences([
     fill(words.opening, { dates, ...kindsOf(figures, locale) }),
     count >= MIN_FOR_USUAL_HOURS && usualHours && fill(words.usually, endsOf(usualHours, locale)),
     ...accountSentences(figures, locale),
     daytimeCount > 0 && locale.plural(words.byDay, daytimeCount),
-    buildingSentence(evidence, locale),
+    daysOutside > 0 &&
+      buildingHoursOf(evidence.profile) &&
+      locale.plural(words.outsideHours, daysOutside),
     recordingsSentence(evidence, locale),
   ]);
   const household = inline(evidence.profile.householdEffect);

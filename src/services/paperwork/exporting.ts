@@ -1,4 +1,4 @@
-import { buildCsv, buildLetter, buildReport } from '../../documents';
+import { buildCsv, buildLetter, reportSteps } from '../../documents';
 import { FOLDERS } from '../../domain/storage/folders';
 import { stamp } from '../../domain/time/timestamps';
 import type {
@@ -19,6 +19,7 @@ type OnProgress = (fraction: number) => void;
 
 /** The part of the progress bar that comes before printing, which reports none of its own. */
 const BUILT = 0.5;
+const MAX_HOLD_MS = 50;
 
 const folderOf = (id: string) => `${FOLDERS.exports}/${id}`;
 
@@ -64,12 +65,18 @@ export function createExporting(core: Core, jobs: Jobs) {
     onProgress?: OnProgress,
   ) {
     await letOthersRun();
-    const complete = withLevels(core, evidence, recordings);
-    onProgress?.(BUILT / 2);
-    await letOthersRun();
-    const built = buildReport(complete);
-    onProgress?.(BUILT);
-    return save('pdfReport', evidence, built);
+    let heldSince = clock.now();
+    const steps = reportSteps(withLevels(core, evidence, recordings));
+    let step = steps.next();
+    while (!step.done) {
+      onProgress?.(step.value * BUILT);
+      if (clock.now() - heldSince > MAX_HOLD_MS) {
+        await letOthersRun();
+        heldSince = clock.now();
+      }
+      step = steps.next();
+    }
+    return save('pdfReport', evidence, step.value);
   }
 
   async function saveCsv(evidence: Evidence, style: CsvStyle) {
