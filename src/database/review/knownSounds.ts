@@ -3,7 +3,7 @@ import type { Answer, KnownSound, Print } from '../../types';
 import { insertRow, type Stored } from '../statements';
 
 /** Counted for each answer, so that months of snoring never push out a rare noise. */
-const KEPT_PER_ANSWER = 200;
+const KEPT_PER_ANSWER = 300;
 
 export const createKnownSoundRepository = (sql: Sql) => ({
   /** Newest first. */

@@ -3,11 +3,11 @@ import { evenSample, highest } from '../lists/picking';
 import type { Steps } from '../sounds/steps';
 import { squaredDistance } from '../sounds/vectors';
 
-const PRINTS_REMEMBERED = 20;
+const PRINTS_REMEMBERED = 30;
 const PRINTS_ASKED = 12;
 /** A print that is further than this from every known one is a new kind of sound. */
-const FAMILIAR = 700;
-const AGREEMENT = 0.65;
+const FAMILIAR = 650;
+const AGREEMENT = 0.55;
 
 function tellingPrints(sounds: Sound[], count: number): Print[] {
   const clear = sounds.filter(({ faint }) => !faint);
