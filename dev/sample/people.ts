@@ -1,6 +1,5 @@
 import { emptyProfile } from '../../src/domain/profile/emptyProfile';
 import type { Contact, ContactRole, Country, Profile } from '../../src/types';
-import type { Source } from './levels';
 
 // The people, firms, street addresses and phone numbers are invented.
 
@@ -190,29 +189,4 @@ export const PROFILES: Record<Country, Profile> = {
     householdEffect: 'Córka chodzi do szkoły niewyspana.',
     phonePlace: 'Na szafce nocnej',
   }),
-};
-
-export const HOME = { lat: 30.2071, lon: -97.7956 };
-
-export const HAND_MARK_NOTE = 'Only the bass, but I could feel it through the bed frame.';
-
-export const NOTES: Record<Source, string[]> = {
-  music: [
-    'Bass through the bedroom ceiling. Could not get back to sleep.',
-    'Knocked on their door, no answer. Luis next door heard it too.',
-    'Loud enough to make out the words, even with earplugs in.',
-    'Texted "please turn it down", no reply.',
-  ],
-  voices: [
-    'Shouting on the balcony, at least three people.',
-    'An argument upstairs. It woke my daughter.',
-    'Guests laughing and calling out on the stairs.',
-  ],
-  footsteps: [
-    'Heavy steps over the bedroom. Woke us both.',
-    'Boots on a bare floor, back and forth.',
-    'Running and jumping. The ceiling light rattled.',
-  ],
-  banging: ['Sounded like weights being dropped.', 'Doors slammed again and again.'],
-  dog: ['Dog left alone on the balcony. Had to leave a work call.', 'Barking at every passer-by.'],
 };

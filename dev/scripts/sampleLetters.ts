@@ -84,6 +84,6 @@ export function* sampleLettersOf(evidence: Evidence) {
       history: lettersBefore(choice, evidence),
     };
     const { job } = buildLetter(addressed, choice, draftLetter(addressed, choice).text);
-    yield { name: `${letterNameOf(choice)}.html`, text: job.html };
+    yield { name: letterNameOf(choice), html: job.html };
   }
 }

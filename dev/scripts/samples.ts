@@ -1,34 +1,69 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { buildCsv, buildReport } from '../../src/documents';
+import { buildCsv, buildReport, draftLetter } from '../../src/documents';
 import { everythingIn } from '../../src/domain/diary/selection';
-import { COUNTRY_CODES } from '../../src/domain/profile/countries';
+import { COUNTRY_CODES, placeOf } from '../../src/domain/profile/countries';
+import { FOLDERS } from '../../src/domain/storage/folders';
 import { lastDays } from '../../src/domain/time/timestamps';
-import { startRuntime } from '../../src/runtime';
+import { type Runtime, startRuntime } from '../../src/runtime';
 import { withLevels } from '../../src/services/paperwork/reportLevels';
 import type { Country } from '../../src/types';
 import { latestMorning, SAMPLE_NIGHTS, seedSample } from '../sample';
 import { PROFILES } from '../sample/people';
+import { clockIn } from '../sample/places';
+import { printPdf } from '../server/chromium';
 import { createHeadlessDevice } from '../standIns/headlessDevice';
+import { createMemoryFiles } from '../standIns/memoryFiles';
+import { evidenceZipOf } from './evidenceZip';
+import { saveSampleBackup } from './sampleBackup';
 import { sampleLettersOf } from './sampleLetters';
 
-/** The app of a resident of that country, and all of their sample nights. */
-async function sampleIn(country: Country) {
-  const { device } = createHeadlessDevice();
+const LETTER_DAYS = 21;
+/** More would make the ZIP files, which hold audio, needlessly large. */
+const ARCHIVED_NIGHTS = 7;
+
+/** The app of a resident of that country, holding their sample dispute. */
+async function appIn(country: Country, { nights = SAMPLE_NIGHTS, withAudio = false } = {}) {
+  const files = createMemoryFiles();
+  await files.makeFolder(FOLDERS.audio);
+  const { device } = createHeadlessDevice(files);
+  const clock = clockIn(country, device.clock);
   const sql = await device.openDatabase();
-  seedSample(sql, { clock: device.clock, profile: PROFILES[country] });
-  const runtime = await startRuntime({ ...device, openDatabase: async () => sql });
-  const range = lastDays(latestMorning(device.clock), SAMPLE_NIGHTS + 1);
-  return { runtime, evidence: runtime.evidence.gather(everythingIn(range, 'flat')) };
+  const writeAudio = withAudio ? files.appendBytes : undefined;
+  seedSample(sql, { clock, nights, profile: PROFILES[country], writeAudio });
+  return startRuntime({
+    ...device,
+    clock,
+    openDatabase: async () => sql,
+    printer: { print: async (job, path) => files.appendBytes(path, await printPdf(job)) },
+  });
 }
 
-async function* documentsOf(country: Country) {
-  const { runtime, evidence } = await sampleIn(country);
-  yield* sampleLettersOf(evidence);
+const selectionOf = ({ device }: Runtime, days: number) =>
+  everythingIn(lastDays(latestMorning(device.clock), days), 'flat');
+
+async function writeArchives(folder: string) {
+  const runtime = await appIn('US', { nights: ARCHIVED_NIGHTS, withAudio: true });
+  const selection = selectionOf(runtime, ARCHIVED_NIGHTS + 1);
+  const evidence = runtime.evidence.gather(selection);
+  const choice = { ...placeOf(evidence.profile), addressee: 'HOA', stage: 'reminder' } as const;
+  const { text } = draftLetter(evidence, choice);
+  const letter = await runtime.exporting.makeLetter(evidence, choice, text);
+  writeFileSync(join(folder, 'evidence.zip'), await evidenceZipOf(runtime, selection, letter?.id));
+  await saveSampleBackup(runtime, join(folder, 'backup.zip'));
+}
+
+async function writeDocuments(country: Country, folder: string) {
+  const runtime = await appIn(country);
+  const recent = runtime.evidence.gather(selectionOf(runtime, LETTER_DAYS));
+  for (const { name, html } of sampleLettersOf(recent)) {
+    writeFileSync(join(folder, `${name}.html`), html);
+  }
+  const evidence = runtime.evidence.gather(selectionOf(runtime, SAMPLE_NIGHTS + 1));
   const { job } = buildReport(withLevels(runtime, evidence));
-  yield { name: `report-${country}.html`, text: job.html };
+  writeFileSync(join(folder, `report-${country}.html`), job.html);
   if (country === 'US') {
-    yield { name: 'incidents.csv', text: buildCsv(evidence).text };
+    writeFileSync(join(folder, 'incidents.csv'), buildCsv(evidence).text);
   }
 }
 
@@ -38,14 +73,11 @@ async function writeSamples([target, ...extra]: string[]) {
   }
   const folder = resolve(process.env.INIT_CWD ?? '', target);
   mkdirSync(folder, { recursive: true });
-  let count = 0;
   for (const country of COUNTRY_CODES) {
-    for await (const { name, text } of documentsOf(country)) {
-      writeFileSync(join(folder, name), text);
-      count += 1;
-    }
+    await writeDocuments(country, folder);
   }
-  console.log(`Wrote ${count} files to ${folder}`);
+  await writeArchives(folder);
+  console.log(`Wrote the samples to ${folder}`);
 }
 
 writeSamples(process.argv.slice(2)).catch((error: Error) => {
