@@ -17,9 +17,7 @@ export const createKnownSoundRepository = (sql: Sql) => ({
       .map(({ answer, print }) => ({ answer, print: JSON.parse(print) })),
 
   remember(groupId: string, answer: Answer, prints: Print[]) {
-    prints.forEach(print =>
-      insertRow(sql, 'knownSounds', { groupId, answer, print: print.map(Math.round) }),
-    );
+    prints.forEach(print => insertRow(sql, 'knownSounds', { groupId, answer, print }));
     sql.execute(
       `DELETE FROM knownSounds WHERE serial IN
          (SELECT serial FROM knownSounds WHERE answer = ? ORDER BY serial DESC

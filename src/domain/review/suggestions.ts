@@ -1,5 +1,5 @@
 import type { Answer, KnownSound, Print, Sound } from '../../types';
-import { evenSample, highest } from '../lists/picking';
+import { evenSample } from '../lists/picking';
 import type { Steps } from '../sounds/steps';
 import { squaredDistance } from '../sounds/vectors';
 
@@ -16,6 +16,19 @@ function tellingPrints(sounds: Sound[], count: number): Print[] {
 
 export const printsToRemember = (sounds: Sound[]) => tellingPrints(sounds, PRINTS_REMEMBERED);
 
+function nearestAnswer(print: Print, known: KnownSound[]) {
+  let nearest: Answer | null = null;
+  let least = FAMILIAR;
+  for (const each of known) {
+    const distance = squaredDistance(print, each.print, least);
+    if (distance < least) {
+      nearest = each.answer;
+      least = distance;
+    }
+  }
+  return nearest;
+}
+
 /** The answer that most of a group's sounds would get from the known sound nearest to each. */
 export function* suggestionFor(sounds: Sound[], known: KnownSound[]): Steps<Answer | null> {
   if (known.length === 0) {
@@ -23,8 +36,7 @@ export function* suggestionFor(sounds: Sound[], known: KnownSound[]): Steps<Answ
   }
   const votes: (Answer | null)[] = [];
   for (const print of tellingPrints(sounds, PRINTS_ASKED)) {
-    const nearest = highest(known, each => -squaredDistance(print, each.print));
-    votes.push(squaredDistance(print, nearest.print) <= FAMILIAR ? nearest.answer : null);
+    votes.push(nearestAnswer(print, known));
     yield;
   }
   const isAgreed = (answer: Answer | null) =>

@@ -12,7 +12,7 @@ const STEADY_RUN_MS = 5000;
 
 /** The most typical, the loudest and the least typical, then some from across the session. */
 function examplesOf(sounds: Sound[], loudest: Sound, sessionMs: number) {
-  const centre = centreOf(sounds).map(Math.round);
+  const centre = centreOf(sounds);
   const clear = sounds.filter(sound => !sound.faint || sound === loudest);
   const rated = clear.map(sound => ({ sound, oddness: squaredDistance(sound.print, centre) }));
   const examples: Span[] = [];

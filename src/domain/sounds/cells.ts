@@ -1,16 +1,16 @@
 import type { Print, Sound } from '../../types';
 import { evenSample, highest } from '../lists/picking';
 import { forEachInSteps, type Steps } from './steps';
-import { differenceOf, dot, meanOf, squaredDistance } from './vectors';
+import { differenceOf, dot, squaredDistance, wholeMeanOf } from './vectors';
 
 /** Enough sounds to place a centre or a cut. */
-const SAMPLE = 100;
+const SAMPLE = 60;
 
 export const centreOf = (sounds: Sound[]) =>
-  meanOf(evenSample(sounds, SAMPLE).map(({ print }) => print));
+  wholeMeanOf(evenSample(sounds, SAMPLE).map(({ print }) => print));
 
 function* cellOf(sounds: Sound[]) {
-  const centre = centreOf(sounds).map(Math.round);
+  const centre = centreOf(sounds);
   let farthest = { print: centre, distance: 0 };
   let scatter = 0;
   yield* forEachInSteps(sounds, ({ print }) => {
@@ -42,8 +42,8 @@ export function* cellsOf(all: Sound[], count: number): Steps<Sound[][]> {
     const sample = [farthest, ...evenSample(sounds, SAMPLE).map(({ print }) => print)];
     const seemsOdd = nearerTo(farthest, centre);
     const isOdd = nearerTo(
-      meanOf(sample.filter(seemsOdd)),
-      meanOf([centre, ...sample.filter(print => !seemsOdd(print))]),
+      wholeMeanOf(sample.filter(seemsOdd)),
+      wholeMeanOf([centre, ...sample.filter(print => !seemsOdd(print))]),
     );
     const [odd, usual]: Sound[][] = [[], []];
     yield* forEachInSteps(sounds, sound => (isOdd(sound.print) ? odd : usual).push(sound));

@@ -1,24 +1,27 @@
 import type { Print, Sound } from '../../types';
 import { highest } from '../lists/picking';
 import type { Steps } from './steps';
-import { addTo, differenceOf, squaredDistance } from './vectors';
+import { addTo, differenceOf, squaredDistance, toWhole } from './vectors';
 
 export interface Cluster {
   sounds: Sound[];
   centre: Print;
 }
 
-/** Ward's cost of a merger. A power under 1 lets a few odd sounds hold out against thousands. */
-export function wardCost(a: Cluster, b: Cluster, sizePower = 1) {
-  const first = a.sounds.length ** sizePower;
-  const second = b.sounds.length ** sizePower;
+/** Ward's cost of a merger. Sizes count only up to `mostSounds`, so that a few odd sounds can hold out against thousands. */
+export function wardCost(a: Cluster, b: Cluster, mostSounds: number) {
+  const first = Math.min(a.sounds.length, mostSounds);
+  const second = Math.min(b.sounds.length, mostSounds);
   return ((first * second) / (first + second)) * squaredDistance(a.centre, b.centre);
 }
 
 export function joinClusters(a: Cluster, b: Cluster): Cluster {
   const sounds = a.sounds.concat(b.sounds);
   const towards = differenceOf(b.centre, a.centre);
-  return { sounds, centre: addTo([...a.centre], towards, b.sounds.length / sounds.length) };
+  return {
+    sounds,
+    centre: addTo([...a.centre], towards, b.sounds.length / sounds.length).map(toWhole),
+  };
 }
 
 /** Merges the cheapest pair until `count` are left, or until every merger costs Infinity. */

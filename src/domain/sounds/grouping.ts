@@ -1,6 +1,6 @@
 import type { Sound } from '../../types';
 import { cellsOf, centreOf } from './cells';
-import { joinClusters, mergeDown, wardCost } from './clusters';
+import { type Cluster, joinClusters, mergeDown, wardCost } from './clusters';
 import { companyOf, joinTimed, type TimedCluster, withTimes } from './company';
 import { mergeSameKinds } from './kinds';
 import type { Steps } from './steps';
@@ -9,10 +9,10 @@ import { whiteningOf } from './whitening';
 const MAX_GROUPS = 12;
 const CELLS = 200;
 const SMALL_GROUPS = 60;
-const SIZE_POWER = 0.85;
+const MOST_SOUNDS = 100;
 const COMPANY_SLOT_MS = 10_000;
 /** A resident who says "It's a mix" has mostly heard a few odd sounds among many. */
-const SPLIT_SIZE_POWER = 0.4;
+const MOST_IN_A_SPLIT = 5;
 
 const tidy = (groups: Sound[][]) =>
   groups
@@ -20,9 +20,11 @@ const tidy = (groups: Sound[][]) =>
     .map(sounds => [...sounds].sort((a, b) => a.key - b.key))
     .sort((a, b) => b.length - a.length);
 
+const printCost = (a: Cluster, b: Cluster) => wardCost(a, b, MOST_SOUNDS);
+
 function mergerCost(a: TimedCluster, b: TimedCluster) {
   const { overlap, touching } = companyOf(a, b);
-  return wardCost(a, b, SIZE_POWER) / Math.exp(2 * overlap + 1.5 * touching);
+  return printCost(a, b) / Math.exp(2 * overlap + 1.5 * touching);
 }
 
 /** A faint scrap at the edge of a louder sound is its start or its echo, whatever it sounds like. */
@@ -47,10 +49,10 @@ function* smallGroupsOf(all: Sound[], count: number) {
     cells.push({ sounds, centre: centreOf(sounds) });
     yield 0.6;
   }
-  const whiten = yield* whiteningOf(yield* mergeDown(cells, count, wardCost, joinClusters));
+  const whiten = yield* whiteningOf(yield* mergeDown(cells, count, printCost, joinClusters));
   yield 0.75;
   const whitened = cells.map(({ sounds, centre }) => ({ sounds, centre: whiten(centre) }));
-  return yield* mergeDown(whitened, count, wardCost, joinClusters);
+  return yield* mergeDown(whitened, count, printCost, joinClusters);
 }
 
 /** Takes a session's sounds in order, and gives at most twelve groups, the largest first. */
@@ -74,7 +76,7 @@ export function* splitSounds(all: Sound[]): Steps<Sound[][]> {
   const halves = yield* mergeDown(
     small,
     2,
-    (a, b) => wardCost(a, b, SPLIT_SIZE_POWER),
+    (a, b) => wardCost(a, b, MOST_IN_A_SPLIT),
     joinClusters,
   );
   if (halves.length === 2) {

@@ -1,6 +1,6 @@
 import type { Print } from '../../types';
 import { BANDS, decibelsOf } from './spectrum';
-import { squaredDistance, sumOf } from './vectors';
+import { squaredDistance, sumOf, toWhole } from './vectors';
 
 /** Taking all of the room out would leave only its flicker in the bands that a sound lacks. */
 const ROOM_KEPT = 0.25;
@@ -17,15 +17,15 @@ interface Shape {
 /** Far from any short sound, so that the two kinds stay apart. */
 export const STEADY_SHAPE = { crestDb: 0, lengthDb: 46 };
 
-/** Takes a sound's and the room's power in each band. Whole numbers make distances quicker. */
+/** Takes a sound's and the room's power in each band. */
 export function printOf(bands: number[], room: number[], shape: Shape): Print {
   const own = bands.map((power, band) => Math.max(power - room[band], ROOM_KEPT * room[band]));
   const total = sumOf(own);
   return own
     .map(power => decibelsOf(power / total + FLOOR))
     .concat([shape.crestDb, shape.lengthDb, shape.flatDb].map(db => db * SHAPE_WEIGHT))
-    .map(Math.round);
+    .map(toWhole);
 }
 
 /** How unlike two prints are in their bands alone, however long or loud the sounds. */
-export const timbreDistance = (a: Print, b: Print) => squaredDistance(a, b, BANDS);
+export const timbreDistance = (a: Print, b: Print) => squaredDistance(a.slice(0, BANDS), b);

@@ -1,5 +1,8 @@
 // Plain loops: a phone interprets these some hundred thousand times for one night.
 
+/** Math.round can give −0, which is stored as a fraction and slows its whole list. */
+export const toWhole = (value: number) => Math.floor(value + 0.5);
+
 export function sumOf(values: number[]) {
   let sum = 0;
   for (let at = 0; at < values.length; at++) {
@@ -16,9 +19,10 @@ export function dot(a: number[], b: number[]) {
   return sum;
 }
 
-export function squaredDistance(a: number[], b: number[], length = a.length) {
+/** It gives up once it has passed `limit`. */
+export function squaredDistance(a: number[], b: number[], limit = 2 ** 29) {
   let sum = 0;
-  for (let at = 0; at < length; at++) {
+  for (let at = a.length - 1; at >= 0 && sum <= limit; at--) {
     const difference = a[at] - b[at];
     sum += difference * difference;
   }
@@ -39,3 +43,6 @@ export function meanOf(vectors: number[][]) {
   vectors.forEach(vector => addTo(sum, vector, 1));
   return sum.map(value => value / vectors.length);
 }
+
+/** An interpreter works on whole numbers about twice as fast. */
+export const wholeMeanOf = (vectors: number[][]) => meanOf(vectors).map(toWhole);

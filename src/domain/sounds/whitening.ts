@@ -2,9 +2,10 @@ import type { Print } from '../../types';
 import { evenSample } from '../lists/picking';
 import type { Cluster } from './clusters';
 import type { Steps } from './steps';
-import { addTo, differenceOf, dot, sumOf } from './vectors';
+import { addTo, differenceOf, dot, sumOf, toWhole } from './vectors';
 
 const SAMPLE = 600;
+const SCALE = 20;
 
 /** Solves `lower · result = vector` for a lower triangular matrix, as far as it has rows. */
 function solve(lower: number[][], vector: number[]) {
@@ -33,5 +34,5 @@ export function* whiteningOf(clusters: Cluster[]): Steps<(print: Print) => Print
     const left = solve(factor, row);
     factor.push([...left, Math.sqrt(row[at] + Math.max(1, meanVariance) - dot(left, left))]);
   });
-  return print => solve(factor, print);
+  return print => solve(factor, print).map(value => toWhole(value * SCALE));
 }
