@@ -50,7 +50,7 @@ export const CONTACTS: Record<Country, Contact[]> = {
     ),
     contact(
       'landlord',
-      'Saltbush Row Strata Management',
+      'Saltbush Row Property Management',
       '52 Ferrymans Lane\nSydney NSW 2000',
       'SP-7730',
     ),
@@ -148,7 +148,7 @@ export const PROFILES: Record<Country, Profile> = {
     region: 'NSW',
     phone: '0491 570 156',
     email: 'callum.verrell@example.com',
-    tenure: 'owner',
+    tenure: 'tenant',
     sourceDescription: 'Unit 11, directly above mine',
     householdEffect: 'My partner and I now sleep in the living room.',
     phonePlace: 'On the bedside table',

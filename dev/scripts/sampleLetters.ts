@@ -9,41 +9,13 @@ import {
 } from '../../src/documents';
 import { disturbancesOf } from '../../src/domain/diary/disturbances';
 import { dayOf, shiftDay } from '../../src/domain/time/timestamps';
-import type {
-  Contact,
-  ContactRole,
-  Evidence,
-  LetterChoice,
-  Place,
-  SentLetter,
-} from '../../src/types';
-import { CONTACTS } from '../sample/people';
+import type { Evidence, LetterChoice, SentLetter } from '../../src/types';
+import { peopleIn } from '../sample/otherRegions';
 
 const DAYS_BETWEEN_LETTERS = 15;
 
-/** Where a council is not the body that enforces. */
-const REGIONAL_CONTACTS: Partial<Record<string, Partial<Contact>>> = {
-  'AU-ACT-authority': {
-    name: 'Environment Protection Authority',
-    address: '1 Old Survey Circuit\nCanberra ACT 2601',
-  },
-  'AU-ACT-animals': {
-    name: 'Domestic Animal Services',
-    address: '2 Old Survey Circuit\nCanberra ACT 2601',
-  },
-  'AU-NT-authority': {
-    name: 'Northern Territory Police',
-    address: '1 Old Telegraph Lane\nDarwin NT 0800',
-  },
-};
-
-function contactIn({ country, region }: Place, role: ContactRole): Contact {
-  const [contact] = CONTACTS[country].filter(each => each.role === role);
-  return { ...contact, ...REGIONAL_CONTACTS[`${country}-${region}-${role}`] };
-}
-
 /** The friendly note and the earlier letters to the same addressee, all of them unanswered. */
-function lettersBefore(choice: LetterChoice, { madeAt }: Evidence): SentLetter[] {
+function lettersBefore(choice: LetterChoice, { madeAt, profile }: Evidence): SentLetter[] {
   const ladder = lettersOf(choice).filter(
     kind => kind.addressee === choice.addressee || isFriendlyNote(kind),
   );
@@ -58,7 +30,7 @@ function lettersBefore(choice: LetterChoice, { madeAt }: Evidence): SentLetter[]
       day,
       datedOn: day,
       replyBy: shiftDay(day, waitDays),
-      contact: contactIn(choice, role),
+      contact: peopleIn(choice, role, profile).recipient,
       stage,
       delivery: 'post',
       note: '',
@@ -80,7 +52,7 @@ export function* sampleLettersOf(evidence: Evidence) {
   for (const choice of choices) {
     const addressed = {
       ...diaryFor(choice, evidence),
-      recipient: contactIn(choice, roleOf(choice.addressee)),
+      ...peopleIn(choice, roleOf(choice.addressee), evidence.profile),
       history: lettersBefore(choice, evidence),
     };
     const { job } = buildLetter(addressed, choice, draftLetter(addressed, choice).text);

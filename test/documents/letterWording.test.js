@@ -28,7 +28,7 @@ test('a letter leads with the nights and the effect, and then sums up the diary'
   };
   expect(openingIn('US/TX', incidents, profile)).toBe(
     'Noise disturbed me in the home that I rent on 2 nights between January 2, 2027 and January 6, 2027. ' +
-      'It has kept me awake and woken a child. We are worn out. The problem began in October 2026.\n\n' +
+      'The noise has kept me awake and broken a child’s sleep. We are worn out. The problem began in October 2026.\n\n' +
       'What I heard included music and barking. The source, as far as I can tell: the dog at 16 Elm Lane. ' +
       'I logged 3 disturbances, 2 of them wholly or partly between 10:00 p.m. and 6:00 a.m. ' +
       'The longest began at 9:50 p.m. on January 5, 2027 and lasted about 4 hours and 10 minutes (diary no. 2). ' +
