@@ -12,6 +12,7 @@ import { createMicrophoneOwner } from './services/meter/microphoneOwner';
 import { createMonitoring } from './services/monitoring';
 import { createEvidence } from './services/paperwork/evidence';
 import { createExporting } from './services/paperwork/exporting';
+import { createReview } from './services/review';
 import { createSending } from './services/sending';
 import { createPermissions } from './services/settings/permissions';
 import { createPreferences } from './services/settings/preferences';
@@ -55,6 +56,7 @@ export async function startRuntime(device: Device) {
     ...createCaseServices(core, exporting, jobs),
     sending: createSending(core, evidence, exporting, jobs),
     backup: createBackup(core, jobs),
+    review: createReview(core),
     deletion: createDeletion(core, monitoring, jobs),
 
     async handleNotificationAction(action: NotificationAction) {

@@ -14,6 +14,8 @@ import { IncidentScreen } from '../screens/incidents/IncidentScreen';
 import { LetterScreen } from '../screens/letter/LetterScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { ReviewResultScreen } from '../screens/review/ReviewResultScreen';
+import { ReviewScreen } from '../screens/review/ReviewScreen';
 import type { Routes } from '../screens/routes';
 import { SendEvidenceScreen } from '../screens/sending/SendEvidenceScreen';
 import { SessionScreen } from '../screens/sessions/SessionScreen';
@@ -64,6 +66,8 @@ export function AppNavigation() {
             <Stack.Screen name="Contacts" component={ContactsScreen} />
             <Stack.Screen name="Contact" component={ContactScreen} />
             <Stack.Screen name="FreeSpace" component={FreeSpaceScreen} />
+            <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen name="ReviewResult" component={ReviewResultScreen} />
             <Stack.Screen name="NightTips" component={NightTipsScreen} />
           </>
         ) : (

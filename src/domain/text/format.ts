@@ -8,8 +8,8 @@ import { secondsOf, twoDigits, wallDateOf } from '../time/timestamps';
 const inRecordedTime = (pattern: string) => (at: Timestamp | Day) =>
   format(wallDateOf(at), pattern);
 
-export const formatClock = inRecordedTime('HH:mm');
-export const formatClockSeconds = inRecordedTime('HH:mm:ss');
+export const formatClock = (at: Timestamp) => at.slice(11, 16);
+export const formatClockSeconds = (at: Timestamp) => at.slice(11, 19);
 export const formatDate = inRecordedTime('d MMM yyyy');
 export const formatDayAndClock = inRecordedTime('EEE d MMM, HH:mm');
 export const formatForFileName = inRecordedTime('yyyy-MM-dd-HH-mm-ss');

@@ -51,7 +51,9 @@ export const lastDays = (today: Day, count: number): DateRange => ({
   to: today,
 });
 
-export const offsetMsOf = (at: Timestamp) => wallMsOf(at) - epochMsOf(at);
+export const offsetMsOf = (at: Timestamp) =>
+  (at[WALL_CLOCK_LENGTH] === '-' ? -1 : 1) *
+  (Number(at.slice(-5, -3)) * HOUR_MS + Number(at.slice(-2)) * MINUTE_MS);
 
 /** A later or earlier moment, on the same offset. */
 export const shiftTime = (at: Timestamp, ms: number) =>
