@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { sessionAt, storeRecords } from '../records';
 import { bout, checkbox, MINUTE, NIGHT, openDiary, rows, tick } from './diaries';
-import { button, choose, openTab, tap } from './resident';
+import { openReports } from './openings';
+import { button, choose, openTab, tap, THREE_INCIDENTS } from './resident';
 
 const EARLIER = sessionAt('2026-12-20T20:00:00.000+01:00', 120 * MINUTE);
 
@@ -73,14 +74,19 @@ test('a line leads to the incidents that are not named, and blocks nothing', asy
   expect(rows()).toHaveLength(4);
 });
 
-test('a line tells of a session that waits for review, and Reports reads no incident meanwhile', async () => {
+test('Reports follows a running session without reading an incident', async () => {
   const { app, hear } = await openChoice(bout(0, 2));
   const readAll = jest.spyOn(app.database.incidents, 'all');
   await act(() => app.monitoring.start());
   await hear([35, 40], [70, 4], [35, 10]);
   expect(button(/^3 of 3 incidents/)).toBeVisible();
   expect(readAll).not.toHaveBeenCalled();
-  await act(() => app.monitoring.stop());
+});
+
+test('a line leads to the session that waits for review', async () => {
+  await openReports({ recorded: [[35, 40], ...THREE_INCIDENTS] });
   expect(screen.getByText(/^1 session is not reviewed yet/)).toBeVisible();
-  expect(button('Review')).toBeEnabled();
+  expect(button('Make PDF')).toBeEnabled();
+  await tap('Review');
+  expect(button(/^Ignore/)).toBeVisible();
 });

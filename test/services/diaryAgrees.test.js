@@ -139,7 +139,10 @@ test.each([1, 2, 3, 4, 5, 6])(
       [evidence.disturbances, chosen].map(secondsCoveredBy),
     );
 
-    const contentOf = async made => phone.files.bytesOf((await made).fileUri).toString();
+    async function contentOf(making) {
+      await phone.wait(1000);
+      return phone.files.bytesOf((await making).fileUri).toString();
+    }
     const { makeCsv, makeReport, makeLetter } = app.exporting;
     const csv = parse(await contentOf(makeCsv(evidence)), { bom: true, columns: true });
     expect(csv.map(row => [row.id, row.noise_type]).sort()).toEqual(

@@ -1,8 +1,8 @@
 import { burstsOf } from '../../domain/diary/incidents';
 import { patternOf } from '../../domain/diary/pattern';
-import { countOf, formatClock, formatDuration, formatMinutes } from '../../domain/text/format';
+import { clockSpanText, exactDuration, shortDuration } from '../../domain/diary/timeText';
+import { countOf } from '../../domain/text/format';
 import { durationOf } from '../../domain/time/periods';
-import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { Disturbance, Incident, NoiseType, Period } from '../../types';
 import type { IconName, Option } from '../ui';
 
@@ -28,38 +28,31 @@ export function describeBursts(incident: Incident) {
   const pauses = burstsOf(incident);
   return (
     pauses &&
-    `${countOf(pauses.bursts, 'burst')}, loud for ${unbroken(formatDuration(pauses.loudMs))}`
+    `${countOf(pauses.bursts, 'burst')}, loud for ${unbroken(exactDuration(pauses.loudMs))}`
   );
 }
 
 export const describeType = (noiseType: NoiseType | null) =>
   noiseType ? NOISE_TYPES[noiseType].label : 'Not named yet';
 
-/** `01:10 – 01:52`, or one time for what lasted under a minute. */
-export const describeTimes = (period: Period) =>
-  durationOf(period) < MINUTE_MS
-    ? formatClock(period.startedAt)
-    : `${formatClock(period.startedAt)} – ${formatClock(period.endedAt)}`;
+export const describeTimes = (period: Period) => clockSpanText(period, ' – ');
 
-/** Whole minutes, rounded down, or the seconds of what lasted less than one. */
-export const describeLength = (ms: number) =>
-  unbroken(ms < MINUTE_MS ? formatDuration(ms) : formatMinutes(ms).replace(' 00 min', ''));
+export const describeLength = (ms: number) => unbroken(shortDuration(ms).replace(' 00 min', ''));
 
 /** What it was and how much of it there was, such as `Banging, 21 times in 42 min`. */
 export function describeDisturbance(disturbance: Disturbance) {
   const type = describeType(disturbance.noiseType);
   const pattern = patternOf(disturbance);
-  const ms = durationOf(disturbance);
+  const length = describeLength(durationOf(disturbance));
   switch (pattern.kind) {
     case 'written':
-      return `${type} for about ${describeLength(ms)}`;
-    case 'continuous':
-    case 'bursts':
-      return `${type} · ${unbroken(formatDuration(ms))}`;
+      return `${type} for about ${length}`;
     case 'times':
-      return `${type}, ${countOf(pattern.times, 'time')} in ${describeLength(pattern.minutes * MINUTE_MS)}`;
+      return `${type}, ${countOf(pattern.times, 'time')} in ${length}`;
     case 'onAndOff':
-      return `${type}, on and off for ${describeLength(pattern.minutes * MINUTE_MS)}`;
+      return `${type}, on and off for ${length}`;
+    default:
+      return `${type} · ${length}`;
   }
 }
 

@@ -1,7 +1,7 @@
 import type { Disturbance } from '../../types';
 import { epochSpanOf } from '../time/periods';
 import { lengthOf, mergeSpans, totalLength } from '../time/spans';
-import { MINUTE_MS } from '../time/timestamps';
+import { MINUTE_MS, secondsOf } from '../time/timestamps';
 import { burstsOf } from './incidents';
 
 /** How much of a disturbance was noise. Screens and paper choose their words by `kind`. */
@@ -20,7 +20,7 @@ export function patternOf(disturbance: Disturbance): Pattern {
     return bursts ? { kind: 'bursts', ...bursts } : { kind: 'continuous' };
   }
   const whole = epochSpanOf(disturbance);
-  const minutes = Math.max(1, Math.round(lengthOf(whole) / MINUTE_MS));
+  const minutes = Math.max(1, Math.floor(secondsOf(lengthOf(whole)) / 60));
   const minutesWithNoise = incidents.map(epochSpanOf).map(({ startMs, endMs }) => ({
     startMs: Math.min(minutes - 1, Math.floor((startMs - whole.startMs) / MINUTE_MS)) * MINUTE_MS,
     endMs: Math.min(minutes, Math.ceil((endMs - whole.startMs) / MINUTE_MS)) * MINUTE_MS,

@@ -1,7 +1,7 @@
-import { describeLength } from '../../components/incidents';
 import { Caption, Figures } from '../../components/ui';
 import { figuresOf } from '../../domain/diary/figures';
 import { patternOf } from '../../domain/diary/pattern';
+import { shortDuration } from '../../domain/diary/timeText';
 import { countOf, formatPeak } from '../../domain/text/format';
 import { dayOf } from '../../domain/time/timestamps';
 import { useQuery, useStore } from '../../hooks';
@@ -26,7 +26,7 @@ export function DisturbanceFigures({ disturbance, loudest }: Props) {
   const facts = [
     'minutes' in pattern &&
       `Heard in ${pattern.heardMinutes} of ${countOf(pattern.minutes, 'minute')}`,
-    quietMs > 0 && `${quietMs === totalMs ? 'All' : describeLength(quietMs)} in quiet hours`,
+    quietMs > 0 && `${quietMs === totalMs ? 'All' : shortDuration(quietMs)} in quiet hours`,
   ].filter(Boolean);
 
   return (
@@ -35,7 +35,7 @@ export function DisturbanceFigures({ disturbance, loudest }: Props) {
         figures={[
           { label: 'Loudest', value: formatPeak(peakDb, weighting, disturbance.clipped) },
           backgroundDb === null
-            ? { label: 'First to last', value: describeLength(totalMs).replace(/\s/g, ' ') }
+            ? { label: 'First to last', value: shortDuration(totalMs) }
             : { label: 'Over the room', value: `+${Math.floor(peakDb - backgroundDb)} dB` },
           { label: 'Heard', value: countOf(disturbance.incidents.length, 'time') },
         ]}

@@ -12,13 +12,8 @@ import {
   Tile,
 } from '../../components/ui';
 import { idsOf, isMeasured } from '../../domain/diary/incidents';
-import {
-  countOf,
-  formatClockSeconds,
-  formatDay,
-  formatDuration,
-  formatPeak,
-} from '../../domain/text/format';
+import { exactDuration } from '../../domain/diary/timeText';
+import { countOf, formatClockSeconds, formatDay, formatPeak } from '../../domain/text/format';
 import { durationOf } from '../../domain/time/periods';
 import { dayOf } from '../../domain/time/timestamps';
 import { useToday } from '../../hooks';
@@ -37,7 +32,7 @@ import { useDisturbance } from './useDisturbance';
 
 function MemberRow({ incident, onPress }: { incident: MeasuredIncident; onPress(): void }) {
   const time = formatClockSeconds(incident.startedAt);
-  const length = formatDuration(durationOf(incident));
+  const length = exactDuration(durationOf(incident));
   const peak = formatPeak(incident.peakDb, incident.weighting, incident.clipped);
   return (
     <Tile aria-label={`Incident at ${time}, peak ${peak}, ${length}`} onPress={onPress}>

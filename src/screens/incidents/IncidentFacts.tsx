@@ -1,10 +1,10 @@
 import { describeBursts, ORIGINS } from '../../components/incidents';
 import { Card, Facts } from '../../components/ui';
+import { exactDuration } from '../../domain/diary/timeText';
 import { quietMsOf } from '../../domain/hours/quietHours';
 import {
   formatClockSeconds,
   formatDate,
-  formatDuration,
   formatOffset,
   formatThreshold,
 } from '../../domain/text/format';
@@ -42,7 +42,7 @@ export function IncidentFacts({ incident }: { incident: MeasuredIncident }) {
           'Start – end': `${formatClockSeconds(incident.startedAt)} – ${formatClockSeconds(shownEndOf(incident))}`,
           Logged: ORIGINS[incident.origin],
           Pattern: describeBursts(incident) ?? (incident.origin === 'threshold' && 'Continuous'),
-          'In quiet hours': quietMs > 0 ? formatDuration(quietMs) : 'No',
+          'In quiet hours': quietMs > 0 ? exactDuration(quietMs) : 'No',
           Location: describeLocation(incident),
           Threshold: !!session && formatThreshold(session),
           'Calibration offset': !!session && formatOffset(session.calibrationOffsetDb),

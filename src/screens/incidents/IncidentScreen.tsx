@@ -2,7 +2,8 @@ import { describeDisturbance, describeTimes } from '../../components/incidents';
 import { Content } from '../../components/layout';
 import { Figures, IconButton, LinkTile } from '../../components/ui';
 import { isMeasured } from '../../domain/diary/incidents';
-import { formatDayAndClock, formatDuration, formatPeak } from '../../domain/text/format';
+import { exactDuration } from '../../domain/diary/timeText';
+import { formatDayAndClock, formatPeak } from '../../domain/text/format';
 import { durationOf } from '../../domain/time/periods';
 import { AccountCard } from '../diary/AccountCard';
 import { DeletedPage } from '../pages/DeletedPage';
@@ -40,7 +41,7 @@ export function IncidentScreen({ route, navigation }: ScreenProps<'Incident'>) {
           figures={[
             { label: 'Peak', value: formatPeak(peakDb, weighting, clipped) },
             { label: 'Average', value: formatPeak(avgDb, weighting, clipped) },
-            { label: 'Duration', value: formatDuration(durationOf(incident)) },
+            { label: 'Duration', value: exactDuration(durationOf(incident)) },
           ]}
         />
         <ClipsCard incidents={[incident]} />

@@ -1,5 +1,6 @@
 import { Card, Chip, type Option, Row, Segmented } from '../../components/ui';
 import { RECENT_DAYS } from '../../domain/time/ranges';
+import { BackupOffer } from '../backup/BackupOffer';
 import { CaseCard } from '../case/CaseCard';
 import { RangeFields } from '../forms/RangeFields';
 import { Notices } from '../notices/Notices';
@@ -46,6 +47,7 @@ export function ReportsScreen() {
               <IncidentChoice {...state} />
             </Card>
             <MakeCard selection={state.selection} isEmpty={state.chosenCount === 0} />
+            <BackupOffer />
           </>
         }
       />
