@@ -27,11 +27,14 @@ async function prepare() {
   app.incidents.setType([first.id, second.id], 'banging');
   app.incidents.setType([music.id], 'music');
   const contents = await app.sending.prepare(SELECTION);
-  const send = (kind, changes) =>
-    Promise.all([
-      app.sending.send(contents, { ...suggestedChoice(contents, kind), ...changes }),
-      phone.wait(1000),
-    ]);
+  async function send(kind, changes) {
+    const sent = app.sending.send(contents, { ...suggestedChoice(contents, kind), ...changes });
+    sent.catch(() => {});
+    while (app.stores.job.getState().kind) {
+      await phone.wait(10);
+    }
+    return sent;
+  }
   return { phone, app, session, first, send };
 }
 

@@ -51,6 +51,7 @@ function Drawing({
   // One path for all, since a night can hold a thousand.
   const bandsOf = (spans: Span[]) =>
     spans
+      .filter(({ startMs, endMs }) => startMs < time.endMs && time.startMs < endMs)
       .map(span => plot.band(span, 2))
       .map(band => `M${band.x} ${top}h${band.width}V${height}H${band.x}Z`)
       .join('');

@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Caption, Card, Fill, Icon, Row, Text, Tile } from '../../components/ui';
 import { clipPartsOf, MAX_SHARED_CLIP_MS } from '../../domain/audio/clips';
 import { formatCount, formatTimer } from '../../domain/text/format';
 import { totalLength } from '../../domain/time/spans';
 import { useIsMonitoring, useJobProgress, useRuntime } from '../../hooks';
+import { SPACE } from '../../theme';
 import type { MeasuredIncident } from '../../types';
 import { SPEECH_WARNING } from '../settings/texts';
 import { JobProgress } from '../storage/JobProgress';
@@ -38,7 +40,7 @@ export function ClipsCard({ incidents }: { incidents: MeasuredIncident[] }) {
       <ClipGraph incidents={incidents} parts={parts} />
       {hasAudio && !isMonitoring ? (
         <>
-          <Row>
+          <Row style={styles.player}>
             <PlayButton parts={parts} prominent />
             <Fill>
               <Text weight="medium">
@@ -74,3 +76,5 @@ export function ClipsCard({ incidents }: { incidents: MeasuredIncident[] }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ player: { columnGap: SPACE.md } });

@@ -20,6 +20,8 @@ export function usePlayer(parts: AudioPart[]) {
   return {
     ...placeInParts(parts, positionMs),
     playing,
+    /** False until it is played, and again once its screen was left or other parts were played. */
+    isCued: own !== null,
     positionMs,
     lengthMs,
     failed,

@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { Caption, Fill, IconButton, Row, Text } from '../../components/ui';
 import { timeInSession } from '../../domain/sessions/timeline';
 import { formatClockSeconds } from '../../domain/text/format';
 import { useIsMonitoring } from '../../hooks';
+import { SPACE } from '../../theme';
 import type { Session } from '../../types';
 import { HeadphonesHint } from '../playback/HeadphonesHint';
 import { PlayButton } from '../playback/PlayButton';
@@ -24,13 +26,13 @@ export function ListeningControls({ session, listening }: Props) {
       <Row>
         <PlayButton parts={parts} prominent onPlay={play} />
         {atMs === undefined ? (
-          <Fill>
+          <Fill style={styles.words}>
             <Text weight="medium">Listen anywhere</Text>
             <Caption>Tap or drag on the graph, then log what you hear.</Caption>
           </Fill>
         ) : (
           <>
-            <Fill>
+            <Fill style={styles.words}>
               <Text weight="medium">{formatClockSeconds(timeInSession(session, atMs))}</Text>
               {loudness && <Caption>{describeGain(loudness)}</Caption>}
             </Fill>
@@ -54,3 +56,5 @@ export function ListeningControls({ session, listening }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ words: { marginLeft: SPACE.xs } });

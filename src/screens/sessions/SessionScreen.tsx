@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { Footer } from '../../components/layout';
 import { attempt, Button, EmptyState, IconButton, showToast } from '../../components/ui';
 import type { CountedSession } from '../../database/sessions';
 import { countOf, formatBytes, formatDayAndClock } from '../../domain/text/format';
@@ -7,6 +8,7 @@ import { useConfirm } from '../forms/useConfirm';
 import { IncidentList } from '../incidents/IncidentList';
 import { DeletedPage } from '../pages/DeletedPage';
 import { StackPage } from '../pages/StackPage';
+import { ReviewButton } from '../review/ReviewButton';
 import { type ScreenProps, useAppNavigation } from '../routes';
 import { AudioCard } from './AudioCard';
 import { SessionOverview } from './SessionOverview';
@@ -76,12 +78,18 @@ function SessionPage({ session }: { session: CountedSession }) {
                 label="Name or delete several"
                 icon="check-double"
                 kind="outlined"
+                small
                 onPress={selectSeveral}
               />
             )}
           </>
         }
       />
+      {hasAudio && review && (
+        <Footer>
+          <ReviewButton sessionId={id} />
+        </Footer>
+      )}
       {dialog}
     </StackPage>
   );

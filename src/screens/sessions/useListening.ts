@@ -11,18 +11,22 @@ const MIN_AHEAD_MS = 20_000;
 /** A playhead that can be put anywhere in a session. What plays is the close-up around it. */
 export function useListening({ id: sessionId, durationMs }: Session) {
   const { playback } = useRuntime();
-  const [chosen, setChosen] = useState<Span | null>(null);
+  const [chosen, setChosen] = useState<{ closeUp: Span; ms: number } | null>(null);
   const [draggedMs, dragTo] = useState<number | null>(null);
-  const closeUp = useMemo(() => chosen ?? closeUpAround(0, durationMs), [chosen, durationMs]);
+  const closeUp = useMemo(
+    () => chosen?.closeUp ?? closeUpAround(0, durationMs),
+    [chosen, durationMs],
+  );
   const parts = useMemo(() => [{ sessionId, ...closeUp }], [sessionId, closeUp]);
-  const { playing, positionMs, sessionMs, loudness } = usePlayer(parts);
+  const { playing, isCued, sessionMs, loudness } = usePlayer(parts);
+  const restingMs = isCued ? sessionMs : chosen?.ms;
 
   function go(wantedMs: number, plays: boolean) {
     const ms = clamp(wantedMs, 0, durationMs);
     const stays = ms >= closeUp.startMs && ms <= closeUp.endMs - MIN_AHEAD_MS;
     const span = stays ? closeUp : closeUpAround(ms, durationMs);
     const start = plays && ms < durationMs ? playback.play : playback.cue;
-    setChosen(span);
+    setChosen({ closeUp: span, ms });
     start([{ sessionId, ...span }], ms - span.startMs);
   }
 
@@ -31,13 +35,13 @@ export function useListening({ id: sessionId, durationMs }: Session) {
     parts,
     loudness,
     /** Undefined until the resident has chosen a moment. */
-    atMs: draggedMs ?? (chosen || positionMs > 0 ? sessionMs : undefined),
+    atMs: draggedMs ?? restingMs,
     hasBegun: chosen !== null,
     dragTo,
     listenAt: (ms: number) => go(ms, true),
     moveTo: (ms: number) => go(ms, playing),
     /** From the close-up's end, it goes on into the next minutes. */
-    play: () => go(sessionMs < durationMs ? sessionMs : closeUp.startMs, true),
+    play: () => go(restingMs && restingMs < durationMs ? restingMs : closeUp.startMs, true),
   };
 }
 

@@ -11,8 +11,6 @@ import { createAudioReader } from './audioReader';
 import { bytesOfClips, copyClips } from './clipsOnly';
 import { logStretch } from './logStretch';
 
-export const sharedClipsFolderOf = (_sessionId: string) => AUDIO_COPIES_FOLDER;
-
 /** The jobs on a session's audio. Each gives null when it is cancelled. */
 export function createSessionAudio(core: Core, jobs: Jobs) {
   const { database } = core;

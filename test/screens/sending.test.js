@@ -1,0 +1,56 @@
+import { act, screen } from '@testing-library/react-native';
+import { openReports } from './openings';
+import { button, choose, tap, tick, wait } from './resident';
+
+const row = name => screen.getByRole('checkbox', { name });
+
+/** Three incidents: two of a dog, with one of voices between them. */
+async function openSendEvidence() {
+  const { app, phone } = await openReports();
+  const [first, voices, last] = app.database.incidents.all({}).map(({ id }) => id);
+  await act(async () => {
+    app.incidents.setType([first, last], 'dog');
+    app.incidents.setType([voices], 'voices');
+  });
+  await tap('Send evidence');
+  const sharedNames = () => phone.sharer.share.mock.lastCall[0].map(path => path.split('/').pop());
+  return { phone, sharedNames };
+}
+
+test('voices are left out until they are ticked, after the caution about speech', async () => {
+  const { sharedNames } = await openSendEvidence();
+  expect(row(/Voices: Left out: may hold private speech/)).not.toBeChecked();
+  await tick(/Voices/);
+  expect(screen.getByText(/conversations can be an offence/)).toBeVisible();
+  await tap('Include it');
+  await tick(/Dog/);
+  await tick(/^Spreadsheet/);
+  await tap('Share 2 files');
+  await wait(100);
+
+  expect(sharedNames()).toEqual([
+    expect.stringMatching(/^noise-report/),
+    'no-2-2027-01-07-23-31-00-gain-22dB.wav',
+  ]);
+});
+
+test('a recording is heard as it will be sent', async () => {
+  const { phone } = await openSendEvidence();
+  await choose('Everything');
+  await tap(/^Play No.\s1/);
+  expect(phone.player.playing.pcm).toHaveLength(15 * 32_000);
+  expect(screen.getByText(/made 31\sdB louder/)).toBeVisible();
+
+  await tick(/^Uncut, 2 min 12 s/);
+  expect(phone.player.playing).toBeNull();
+  expect(row(/Dog.*4.2\sMB/)).toBeChecked();
+});
+
+test('with nothing ticked there is nothing to share', async () => {
+  await openSendEvidence();
+  for (const name of [/^Report/, /^Spreadsheet/, /Dog/]) {
+    await tick(name);
+  }
+  expect(button('Share 0 files')).toBeDisabled();
+  expect(screen.getByText('Tick a document or a recording.')).toBeVisible();
+});
