@@ -109,6 +109,14 @@ export function PackChooser({ contents }: { contents: PackContents }) {
             />
           </CardSlice>
         )}
+        ListFooterComponent={
+          shown.length > 0 ? (
+            <Caption style={[styles.about, styles.footer]}>
+              The report lists each recording, with how much louder it was made.{' '}
+              {SPEECH_WARNING.text}
+            </Caption>
+          ) : null
+        }
         ListEmptyComponent={
           <CardSlice first last>
             <Caption>None of these disturbances has audio on this phone.</Caption>
@@ -124,5 +132,6 @@ export function PackChooser({ contents }: { contents: PackContents }) {
 const styles = StyleSheet.create({
   list: { padding: SPACE.md },
   header: { gap: SPACE.md },
+  footer: { marginTop: SPACE.md },
   about: { paddingHorizontal: SPACE.xs },
 });
