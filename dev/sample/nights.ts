@@ -80,7 +80,10 @@ export function* planSessions(
       continue;
     }
     const isWeekend = weekday >= 5;
-    const wanted = incidentsPerNight * (isWeekend ? 1.5 : 0.8) * random.between(0.4, 1.6);
+    // It has grown worse since the resident complained.
+    const wanted =
+      incidentsPerNight * (isWeekend ? 1.5 : 0.8) * random.between(0.4, 1.6) +
+      (daysAgo <= 7 ? USUAL_BOUT : 0);
     const count = daysAgo === DAYS_AGO.quiet ? 0 : Math.round(wanted / USUAL_BOUT);
     const bouts = Array.from({ length: count }, (_, index) =>
       boutOf(

@@ -1,4 +1,4 @@
-import { READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio/pcm';
+import { BYTES_PER_SAMPLE, READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio/pcm';
 import { WAV_HEADER_BYTES, wavHeader } from '../../src/domain/audio/wav';
 import { createRandom } from './random';
 
@@ -76,19 +76,31 @@ function loopOf(timbre: Timbre) {
 }
 
 /** PCM that meters at the given levels, flat and uncalibrated. They must stay below 80 dB. */
-export function synthesise(reads: SoundRead[]): Int16Array {
-  const pcm = new Int16Array(reads.length * READ_SAMPLES);
+export function synthesise(
+  reads: SoundRead[],
+  pcm = new Int16Array(reads.length * READ_SAMPLES),
+): Int16Array {
+  // A night repeats the same few reads, and copying one is far quicker than scaling it.
+  const scaled = new Map<string, Int16Array>();
   let previousGain = 0;
   reads.forEach(({ timbre, db }, read) => {
     const wave = (loops[timbre] ??= loopOf(timbre))[read % LOOP_READS];
-    const gain = FULL_SCALE.amplitude * 10 ** ((db - FULL_SCALE.db) / 20);
-    const [start, fromGain] = [read * READ_SAMPLES, previousGain];
+    const tenths = Math.round(db * 10);
+    const gain = FULL_SCALE.amplitude * 10 ** ((tenths / 10 - FULL_SCALE.db) / 20);
+    const samples = pcm.subarray(read * wave.length, (read + 1) * wave.length);
+    const key = `${timbre} ${read % LOOP_READS} ${tenths}`;
+    const known = scaled.get(key);
+    if (known) {
+      samples.set(known);
+    } else {
+      for (let at = 0; at < wave.length; at++) {
+        samples[at] = wave[at] * gain;
+      }
+      scaled.set(key, samples);
+    }
     // A sudden change of gain would click.
     for (let at = 0; at < FADE_SAMPLES; at++) {
-      pcm[start + at] = wave[at] * (fromGain + ((gain - fromGain) * at) / FADE_SAMPLES);
-    }
-    for (let at = FADE_SAMPLES; at < wave.length; at++) {
-      pcm[start + at] = wave[at] * gain;
+      samples[at] = wave[at] * (previousGain + ((gain - previousGain) * at) / FADE_SAMPLES);
     }
     previousGain = gain;
   });
@@ -96,9 +108,9 @@ export function synthesise(reads: SoundRead[]): Int16Array {
 }
 
 export function wavOf(reads: SoundRead[]): Uint8Array {
-  const pcm = synthesise(reads);
-  const wav = new Uint8Array(WAV_HEADER_BYTES + pcm.byteLength);
-  wav.set(wavHeader(pcm.byteLength));
-  wav.set(new Uint8Array(pcm.buffer), WAV_HEADER_BYTES);
+  const dataBytes = reads.length * READ_SAMPLES * BYTES_PER_SAMPLE;
+  const wav = new Uint8Array(WAV_HEADER_BYTES + dataBytes);
+  wav.set(wavHeader(dataBytes));
+  synthesise(reads, new Int16Array(wav.buffer, WAV_HEADER_BYTES));
   return wav;
 }

@@ -1,6 +1,24 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './fixtures';
-import { tourFreshInstall, tourSampleData } from './tours';
+import { tourAudio } from './tours/audio';
+import { tourCase } from './tours/case';
+import { tourDiary } from './tours/diary';
+import { tourFreshInstall } from './tours/freshInstall';
+import { tourMeter } from './tours/meter';
+import { tourReview } from './tours/review';
+import { tourSettings } from './tours/settings';
+import { tourStorage } from './tours/storage';
+
+/** With the fresh install's, these tours stop at every screen, sheet and dialog. */
+const SAMPLE_TOURS = {
+  audio: tourAudio,
+  case: tourCase,
+  diary: tourDiary,
+  meter: tourMeter,
+  review: tourReview,
+  settings: tourSettings,
+  storage: tourStorage,
+};
 
 /** Controls under 44 points or past the screen's edge. A switch or slider counts with its row. */
 function findBadTargets() {
@@ -46,9 +64,11 @@ for (const [colorScheme, viewport] of [
       await tourFreshInstall(page, inspect(page));
     });
 
-    test('after three weeks', async ({ page, openApp }) => {
-      await openApp({ sample: true });
-      await tourSampleData(page, inspect(page));
-    });
+    for (const [subject, tour] of Object.entries(SAMPLE_TOURS)) {
+      test(`after six weeks: ${subject}`, async ({ page, openApp }) => {
+        await openApp({ sample: true });
+        await tour(page, inspect(page));
+      });
+    }
   });
 }
