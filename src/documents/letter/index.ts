@@ -1,4 +1,3 @@
-export type { LetterText } from '../../types';
 export { datelineNeedsTown, envelopeOf, homeOf } from '../parties';
 export { buildLetter } from './build';
 export { isFriendlyNote, regionsOf } from './catalogue';
