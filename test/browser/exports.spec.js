@@ -11,7 +11,7 @@ test('Acceptance check 9, PDF report', async ({ page, openApp, shareSheet }) => 
   await tap('Select none');
   const peaks = [];
   for (const index of [2, 1, 0]) {
-    const row = page.getByRole('checkbox').nth(index);
+    const row = page.getByRole('checkbox', { name: /^Incident at.*peak/ }).nth(index);
     await row.click();
     peaks.push(/peak ([\d.]+)/.exec(await row.getAttribute('aria-label'))[1]);
   }
@@ -21,7 +21,7 @@ test('Acceptance check 9, PDF report', async ({ page, openApp, shareSheet }) => 
   const text = await textOfPdf(await sharedFile(store, shareSheet));
   const rows = [...text.matchAll(/(?:\d\d:\d\d:\d\d ){2}.*? (\d\d\.\d) \d\d\.\d/g)];
   expect(rows.map(row => row[1])).toEqual(peaks);
-  expect(text).toMatch(/Sound level while monitoring.* 50 60 70 .*Threshold 55/);
+  expect(text).toMatch(/Sound level in dB.* 50 60 70 .*Threshold 55/);
   expect(text).toContain('for reference only');
   expect(text).toContain('+1.5 dB');
   await confirm('Cancel');

@@ -1,4 +1,4 @@
-import { buildLetter, draftLetter, graphedSessionsOf } from '../../src/documents';
+import { graphedSessionsOf } from '../../src/documents';
 import { disturbancesOf } from '../../src/domain/diary/disturbances';
 import { everyDay } from '../../src/domain/hours/quietHours';
 import { HOUR_MS, lastDays, shiftDay } from '../../src/domain/time/timestamps';
@@ -82,7 +82,3 @@ export function nightsOfNoise(count, { country = 'GB', nights = 6, vary, ...over
     ...overrides,
   });
 }
-
-/** The letter as drafted, with any of its three texts replaced. */
-export const letterFor = (evidence, choice, edits) =>
-  buildLetter(evidence, choice, { ...draftLetter(evidence, choice).text, ...edits });

@@ -16,8 +16,6 @@ export const pagesOf = html => html.match(/<section.*?<\/section>/gs).map(textOf
 export const rowsOf = html =>
   html.match(/<tbody>.*?<\/tbody>/gs).map(row => row.match(/<td.*?<\/td>/gs).map(textOf));
 
-export const incidentRowsOf = html => rowsOf(html).filter(([first]) => /^\d+$/.test(first));
-
 const cellsOf = html =>
   html
     .match(/<t[hd][ >].*?<\/t[hd]>/gs)

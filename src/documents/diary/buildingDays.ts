@@ -1,8 +1,8 @@
+import { shortDuration } from '../../domain/diary/timeText';
 import { type BuildingDay } from '../../domain/hours/buildingDays';
 import { buildingHoursOf } from '../../domain/hours/buildingHours';
 import { formatClock } from '../../domain/text/format';
 import type { Evidence } from '../../types';
-import { shortDuration } from '../language/durationText';
 import { fill } from '../language/fill';
 import { quietHoursText } from '../language/quietHoursText';
 import { type Block, introduction } from '../paper/blocks';

@@ -1,4 +1,5 @@
 import { dayCountOf } from '../../domain/diary/coverage';
+import { clockSpanText } from '../../domain/diary/timeText';
 import { dayOf, shiftTime } from '../../domain/time/timestamps';
 import type { DateRange, Day, EnclosedRecording, Evidence, Timestamp } from '../../types';
 import { fill } from '../language/fill';
@@ -12,7 +13,6 @@ import type { DiaryEntry } from './entries';
 import {
   accountTexts,
   clockChangeRemark,
-  clockSpanText,
   notesOf,
   quotedNote,
   whatText,
@@ -62,14 +62,14 @@ function evidenceColumn(
     heading: words.evidence,
     relativeWidth: 86,
     cell(entry) {
-      const { loudest, number, incidents } = entry;
+      const { loudest, number, clipped } = entry;
       if (!loudest) {
         return withRemark(...writtenText(entry, locale), FONTS.entry);
       }
       const level = locale.level(loudest.peakDb, weighting);
       const kept = withAudio.has(loudest.sessionId) ? words.onRequest : '';
       return withRemark(
-        fill(incidents.some(({ clipped }) => clipped) ? words.atLeast : words.upTo, { level }),
+        fill(clipped ? words.atLeast : words.upTo, { level }),
         enclosed.has(number) ? fill(words.recording, { n: String(number) }) : kept,
         FONTS.entry,
       );

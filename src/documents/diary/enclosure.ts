@@ -13,7 +13,8 @@ import { buildingDays } from './buildingDays';
 import { diaryTable } from './diaryTable';
 import { diaryEntriesOf } from './entries';
 
-export const MAX_LETTER_ROWS = 100;
+/** About five pages. */
+const MAX_ENTRIES = 100;
 
 /** The diary that goes with a letter. It always holds the longest, the loudest and those `quoted`. */
 export function enclosureOf(evidence: Evidence, sheet: Sheet, quoted: Disturbance[] = []): Block[] {
@@ -21,7 +22,7 @@ export function enclosureOf(evidence: Evidence, sheet: Sheet, quoted: Disturbanc
   const { locale, width } = sheet;
   const { words, whole } = locale;
   const { count, longest, loudest } = figuresOf(evidence);
-  const entries = diaryEntriesOf(disturbances, MAX_LETTER_ROWS, [
+  const entries = diaryEntriesOf(disturbances, MAX_ENTRIES, [
     longest,
     disturbances.find(each => each.loudest === loudest),
     ...quoted,

@@ -1,10 +1,10 @@
 import { type Claim, claimsOf } from '../../domain/diary/account';
 import { patternOf } from '../../domain/diary/pattern';
+import { clockSpanText, shortDuration } from '../../domain/diary/timeText';
 import { formatClock } from '../../domain/text/format';
 import { durationOf } from '../../domain/time/periods';
-import { dayOf, HOUR_MS, MINUTE_MS, offsetMsOf } from '../../domain/time/timestamps';
+import { dayOf, HOUR_MS, offsetMsOf } from '../../domain/time/timestamps';
 import type { Disturbance, Period } from '../../types';
-import { shortDuration } from '../language/durationText';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { capitalised, inline, joinedBy, limitLines } from '../paper/text';
@@ -14,11 +14,6 @@ const MAX_NOTE_LINES = 8;
 const MAX_NOTES = 3;
 
 type WithRemark = [text: string, remark: string];
-
-export function clockSpanText(period: Period, dash: string) {
-  const [start, end] = [formatClock(period.startedAt), formatClock(period.endedAt)];
-  return start === end && durationOf(period) < MINUTE_MS ? start : start + dash + end;
-}
 
 /** What was heard, and for how much of the time. */
 export function whatText(disturbance: Disturbance, { words, plural, whole }: Locale): WithRemark {

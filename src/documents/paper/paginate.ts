@@ -22,6 +22,18 @@ function bundlesOf(blocks: Block[]): Placed[][] {
   return bundles;
 }
 
+/** For a bundle taller than a page: only a heading and what follows it still stay together. */
+function loosened(bundle: Placed[]): Placed[][] {
+  const parts: Placed[][] = [];
+  for (const [index, piece] of bundle.entries()) {
+    if (index === 0 || bundle[index - 1].block === piece.block) {
+      parts.push([]);
+    }
+    parts[parts.length - 1].push(piece);
+  }
+  return parts;
+}
+
 function heightAfter(previous: Placed | undefined, bundle: Placed[]) {
   return bundle.reduce((sum, { block, height }, index) => {
     const isFramed = (bundle[index - 1] ?? previous)?.block === block;
@@ -35,7 +47,7 @@ export function paginate(blocks: Block[], pageHeight: number): string[] {
   let used = 0;
   const pages = [page];
   const bundles = bundlesOf(blocks).flatMap(bundle =>
-    heightAfter(undefined, bundle) > pageHeight ? bundle.map(piece => [piece]) : [bundle],
+    heightAfter(undefined, bundle) > pageHeight ? loosened(bundle) : [bundle],
   );
   for (const bundle of bundles) {
     if (used > 0 && used + heightAfter(page[page.length - 1], bundle) > pageHeight) {

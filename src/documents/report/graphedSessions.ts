@@ -50,6 +50,3 @@ export function graphedSessionsOf(evidence: Evidence): GraphedSession[] {
     return { session, disturbed, startMs, endMs, bucketMs };
   });
 }
-
-export const reportBucketMs = (evidence: Evidence) =>
-  graphedSessionsOf(evidence)[0]?.bucketMs ?? 1000;

@@ -1,7 +1,7 @@
 import type { DiaryFigures } from '../../domain/diary/figures';
+import { shortDuration } from '../../domain/diary/timeText';
 import { durationOf } from '../../domain/time/periods';
 import type { Evidence } from '../../types';
-import { shortDuration } from '../language/durationText';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { selectionRemark } from '../measurement';

@@ -1,4 +1,5 @@
 import { burstsOf, isMeasured } from '../../domain/diary/incidents';
+import { exactDuration } from '../../domain/diary/timeText';
 import { quietMsOf } from '../../domain/hours/quietHours';
 import { UNITS } from '../../domain/metering/level';
 import { formatClockSeconds } from '../../domain/text/format';
@@ -6,7 +7,6 @@ import { durationOf, shownEndOf } from '../../domain/time/periods';
 import type { Evidence, MeasuredIncident } from '../../types';
 import type { DiaryEntry } from '../diary/entries';
 import { clockChangeRemark, notesOf, quotedNote } from '../diary/entryText';
-import { exactDuration } from '../language/durationText';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { type Block, introduction } from '../paper/blocks';

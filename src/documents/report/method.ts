@@ -1,11 +1,11 @@
 import { cutToRange } from '../../domain/diary/coverage';
 import { DISTURBANCE_GAP_MS } from '../../domain/diary/disturbances';
 import { coveredMsOf, type DiaryFigures, NIGHT_HOURS } from '../../domain/diary/figures';
+import { shortDuration } from '../../domain/diary/timeText';
 import { monitoredPeriodsOf } from '../../domain/sessions/timeline';
 import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { Incident, ReportEvidence } from '../../types';
-import { shortDuration } from '../language/durationText';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { endsOf } from '../language/quietHoursText';

@@ -1,8 +1,8 @@
+import { exactDuration } from '../../domain/diary/timeText';
 import { formatClockSeconds } from '../../domain/text/format';
 import { shownEndOf } from '../../domain/time/periods';
 import type { EnclosedRecording, ReportEvidence } from '../../types';
 import { clockChangeRemark } from '../diary/entryText';
-import { exactDuration } from '../language/durationText';
 import { type Block, introduction } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';

@@ -15,6 +15,3 @@ export function withLevels(
   const { model: deviceModel, appVersion } = device.info;
   return { ...evidence, levels: Object.fromEntries(levels), recordings, deviceModel, appVersion };
 }
-
-export const reportLevelsOf = (...given: Parameters<typeof withLevels>) =>
-  withLevels(...given).levels;

@@ -1,8 +1,8 @@
 import type { Frame } from '../../../domain/charts/plot';
+import { shortDuration } from '../../../domain/diary/timeText';
 import { runsOf } from '../../../domain/lists/grouping';
 import { clamp } from '../../../domain/metering/level';
 import { MINUTE_MS } from '../../../domain/time/timestamps';
-import { shortDuration } from '../../language/durationText';
 import type { Sheet } from '../../paper/sheet';
 import { INK } from '../../paper/styles';
 import { capitalised } from '../../paper/text';

@@ -1,11 +1,11 @@
 import { createTimeScale } from '../../../domain/charts/plot';
 import type { DiaryFigures } from '../../../domain/diary/figures';
+import { shortDuration } from '../../../domain/diary/timeText';
 import { quietSpansOf, uniformHours } from '../../../domain/hours/quietHours';
 import { runsOf } from '../../../domain/lists/grouping';
 import { clamp } from '../../../domain/metering/level';
 import { HOUR_MS, shiftDay, twoDigits } from '../../../domain/time/timestamps';
 import type { Day, QuietWindow, Span } from '../../../types';
-import { shortDuration } from '../../language/durationText';
 import type { Locale } from '../../language/locale';
 import type { Sheet } from '../../paper/sheet';
 import { FONTS, INK } from '../../paper/styles';
