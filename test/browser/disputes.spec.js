@@ -61,7 +61,7 @@ testIn('Europe/Berlin', 'Berlin, to payment under reservation', async ({ page })
     country: 'DE',
     at: '23:30:00.000+02:00',
   });
-  await tap(/^Landlord: First letter/);
+  await tap(/^First letter to/);
   await see(/Keep paying/);
   await see(/Zahlen Sie/);
   await send('landlord', '24. Mai 2027');
@@ -85,7 +85,7 @@ testIn('America/Chicago', 'Texas, from the HOA to animal control', async ({ page
     noiseType: 'dog',
     at: '23:30:00.000-05:00',
   });
-  await tap(/^HOA: First letter/);
+  await tap(/^First letter to Larkmoor/);
   await send('association', 'Dear Members of the Board', 'May 24, 2027');
 
   await tap('Back');
@@ -93,7 +93,7 @@ testIn('America/Chicago', 'Texas, from the HOA to animal control', async ({ page
   await openTab('Meter');
   await see(/Homeowners Association has not replied/);
   await tap('Open your case');
-  await tap(/^Animal control: First letter/);
+  await tap(/^First letter to City Animal/);
   await send(
     'animals',
     'barking',
@@ -121,7 +121,7 @@ testIn('America/Toronto', 'Montréal, to a mise en demeure', async ({ page }) =>
     country: 'CA',
     at: '23:30:00.000-04:00',
   });
-  await tap(/^Landlord: First letter/);
+  await tap(/^First letter to/);
   await tick('In English');
   await expect(field('Subject')).toHaveValue(/Noise affecting/);
   await tick('In English');

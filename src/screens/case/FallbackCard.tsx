@@ -1,14 +1,18 @@
 import { Card, LinkTile, Point } from '../../components/ui';
 import { letterBeyond } from '../../domain/case/nextStep';
+import { useRuntime } from '../../hooks';
+import { contactOf } from '../../services/case/contacts';
 import type { Standing } from '../../services/case/standing';
-import { roleLabelOf, ROLES } from '../contacts/roles';
+import { ROLES } from '../contacts/roles';
 import { useOpenLetter } from '../letter/useOpenLetter';
+import { letterTitleOf } from './eventWording';
 import { lastResortAfter } from './Suggestion';
 
 /** Whom to turn to after the contact that the next step is about. */
 export function FallbackCard({ standing }: { standing: Standing }) {
+  const { database } = useRuntime();
   const openLetter = useOpenLetter();
-  const { step, profile } = standing;
+  const { step, profile, letters } = standing;
   const isSuggesting = step.kind !== 'waiting' && step.kind !== 'quiet';
   const { role } =
     step.kind === 'begin' ? step.letter : (isSuggesting && step.letter) || step.sent.contact;
@@ -19,7 +23,10 @@ export function FallbackCard({ standing }: { standing: Standing }) {
       <Card title="If that does not help">
         <LinkTile
           icon={ROLES[letter.role].icon}
-          title={`${roleLabelOf(letter.role, profile)}: ${letter.label}`}
+          title={letterTitleOf(
+            { ...letter, contact: contactOf(database, profile, letter.role) },
+            letters,
+          )}
           text={letter.purpose}
           onPress={() => openLetter(undefined, { role: letter.role, stage: letter.stage })}
         />

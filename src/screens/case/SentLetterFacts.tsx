@@ -1,5 +1,5 @@
 import { Content, Footer } from '../../components/layout';
-import { attempt, Button, Caption, Card, Facts } from '../../components/ui';
+import { attempt, Button, Card, Facts, Fill, Point, Tile } from '../../components/ui';
 import { lettersOf } from '../../documents';
 import { placeOf } from '../../domain/profile/countries';
 import { countOf, formatDate } from '../../domain/text/format';
@@ -19,7 +19,16 @@ export function SentLetterFacts({ letter, copy }: { letter: SentLetter; copy: Le
   return (
     <>
       <Content>
-        <Card title={letterTitleOf(letter, lettersOf(placeOf(profile)))}>
+        <Tile>
+          <Fill>
+            <Point
+              icon="envelope"
+              title={letterTitleOf(letter, lettersOf(placeOf(profile)))}
+              text="Your case keeps this letter unchanged, even if you delete its export."
+            />
+          </Fill>
+        </Tile>
+        <Card title="Details">
           <Facts
             facts={{
               Address: contact.address || false,
@@ -31,7 +40,6 @@ export function SentLetterFacts({ letter, copy }: { letter: SentLetter; copy: Le
             }}
           />
         </Card>
-        <Caption centered>It is kept exactly as you sent it.</Caption>
       </Content>
       <Footer>
         <Button label="Share the letter" icon="share-nodes" onPress={share} />

@@ -9,7 +9,7 @@ import { useOpenLetter } from '../letter/useOpenLetter';
 import { useMakeAndShare } from '../reports/useMakeAndShare';
 import { useAppNavigation } from '../routes';
 import { letterTitleOf } from './eventWording';
-import { lastResortAfter, Suggestion } from './Suggestion';
+import { lastResortAfter, Risks, Suggestion } from './Suggestion';
 import { useSentQuestion } from './useSentQuestion';
 
 const change = (work: () => void) => () => attempt('Could not change your case', work);
@@ -61,7 +61,10 @@ function WriteLetter({ kind, standing, other }: SuggestionProps & { kind: Letter
   const what = stage === 'reminder' ? 'a reminder' : isNote(letter) ? 'the note' : 'the letter';
   return (
     <>
-      <Suggestion title={letterTitleOf(letter, standing.letters)} text={purpose} risks={risks} />
+      {stage !== 'reminder' && (
+        <Suggestion title={letterTitleOf(letter, standing.letters)} text={purpose} />
+      )}
+      <Risks risks={risks} />
       <Buttons
         main={{ label: `Write ${what}`, onPress: () => openLetter(undefined, { role, stage }) }}
         other={other}
@@ -87,11 +90,8 @@ function LastResort({ after, standing, other }: SuggestionProps & { after: SentL
 
   return (
     <>
-      <Suggestion
-        title={`Take it further: ${name}`}
-        text={detail}
-        risks={timeLimit ? [timeLimit] : []}
-      />
+      <Suggestion title={`Take it further: ${name}`} text={detail} />
+      {timeLimit && <Risks risks={[timeLimit]} />}
       <Buttons main={standing.lastNoiseOn ? main : undefined} other={other} />
       {progress !== null && <Progress label="Making the report" fraction={progress} />}
     </>

@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Caption, Divider, Text } from '../../components/ui';
 import { lastResortOf } from '../../documents';
 import { placeOf } from '../../domain/profile/countries';
 import type { Standing } from '../../services/case/standing';
-import { SPACE } from '../../theme';
 import type { ContactRole } from '../../types';
 import { Cautions } from './Cautions';
 
@@ -13,24 +12,17 @@ export function lastResortAfter(role: ContactRole, { profile, letters }: Standin
   return lastResortOf(placeOf(profile), addressee, profile.tenure);
 }
 
-/** What to do, what it is for, and what it risks. */
-export const Suggestion = ({
-  title,
-  text,
-  risks,
-}: {
-  title: string;
-  text: string;
-  risks: string[];
-}) => (
-  <View style={styles.suggestion}>
+export const Risks = ({ risks }: { risks: string[] }) => (
+  <Cautions cautions={risks.map(english => ({ english, translated: null }))} />
+);
+
+/** What to do, and what it is for. */
+export const Suggestion = ({ title, text }: { title: string; text: string }) => (
+  <>
     <Divider />
     <View>
       <Text weight="medium">{title}</Text>
       <Caption>{text}</Caption>
     </View>
-    <Cautions cautions={risks.map(english => ({ english, translated: null }))} />
-  </View>
+  </>
 );
-
-const styles = StyleSheet.create({ suggestion: { gap: SPACE.sm } });

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { describeType } from '../../components/incidents';
 import { Caption, Card, Fill, IconDisc, Row, Text, Touchable } from '../../components/ui';
 import { formatClock, formatShortDay } from '../../domain/text/format';
-import { dayOf } from '../../domain/time/timestamps';
+import { dayOf, shiftDay } from '../../domain/time/timestamps';
 import { useQuery } from '../../hooks';
 import type { Standing } from '../../services/case/standing';
 import { SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
@@ -11,6 +11,8 @@ import { useAppNavigation } from '../routes';
 import { type EventWording, wordingOf } from './eventWording';
 
 const DISC_SIZE = 36;
+/** Last December needs no year in January. */
+const DAYS_WITHOUT_YEAR = 300;
 
 interface Entry extends EventWording {
   id: string;
@@ -49,7 +51,9 @@ function TimelineRow({ entry, today, isLast }: { entry: Entry; today: Day; isLas
       <Fill style={[styles.words, !isLast && styles.spaced]}>
         <Row spread style={styles.heading}>
           <Text weight="medium">{title}</Text>
-          <Caption style={styles.day}>{formatShortDay(day, today)}</Caption>
+          <Caption style={styles.day}>
+            {formatShortDay(day, day > shiftDay(today, -DAYS_WITHOUT_YEAR) ? day : today)}
+          </Caption>
         </Row>
         {!!detail && <Caption numberOfLines={3}>{detail}</Caption>}
       </Fill>

@@ -1,4 +1,5 @@
 import type { IconName, Option } from '../../components/ui';
+import { isNote } from '../../domain/case/nextStep';
 import { countOf } from '../../domain/text/format';
 import type { CaseEvent, Contact, Delivery, FiledEvent, LetterKind, SentLetter } from '../../types';
 import { ROLES } from '../contacts/roles';
@@ -22,7 +23,9 @@ export const DELIVERIES: (Option<Delivery> & { told: string })[] = [
 export const deliveryOf = ({ delivery }: SentLetter) =>
   DELIVERIES.find(({ value }) => value === delivery)!.told;
 
-export const nameOf = ({ name, role }: Contact) => name || ROLES[role].noun;
+/** The neighbour's name is often a form of address, such as “The occupier”, which fits no sentence. */
+export const nameOf = ({ name, role }: Contact) =>
+  (role !== 'neighbour' && name) || ROLES[role].noun;
 
 export function letterTitleOf(
   { contact, stage }: Pick<SentLetter, 'contact' | 'stage'>,
@@ -54,7 +57,10 @@ export function wordingOf(event: FiledEvent, letters: LetterKind[]): EventWordin
     contact.reference && `ref. ${contact.reference}`,
   ];
   return {
-    icon: EVENT_KINDS.find(({ value }) => value === event.kind)!.icon,
+    icon:
+      event.kind === 'letter' && isNote(event)
+        ? 'note-sticky'
+        : EVENT_KINDS.find(({ value }) => value === event.kind)!.icon,
     title:
       event.kind === 'letter'
         ? letterTitleOf(event, letters)

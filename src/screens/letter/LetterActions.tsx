@@ -21,11 +21,15 @@ interface Props {
 }
 
 export function LetterActions({ kind, letter, text, isStale, onStale, onOutdated }: Props) {
-  const { exporting, letterWriting } = useRuntime();
+  const { database, exporting, letterWriting } = useRuntime();
   const navigation = useAppNavigation();
   const progress = useJobProgress('letter');
   const [askWhetherSent, sentSheet] = useSentQuestion();
-  const [last, setLast] = useState<{ letter: FreshLetter; text: LetterText; made: Export }>();
+  const [last, setLast] = useState<{ contents: string; made: Export }>();
+
+  /** While these are the same, the letter need not be exported twice. */
+  const contentsNow = () =>
+    JSON.stringify([letter.page, text, database.incidents.count(letter.selection)]);
 
   /** Gives nothing while the resident has yet to see a change in the facts. */
   async function make() {
@@ -38,7 +42,7 @@ export function LetterActions({ kind, letter, text, isStale, onStale, onOutdated
       return showToast('failed', 'The facts have just changed', 'Look over the letter once more.');
     }
     const made = await letterWriting.make(latest, text);
-    setLast(made ? { letter, text, made } : last);
+    setLast(made ? { contents: contentsNow(), made } : last);
     return made;
   }
 
@@ -55,7 +59,7 @@ export function LetterActions({ kind, letter, text, isStale, onStale, onOutdated
 
   const sendEvidence = () =>
     attempt('Could not make the letter', async () => {
-      const made = last?.letter === letter && last.text === text ? last.made : await make();
+      const made = !isStale && last?.contents === contentsNow() ? last.made : await make();
       if (made) {
         navigation.navigate('SendEvidence', {
           selection: letter.selection,

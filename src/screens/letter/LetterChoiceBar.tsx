@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { Chip, OptionSheet, Row } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Caption, Chip, OptionSheet, Row } from '../../components/ui';
 import { lettersOf } from '../../documents';
 import { sentLetters } from '../../domain/case/history';
 import { placeOf } from '../../domain/profile/countries';
-import { formatShortDay } from '../../domain/text/format';
-import { useProfile, useRuntime, useToday } from '../../hooks';
+import { formatLongDay, formatShortDay } from '../../domain/text/format';
+import { useProfile, useQuery, useRuntime, useToday } from '../../hooks';
 import { letterInHand } from '../../services/case/standing';
-import type { LetterKey, LetterKind } from '../../types';
+import type { LetterKey, LetterKind, LetterStage } from '../../types';
 import { roleLabelOf, roleOptionsOf } from '../contacts/roles';
 import { useSaveProfile } from '../forms/useSave';
 import { offersEnglish } from '../profile/CountryFields';
@@ -24,11 +25,12 @@ export function LetterChoiceBar({ kind, onChoose }: Props) {
   const today = useToday();
   const [open, setOpen] = useState<'role' | 'stage' | null>(null);
   const { role } = kind;
+  const history = useQuery(({ caseEvents }) => sentLetters(caseEvents.all(), role), [role]);
+  const lastSent = (stage: LetterStage) => history.filter(letter => letter.stage === stage).at(-1);
+  const sentOn = lastSent(kind.stage)?.day;
 
   function progressOf({ stage }: LetterKind) {
-    const sent = sentLetters(database.caseEvents.all(), role)
-      .filter(letter => letter.stage === stage)
-      .at(-1);
+    const sent = lastSent(stage);
     return database.drafts.unfinished().some(draft => draft.role === role && draft.stage === stage)
       ? 'Draft'
       : sent && `Sent ${formatShortDay(sent.day, today)}`;
@@ -55,6 +57,12 @@ export function LetterChoiceBar({ kind, onChoose }: Props) {
           chosen={profile.prefersEnglish}
           onPress={() => saveProfile({ prefersEnglish: !profile.prefersEnglish })}
         />
+      )}
+      {sentOn && (
+        <Caption style={styles.line}>
+          Your case keeps the one that you sent on {formatLongDay(sentOn, today)}. Changes here make
+          a new letter.
+        </Caption>
       )}
       {open === 'role' && (
         <OptionSheet
@@ -83,3 +91,5 @@ export function LetterChoiceBar({ kind, onChoose }: Props) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ line: { width: '100%' } });

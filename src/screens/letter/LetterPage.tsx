@@ -1,19 +1,11 @@
 import { View } from 'react-native';
-import { Caption, GrowingInput, Icon, Row, Text, Touchable } from '../../components/ui';
+import { Caption, Icon, Row, Text, Touchable } from '../../components/ui';
 import type { PagePart } from '../../documents';
 import type { FreshLetter } from '../../services/case/letterWriting';
-import { FONTS, RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
+import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
 import type { Contact, LetterText } from '../../types';
 import { useAppNavigation } from '../routes';
-
-const FIELDS: Record<keyof LetterText, { label: string; placeholder: string; isLine?: true }> = {
-  subject: { label: 'Subject', placeholder: 'Subject', isLine: true },
-  salutation: { label: 'Greeting', placeholder: 'Greeting', isLine: true },
-  opening: { label: 'What has happened', placeholder: 'What has happened' },
-  closing: { label: 'What you ask for', placeholder: 'What you ask for' },
-  signOff: { label: 'Sign-off', placeholder: 'Sign-off', isLine: true },
-  postscript: { label: 'P.S.', placeholder: 'Add a P.S.' },
-};
+import { LetterField } from './LetterField';
 
 interface Props {
   letter: FreshLetter;
@@ -33,7 +25,7 @@ function Recipient({ contact, lines }: { contact: Contact; lines: string }) {
     >
       {!!lines && <Text weight="medium">{lines}</Text>}
       {!(contact.name && contact.address) && (
-        <Row style={styles.gap}>
+        <Row style={styles.prompt}>
           <Icon name="plus" size={12} color="accent" />
           <Text weight="medium" color="accent">
             {prompt}
@@ -89,45 +81,43 @@ export function LetterPage({ letter: { page, evidence }, text, onEdit }: Props) 
   const styles = useStyles();
   return (
     <View style={styles.paper}>
-      <Row>
+      <Row style={styles.hint}>
         <Icon name="pen" size={10} color="muted" />
         <Caption>Tap the text to change it</Caption>
       </Row>
       {!page.some(({ kind }) => kind === 'recipient') && (
         <Recipient contact={evidence.recipient} lines="" />
       )}
-      {page.map(part => {
-        if ('text' in part) {
-          return <FixedPart key={part.kind} part={part} contact={evidence.recipient} />;
-        }
-        const { label, placeholder, isLine } = FIELDS[part.kind];
-        return (
-          <GrowingInput
+      {page.map(part =>
+        'text' in part ? (
+          <View key={part.kind} style={styles.fixed}>
+            <FixedPart part={part} contact={evidence.recipient} />
+          </View>
+        ) : (
+          <LetterField
             key={part.kind}
-            aria-label={label}
-            placeholder={placeholder}
-            submitBehavior={isLine && 'blurAndSubmit'}
-            style={part.kind === 'subject' && styles.subject}
+            part={part.kind}
             value={text[part.kind]}
-            onChangeText={typed => onEdit(part.kind, isLine ? typed.replace(/\s*\n/g, ' ') : typed)}
+            onChange={typed => onEdit(part.kind, typed)}
           />
-        );
-      })}
+        ),
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   paper: {
-    gap: SPACE.md,
     padding: SPACE.lg,
     borderWidth: 1,
     borderColor: palette.controlOutline,
     borderRadius: SPACE.xs,
     backgroundColor: palette.dialog,
   },
+  hint: { marginBottom: SPACE.sm },
+  fixed: { paddingVertical: 6 },
   address: { gap: SPACE.xs, minHeight: TOUCH_SIZE, justifyContent: 'center' },
-  gap: {
+  prompt: {
     alignSelf: 'flex-start',
     padding: SPACE.md,
     borderStyle: 'dashed',
@@ -136,6 +126,5 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.box,
   },
   right: { textAlign: 'right' },
-  subject: { fontFamily: FONTS.semibold },
   signed: { marginTop: SPACE.sm },
 }));

@@ -4,7 +4,7 @@ import { nextLetterTo } from '../../domain/case/history';
 import { type CaseState, nextStepOf } from '../../domain/case/nextStep';
 import { routeOf } from '../../domain/case/route';
 import { placeOf } from '../../domain/profile/countries';
-import { dayOf, lastDays } from '../../domain/time/timestamps';
+import { lastDays } from '../../domain/time/timestamps';
 import type { ContactRole, Day, LetterKey, Profile } from '../../types';
 import { addresseesFor, contactOf, recipientRoleOf } from './contacts';
 
@@ -12,8 +12,7 @@ import { addresseesFor, contactOf, recipientRoleOf } from './contacts';
 const TELLING_DAYS = 30;
 
 function latestNoise({ incidents, commonest }: Database) {
-  const [latest] = incidents.newest({}, 1);
-  const lastNoiseOn = latest ? dayOf(latest.startedAt) : null;
+  const lastNoiseOn = incidents.extent()?.to ?? null;
   const noiseType = lastNoiseOn
     ? commonest('noiseType', lastDays(lastNoiseOn, TELLING_DAYS))
     : null;

@@ -48,9 +48,10 @@ export async function tourCase(page, look) {
   await tap('It was sent');
   await tap(/^To: /);
   await choose('Neighbour');
-  await look('letter-note');
+  await look('letter-no-recipient');
   await tap('Back');
 
+  await button('They replied').scrollIntoViewIfNeeded();
   await look('case-waiting');
   await tap(/Sent by email/);
   await look('sent-letter');
