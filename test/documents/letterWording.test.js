@@ -29,7 +29,7 @@ test('a letter leads with the nights and the effect, and then sums up the diary'
   expect(openingIn('US/TX', incidents, profile)).toBe(
     'Noise disturbed me in the home that I rent on 2 nights between January 2, 2027 and January 6, 2027. ' +
       'The noise has kept me awake and broken a child’s sleep. We are worn out. The problem began in October 2026.\n\n' +
-      'What I heard included music and barking. The source, as far as I can tell: the dog at 16 Elm Lane. ' +
+      'What I heard was music and barking. The source, as far as I can tell: the dog at 16 Elm Lane. ' +
       'I logged 3 disturbances, 2 of them wholly or partly between 10:00 p.m. and 6:00 a.m. ' +
       'The longest began at 9:50 p.m. on January 5, 2027 and lasted about 4 hours and 10 minutes (diary no. 2). ' +
       'The highest level that my phone measured was 81.2 dB, against a background of 33.5 dB (no. 2, on January 5, 2027). ' +
@@ -68,7 +68,7 @@ test('noise with pauses never passes as continuous', () => {
     [bangsEvery(9, 3), 'was heard 3 times in about 18 minutes.'],
     [
       bangsEvery(1, 21),
-      'one disturbance (21 incidents in all). It began at 21:50 and went on and off',
+      'one disturbance (21 incidents in all). It began at 21:50 on 5 January 2027 and went on and off',
     ],
   ];
   cases.forEach(([incidents, words]) => expect(openingIn('GB/', incidents)).toContain(words));
@@ -96,8 +96,15 @@ test('is silent on what is not known', () => {
   const session = { ...night, backgroundDb: null, audioBytes: 0 };
   expect(openingIn('GB/', [incidentIn(session, 0, 4000)], bareProfile('GB'), session)).toBe(
     'Noise disturbed me at home on the night of 5 January 2027.\n\nI logged one disturbance. ' +
-      'It began at 21:50 and lasted 4 seconds. The highest level that my phone measured was 70.0 dB.',
+      'It began at 21:50 on 5 January 2027 and lasted 4 seconds. The highest level that my phone measured was 70.0 dB.',
   );
+});
+
+test('the named kinds do not pass as all of the noise', () => {
+  const incidents = [party, incidentIn(night, 6 * HOUR_MS, 4000)];
+  expect(openingIn('GB/', incidents)).toContain('What I heard included music.');
+  expect(openingIn('DE/', incidents)).toContain('unter anderem Musik');
+  expect(openingIn('PL/', incidents)).toContain('między innymi muzykę');
 });
 
 test('German calls the noise repeated only when it was', () => {

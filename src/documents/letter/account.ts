@@ -9,7 +9,7 @@ import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { clockText } from '../language/quietHoursText';
 import { sessionsUsed } from '../measurement';
-import { sentences } from '../paper/text';
+import { joinedBy, sentences } from '../paper/text';
 import { inOneLine } from '../parties';
 import { buildingWorkOf } from './buildingWork';
 import type { Diary } from './impact';
@@ -33,6 +33,10 @@ export const kindsHeardIn = ({ figures }: Diary, wording: Wording) =>
     figures.noiseTypes.map(({ noiseType }) => noiseType),
     wording,
   );
+
+const namesEveryKind = ({ figures: { noiseTypes } }: Diary) =>
+  noiseTypes.length <= MAX_KINDS &&
+  noiseTypes.every(({ noiseType }) => noiseType && noiseType !== 'other');
 
 /** "between 23:00 and 07:00". Empty when the quiet hours vary, or no noise fell in them. */
 export function quietHoursOf({ figures, quietHours }: Diary, { words, locale }: Wording) {
@@ -126,10 +130,12 @@ export function accountOf(diary: Diary, wording: Wording) {
   const tellsOfHours = figures.quietCount > 0 && !building?.givesHours;
   const quietHours = tellsOfHours ? quietHoursOf(diary, wording) || words.listedHours : '';
 
-  return sentences([
-    kinds && fill(words.kinds, { kinds }),
+  const what = sentences([
+    kinds && fill(namesEveryKind(diary) ? words.allKinds : words.someKinds, { kinds }),
     sourceDescription && fill(words.source, { sourceDescription }),
     building?.text,
+  ]);
+  const howMuch = sentences([
     countSentence(diary, quietHours, wording),
     longestSentence(diary, wording),
     figures.count === 1 && quietHours && fill(words.singleQuiet, { quietHours }),
@@ -137,4 +143,5 @@ export function accountOf(diary: Diary, wording: Wording) {
     figures.witnesses.length > 0 && words.witness,
     sessionsUsed(diary).some(({ audioBytes }) => audioBytes > 0) && words.recordings,
   ]);
+  return joinedBy(building ? '\n\n' : ' ', [what, howMuch]);
 }

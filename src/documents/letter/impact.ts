@@ -1,5 +1,5 @@
 import { type DiaryFigures, figuresOf } from '../../domain/diary/figures';
-import { dayOf, nightOf } from '../../domain/time/timestamps';
+import { dayOf, nightOf, shiftDay } from '../../domain/time/timestamps';
 import type { Day, Evidence } from '../../types';
 import { fill } from '../language/fill';
 import { sentences } from '../paper/text';
@@ -61,6 +61,7 @@ export function impactOf(diary: Diary, lastLetterDay: Day | undefined, wording: 
     locale.plural(words[figures.unit], figures.datesDisturbed, {
       atHome: words.atHome[profile.tenure ?? 'unknown'],
       date: locale.date(firstDate),
+      nextDate: locale.date(shiftDay(firstDate, 1)),
       dateRange: dateRangeOf(diary, wording),
     }),
     lastLetterDay && sinceSentence(lastLetterDay, diary, wording),
