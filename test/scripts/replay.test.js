@@ -34,3 +34,9 @@ test.each([
     stderr: expect.stringMatching(message),
   });
 });
+
+test('prints its sounds and their groups instead, when asked', () => {
+  expect(JSON.parse(replay(wavOf(), '--sounds').stdout)).toEqual(
+    [1000, 2500, 3500].map(startMs => ({ startMs, endMs: startMs + 500, group: 0 })),
+  );
+});

@@ -1,12 +1,14 @@
 import type { Print } from '../../types';
+import { energyOf } from '../metering/level';
 import { BANDS, decibelsOf } from './spectrum';
-import { squaredDistance, sumOf, toWhole } from './vectors';
+import { sumOf, toWhole } from './vectors';
 
 /** Taking all of the room out would leave only its flicker in the bands that a sound lacks. */
 const ROOM_KEPT = 0.25;
 /** Bands this far under the whole count as empty, so that loudness does not change the shape. */
 const FLOOR = 0.002;
 const SHAPE_WEIGHT = 2;
+const OUTLINE_LENGTH_WEIGHT = 7;
 
 interface Shape {
   crestDb: number;
@@ -27,5 +29,17 @@ export function printOf(bands: number[], room: number[], shape: Shape): Print {
     .map(toWhole);
 }
 
-/** How unlike two prints are in their bands alone, however long or loud the sounds. */
-export const timbreDistance = (a: Print, b: Print) => squaredDistance(a.slice(0, BANDS), b);
+/**
+ * A coarser print that hardly changes with pitch or loudness: the percentage of the sound that lies
+ * below each band, and then its length.
+ */
+export function outlineOf(print: Print) {
+  const amplitudes = print.slice(0, BANDS).map(db => Math.sqrt(Math.max(0, energyOf(db) - FLOOR)));
+  const total = sumOf(amplitudes);
+  const [, length] = print.slice(BANDS);
+  let below = 0;
+  return [
+    ...amplitudes.map(each => (100 * (below += each)) / total),
+    OUTLINE_LENGTH_WEIGHT * length,
+  ];
+}
