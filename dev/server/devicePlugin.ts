@@ -40,6 +40,10 @@ export function devicePlugin(dataFolder: string): Plugin {
       fileInStore(folder, target);
       return serveFile(request, response);
     }
+    if (request.method === 'PUT') {
+      await writeFile(fileInStore(folder, target), request);
+      return response.end();
+    }
     const calls = callsOn(folder, samples);
     if (request.method !== 'POST' || !Object.hasOwn(calls, target)) {
       throw new Refusal(404, `There is no such call: ${request.method} ${target}`);

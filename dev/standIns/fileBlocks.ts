@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import type { Files } from '../../src/types';
 
-export const BLOCK_BYTES = 2 ** 20;
+const BLOCK_BYTES = 2 ** 20;
 
 export async function* blocksOf(files: Files, path: string, start: number, end: number) {
   for (let position = start; position < end; position += BLOCK_BYTES) {

@@ -65,11 +65,10 @@ export function createZipArchives(files: Files) {
       await createWriter(sum(listed.map(file => file.bytes)), onProgress)(output, path);
     },
 
-    entries: async (archive: string) =>
-      (await open(archive)).entries.map(([path, entry]) => ({
-        path,
-        bytes: entry.uncompressedSize,
-      })),
+    async entries(archive: string) {
+      const zip = await open(archive).catch(() => null);
+      return zip && zip.entries.map(([path, entry]) => ({ path, bytes: entry.uncompressedSize }));
+    },
 
     async unzip(archive: string, folder: string, onProgress?: OnProgress, only?: string[]) {
       const { entries, read } = await open(archive);

@@ -2,7 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useRuntime } from './useRuntime';
 
-/** Free space, read when the screen comes into view and when records change between sessions. */
+const READ_EVERY_MS = 3000;
+
+/** Free space, read when the screen comes into view, and kept up to date between sessions. */
 export function useFreeBytes() {
   const { device, stores } = useRuntime();
   const [freeBytes, setFreeBytes] = useState<number | null>(null);
@@ -13,8 +15,12 @@ export function useFreeBytes() {
         stores.shell.getState().inFront && device.files.freeBytes().then(setFreeBytes);
       const readIfIdle = () => stores.monitoring.getState().status !== 'recording' && read();
       const stops = [stores.shell.subscribe(read), stores.revision.subscribe(readIfIdle)];
+      const timer = setInterval(readIfIdle, READ_EVERY_MS);
       read();
-      return () => stops.forEach(stop => stop());
+      return () => {
+        clearInterval(timer);
+        stops.forEach(stop => stop());
+      };
     }, [device, stores]),
   );
   return freeBytes;

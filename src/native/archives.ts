@@ -38,8 +38,10 @@ export const archives: Archives = {
       zip([absolutePathOf(folder)], absolutePathOf(path), NO_COMPRESSION),
     ),
 
-  entries: async archive =>
-    (await listContents(absolutePathOf(archive))).map(({ path, size }) => ({ path, bytes: size })),
+  async entries(archive) {
+    const contents = await listContents(absolutePathOf(archive)).catch(() => null);
+    return contents && contents.map(({ path, size }) => ({ path, bytes: size }));
+  },
 
   unzip: (path, folder, onProgress, entries) =>
     withProgress(onProgress, () =>

@@ -39,6 +39,8 @@ test("nothing outside the app's folders is read, written or removed", async ({
     expect((await store.call('remove', [path])).status(), path).toBe(400);
   }
   await expect(await store.get(`audio/${encodeURIComponent(`../${neighbour}`)}`)).not.toBeOK();
+  const upload = `/device/${store.name}/audio/..%5C..%5Cx`;
+  expect((await request.put(upload, { data: 'changed' })).status()).toBe(400);
   const badStore = await request.post(`/device/x%2F..%2F${store.name}/remove`, { data: ['audio'] });
   expect(badStore.status()).toBe(400);
 

@@ -37,8 +37,13 @@ export function createFakeArchives(files) {
       onProgress(1);
     },
 
-    entries: async archive =>
-      entriesOf(archive).map(([path, { length }]) => ({ path, bytes: length })),
+    async entries(archive) {
+      try {
+        return entriesOf(archive).map(([path, { length }]) => ({ path, bytes: length }));
+      } catch {
+        return null;
+      }
+    },
 
     async unzip(archive, folder, onProgress, only) {
       const wanted = entriesOf(archive).filter(([path]) => only?.includes(path) ?? true);

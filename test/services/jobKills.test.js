@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { everythingIn } from '../../src/domain/diary/selection';
 import { suggestedChoice } from '../../src/domain/sending/pack';
@@ -24,9 +25,12 @@ function evidenceOn(phone, app) {
     name: app.stores.profile.getState().fullName,
     isNameInFile: Buffer.from(phone.sql.snapshot()).includes('Old Name'),
     rows: Object.entries(tables).map(([table, rows]) => `${rows.length} ${table}`),
-    clips: clipsOf(phone, app).map(({ startedAt, noiseType, clip }) => [
+    answers: tables.soundGroups.map(group => group.answer),
+    reviews: tables.reviews.map(review => review.finished),
+    clips: clipsOf(phone, app).map(({ startedAt, noiseType, setAside, clip }) => [
       startedAt,
       noiseType,
+      setAside,
       clip,
     ]),
   };
@@ -49,6 +53,18 @@ beforeAll(async () => {
   backup = await backUp(phone, app);
 });
 
+/** Each of these follows the ones before it. */
+const REVIEW = {
+  'opening a review': ({ app, session }) => app.review.open(session.id),
+  'an answer': ({ app, session }) => answer(app, session, 'dog'),
+  'a changed answer': ({ app, session }) => answer(app, session, 'ignore'),
+  'undoing it': ({ app }) => app.review.undo(),
+  'finishing the review': ({ app, session }) => app.review.finish(session.id),
+};
+
+const answer = ({ review, database }, { id }, given) =>
+  review.answer(id, database.soundGroups.of(id)[0].id, given);
+
 const WORK = {
   'deleting a session': ({ app, session }) => app.deletion.removeSession(session.id),
   'deleting an export': ({ app, csv }) => app.exporting.remove(csv.id),
@@ -57,6 +73,7 @@ const WORK = {
   'Keep only the clips': ({ app, session }) => app.sessionAudio.keepOnlyClips(session.id),
   'a backup': ({ app }) => app.backup.save(),
   'a restore': ({ phone }) => restore(phone, backup),
+  ...REVIEW,
   async 'Send evidence'({ app }) {
     const contents = await app.sending.prepare(SELECTION);
     await app.sending.send(contents, suggestedChoice(contents, 'everything'));
@@ -68,6 +85,10 @@ async function run(work, callsToLive = Infinity) {
   const setting = await phoneOf('Old Name', 70);
   const { phone, app } = setting;
   const { process } = phone;
+  const reviewSteps = Object.values(REVIEW);
+  for (const step of reviewSteps.slice(0, Math.max(0, reviewSteps.indexOf(work)))) {
+    await step(setting);
+  }
   const before = evidenceOn(phone, app);
   const callsBefore = process.calls;
   process.callsToLive = callsBefore + callsToLive;
@@ -79,6 +100,7 @@ describe('a kill, also of the recovery after it, leaves all as it was or as it w
   test.each(Object.keys(WORK))('at any step of %s', async name => {
     const unharmed = await run(WORK[name]);
     const after = evidenceOn(unharmed.phone, await unharmed.phone.launch());
+    expect(isDeepStrictEqual(after, unharmed.before)).toBe(name === 'a backup');
     // Sending saves the report and the CSV one after the other.
     const halfSent = {
       ...after,

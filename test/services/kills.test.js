@@ -6,10 +6,10 @@ import { msIn } from '../fakes/wavBytes';
 const PHASES = ['start', 'listen', 'stop'];
 
 /** Runs a session until `callsToLive` device calls are spent. Tells what had happened by then. */
-async function runSession({ sounds, headerBytes, unreportedBytes }, callsToLive) {
+async function runSession({ sounds, headerBytes, unreportedBytes }, callsToLive = Infinity) {
   const phone = await createPhone({ headerBytes });
-  const app = await phone.launch(callsToLive);
-  const { process } = phone;
+  const app = await phone.launch();
+  const process = Object.assign(phone.process, { calls: 0, callsToLive });
   const marks = [process.calls];
   const opened = new Map();
   let heardMs = 0;
@@ -39,7 +39,7 @@ const nights = fc.record({
   headerBytes: fc.constantFrom(44, 4096),
   unreportedBytes: fc.nat(9001),
   killAt: fraction,
-  recoveryKills: fc.array(fc.noBias(fc.nat(24)), { maxLength: 2 }),
+  recoveryKills: fc.array(fc.noBias(fc.nat(50)), { maxLength: 2 }),
 });
 
 test.each(PHASES)(
@@ -87,7 +87,7 @@ test.each(PHASES)(
 );
 
 test('audio under a header that was never written is kept', async () => {
-  const { phone } = await runSession({ sounds: [[70, 60]], unreportedBytes: 0 }, 80);
+  const { phone } = await runSession({ sounds: [[70, 60]], unreportedBytes: 0 }, 60);
   const [path] = phone.files.paths();
   const audioMs = (phone.files.bytesOf(path).length - 44) / 32;
   await phone.files.overwriteStart(path, Buffer.alloc(44).toString('base64'));

@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import type { Files } from '../../../src/types';
+import type { Files, SqlValue } from '../../../src/types';
 import type { DatabasePatch } from '../../server/protocol';
 import { connectSqlJs, type SqlJsConnection } from '../../standIns/sqlJs';
 import { createSqlJsAccess } from '../../standIns/sqlJsAccess';
@@ -80,13 +80,14 @@ async function openDatabase(store: Store): Promise<SqlJsConnection> {
 
   return {
     snapshot: sql.snapshot,
-    execute(statement, params) {
+    execute<Row>(statement: string, params?: SqlValue[]) {
+      const rows = sql.execute<Row>(statement, params);
       if (!isSaveQueued && !/^\s*SELECT/.test(statement)) {
         isSaveQueued = true;
         // Transactions are synchronous, so this runs after the commit and before any reload.
         queueMicrotask(save);
       }
-      return sql.execute(statement, params);
+      return rows;
     },
   };
 }

@@ -1,6 +1,5 @@
 import { fileNameOf } from '../../../src/domain/storage/folders';
-import type { FilePicker, Files } from '../../../src/types';
-import { appendBlocks } from '../../standIns/fileBlocks';
+import type { FilePicker } from '../../../src/types';
 import type { Store } from './store';
 
 const chooseFile = () =>
@@ -11,7 +10,7 @@ const chooseFile = () =>
   });
 
 /** The browser's own dialog picks a file, and a saved one is a download. */
-export const createFilePicker = (store: Store, files: Files): FilePicker => ({
+export const createFilePicker = (store: Store): FilePicker => ({
   async pick() {
     const file = await chooseFile();
     if (!file) {
@@ -19,7 +18,12 @@ export const createFilePicker = (store: Store, files: Files): FilePicker => ({
     }
     return {
       bytes: file.size,
-      copyTo: async path => appendBlocks(files, path, new Uint8Array(await file.arrayBuffer())),
+      async copyTo(path) {
+        const response = await fetch(store.urlOf(path), { method: 'PUT', body: file });
+        if (!response.ok) {
+          throw new Error(await response.text());
+        }
+      },
     };
   },
 

@@ -91,7 +91,7 @@ export function RestoreSheet({ present, isMonitoring, onFreeSpace, onClose }: Pr
           <Point
             icon="file-zipper"
             title="Find your backup"
-            text="It is a ZIP file whose name starts with “earwitness-backup”. You will see what it holds before anything changes."
+            text="Its name starts with “earwitness-backup”. You will see what it holds before anything changes."
           />
         )}
       </SheetContent>

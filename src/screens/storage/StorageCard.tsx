@@ -40,7 +40,7 @@ export function StorageCard() {
       <LinkTile
         icon="scissors"
         title="Free up space"
-        text="A night takes about 0.9 GB, and most of it can go"
+        text="Most of a night’s 0.9 GB can go"
         onPress={() => navigation.navigate('FreeSpace')}
       />
       <Button

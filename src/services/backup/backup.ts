@@ -41,7 +41,7 @@ export type BackupPlan = Awaited<ReturnType<typeof planBackup>>;
 
 /** Keeps only the clips of each session, in a copy of the database. */
 async function stageClips(copy: Core, onProgress: OnProgress) {
-  const { database } = copy;
+  const { database, device } = copy;
   const sessions = await sessionsWithAudio(copy);
   const totalBytes = totalBytesOf(sessions);
   let doneBytes = 0;
@@ -52,8 +52,14 @@ async function stageClips(copy: Core, onProgress: OnProgress) {
       doneBytes / totalBytes,
       (doneBytes + bytes) / totalBytes,
     );
-    const { adopt } = await copyClips(copy, session, staged(session.audioUri), step);
-    database.transaction(() => adopt(session.audioUri));
+    const { audioUri, audioBytes, clipsOnly } = session;
+    if (clipsOnly && audioBytes === bytes) {
+      await device.files.copy(audioUri, staged(audioUri));
+      step(1);
+    } else {
+      const { adopt } = await copyClips(copy, session, staged(audioUri), step);
+      database.transaction(() => adopt(audioUri));
+    }
     doneBytes += bytes;
   }
 }

@@ -37,9 +37,10 @@ async function unzipToStaging(
 /** What a backup holds, from its list of files and its manifest alone. */
 export async function inspectBackup(device: Device, path: string, onProgress: OnProgress) {
   const { archives, files } = device;
-  const entries = await archives.entries(path).catch(async () => {
+  const entries = await archives.entries(path);
+  if (!entries) {
     throw new BackupRefusal((await beginsAsZip(files, path)) ? 'cutShort' : 'notABackup');
-  });
+  }
   assertSafeToInspect(entries);
   await unzipToStaging(device, path, onProgress, [MANIFEST_FILE]);
   const manifest = parseManifest(await files.readText(staged(MANIFEST_FILE)), DATABASE_FORMAT);

@@ -1,7 +1,7 @@
 import { assertRoom, type RoomClaim } from '../../domain/storage/room';
+import type { Stores } from '../../store';
 import { type JobKind, NO_JOB } from '../../store/job';
 import type { Device, OnProgress } from '../../types';
-import type { Stores } from '../../store';
 
 /**
  * `onProgress` throws once the job has to stop, so work clears up as after any failure.
@@ -80,7 +80,6 @@ export function createJobs({ device, stores: { job, monitoring } }: JobHost) {
   return {
     state: job,
     run,
-    finished: () => running,
 
     /** Waits its turn, so that no job loses a file or a row that it is working on. */
     async runDeletion(work: () => Promise<void>) {

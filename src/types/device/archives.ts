@@ -11,8 +11,8 @@ export interface ArchiveEntry {
 export interface Archives {
   /** Packs all that is in a folder, uncompressed, into a new file whose own folder exists. */
   zip(folder: string, path: string, onProgress: OnProgress): Promise<void>;
-  /** Rejects when the file is not a whole ZIP file. */
-  entries(path: string): Promise<ArchiveEntry[]>;
+  /** Null when the file is not a whole ZIP file. */
+  entries(path: string): Promise<ArchiveEntry[] | null>;
   /** Unpacks every entry, or `only` these. It makes the folder. */
   unzip(path: string, folder: string, onProgress: OnProgress, only?: string[]): Promise<void>;
 }
