@@ -119,10 +119,6 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
   }
 
   return {
-    push(db: number) {
-      this.add({ startMs: nowMs, db });
-    },
-
     add(read: Level) {
       nowMs = read.startMs + READ_MS;
       if (recent.push(read) > HAND_MARK_MS / READ_MS) {

@@ -75,7 +75,7 @@ export const NOTICES: Record<NoticeKind, Message> = {
 export const pauseMessage = ({ until, isRefused }: MonitoringPause): Message => ({
   title: 'Monitoring is paused',
   body: isRefused
-    ? `The phone refuses the microphone for now. Earwitness tries until ${formatClock(until)}, and may need to be open.`
+    ? `The phone refuses the microphone for now. Earwitness keeps trying until ${formatClock(until)}. Some phones allow it only while the app is open.`
     : `Earwitness goes on by itself if the microphone is back by ${formatClock(until)}.`,
 });
 

@@ -7,6 +7,7 @@ import { useSaveSettings } from '../forms/useSave';
 import { MicrophoneProblem } from '../notices/MicrophoneProblem';
 import { Notices } from '../notices/Notices';
 import { TabPage } from '../pages/TabPage';
+import { LastNightCard } from '../review/LastNightCard';
 import { useAppNavigation } from '../routes';
 import { NIGHT_TIPS } from '../settings/nightTips';
 import { LiveFigures } from './LiveFigures';
@@ -28,6 +29,7 @@ export function MeterScreen() {
         <Notices />
         <MeterPanel />
         <LiveFigures />
+        {!isMonitoring && <LastNightCard />}
         <OverdueReply />
         {isMonitoring && !nightTipsSeen && (
           <NoticeCard
