@@ -12,6 +12,14 @@ const PACE_SLACK_MS = 100;
 /** For this long, a loss can still turn out to have been a slow backlog. */
 const DOUBT_MS = 5 * MINUTE_MS;
 
+/** A marked loss, with the origins on both sides of it and the offset before it. */
+interface Loss {
+  audioMs: number;
+  beforeMs: number;
+  afterMs: number;
+  utcOffsetMs: number;
+}
+
 interface ClockListener {
   /** Each read in order, once its time is known. */
   dated(level: Level): void;
@@ -32,7 +40,7 @@ export function createClockFollower(clock: Clock, startedAt: Timestamp, listener
   let lastArrivalMs = originMs;
   let recentOrigins: number[] = [];
   let late: { level: Level; originMs: number }[] = [];
-  let doubtfulLosses: { audioMs: number; beforeMs: number; afterMs: number }[] = [];
+  let doubtfulLosses: Loss[] = [];
 
   function mark(audioMs: number, newOriginMs: number) {
     const at = stamp(clock, newOriginMs + audioMs);
@@ -53,7 +61,8 @@ export function createClockFollower(clock: Clock, startedAt: Timestamp, listener
     doubtfulLosses.filter(loss => audioMs - loss.audioMs < DOUBT_MS);
 
   function markLoss(audioMs: number, afterMs: number) {
-    doubtfulLosses = [...stillDoubtfulAt(audioMs), { audioMs, beforeMs: originMs, afterMs }];
+    const loss = { audioMs, beforeMs: originMs, afterMs, utcOffsetMs };
+    doubtfulLosses = [...stillDoubtfulAt(audioMs), loss];
     mark(audioMs, afterMs);
   }
 
@@ -106,6 +115,7 @@ export function createClockFollower(clock: Clock, startedAt: Timestamp, listener
     }
     doubtfulLosses = doubtfulLosses.slice(0, doubtfulLosses.indexOf(disproved));
     originMs = disproved.beforeMs;
+    utcOffsetMs = disproved.utcOffsetMs;
     listener.marked(disproved.audioMs, null);
     if (trueOriginMs > originMs + TOLERANCE_MS) {
       markLoss(disproved.audioMs, trueOriginMs);
