@@ -1,10 +1,10 @@
 import type { Day, Evidence, Period, Timestamp } from '../../types';
 import { groupedBy } from '../lists/grouping';
 import { clockPartsOf, timeWithin } from '../time/periods';
-import { mergeSpans, shiftSpans, totalLength } from '../time/spans';
-import { DAY_MS, dayOf, epochMsOf, shiftTime, wallMsOf } from '../time/timestamps';
+import { mergeSpans, subtractSpans, totalLength } from '../time/spans';
+import { DAY_MS, dayOf, epochMsOf } from '../time/timestamps';
 import { buildingHoursOf, windowsOutside } from './buildingHours';
-import { quietSpansOf } from './quietHours';
+import { quietSpansOnWeekday } from './quietHours';
 
 export interface BuildingDay {
   day: Day;
@@ -14,17 +14,23 @@ export interface BuildingDay {
   outsideMs: number;
 }
 
-const cutAtMidnights = (period: Period): Period[] =>
-  clockPartsOf(period).flatMap(({ startMs, endMs }) => {
-    const pieces: Period[] = [];
-    for (let ms = startMs; ms < endMs;) {
-      const startedAt = timeWithin(period, ms);
-      const lengthMs = Math.min(endMs - ms, DAY_MS - (wallMsOf(startedAt) % DAY_MS));
-      pieces.push({ startedAt, endedAt: shiftTime(startedAt, lengthMs) });
-      ms += lengthMs;
+/** A period's part of each day, counted from that day's midnight. */
+function cutAtMidnights(period: Period) {
+  const originMs = epochMsOf(period.startedAt);
+  return clockPartsOf(period).flatMap(({ startMs, endMs, offsetMs }) => {
+    const [fromMs, toMs] = [originMs + offsetMs + startMs, originMs + offsetMs + endMs];
+    const pieces = [];
+    for (let midnight = fromMs - (fromMs % DAY_MS); midnight < toMs; midnight += DAY_MS) {
+      pieces.push({
+        midnight,
+        startMs: Math.max(0, fromMs - midnight),
+        endMs: Math.min(DAY_MS, toMs - midnight),
+        timeAt: (ms: number) => timeWithin(period, midnight + ms - offsetMs - originMs),
+      });
     }
     return pieces;
   });
+}
 
 /**
  * Each day of the range with construction noise, oldest first. Where the region has no building
@@ -38,18 +44,22 @@ export function buildingDaysOf({
 }: Pick<Evidence, 'incidents' | 'range' | 'profile' | 'quietHours'>): BuildingDay[] {
   const hours = buildingHoursOf(profile);
   const outside = hours ? windowsOutside(hours) : quietHours;
-  const outsideSpansOf = (piece: Period) =>
-    shiftSpans(quietSpansOf(piece, outside), epochMsOf(piece.startedAt));
   const pieces = incidents
     .filter(({ noiseType }) => noiseType === 'construction')
     .flatMap(cutAtMidnights);
 
-  return Array.from(groupedBy(pieces, piece => dayOf(piece.startedAt)))
-    .filter(([day]) => day >= range.from && day <= range.to)
-    .map(([day, own]) => ({
-      day,
-      firstAt: own[0].startedAt,
-      lastAt: own.reduce((a, b) => (epochMsOf(b.endedAt) > epochMsOf(a.endedAt) ? b : a)).endedAt,
-      outsideMs: totalLength(mergeSpans(own.flatMap(outsideSpansOf))),
-    }));
+  const days = groupedBy(pieces, piece => String(piece.midnight)).values();
+
+  return Array.from(days, own => {
+    const [first] = own;
+    const last = own.reduce((a, b) => (b.endMs > a.endMs ? b : a));
+    const firstAt = first.timeAt(first.startMs);
+    const closed = quietSpansOnWeekday(new Date(first.midnight).getUTCDay(), outside);
+    return {
+      day: dayOf(firstAt),
+      firstAt,
+      lastAt: last.timeAt(last.endMs),
+      outsideMs: totalLength(mergeSpans(own)) - totalLength(subtractSpans(own, closed)),
+    };
+  }).filter(({ day }) => day >= range.from && day <= range.to);
 }
