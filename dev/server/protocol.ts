@@ -1,5 +1,6 @@
 import type { Country } from '../../src/types';
-/** `POST /device/STORE/CALL` takes a JSON array of arguments; `GET /device/STORE/PATH` is a file. */
+
+/** `POST /device/STORE/CALL` takes a JSON array of arguments; `/device/STORE/PATH` is a file, to GET or PUT. */
 export const DEVICE_ROUTE = '/device';
 
 /** What the app's database file is called in a store's folder. */

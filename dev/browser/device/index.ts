@@ -41,7 +41,7 @@ export function createBrowserDevice(store: Store) {
     permissions,
     files,
     archives: createArchives(store),
-    filePicker: createFilePicker(store, files),
+    filePicker: createFilePicker(store),
     player: createPlayer(store),
     printer: { print: remote('print') },
     sharer: createSharer(store),
