@@ -128,18 +128,29 @@ test('a session that starts at 00:10 in Berlin and moves to London is evidence o
   await phone.hear([35, 10], [70, 4]);
   const { id } = await app.monitoring.stop();
 
-  const evidence = app.evidence.gather(
+  app.preferences.saveProfile({
+    fullName: 'Ann Lee',
+    address: '1 Mill Lane',
+    recipientName: 'Acme',
+  });
+  const letter = app.letterWriting.freshLetter(
+    { role: 'landlord', addressee: 'landlord', stage: 'first' },
     everythingIn({ from: '2027-01-07', to: '2027-01-07' }, 'flat'),
   );
-  expect(evidence).toMatchObject({
+  expect(letter.evidence).toMatchObject({
     sessions: [{ id }],
     incidents: [{ startedAt: '2027-01-07T23:10:20.000+00:00' }],
   });
-  const [report] = await Promise.all([app.exporting.makeReport(evidence), phone.wait(1000)]);
-  const html = phone.files.bytesOf(report.fileUri).toString();
-  expect(html).toMatch(/\+2\.5\sdB/);
-  expect(html).toMatch('23:10:20');
-  expect(html).not.toMatch(/NaN|Infinity|undefined/);
+  for (const make of [
+    () => app.exporting.makeReport(letter.evidence),
+    () => app.letterWriting.make(letter, letter.text),
+  ]) {
+    const [{ fileUri }] = await Promise.all([make(), phone.wait(1000)]);
+    const html = phone.files.bytesOf(fileUri).toString();
+    expect(html).toMatch(/\+2\.5\sdB/);
+    expect(html).toMatch('23:10');
+    expect(html).not.toMatch(/NaN|Infinity|undefined/);
+  }
 });
 
 test('whatever is lost, queued or set, each incident is within 2 s of the clock', async () => {
