@@ -45,6 +45,7 @@ test.each([
   ['CA/QC/landlord', 'article 1861'],
   ['CA/QC/landlord/formal', 'en demeure de faire cesser ce trouble dans les dix jours'],
   ['US/TX/HOA', '(Tex. Prop. Code ch. 209) or the'],
+  ['US/TX/HOA/reminder', 'Tex. Prop. Code ch. 209'],
   ['US/NY/HOA', '§ 235-b'],
   ['US/CA/HOA/formal', '§ 5910'],
   ['US/WA/HOA', 'chapter 64.32, 64.34 or 64.38'],
