@@ -4,16 +4,21 @@ import { sharedFile, textOfPdf } from './sharedFiles';
 import { stepsIn } from './steps';
 
 test('Acceptance check 9, PDF report', async ({ page, openApp, shareSheet }) => {
-  const { openTab, tap, confirm, button } = stepsIn(page);
+  const { openTab, tap, choose, confirm, button } = stepsIn(page);
   const store = await openApp({ sample: true });
   await openTab('Reports');
+  await choose('All time');
   await tap(/Choose which to include/);
   await tap('Select none');
+  const unfolded = page.getByRole('checkbox', { name: /^Incident at/, checked: false });
   const peaks = [];
-  for (const index of [2, 1, 0]) {
-    const row = page.getByRole('checkbox', { name: /^Incident at.*peak/ }).nth(index);
-    await row.click();
-    peaks.push(/peak ([\d.]+)/.exec(await row.getAttribute('aria-label'))[1]);
+  while (peaks.length < 3) {
+    while ((await unfolded.count()) === 0) {
+      await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+    }
+    const label = await unfolded.first().getAttribute('aria-label');
+    await page.getByRole('checkbox', { name: label }).check();
+    peaks.unshift(/peak ([\d.]+)/.exec(label)[1]);
   }
   await tap('Done');
   await tap('Make PDF');

@@ -22,7 +22,7 @@ describe('the diary', () => {
   test('says when, what, its effect, the witness and the evidence', () =>
     expect(diaryOf(htmlOf(partyNight()))).toEqual([
       '1|Tue 5 Jan\n21:50 – 02:00|Music for 4 h 10 min|Bedroom. Could not sleep.|Sam|Up to 81.2 dB\nRecorded; on request',
-      '2|Wed 6 Jan\n02:50|Footsteps, in bursts\n14 in 48 s, loud for 11 s|||Up to 70.0 dB\nRecorded; on request',
+      '2|Wed 6 Jan\n02:50|Footsteps, in bursts\n14 bursts in 48 s, loud for 11 s|||Up to 70.0 dB\nRecorded; on request',
       '3|Wed 6 Jan\n03:50|Noise\nentered manually; covers 10 s|||Up to 48.0 dB\nRecorded; on request',
     ]));
 
@@ -53,7 +53,7 @@ describe('the diary', () => {
     );
   });
 
-  test('shows a written entry as written, with when, and keeps it out of the log', () => {
+  test('shows a written entry as written, with when, and with no level', () => {
     const written = writtenAt('2027-01-03T18:30:00.000-06:00', 45 * MINUTE_MS, {
       updatedAt: '2027-01-06T08:00:00.000-06:00',
     });
@@ -61,7 +61,9 @@ describe('the diary', () => {
     expect(diaryOf(html)[0]).toBe(
       '1|Sun 3 Jan\n18:30 – 19:15|Music for about 45 min|Written down\n3 Jan, 19:15\nchanged 6 Jan',
     );
-    expect(logOf(html).rows).toEqual([expect.stringMatching(/^2\|2\|/)]);
+    expect(logOf(html).rows[0]).toBe(
+      '1|1|3 Jan 2027|18:30:00|19:15:00|45 min 00 s|–|–|–|Music\nwritten down',
+    );
   });
 
   test('marks a change of the clocks, during an entry or before it', () => {

@@ -4,7 +4,7 @@ import { quietMsOf } from '../../domain/hours/quietHours';
 import { UNITS } from '../../domain/metering/level';
 import { formatClockSeconds } from '../../domain/text/format';
 import { durationOf, shownEndOf } from '../../domain/time/periods';
-import type { Evidence, MeasuredIncident } from '../../types';
+import type { Evidence, Incident } from '../../types';
 import type { DiaryEntry } from '../diary/entries';
 import { clockChangeRemark, notesOf, quotedNote } from '../diary/entryText';
 import { fill } from '../language/fill';
@@ -20,16 +20,17 @@ import { commonLocationOf, coordinatesOf, SAME_PLACE_M } from './location';
 const MAX_IN_FULL = 100;
 
 /** `number` is the incident's row in the CSV. */
-type Row = MeasuredIncident & { number: number; entry: DiaryEntry };
+type Row = Incident & { number: number; entry: DiaryEntry };
 
 function rowsOf(entries: DiaryEntry[], { incidents }: Evidence, isInFull: boolean): Row[] {
-  const entryOf = new Map<string | undefined, DiaryEntry>();
+  const entryOf = new Map<string, DiaryEntry>();
   for (const entry of entries) {
-    (isInFull ? entry.incidents : [entry.loudest]).forEach(each => entryOf.set(each?.id, entry));
+    const listed = isInFull || !entry.loudest ? entry.incidents : [entry.loudest];
+    listed.forEach(({ id }) => entryOf.set(id, entry));
   }
   return incidents.flatMap((incident, index) => {
     const entry = entryOf.get(incident.id);
-    return entry && isMeasured(incident) ? { ...incident, number: index + 1, entry } : [];
+    return entry ? { ...incident, number: index + 1, entry } : [];
   });
 }
 
@@ -52,7 +53,8 @@ function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<
   const levelColumn = (name: string, field: 'peakDb' | 'avgDb'): Column<Row> => ({
     heading: `${name}\n${UNITS[weighting]}`,
     relativeWidth: 45,
-    cell: row => `${row.clipped ? '≥ ' : ''}${locale.tenths(row[field])}`,
+    cell: ({ clipped, [field]: db }) =>
+      db === null ? NOTHING : `${clipped ? '≥ ' : ''}${locale.tenths(db)}`,
   });
   return [
     { heading: words.number, relativeWidth: 32, cell: row => String(row.number) },
@@ -87,7 +89,7 @@ function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<
   ];
 }
 
-/** The measured incidents behind the diary's entries. */
+/** The incidents behind the diary's entries. Written entries alone would only repeat it. */
 export function incidentLog(entries: DiaryEntry[], evidence: Evidence, sheet: Sheet): Block[] {
   const measured = evidence.incidents.filter(isMeasured);
   if (measured.length === 0) {
@@ -95,10 +97,10 @@ export function incidentLog(entries: DiaryEntry[], evidence: Evidence, sheet: Sh
   }
   const { locale, width } = sheet;
   const { log: words } = locale.words;
-  const rows = rowsOf(entries, evidence, measured.length <= MAX_IN_FULL);
+  const rows = rowsOf(entries, evidence, evidence.incidents.length <= MAX_IN_FULL);
   const location = commonLocationOf(measured);
   const explanation = sentences([
-    rows.length < measured.length &&
+    rows.length < evidence.incidents.length &&
       fill(words.loudestOnly, { total: locale.whole(measured.length) }),
     rows.some(({ clipped }) => clipped) && words.clipped,
     location &&

@@ -64,10 +64,12 @@ export function statement(
 ): Block[] {
   const { statement: words, quoted } = locale.words;
   const { unit, count, dateCount, daytimeCount, usualHours } = figures;
-  const dates = locale.plural(words[unit].disturbed, dateCount, {
-    disturbed: locale.whole(figures.datesDisturbed),
-    date: locale.date(figures.dates.from),
-  });
+  const dates =
+    dateCount === 1
+      ? fill(words[unit].only, { date: locale.date(figures.dates.from) })
+      : locale.plural(words[unit].disturbed, figures.datesDisturbed, {
+          total: locale.whole(dateCount),
+        });
   const daysOutside = workDays.filter(({ outsideMs }) => outsideMs > 0).length;
   const text = sentences([
     fill(words.opening, { dates, ...kindsOf(figures, locale) }),
