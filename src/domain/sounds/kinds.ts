@@ -8,8 +8,8 @@ import type { Steps } from './steps';
 import { squaredDistance, wholeMeanOf } from './vectors';
 
 /** How far apart the outlines of two groups may be. Sharing their minutes stretches both. */
-const SURELY_SAME = 500;
-const LIKELY_SAME = 1500;
+const SURELY_SAME = 600;
+const LIKELY_SAME = 1800;
 const FEW_KINDS = 3;
 const SLOT_MS = 2 * MINUTE_MS;
 const SAMPLE = 60;
