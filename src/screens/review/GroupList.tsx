@@ -40,7 +40,8 @@ export function GroupList({ session, groups, reviewing }: Props) {
         onLayout={({ nativeEvent }) => setIntroHeight(nativeEvent.layout.height)}
         style={styles.intro}
       >
-        Sounds that are alike are grouped. Listen, and say what each one is.
+        Sounds that are alike are grouped. Listen to the examples, and say what they are. Each
+        answer is saved at once.
       </Caption>
       {groups.map(group => (
         <GroupTile

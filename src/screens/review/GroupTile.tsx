@@ -22,24 +22,13 @@ interface Props extends AnswerProps {
 export const examplesOf = ({ summary }: SoundGroup, sessionId: string): AudioPart[] =>
   summary.examples.map(span => ({ sessionId, ...span }));
 
-function NowPlaying({ examples }: { examples: AudioPart[] }) {
-  const { partIndex, loudness } = usePlayer(examples);
-  return (
-    loudness && (
-      <>
-        <Caption>{`Example ${partIndex + 1} of ${examples.length}, ${describeGain(loudness)}`}</Caption>
-        <HeadphonesHint loudness={loudness} />
-      </>
-    )
-  );
-}
-
 /** One group of sounds: a row with its answer or suggestion, or opened for an answer. */
 export function GroupTile({ session, isOpen, onOpen, onLayout, ...answering }: Props) {
   const styles = useStyles();
   const { group, onAnswer } = answering;
   const { summary, answer, suggestion } = group;
   const examples = useMemo(() => examplesOf(group, session.id), [group, session.id]);
+  const { playing, partIndex, loudness } = usePlayer(examples);
   const amount = describeAmount(summary);
   const detail = describeWhenAndLevel(summary, session);
   const answerLabel = answer && (answer === 'ignore' ? 'Ignored' : ANSWERS[answer].label);
@@ -57,6 +46,7 @@ export function GroupTile({ session, isOpen, onOpen, onLayout, ...answering }: P
           <Text weight="semibold">{amount}</Text>
           <Caption>{detail}</Caption>
         </Touchable>
+        {isOpen && playing && <Caption>{`${partIndex + 1} of ${examples.length}`}</Caption>}
         {!isOpen && answer && answerLabel && (
           <Chip
             chosen
@@ -80,8 +70,13 @@ export function GroupTile({ session, isOpen, onOpen, onLayout, ...answering }: P
         <>
           <SoundStrip strip={summary.strip} session={session} />
           <AnswerChips {...answering} />
-          {/* Last, so that no answer moves from under a thumb when playing starts. */}
-          <NowPlaying examples={examples} />
+        </>
+      )}
+      {/* Last, so that no answer moves from under a thumb when playing starts. */}
+      {playing && loudness && (
+        <>
+          <Caption>{`Examples, ${describeGain(loudness)}`}</Caption>
+          <HeadphonesHint loudness={loudness} />
         </>
       )}
     </View>
