@@ -21,8 +21,8 @@ export interface LetterDraft {
   cautions: Caution[];
 }
 
-/** An abbreviation's own full stop also ends the sentence: "2027 r.", "11:30 p.m.". */
-const DOUBLED_STOP = /\b(r|[ap]\.m)\.\.(?!\.)/g;
+/** An abbreviation's own full stop also ends the sentence: "2027 r.", "11:30 p.m.", "et seq.". */
+const DOUBLED_STOP = /\b(r|[ap]\.m|seq)\.\.(?!\.)/g;
 
 /** Fills each paragraph, and closes the gaps that empty placeholders leave. */
 const written = (paragraphs: string[], values: Values) =>
