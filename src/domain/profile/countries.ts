@@ -1,4 +1,4 @@
-import type { Country, LetterChoice, Place, Profile } from '../../types';
+import type { Country, Place, Profile } from '../../types';
 import type { Hours } from '../hours/quietHours';
 
 export const COUNTRIES: Record<Country, { name: string; customaryQuietHours: Hours }> = {
@@ -27,15 +27,7 @@ export const placeOf = ({ country, usState, region }: Profile): Place => ({
   region: country === 'US' ? usState : region,
 });
 
-/** The first letter to the addressee that the profile remembers. */
-export const letterChoiceOf = (profile: Profile): LetterChoice => ({
-  ...placeOf(profile),
-  addressee:
-    profile.country === 'US' ? (profile.usAddressee ?? 'HOA') : (profile.addressee ?? 'landlord'),
-  stage: 'first',
-});
-
-/** The profile fields that remember each part of a letter choice. */
+/** The profile fields that remember each part of a place. */
 export const countryFields = (country: Country): Partial<Profile> => ({
   country,
   region: null,
