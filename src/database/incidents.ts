@@ -73,28 +73,26 @@ export function createIncidentRepository(sql: Sql) {
     find: (id: string): Incident | undefined => all({ pickedIds: [id], setAside: 'too' })[0],
     all,
 
-    newest: (filter: IncidentFilter, limit: number) =>
-      select<Stored<Incident>>(
-        COLUMNS,
-        filter,
-        `ORDER BY day DESC, epochMs DESC LIMIT ${limit}`,
-      ).map(incidentOf),
-
     count: (filter: IncidentFilter) =>
       select<{ count: number }>('count(*) AS count', filter)[0].count,
 
-    /** As one value, which crosses from SQLite far faster than a row for each. */
+    /** Oldest first, as one value, which crosses from SQLite far faster than a row for each. */
     ids: (filter: IncidentFilter): string[] =>
-      JSON.parse(select<{ ids: string }>('json_group_array(id) AS ids', filter)[0].ids),
+      JSON.parse(
+        select<{ ids: string }>('json_group_array(id ORDER BY epochMs) AS ids', filter)[0].ids,
+      ),
 
-    /** How many there are of each type, or of each weighting. The commonest come first. */
-    countsBy: <Field extends 'noiseType' | 'weighting'>(field: Field, filter: IncidentFilter) =>
-      new Map(
-        select<{ value: Incident[Field]; count: number }>(
-          `${field === 'weighting' ? WEIGHTING : field} AS value, count(*) AS count`,
-          filter,
-          'GROUP BY 1 ORDER BY count DESC',
-        ).map(({ value, count }) => [value, count]),
+    /** The same for each noise type. The commonest comes first. */
+    idsByType: (filter: IncidentFilter) =>
+      select<Pick<Incident, 'noiseType'> & { ids: string }>(
+        'noiseType, json_group_array(id) AS ids',
+        filter,
+        'GROUP BY noiseType ORDER BY count(*) DESC',
+      ).map(({ noiseType, ids }) => ({ noiseType, ids: JSON.parse(ids) as string[] })),
+
+    weightings: (filter: IncidentFilter) =>
+      select<Pick<Incident, 'weighting'>>(`DISTINCT ${WEIGHTING} AS weighting`, filter).flatMap(
+        ({ weighting }) => weighting ?? [],
       ),
 
     /** The days on which any began, newest first. A day's `version` changes when its incidents do. */

@@ -22,10 +22,9 @@ import type { MeasuredIncident } from '../../types';
 import { AccountCard } from '../diary/AccountCard';
 import { DeletedPage } from '../pages/DeletedPage';
 import { StackPage } from '../pages/StackPage';
-import { ClipsCard } from '../playback/ClipsCard';
 import type { ScreenProps } from '../routes';
 import { AnnotationCard } from './AnnotationCard';
-import { DisturbanceFigures } from './DisturbanceFigures';
+import { Measurements } from './Measurements';
 import { SetAsideButton, SetAsideNotice } from './SetAside';
 import { useDeleteIncidents } from './useDeleteIncidents';
 import { useDisturbance } from './useDisturbance';
@@ -89,8 +88,7 @@ export function DisturbanceScreen({ route, navigation }: ScreenProps<'Disturbanc
         ListHeaderComponent={
           <View style={styles.header}>
             <SetAsideNotice incidents={incidents} />
-            <DisturbanceFigures disturbance={disturbance} loudest={disturbance.loudest} />
-            <ClipsCard incidents={incidents} />
+            <Measurements disturbance={disturbance} incidents={incidents} />
             <AccountCard incidents={incidents} />
             <AnnotationCard incidents={incidents} />
             <SetAsideButton incidents={incidents} />

@@ -107,7 +107,12 @@ export function IncidentBrowser({ header, view }: { header: ReactNode; view: Lis
         }
       />
       {hasAny && tickedIds ? (
-        <SelectionBar filter={filter} ids={tickedIds} onChange={view.setTickedIds} />
+        <SelectionBar
+          ids={tickedIds}
+          areSetAside={!!view.filters.setAside}
+          onSelectAll={view.tickAll}
+          onDone={() => view.setTickedIds(null)}
+        />
       ) : (
         <Footer>
           <Button label="Add to diary" icon="pen" kind="outlined" small onPress={addToDiary} />

@@ -13,45 +13,46 @@ import {
   showToast,
   Text,
 } from '../../components/ui';
-import type { IncidentFilter } from '../../database/incidentFilter';
 import { countOf, formatCount } from '../../domain/text/format';
 import { useRuntime } from '../../hooks';
 import type { NoiseType } from '../../types';
 import { useDeleteIncidents } from './useDeleteIncidents';
+import { useInBatches } from './useInBatches';
 import { useSetAside } from './useSetAside';
 
 interface Props {
-  filter: IncidentFilter;
   ids: string[];
-  /** Null leaves select mode. */
-  onChange(ids: string[] | null): void;
+  areSetAside: boolean;
+  onSelectAll(): void;
+  onDone(): void;
 }
 
-export function SelectionBar({ filter, ids, onChange }: Props) {
-  const { database, incidents } = useRuntime();
+export function SelectionBar({ ids, areSetAside, onSelectAll, onDone }: Props) {
+  const { incidents } = useRuntime();
+  const inBatches = useInBatches();
   const [choosingType, setChoosingType] = useState(false);
-  const [askToDelete, dialog] = useDeleteIncidents(ids, () => onChange(null));
-  const setAside = useSetAside(ids, filter.setAside === 'only', () => onChange(null));
+  const [askToDelete, dialog] = useDeleteIncidents(ids, onDone);
+  const setAside = useSetAside(ids, areSetAside, onDone);
   const disabled = ids.length === 0;
   const counted = countOf(ids.length, 'incident');
 
   const setType = (type: NoiseType) =>
-    attempt('Could not save the type', () => {
-      incidents.setType(ids, type);
-      onChange(null);
+    attempt('Could not save the type', async () => {
+      await inBatches(ids, batch => incidents.setType(batch, type));
+      onDone();
       showToast('done', `${counted} named ${NOISE_TYPES[type].label}`);
     });
 
   return (
     <Footer>
       <Row>
-        <IconButton label="Stop selecting" icon="xmark" onPress={() => onChange(null)} />
+        <IconButton label="Stop selecting" icon="xmark" onPress={onDone} />
         <Fill>
           <Text weight="medium" aria-live="polite">
             {disabled ? 'Tick some rows' : `${formatCount(ids.length)} selected`}
           </Text>
         </Fill>
-        <LinkButton label="Select all" onPress={() => onChange(database.incidents.ids(filter))} />
+        <LinkButton label="Select all" onPress={onSelectAll} />
       </Row>
       <ButtonRow>
         <Button label="Delete" kind="outlined" small disabled={disabled} onPress={askToDelete} />

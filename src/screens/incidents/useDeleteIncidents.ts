@@ -2,9 +2,11 @@ import { attempt, showToast } from '../../components/ui';
 import { countOf } from '../../domain/text/format';
 import { useRuntime } from '../../hooks';
 import { useConfirm } from '../forms/useConfirm';
+import { useInBatches } from './useInBatches';
 
 export function useDeleteIncidents(ids: string[], onDeleted: () => void) {
   const { incidents } = useRuntime();
+  const inBatches = useInBatches();
   const [ask, dialog] = useConfirm();
   const counted = countOf(ids.length, 'incident');
 
@@ -14,8 +16,8 @@ export function useDeleteIncidents(ids: string[], onDeleted: () => void) {
       body: 'This cannot be undone. The session and its audio are kept.',
       confirmLabel: 'Delete',
       onConfirm: () =>
-        attempt('Could not delete', () => {
-          incidents.remove(ids);
+        attempt('Could not delete', async () => {
+          await inBatches(ids, incidents.remove);
           onDeleted();
           showToast('done', `${counted} deleted`);
         }),

@@ -56,16 +56,24 @@ export function useListView(opening: ListOpening | undefined) {
   }
   const filter: IncidentFilter = filters.setAside ? aside : kept;
 
+  const isSelecting = wantedIds !== null;
+  const shownIds = useQuery(
+    database => (isSelecting ? database.incidents.ids(filter) : null),
+    [filter, isSelecting],
+  );
+  const tickedIds = useMemo(() => {
+    const wanted = new Set(wantedIds);
+    return shownIds && shownIds.filter(id => wanted.has(id));
+  }, [shownIds, wantedIds]);
+
   return {
     filters,
     filter,
     session,
     setAsideCount,
     /** Null while not selecting. Whatever hides or deletes a row also takes it out of these. */
-    tickedIds: useQuery(
-      database => wantedIds && database.incidents.ids({ ...filter, pickedIds: wantedIds }),
-      [filter, wantedIds],
-    ),
+    tickedIds,
+    tickAll: () => setTickedIds(shownIds),
     setTickedIds,
     toggle: useCallback((ids: string[]) => setTickedIds(now => toggled(now ?? [], ids)), []),
 

@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
 import { describeType } from '../../components/incidents';
 import { Button, ButtonRow, Chip, Row, Sheet } from '../../components/ui';
-import type { IncidentFilter } from '../../database/incidentFilter';
 import { formatCount } from '../../domain/text/format';
-import { useQuery, useRuntime } from '../../hooks';
 import { IncidentList } from '../incidents/IncidentList';
 import type { SelectionState } from './useSelection';
 
@@ -13,19 +11,11 @@ interface Props extends SelectionState {
 }
 
 /** Picks what goes into a document: by noise type, by disturbance or one by one. */
-export function ChoiceSheet({ selection, toggle, title, onClose, ...counts }: Props) {
-  const { incidents } = useRuntime().database;
-  const { range, weighting } = selection;
-  const available = useMemo(() => ({ range, weighting }), [range, weighting]);
-  const types = useQuery(() => incidents.countsBy('noiseType', available), [incidents, available]);
-  const [tickedIds, tickedTypes] = useQuery(
-    () => [incidents.ids(selection), incidents.countsBy('noiseType', selection)] as const,
-    [incidents, selection],
-  );
-  const toggleAll = (filter?: IncidentFilter) => toggle(incidents.ids({ ...available, ...filter }));
+export function ChoiceSheet({ available, types, toggle, title, onClose, ...counts }: Props) {
+  const tickedIds = useMemo(() => types.flatMap(({ chosenIds }) => chosenIds), [types]);
 
-  const typeChips = [...types].map(([noiseType, count]) => {
-    const ticked = tickedTypes.get(noiseType) ?? 0;
+  const typeChips = types.map(({ noiseType, ids, chosenIds }) => {
+    const [count, ticked] = [ids.length, chosenIds.length];
     const isPart = ticked > 0 && ticked < count;
     return (
       <Chip
@@ -34,7 +24,7 @@ export function ChoiceSheet({ selection, toggle, title, onClose, ...counts }: Pr
         label={`${describeType(noiseType)} · ${isPart ? `${formatCount(ticked)} of ` : ''}${formatCount(count)}`}
         chosen={ticked === count}
         dashed={isPart}
-        onPress={() => toggleAll({ noiseType })}
+        onPress={() => toggle(ids)}
       />
     );
   });
@@ -48,7 +38,7 @@ export function ChoiceSheet({ selection, toggle, title, onClose, ...counts }: Pr
           <Button
             label={counts.chosenCount === counts.availableCount ? 'Select none' : 'Select all'}
             kind="outlined"
-            onPress={toggleAll}
+            onPress={() => toggle(types.flatMap(({ ids }) => ids))}
           />
           <Button label="Done" onPress={onClose} />
         </ButtonRow>
@@ -59,7 +49,7 @@ export function ChoiceSheet({ selection, toggle, title, onClose, ...counts }: Pr
         tickedIds={tickedIds}
         onToggle={toggle}
         header={
-          types.size > 1 && (
+          types.length > 1 && (
             <Row wrap role="group" aria-label="Noise types">
               {typeChips}
             </Row>

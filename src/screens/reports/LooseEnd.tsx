@@ -1,21 +1,18 @@
 import { Caption, Fill, Icon, LinkButton, Row } from '../../components/ui';
 import { countOf } from '../../domain/text/format';
 import { useQuery } from '../../hooks';
-import type { Selection } from '../../types';
 import { useAppNavigation } from '../routes';
+import type { SelectionState } from './useSelection';
 
 const counted = (count: number, noun: string) =>
   `${countOf(count, noun)} ${count === 1 ? 'is' : 'are'}`;
 
 /** One line on what would make the next document fuller. A review comes first, since it names too. */
-export function LooseEnd({ selection }: { selection: Selection }) {
+export function LooseEnd({ selection, types }: SelectionState) {
   const navigation = useAppNavigation();
   const { range } = selection;
   const waiting = useQuery(database => database.reviews.waiting(range), [range]);
-  const unnamedCount = useQuery(
-    database => database.incidents.count({ ...selection, noiseType: null }),
-    [selection],
-  );
+  const unnamedCount = types.find(({ noiseType }) => !noiseType)?.chosenIds.length ?? 0;
 
   if (waiting.length === 0 && unnamedCount === 0) {
     return null;

@@ -1,21 +1,23 @@
 import { Button, ButtonRow, Caption, Card, Progress } from '../../components/ui';
 import { COUNTRIES } from '../../domain/profile/countries';
 import { useProfile, useRuntime, useStore } from '../../hooks';
-import type { Selection } from '../../types';
 import { useOpenLetter } from '../letter/useOpenLetter';
 import { useAppNavigation } from '../routes';
 import { ExportCsvButton } from './ExportCsvButton';
 import { EXPORT_NAMES } from './ExportList';
 import { LooseEnd } from './LooseEnd';
 import { useMakeAndShare } from './useMakeAndShare';
+import type { SelectionState } from './useSelection';
 
-export function MakeCard({ selection, isEmpty }: { selection: Selection; isEmpty: boolean }) {
+export function MakeCard(state: SelectionState) {
+  const { selection } = state;
+  const isEmpty = state.chosenCount === 0;
   const { evidence, exporting } = useRuntime();
   const navigation = useAppNavigation();
   const makeAndShare = useMakeAndShare();
   const openLetter = useOpenLetter();
   const profile = useProfile();
-  const job = useStore('job', state => state);
+  const job = useStore('job', running => running);
   const disabled = isEmpty || job.kind !== null;
 
   return (
@@ -23,7 +25,7 @@ export function MakeCard({ selection, isEmpty }: { selection: Selection; isEmpty
       title="Paperwork"
       action={{ label: 'Edit profile', onPress: () => navigation.navigate('Profile') }}
     >
-      <LooseEnd selection={selection} />
+      <LooseEnd {...state} />
       <Button
         label="Make PDF"
         icon="file-pdf"

@@ -46,7 +46,7 @@ export function ReportsScreen() {
               <RangeFields range={state.selection.range} onChange={state.setDates} />
               <IncidentChoice {...state} />
             </Card>
-            <MakeCard selection={state.selection} isEmpty={state.chosenCount === 0} />
+            <MakeCard {...state} />
             <BackupOffer />
           </>
         }

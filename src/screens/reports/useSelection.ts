@@ -8,7 +8,7 @@ import { useSinceLastLetter } from '../case/useSinceLastLetter';
 
 export type PeriodChoice = RangeChoice | 'sinceLetter';
 
-/** The dates, unit and incidents that the next document is made from. SQLite does the counting. */
+/** The dates, unit and incidents that the next document is made from. It reads only their ids. */
 export function useSelection() {
   const { incidents } = useRuntime().database;
   const today = useToday();
@@ -27,17 +27,21 @@ export function useSelection() {
     [incidents, dates, today, sinceLetter],
   );
   const range = useMemo(() => ({ from, to }), [from, to]);
-  const units = useQuery(() => incidents.countsBy('weighting', { range }), [incidents, range]);
-  const weightings = [...units.keys()].filter(unit => unit !== null);
+  const weightings = useQuery(() => incidents.weightings({ range }), [incidents, range]);
   const weighting = weightings.length === 1 ? weightings[0] : (wantedWeighting ?? usualWeighting);
   const selection: Selection = useMemo(
     () => ({ range, weighting, pickedIds }),
     [range, weighting, pickedIds],
   );
-  const [availableCount, chosenCount] = useQuery(
-    () => [incidents.count({ ...selection, pickedIds: null }), incidents.count(selection)],
-    [incidents, selection],
-  );
+  const available = useMemo(() => ({ range, weighting }), [range, weighting]);
+  const idsByType = useQuery(() => incidents.idsByType(available), [incidents, available]);
+  const types = useMemo(() => {
+    const picked = pickedIds && new Set(pickedIds);
+    return idsByType.map(type => ({
+      ...type,
+      chosenIds: picked ? type.ids.filter(id => picked.has(id)) : type.ids,
+    }));
+  }, [idsByType, pickedIds]);
 
   // Picking starts from all that has been shown as included, so narrower dates untick nothing else.
   const toggle = useCallback(
@@ -51,8 +55,10 @@ export function useSelection() {
   return {
     selection,
     dates,
-    availableCount,
-    chosenCount,
+    available,
+    types,
+    availableCount: types.reduce((sum, { ids }) => sum + ids.length, 0),
+    chosenCount: types.reduce((sum, { chosenIds }) => sum + chosenIds.length, 0),
     hasSentLetter: sinceLetter !== null,
     hasBothUnits: weightings.length > 1,
     setDates(next: PeriodChoice) {

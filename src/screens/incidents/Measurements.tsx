@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Caption, Figures } from '../../components/ui';
 import { figuresOf } from '../../domain/diary/figures';
 import { patternOf } from '../../domain/diary/pattern';
@@ -6,14 +7,15 @@ import { countOf, formatPeak } from '../../domain/text/format';
 import { dayOf } from '../../domain/time/timestamps';
 import { useQuery, useStore } from '../../hooks';
 import type { Disturbance, MeasuredIncident } from '../../types';
+import { ClipsCard } from '../playback/ClipsCard';
 
 interface Props {
   disturbance: Disturbance;
-  loudest: MeasuredIncident;
+  incidents: MeasuredIncident[];
 }
 
-export function DisturbanceFigures({ disturbance, loudest }: Props) {
-  const { sessionId, peakDb, weighting } = loudest;
+function FiguresAndRecording({ disturbance, incidents }: Props) {
+  const { sessionId, peakDb, weighting } = disturbance.loudest!;
   const quietHours = useStore('settings', settings => settings.quietHours);
   const session = useQuery(database => database.sessions.find(sessionId), [sessionId]);
   const { backgroundDb, totalMs, quietMs } = figuresOf({
@@ -41,6 +43,14 @@ export function DisturbanceFigures({ disturbance, loudest }: Props) {
         ]}
       />
       {facts.length > 0 && <Caption centered>{facts.join(' · ')}</Caption>}
+      <ClipsCard incidents={incidents} />
     </>
   );
 }
+
+const isSameNoise = ({ incidents: before }: Props, { incidents: now }: Props) =>
+  before.length === now.length &&
+  before.every(({ id, clipEndMs }, at) => id === now[at].id && clipEndMs === now[at].clipEndMs);
+
+/** A disturbance's figures and recording, which a keystroke in its account does not work out again. */
+export const Measurements = memo(FiguresAndRecording, isSameNoise);
