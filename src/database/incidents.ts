@@ -1,27 +1,15 @@
 import { dayOf, epochMsOf } from '../domain/time/timestamps';
 import type { Account, DateRange, Day, Incident, Sql, SqlValue, Timestamp } from '../types';
 import { type IncidentFilter, WEIGHTING, whereOf } from './incidentFilter';
+import { INCIDENT_JSON } from './incidentJson';
 import { IN_LIST, insertRow, type Stored, valuesOf } from './statements';
 
 type Changes = Partial<Omit<Incident, 'id' | 'weighting'>>;
-
-const COLUMNS = `id, origin, startedAt, endedAt, clockChangedAt, sessionId, startMs, endMs,
-  clipStartMs, clipEndMs, peakDb, clipped, peakMs, avgDb, bursts, loudMs, inQuietHours, lat, lon,
-  accuracyM, noiseType, namedBy, setAside, judgedBy, effects, room, witness, note, createdAt,
-  updatedAt, ${WEIGHTING} AS weighting`;
 
 const placeOf = (startedAt: Timestamp) => ({
   day: dayOf(startedAt),
   epochMs: epochMsOf(startedAt),
 });
-
-const incidentOf = (row: Stored<Incident>) =>
-  Object.assign<object, object>(row, {
-    clipped: row.clipped === null ? null : !!row.clipped,
-    inQuietHours: !!row.inQuietHours,
-    setAside: !!row.setAside,
-    effects: JSON.parse(row.effects),
-  }) as Incident;
 
 export function createIncidentRepository(sql: Sql) {
   /** Raised by each write to a day's incidents, so that a list reads only that day again. */
@@ -35,7 +23,9 @@ export function createIncidentRepository(sql: Sql) {
 
   /** Oldest first. */
   const all = (filter: IncidentFilter) =>
-    select<Stored<Incident>>(COLUMNS, filter, 'ORDER BY day, epochMs').map(incidentOf);
+    select<{ json: string }>(`${INCIDENT_JSON} AS json`, filter, 'ORDER BY day, epochMs').map(
+      ({ json }): Incident => JSON.parse(json),
+    );
 
   function assign(assignments: string, values: SqlValue[], test: string, params: SqlValue[]) {
     sql
