@@ -60,13 +60,10 @@ export function createLauncher(device: Device) {
 
   async function switchToStaged() {
     assertIdle();
+    await device.notifier.clearAll();
+    await commitReplacement(device.files);
     state.setState({ runtime: null, failure: null });
-    try {
-      await device.notifier.clearAll();
-      await commitReplacement(device.files);
-    } finally {
-      launched = launch();
-    }
+    launched = launch();
     if (!(await launched)) {
       throw state.getState().failure;
     }

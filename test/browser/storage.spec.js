@@ -12,7 +12,7 @@ test('Acceptance check 12, delete all data', async ({ page, openApp, shareSheet 
   await incidents.first().click();
   await field('Note').fill('A private note');
   await tap('Share clip');
-  await expect(shareSheet).toContainText(/noise-clip-[\d-]+\.wav/);
+  await expect(shareSheet).toContainText(/noise-clip-[\d-]+gain-\d+dB\.wav/);
   await confirm('Cancel');
   await tap('Back');
   await openTab('Reports');

@@ -40,14 +40,18 @@ test('Reports offers a backup once evidence has gone two weeks without one', asy
 });
 
 test('a backup that lacks room names it, and leads to what can be freed', async () => {
-  const { phone } = await openApp({ recorded: ONE_INCIDENT });
+  const { phone, app } = await openApp({ recorded: ONE_INCIDENT });
+  await act(() => app.sessionAudio.shareClip(app.database.incidents.all({})));
   phone.files.freeBytes = async () => 4e6;
   await openTab('Settings');
   await tap('Back up');
   await tap('Save backup');
   expect(screen.getByText(/^This needs 11 MB of free space/)).toBeVisible();
-  await tap('Free up space');
+  await tap('See what can be freed');
   expect(screen.getByText(/^Free [67]\.\d MB more$/)).toBeVisible();
+  expect(phone.files.paths()).toHaveLength(2);
+  await tap('Remove');
+  expect(phone.files.paths()).toEqual([expect.stringMatching(/^audio/)]);
   await tap(/448 kB of 769 kB can be freed/);
   expect(button('Keep only the clips')).toBeVisible();
 });

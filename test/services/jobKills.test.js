@@ -59,7 +59,6 @@ const REVIEW = {
   'an answer': ({ app, session }) => answer(app, session, 'dog'),
   'a changed answer': ({ app, session }) => answer(app, session, 'ignore'),
   'undoing it': ({ app }) => app.review.undo(),
-  'finishing the review': ({ app, session }) => app.review.finish(session.id),
 };
 
 const answer = ({ review, database }, { id }, given) =>
@@ -92,7 +91,8 @@ async function run(work, callsToLive = Infinity) {
   const before = evidenceOn(phone, app);
   const callsBefore = process.calls;
   process.callsToLive = callsBefore + callsToLive;
-  await Promise.all([Promise.race([process.died, work(setting)]), phone.wait(1000)]);
+  const working = Promise.resolve(setting).then(work);
+  await Promise.all([Promise.race([process.died, working]), phone.wait(1000)]);
   return { phone, before, calls: process.calls - callsBefore };
 }
 

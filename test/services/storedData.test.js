@@ -118,3 +118,16 @@ test('audio whose row a power cut took is listed again, and none of it counts as
   expect([monitoredPeriodsOf(sessions[0]), noticesOf(next)]).toEqual([[], ['killed']]);
   expect(msIn(phone.files.bytesOf(path))).toBe(30_000);
 });
+
+test('audio whose levels a power cut took is kept, and does not pass for calm', async () => {
+  const { phone } = await startMonitoring();
+  await phone.hear([35, 10]);
+  const lastOnDisk = phone.sql.snapshot();
+  await phone.hear([80, 30]);
+  phone.sql.replaceFile(lastOnDisk);
+
+  const [session] = (await phone.launch()).database.sessions.newest(9);
+
+  expect(session.durationMs).toBeLessThanOrEqual(12_000);
+  expect(msIn(phone.files.bytesOf(session.audioUri))).toBe(40_000);
+});

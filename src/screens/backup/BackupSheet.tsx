@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Button, Point, Sheet, showToast } from '../../components/ui';
 import { formatBytes } from '../../domain/text/format';
-import { useIsMonitoring, useJobProgress, useRuntime } from '../../hooks';
+import { useIsMonitoring, useJobProgress, useQuery, useRuntime } from '../../hooks';
 import type { BackupPlan } from '../../services/backup/backup';
 import { useAppNavigation } from '../routes';
 import { JobProgress } from '../storage/JobProgress';
@@ -12,6 +12,7 @@ export function BackupSheet({ onClose }: { onClose(): void }) {
   const navigation = useAppNavigation();
   const progress = useJobProgress('backup');
   const isMonitoring = useIsMonitoring();
+  const isReviewWaiting = useQuery(database => database.reviews.waiting().length > 0, []);
   const [plan, setPlan] = useState<BackupPlan | null>(null);
   const [error, setError] = useState<Error | null>(null);
 
@@ -57,6 +58,13 @@ export function BackupSheet({ onClose }: { onClose(): void }) {
           title="It is not encrypted"
           text="Anyone who has the file can read your diary and hear the clips. Save it somewhere private, away from this phone."
         />
+        {isReviewWaiting && (
+          <Point
+            icon="list-check"
+            title="A session waits for review"
+            text="Its sounds are in a backup only once the review has logged them."
+          />
+        )}
         {isMonitoring && (
           <Point
             icon="microphone"

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Button, Point, Sheet, showToast } from '../../components/ui';
 import { holdsNothing, type RecordCounts } from '../../domain/backup/manifest';
-import { useLauncher } from '../../hooks/useLauncher';
+import { useLauncher } from '../../hooks';
 import type { InspectedBackup } from '../../services/backup/unpack';
 import { CancellableProgress } from '../storage/JobProgress';
 import { RestorePreview } from './RestorePreview';

@@ -32,7 +32,7 @@ interface FailureProps {
 export function Failure({ title, error, onFreeSpace }: FailureProps) {
   const actions =
     onFreeSpace && error instanceof NoRoomError
-      ? [{ label: 'Free up space', onPress: () => onFreeSpace(error.neededBytes) }]
+      ? [{ label: 'See what can be freed', onPress: () => onFreeSpace(error.neededBytes) }]
       : undefined;
   return <NoticeCard edge="over" title={title} body={error.message} actions={actions} />;
 }

@@ -4,6 +4,7 @@ import { formatBytes, formatDayAndClock } from '../../domain/text/format';
 import { useFreeBytes, useQuery, useRuntime } from '../../hooks';
 import { StackPage } from '../pages/StackPage';
 import type { ScreenProps } from '../routes';
+import { TemporaryCopiesCard } from './TemporaryCopiesCard';
 
 /** Each takes a look at all of its incidents, and the largest few free the most. */
 const SESSIONS_OFFERED = 10;
@@ -52,6 +53,7 @@ export function FreeSpaceScreen({ route, navigation }: ScreenProps<'FreeSpace'>)
             { label: 'Used by audio', value: formatBytes(audioBytes) },
           ]}
         />
+        <TemporaryCopiesCard />
         {sessions.length > 0 && (
           <Card title="Largest sessions">
             <Caption>
@@ -77,7 +79,7 @@ export function FreeSpaceScreen({ route, navigation }: ScreenProps<'FreeSpace'>)
           <Point
             icon="photo-film"
             title="Videos, downloads and unused apps"
-            text="The phone’s own settings list them under Storage. Removing them costs you no evidence."
+            text="The phone’s own settings list them under Storage."
           />
         </Card>
       </Content>

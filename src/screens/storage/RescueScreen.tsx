@@ -3,7 +3,7 @@ import { createStore, useStore } from 'zustand';
 import { Content, Footer, Page, TabHeader } from '../../components/layout';
 import { attempt, Button, Caption, Card, LinkTile, NoticeCard } from '../../components/ui';
 import { isDamage } from '../../database/errors';
-import { useLauncher } from '../../hooks/useLauncher';
+import { useLauncher } from '../../hooks';
 import type { Runtime } from '../../runtime';
 import { NOT_MONITORING } from '../../store/monitoring';
 import { RestoreSheet } from '../backup/RestoreSheet';

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { LinkTile, type PointProps, Sheet } from '../../components/ui';
 import { fileNameOf } from '../../domain/storage/folders';
 import { formatBytes, formatDayAndClock } from '../../domain/text/format';
-import { useLauncher } from '../../hooks/useLauncher';
+import { useLauncher } from '../../hooks';
 import type { RescuedFile } from '../../services/storage/rescue';
 import { SPACE } from '../../theme';
 import { Failure } from '../backup/sheetParts';

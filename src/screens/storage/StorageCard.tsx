@@ -40,7 +40,7 @@ export function StorageCard() {
       <LinkTile
         icon="scissors"
         title="Free up space"
-        text="Most of a night’s 0.9 GB can go"
+        text="A night takes about 0.9 GB"
         onPress={() => navigation.navigate('FreeSpace')}
       />
       <Button

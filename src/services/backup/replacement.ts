@@ -9,7 +9,11 @@ const PARTS = [
 ];
 
 /** The one step that decides: a launch before it finds the old data, and after it the staged. */
-export const commitReplacement = (files: Files) => files.move(FOLDERS.staging, FOLDERS.replacement);
+export async function commitReplacement(files: Files) {
+  // An earlier one is still there only if no launch could finish it.
+  await files.remove(FOLDERS.replacement);
+  await files.move(FOLDERS.staging, FOLDERS.replacement);
+}
 
 /**
  * Puts a committed replacement in place, before the database opens. It needs no room, and after a

@@ -2,6 +2,7 @@ import { countryOfLocale } from '../../domain/profile/countries';
 import { emptyProfile } from '../../domain/profile/emptyProfile';
 import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import { FOLDERS } from '../../domain/storage/folders';
+import { totalBytesOf } from '../../domain/storage/room';
 import { AUDIO_COPIES_FOLDER } from '../audio/audioCopies';
 import type { Core } from '../core';
 import type { Monitoring } from '../monitoring';
@@ -62,6 +63,8 @@ export function createDeletion(core: Core, monitoring: Monitoring, jobs: Jobs) {
 
   return {
     removeSession: (id: string) => jobs.runDeletion(() => removeSession(id)),
+    bytesOfTemporaryCopies: () => files.list(FOLDERS.temporary).then(totalBytesOf),
+    removeTemporaryCopies: () => jobs.runDeletion(() => files.clearTemporary()),
     removeEverything: () => monitoring.whileStopped(() => jobs.runDeletion(removeEverything)),
   };
 }

@@ -21,7 +21,7 @@ export async function adoptUnlistedAudio(core: Core) {
     ({ path }) => path.endsWith('.wav') && !listed.has(path),
   );
 
-  for (const { path, bytes, modifiedAtMs } of unlisted) {
+  for (const { path, modifiedAtMs } of unlisted) {
     const wav = await inspectWav(files, path);
     await wav.repair();
     const startedAt = stamp(clock, modifiedAtMs - Math.floor(wav.dataBytes / BYTES_PER_MS));
@@ -33,7 +33,7 @@ export async function adoptUnlistedAudio(core: Core) {
         endReason: 'killed',
         endedAt: startedAt,
         audioUri: path,
-        audioBytes: bytes,
+        audioBytes: wav.dataOffset + wav.dataBytes,
       });
       raiseNotice(core, 'killed', start.id, stamp(clock, modifiedAtMs));
     });
