@@ -14,7 +14,7 @@ async function openSendEvidence() {
   });
   await tap('Send evidence');
   const sharedNames = () => phone.sharer.share.mock.lastCall[0].map(path => path.split('/').pop());
-  return { phone, sharedNames };
+  return { app, phone, sharedNames };
 }
 
 test('voices are left out until they are ticked, after the caution about speech', async () => {
@@ -53,4 +53,16 @@ test('with nothing ticked there is nothing to share', async () => {
   }
   expect(button('Share 0 files')).toBeDisabled();
   expect(screen.getByText('Tick a document or a recording.')).toBeVisible();
+});
+
+test('going back while the files are made cancels them', async () => {
+  const { app, phone } = await openSendEvidence();
+  const { print } = phone.printer;
+  phone.printer.print = (...args) =>
+    new Promise(resolve => setTimeout(() => resolve(print(...args)), 5000));
+  await tap('Share 3 files');
+  await tap('Back');
+  await wait(6000);
+  expect(phone.sharer.share).not.toHaveBeenCalled();
+  expect(app.database.exports.newest(9)).toEqual([]);
 });

@@ -80,6 +80,15 @@ test('when the system stops a piece, the next does not start', async () => {
   expect(phone.files.paths()).toEqual([session.audioUri]);
 });
 
+test('parts whose audio is gone are passed over', async () => {
+  const { phone, session, play, state } = await recorded([70, 5]);
+  await play([100, 130], [0, 5]);
+  await phone.wait(5000);
+  const kept = storedPcm(phone, session, [0, 5]);
+  expect(phone.player.heard.map(pcm => gainBetween(kept, pcm))).toEqual([24]);
+  expect(state()).toMatchObject({ playing: false, failed: false });
+});
+
 test('of two that are started together, only the later is heard', async () => {
   const { phone, session, play } = await recorded([60, 5], [70, 5]);
   await Promise.all([play([0, 5]), play([5, 10])]);

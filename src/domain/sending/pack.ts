@@ -8,7 +8,7 @@ import { type Candidate, mayHoldSpeech, weightiestSpread } from './candidates';
 
 /** Encoding adds a third, and most mail services stop at 25 MB. */
 export const EMAIL_BYTES = 18e6;
-export const EMAIL_RECORDING_MS = 30_000;
+const EMAIL_RECORDING_MS = 30_000;
 const EMAIL_RECORDINGS = 12;
 
 /** An iPhone holds a whole file in memory to work out its checksum. */
@@ -86,12 +86,12 @@ export function recordingsOf({ candidates }: PackContents, choice: PackChoice) {
 
 export type PlannedRecording = ReturnType<typeof recordingsOf>[number];
 
-/** The report lists checksums, so it is made last. Its size and the CSV's are high estimates. */
+/** The report lists checksums, so it is made last. Its size and the CSV's are estimates. */
 export function documentBytesOf({ evidence, letter }: PackContents): Record<PackDocument, number> {
   const { incidents, disturbances } = evidence;
   return {
     letter: letter?.fileBytes ?? 0,
-    report: 300_000 + 1000 * Math.min(disturbances.length, 700),
+    report: 70_000 + 500 * disturbances.length,
     csv: incidents.reduce((sum, { note }) => sum + 160 + 2 * note.length, 100),
   };
 }

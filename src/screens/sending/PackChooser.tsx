@@ -10,6 +10,7 @@ import {
   suggestedChoice,
 } from '../../domain/sending/pack';
 import { countOf, formatCount } from '../../domain/text/format';
+import { useStore } from '../../hooks';
 import { SPACE } from '../../theme';
 import { useConfirm } from '../forms/useConfirm';
 import { SPEECH_WARNING } from '../settings/texts';
@@ -34,6 +35,7 @@ const toggled = <Item,>(items: Item[], item: Item) =>
 
 export function PackChooser({ contents }: { contents: PackContents }) {
   const { candidates } = contents;
+  const isMaking = useStore('job', job => job.kind === 'sendEvidence');
   const [ask, dialog] = useConfirm();
   const [kind, setKind] = useState<PackKind>('email');
   const [ownChoices, setOwnChoices] = useState<Partial<Record<PackKind, PackChoice>>>({});
@@ -78,6 +80,9 @@ export function PackChooser({ contents }: { contents: PackContents }) {
   return (
     <>
       <FlatList
+        // A tick would come too late for the files that are being made.
+        aria-hidden={isMaking}
+        style={isMaking && styles.locked}
         data={shown}
         keyExtractor={idOf}
         initialNumToRender={15}
@@ -131,6 +136,7 @@ export function PackChooser({ contents }: { contents: PackContents }) {
 
 const styles = StyleSheet.create({
   list: { padding: SPACE.md },
+  locked: { pointerEvents: 'none', opacity: 0.4 },
   header: { gap: SPACE.md },
   footer: { marginTop: SPACE.md },
   about: { paddingHorizontal: SPACE.xs },

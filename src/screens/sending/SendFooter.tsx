@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Footer } from '../../components/layout';
 import { Button, Caption, Progress } from '../../components/ui';
@@ -16,12 +16,22 @@ import { JobProgress } from '../storage/JobProgress';
 import { useJobAttempt } from '../storage/useJobAttempt';
 
 export function SendFooter({ contents, choice }: { contents: PackContents; choice: PackChoice }) {
-  const { playback, sending } = useRuntime();
+  const { jobs, playback, sending, stores } = useRuntime();
   const attemptJob = useJobAttempt();
   const [askWhetherSent, sentSheet] = useSentQuestion();
   const progress = useJobProgress('sendEvidence');
   const { fileCount, bytes } = useMemo(() => sizeOfPack(contents, choice), [contents, choice]);
   const isForEmail = choice.kind === 'email';
+
+  // Or a share sheet would open over some other screen.
+  useEffect(
+    () => () => {
+      if (stores.job.getState().kind === 'sendEvidence') {
+        jobs.cancel();
+      }
+    },
+    [jobs, stores],
+  );
 
   async function send() {
     playback.pause();

@@ -45,9 +45,13 @@ export function createPlayback(core: Core, microphone: MicrophoneOwner) {
     }
   }
 
+  /** Null when all of its audio is gone, as when one of two sessions has lost its file. */
   async function writePiece(turn: Turn, piece: Span, gainDb: number) {
     const to = `${turn.folder}/${piece.startMs}.wav`;
     const blocks = await createAudioReader(core).locate(sliceParts(turn.parts, piece));
+    if (blocks.length === 0) {
+      return null;
+    }
     await writeLouder(files, { to, blocks, gainDb }, () => throwIfOver(turn));
     return to;
   }
@@ -72,7 +76,11 @@ export function createPlayback(core: Core, microphone: MicrophoneOwner) {
     if (current !== turn) {
       turn.stop();
     }
-    return ended.finally(turn.stop);
+    const finished = await ended;
+    turn.stop();
+    // Not awaited, since the next piece is due.
+    files.remove(path).catch(() => {});
+    return finished;
   }
 
   async function playPieces(turn: Turn, fromMs: number, gainDb: number) {
@@ -88,11 +96,11 @@ export function createPlayback(core: Core, microphone: MicrophoneOwner) {
           // A failure is met when that piece is due.
           written.catch(() => {});
         }
-        if (!(await playPiece(turn, path, piece.startMs)) || current !== turn) {
+        const goesOn = path === null || (await playPiece(turn, path, piece.startMs));
+        if (!goesOn || current !== turn) {
           return;
         }
         playback.setState({ positionMs: Math.min(next.startMs, lengthMs) });
-        files.remove(path).catch(() => {});
         piece = next;
       }
     } finally {
