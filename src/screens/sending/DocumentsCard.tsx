@@ -34,19 +34,25 @@ export function DocumentsCard({ contents, ticked, onToggle }: Props) {
         <TickRow
           {...rowOf('letter')}
           title={letter.recipientName ? `Letter to ${letter.recipientName}` : 'Letter'}
-          detail={`Made ${formatDayAndClock(letter.createdAt)} · ${formatBytes(bytes.letter)}`}
-          caution={!isCurrent && 'Its figures come from other incidents than this report’s'}
+          details={[`Made ${formatDayAndClock(letter.createdAt)}`, formatBytes(bytes.letter)]}
+          caution={!isCurrent && 'Its figures differ from this report’s'}
         />
       )}
       <TickRow
         {...rowOf('report')}
         title="Report and diary"
-        detail={`${countOf(evidence.disturbances.length, 'disturbance')} · about ${formatBytes(bytes.report)}`}
+        details={[
+          countOf(evidence.disturbances.length, 'disturbance'),
+          `about ${formatBytes(bytes.report)}`,
+        ]}
       />
       <TickRow
         {...rowOf('csv')}
         title="Spreadsheet (CSV)"
-        detail={`${countOf(evidence.incidents.length, 'incident')} · about ${formatBytes(bytes.csv)}`}
+        details={[
+          countOf(evidence.incidents.length, 'incident'),
+          `about ${formatBytes(bytes.csv)}`,
+        ]}
       />
     </Card>
   );

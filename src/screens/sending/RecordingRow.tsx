@@ -34,7 +34,7 @@ export function RecordingRow({ candidate, choice, ticked, onToggle, onToggleUncu
     <TickRow
       leading={<PlayButton parts={parts} name={number} />}
       title={`${number} · ${describeType(disturbance.noiseType)}`}
-      detail={details.map(detail => detail.replace(/ /g, '\u00a0')).join(' · ')}
+      details={details}
       caution={!ticked && mayHoldSpeech(candidate) && 'Left out: may hold private speech'}
       ticked={ticked}
       onToggle={onToggle}

@@ -55,7 +55,7 @@ export function SendFooter({ contents, choice }: { contents: PackContents; choic
           <JobProgress label="Making the files" fraction={progress} />
         ) : isForEmail ? (
           <Progress
-            label={`About ${formatBytes(bytes)} of the ${formatBytes(EMAIL_BYTES)} that an email can carry`}
+            label={`About ${formatBytes(bytes)} of the ${formatBytes(EMAIL_BYTES)} that fit an email`}
             fraction={Math.min(1, bytes / EMAIL_BYTES)}
           />
         ) : (

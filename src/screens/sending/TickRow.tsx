@@ -7,8 +7,8 @@ interface Props {
   /** An icon, or a control of its own. */
   leading: ReactNode;
   title: string;
-  detail: string;
-  /** Takes the place of `detail`. */
+  /** A line breaks only between these. */
+  details: string[];
   caution?: string | false;
   ticked: boolean;
   onToggle(): void;
@@ -18,7 +18,7 @@ interface Props {
 export const TickRow = ({
   leading,
   title,
-  detail,
+  details,
   caution,
   ticked,
   onToggle,
@@ -31,13 +31,14 @@ export const TickRow = ({
         <Touchable
           role="checkbox"
           aria-checked={ticked}
-          aria-label={`${title}: ${caution || detail}`}
+          aria-label={`${title}: ${[caution, ...details].filter(Boolean).join(', ')}`}
           onPress={() => onToggle()}
           style={[styles.row, styles.choice]}
         >
           <Fill>
             <Text weight="medium">{title}</Text>
-            <Caption color={caution ? 'nearText' : 'muted'}>{caution || detail}</Caption>
+            <Caption>{details.map(detail => detail.replace(/ /g, '\u00a0')).join(' · ')}</Caption>
+            {caution && <Caption color="nearText">{caution}</Caption>}
           </Fill>
           <Tick checked={ticked} />
         </Touchable>

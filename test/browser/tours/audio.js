@@ -38,6 +38,12 @@ export async function tourAudio(page, look) {
   await tap(/^Play No/);
   await page.getByText(/dB louder|as it was recorded/).scrollIntoViewIfNeeded();
   await look('send-playing');
+  await page
+    .getByRole('checkbox', { name: /private speech/ })
+    .first()
+    .click();
+  await look('send-speech');
+  await confirm('Include it');
   await choose('Everything');
   await button(/^Play No/)
     .nth(2)
