@@ -21,7 +21,7 @@ test('voices are left out until they are ticked, after the caution about speech'
   const { sharedNames } = await openSendEvidence();
   expect(row(/Voices: Left out: may hold private speech/)).not.toBeChecked();
   await tick(/Voices/);
-  expect(screen.getByText(/conversations can be an offence/)).toBeVisible();
+  expect(screen.getByText(/can be an offence. Listen first/)).toBeVisible();
   await tap('Include it');
   await tick(/Dog/);
   await tick(/^Spreadsheet/);

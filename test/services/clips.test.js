@@ -1,27 +1,7 @@
-import { createHash } from 'node:crypto';
-import { createPhone, record } from '../fakes/phone';
-import { gainBetween, headerOf, msIn, pcmIn, peakDbFSOf, storedPcm } from '../fakes/wavBytes';
+import { createPhone } from '../fakes/phone';
+import { headerOf, msIn, pcmIn } from '../fakes/wavBytes';
 import { incidentIn } from '../records';
-
-const digest = bytes => createHash('sha1').update(bytes).digest('hex');
-
-/** Three incidents. The clips of the first two overlap, and the last ends with the audio. */
-async function recordNight(options) {
-  const phone = await createPhone(options);
-  const app = await phone.launch();
-  const session = await record(
-    phone,
-    app,
-    [35, 20],
-    [70, 3],
-    [36, 5],
-    [75, 40],
-    [37, 30],
-    [80, 2],
-    [38, 1],
-  );
-  return { phone, app, session };
-}
+import { digest, recordNight } from './recordedNight';
 
 function clipsOf(phone, { database }) {
   const pcm = pcmIn(phone.files.bytesOf(database.sessions.newest(1)[0].audioUri));
@@ -161,76 +141,5 @@ describe('Keep only the clips', () => {
     expect(phone.files.paths().map(path => phone.files.bytesOf(path).length)).toEqual([46_080_044]);
     expect(Math.max(...read.mock.calls.map(([, , length]) => length))).toBeLessThan(1e6);
     expect(new Set(progress).size).toBeGreaterThan(40);
-  });
-});
-
-describe('Share clip', () => {
-  const sharedPcm = phone => pcmIn(phone.files.bytesOf(phone.sharer.share.mock.lastCall[0]));
-
-  test('shares that clip alone, louder by the gain in its name, until the next launch', async () => {
-    const { phone, app, session } = await recordNight({ headerBytes: 4096 });
-    const stored = digest(phone.files.bytesOf(session.audioUri));
-    await app.sessionAudio.shareClip([app.database.incidents.all({})[1]]);
-
-    const [[path, type]] = phone.sharer.share.mock.calls;
-    expect([path.split('/').pop(), type]).toEqual([
-      'noise-clip-2027-01-07-23-30-28-gain-19dB.wav',
-      'audio/wav',
-    ]);
-    expect(gainBetween(storedPcm(phone, session, [25, 71]), sharedPcm(phone))).toBe(19);
-    expect(peakDbFSOf(sharedPcm(phone))).toBeCloseTo(-3, 0);
-    expect(digest(phone.files.bytesOf(session.audioUri))).toBe(stored);
-    expect(app.database.exports.newest(9)).toEqual([]);
-    await phone.launch();
-    expect(phone.files.paths()).toEqual([session.audioUri]);
-  });
-
-  test('several incidents are one file, without the pauses and with no moment twice', async () => {
-    const { phone, app, session } = await recordNight();
-    const clips = storedPcm(phone, session, [17, 71], [95, 101]);
-    await app.sessionAudio.keepOnlyClips(session.id);
-    await app.sessionAudio.shareClip(app.database.incidents.all({}));
-    expect(gainBetween(clips, sharedPcm(phone))).toBe(14);
-  });
-
-  test.each([
-    [10, 47, false],
-    [200, 100, false],
-    [200, 100, true],
-    [390, 151, true],
-  ])(
-    'a long clip that peaks %d s in shares five minutes from %d s (clips only: %s)',
-    async (peakAt, from, clipsOnly) => {
-      const phone = await createPhone();
-      const app = await phone.launch();
-      const before = [
-        [35, 10],
-        [70, 3],
-        [35, 37],
-      ];
-      const session = await record(
-        phone,
-        app,
-        ...before,
-        [60, peakAt],
-        [85, 1],
-        [61, 400 - peakAt],
-      );
-      const wanted = storedPcm(phone, session, [from, from + 300]);
-      if (clipsOnly) {
-        await app.sessionAudio.keepOnlyClips(session.id);
-      }
-      await app.sessionAudio.shareClip([app.database.incidents.all({})[1]]);
-      expect(gainBetween(wanted, sharedPcm(phone))).toBe(9);
-    },
-  );
-
-  test('missing audio is said, and nothing is shared', async () => {
-    const { phone, app } = await recordNight();
-    await phone.files.remove('audio');
-    await expect(app.sessionAudio.shareClip(app.database.incidents.all({}))).rejects.toThrow(
-      /no longer on this phone/,
-    );
-    expect(phone.sharer.share).not.toHaveBeenCalled();
   });
 });

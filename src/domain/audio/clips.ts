@@ -15,7 +15,7 @@ export const clipAround = ({ startMs, endMs }: Span): ClipPlace => ({
   clipEndMs: endMs + CLIP_MARGIN_MS,
 });
 
-export const clipInFile = ({ clipStartMs, clipEndMs }: ClipPlace): Span => ({
+const clipInFile = ({ clipStartMs, clipEndMs }: ClipPlace): Span => ({
   startMs: clipStartMs,
   endMs: clipEndMs,
 });

@@ -56,5 +56,6 @@ export function whyNoIncidents(session: CountedSession, waitsForReview: boolean)
     return `Nothing reached ${threshold}${when}. ${advice}`;
   }
   // Format 1 did not count deletions, so this cannot say that none lasted long enough.
-  return `The level reached ${threshold}, and is logged when it stays there for ${minDurationSec}\u00a0s. ${waitsForReview ? 'The review can log shorter sounds.' : ''}`.trim();
+  const rule = `The level reached ${threshold}, but must stay there for ${minDurationSec}\u00a0s to be logged.`;
+  return waitsForReview ? `${rule} The review can log shorter sounds.` : rule;
 }

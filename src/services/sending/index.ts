@@ -113,21 +113,27 @@ export function createSending(
   }
 
   /** Gives the paths to share, or null when it was cancelled. */
-  const make = (contents: PackContents, choice: PackChoice) =>
-    jobs.run('sendEvidence', async (onProgress, ensureRoom) => {
-      await files.remove(PACK_FOLDER);
-      const copies = choice.kind === 'email' ? 1 : 2;
-      await ensureRoom(copies * sizeOfPack(contents, choice).bytes);
-      const made: Export[] = [];
-      try {
-        return await write(contents, choice, made, onProgress);
-      } catch (error) {
+  async function make(contents: PackContents, choice: PackChoice) {
+    const made: Export[] = [];
+    let paths: string[] | null = null;
+    try {
+      paths = await jobs.run('sendEvidence', async (onProgress, ensureRoom) => {
         await files.remove(PACK_FOLDER);
-        // The report would list recordings that never left the phone.
+        const copies = choice.kind === 'email' ? 1 : 2;
+        await ensureRoom(copies * sizeOfPack(contents, choice).bytes);
+        return write(contents, choice, made, onProgress).catch(async error => {
+          await files.remove(PACK_FOLDER);
+          throw error;
+        });
+      });
+      return paths;
+    } finally {
+      // The report would list recordings that never left. Removing it waits for the job's end.
+      if (!paths) {
         await Promise.all(made.map(({ id }) => exporting.remove(id)));
-        throw error;
       }
-    });
+    }
+  }
 
   return {
     /** Without `letterId`, the letter is the latest that waits to be sent, unless to a neighbour. */

@@ -1,4 +1,4 @@
-export interface PlayingSound {
+interface PlayingSound {
   positionMs(): Promise<number>;
   /** Stops for good. Safe to call twice. */
   release(): void;
