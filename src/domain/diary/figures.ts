@@ -9,12 +9,13 @@ import type {
   Period,
   QuietWindow,
   Session,
+  Span,
 } from '../../types';
 import { type Hours, quietSpansOf } from '../hours/quietHours';
 import { groupedBy } from '../lists/grouping';
-import { durationOf, epochSpanOf } from '../time/periods';
-import { mergeSpans, totalLength } from '../time/spans';
-import { dayOf, epochMsOf, nightOf, shiftDay, wallMsOf } from '../time/timestamps';
+import { epochSpanOf } from '../time/periods';
+import { lengthOf, mergeSpans, totalLength } from '../time/spans';
+import { dayOf, nightOf, shiftDay, wallMsOf } from '../time/timestamps';
 import { cutToRange, dayCountOf } from './coverage';
 import { loudestOf } from './incidents';
 import { usualHoursOf } from './usualHours';
@@ -58,6 +59,8 @@ export interface DiaryFigures {
 interface Entry {
   disturbance: Disturbance;
   period: Period;
+  /** The period in epoch time. */
+  span: Span;
   night: Day;
 }
 
@@ -72,12 +75,14 @@ function isAtNight({ disturbance, period: { startedAt, endedAt }, night }: Entry
     : startedAt < `${dayOf(startedAt)}T${end}`;
 }
 
+const timeOf = (entries: Entry[]) => totalLength(mergeSpans(entries.map(({ span }) => span)));
+
 /** The time that the periods cover, with overlaps counted once. */
 export const coveredMsOf = (periods: Period[]) => totalLength(mergeSpans(periods.map(epochSpanOf)));
 
-function quietFigures(periods: Period[], quietHours: QuietWindow[]) {
-  const spans = periods.map(period => {
-    const origin = epochMsOf(period.startedAt);
+function quietFigures(entries: Entry[], quietHours: QuietWindow[]) {
+  const spans = entries.map(({ period, span }) => {
+    const origin = span.startMs;
     return quietSpansOf(period, quietHours).map(({ startMs, endMs }) => ({
       startMs: origin + startMs,
       endMs: origin + endMs,
@@ -129,7 +134,7 @@ const timeByType = (entries: Entry[]) =>
     groupedBy(entries, ({ disturbance }) => disturbance.noiseType ?? '').values(),
     own => ({
       noiseType: own[0].disturbance.noiseType,
-      totalMs: coveredMsOf(own.map(({ period }) => period)),
+      totalMs: timeOf(own),
     }),
   ).sort((a, b) => b.totalMs - a.totalMs);
 
@@ -143,23 +148,24 @@ function backgroundOf(loudest: MeasuredIncident | null, sessions: Session[]) {
 export function figuresOf({ range, disturbances, sessions, quietHours }: DiaryFacts): DiaryFigures {
   const entries = disturbances.flatMap(disturbance => {
     const period = cutToRange(disturbance, range);
-    return period ? { disturbance, period, night: nightOf(period.startedAt) } : [];
+    return period
+      ? { disturbance, period, span: epochSpanOf(period), night: nightOf(period.startedAt) }
+      : [];
   });
-  const periods = entries.map(({ period }) => period);
-  const lengths = periods.map(durationOf);
+  const lengths = entries.map(({ span }) => lengthOf(span));
   const incidents = disturbances.flatMap(disturbance => disturbance.incidents);
   const peaks = disturbances.flatMap(disturbance => disturbance.loudest ?? []);
   const loudest = loudestOf(peaks);
   return {
     ...dateFigures(entries, range),
-    ...quietFigures(periods, quietHours),
+    ...quietFigures(entries, quietHours),
     count: disturbances.length,
     recordedCount: peaks.length,
     writtenCount: disturbances.length - peaks.length,
-    totalMs: coveredMsOf(periods),
+    totalMs: timeOf(entries),
     incidentsMs: coveredMsOf(incidents.flatMap(incident => cutToRange(incident, range) ?? [])),
     noiseTypes: timeByType(entries),
-    usualHours: usualHoursOf(periods),
+    usualHours: usualHoursOf(entries.map(({ period }) => period)),
     longest:
       entries[lengths.indexOf(lengths.reduce((a, b) => Math.max(a, b), 0))]?.disturbance ?? null,
     loudest,

@@ -1,5 +1,5 @@
-import { type ComponentProps, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ComponentProps, useRef, useState } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Button, LinkTile, Sheet } from '../../components/ui';
 import { localeOf, spreadsheetStyleOf } from '../../documents';
 import { useProfile } from '../../hooks';
@@ -21,11 +21,24 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'label' | 'onPress'>
 export function ExportCsvButton({ onExport, ...button }: Props) {
   const profile = useProfile();
   const [isAsking, setAsking] = useState(false);
+  const chosen = useRef<CsvStyle | null>(null);
   const ownStyle = spreadsheetStyleOf(profile);
 
+  function exportChosen() {
+    const style = chosen.current;
+    chosen.current = null;
+    if (style) {
+      onExport(style);
+    }
+  }
+
   function choose(style: CsvStyle) {
+    chosen.current = style;
     setAsking(false);
-    onExport(style);
+    // iOS drops a share sheet that opens while this sheet is still leaving.
+    if (Platform.OS !== 'ios') {
+      exportChosen();
+    }
   }
 
   return (
@@ -37,24 +50,27 @@ export function ExportCsvButton({ onExport, ...button }: Props) {
         {...button}
         onPress={() => (ownStyle === 'standard' ? onExport(ownStyle) : setAsking(true))}
       />
-      {isAsking && (
-        <Sheet title="What will open the file?" onClose={() => setAsking(false)}>
-          <ScrollView contentContainerStyle={styles.choices}>
-            <LinkTile
-              icon="table"
-              title={`A spreadsheet in ${LANGUAGE_NAMES[localeOf(profile).language]}`}
-              text="For Excel and the like. It has semicolons, and writes 62,5."
-              onPress={() => choose(ownStyle)}
-            />
-            <LinkTile
-              icon="file-csv"
-              title="Other software"
-              text="The standard CSV. It has commas, and writes 62.5."
-              onPress={() => choose('standard')}
-            />
-          </ScrollView>
-        </Sheet>
-      )}
+      <Sheet
+        title="What will open the file?"
+        visible={isAsking}
+        onClose={() => setAsking(false)}
+        onDismiss={exportChosen}
+      >
+        <ScrollView contentContainerStyle={styles.choices}>
+          <LinkTile
+            icon="table"
+            title={`A spreadsheet in ${LANGUAGE_NAMES[localeOf(profile).language]}`}
+            text="For Excel and the like. It has semicolons, and writes 62,5."
+            onPress={() => choose(ownStyle)}
+          />
+          <LinkTile
+            icon="file-csv"
+            title="Other software"
+            text="The standard CSV. It has commas, and writes 62.5."
+            onPress={() => choose('standard')}
+          />
+        </ScrollView>
+      </Sheet>
     </>
   );
 }
