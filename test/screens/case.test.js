@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { openReports } from './openings';
-import { button, choose, openTab, tap, turnWheel, type } from './resident';
+import { button, choose, openApp, openTab, tap, turnWheel, type } from './resident';
 
 const opening = () => screen.getByLabelText('What has happened').props.value;
 
@@ -95,5 +95,25 @@ test('an event is added and changed, asks before losing its note, and passes its
   await tap('Save');
   expect(screen.getByText('They will look into it · ref. NH-12')).toBeOnTheScreen();
   await tap('Write another letter');
-  expect(screen.getByLabelText('Subject').props.value).toContain('your reference NH-12)');
+  expect(screen.getByText(/Your reference: NH-12$/)).toBeOnTheScreen();
+});
+
+test('an empty case leads through the profile to a friendly note, and to no other letter', async () => {
+  const { phone } = await openApp();
+  await openTab('Reports');
+  await tap(/^Your case/);
+  await tap('Write the note');
+  await type('Full name', 'Priya Shah');
+  await type('Address', '12 Albion Road');
+  await type('Recipient name', 'Flat 6');
+  await tap('Save and continue');
+  await tap('Export letter');
+  expect(phone.sharer.share).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Friendly note to the neighbour')).toBeOnTheScreen();
+  await tap('Not yet');
+
+  await tap(/^To: /);
+  await choose('Landlord');
+  expect(screen.getByText('This letter needs incidents')).toBeOnTheScreen();
+  expect(button('Export letter')).toBeDisabled();
 });

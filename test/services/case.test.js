@@ -1,7 +1,10 @@
 import { migrate } from '../../src/database/migrations';
 import { FORMAT_1 } from '../../src/database/migrations/format1';
 import { contactOf } from '../../src/services/case/contacts';
+import { gatherInSteps } from '../../src/services/paperwork/gatherInSteps';
+import { runInSlices } from '../../src/services/review/runInSlices';
 import { createPhone } from '../fakes/phone';
+import { storeRecords, writtenAt } from '../records';
 
 test.each([
   [{}, 'landlord'],
@@ -27,4 +30,23 @@ test.each([
     address: '1 High St',
     reference: '',
   });
+});
+
+test('a letter is written from the same evidence as its report', async () => {
+  const app = await (await createPhone()).launch();
+  const entries = ['02T20:00', '02T23:50', '03T22:00', '05T01:00', '07T09:00'].map(at =>
+    writtenAt(`2027-01-${at}:00.000+01:00`, 1_800_000),
+  );
+  storeRecords(app, [], entries);
+
+  for (const pickedIds of [null, [entries[1].id, entries[3].id]]) {
+    const selection = {
+      range: { from: '2027-01-03', to: '2027-01-06' },
+      weighting: 'flat',
+      pickedIds,
+    };
+    const evidence = await runInSlices(gatherInSteps(app, selection));
+    expect(evidence.incidents).toHaveLength(pickedIds ? 2 : 3);
+    expect(evidence).toEqual(app.evidence.gather(selection));
+  }
 });

@@ -1,44 +1,44 @@
 import { useState } from 'react';
 import { attempt, Button, ButtonRow, Caption, Progress, showToast } from '../../components/ui';
 import { isFriendlyNote } from '../../documents';
-import { isSameText } from '../../domain/case/drafts';
 import { tidyText } from '../../domain/text/typedText';
 import { useJobProgress, useRuntime } from '../../hooks';
 import type { FreshLetter } from '../../services/case/letterWriting';
-import type { Export, LetterKind, LetterText } from '../../types';
+import type { Export, LetterText } from '../../types';
 import { useSentQuestion } from '../case/useSentQuestion';
 import { useAppNavigation } from '../routes';
 
 interface Props {
-  kind: LetterKind;
   letter: FreshLetter;
   text: LetterText;
   /** The draft is behind the letter on screen. */
   isStale: boolean;
   onStale(): void;
   /** The letter on screen is behind the records. */
-  onOutdated(): void;
+  onOutdated(latest: FreshLetter | null): void;
 }
 
-export function LetterActions({ kind, letter, text, isStale, onStale, onOutdated }: Props) {
+const printOf = ({ page }: FreshLetter, text: LetterText) => JSON.stringify([page, text]);
+
+export function LetterActions({ letter, text, isStale, onStale, onOutdated }: Props) {
   const { database, exporting, letterWriting } = useRuntime();
   const navigation = useAppNavigation();
   const progress = useJobProgress('letter');
   const [askWhetherSent, sentSheet] = useSentQuestion();
+  const [isBusy, setIsBusy] = useState(false);
   const [last, setLast] = useState<{ contents: string; made: Export }>();
 
   /** While these are the same, the letter need not be exported twice. */
-  const contentsNow = () =>
-    JSON.stringify([letter.page, text, database.incidents.count(letter.selection)]);
+  const contentsNow = () => printOf(letter, text) + database.incidents.count(letter.selection);
 
   /** Gives nothing while the resident has yet to see a change in the facts. */
   async function make() {
     if (isStale) {
       return onStale();
     }
-    const latest = letterWriting.freshLetter(kind, letter.selection);
-    if (!latest || !isSameText(latest.text, letter.text)) {
-      onOutdated();
+    const latest = await letterWriting.freshLetter(letter.kind, letter.selection);
+    if (!latest || printOf(latest, latest.text) !== printOf(letter, letter.text)) {
+      onOutdated(latest);
       return showToast('failed', 'The facts have just changed', 'Look over the letter once more.');
     }
     const made = await letterWriting.make(latest, text);
@@ -46,8 +46,14 @@ export function LetterActions({ kind, letter, text, isStale, onStale, onOutdated
     return made;
   }
 
+  async function run(work: () => Promise<void>) {
+    setIsBusy(true);
+    await attempt('Could not make the letter', work);
+    setIsBusy(false);
+  }
+
   const exportLetter = () =>
-    attempt('Could not make the letter', async () => {
+    run(async () => {
       const made = await make();
       if (
         made &&
@@ -58,7 +64,7 @@ export function LetterActions({ kind, letter, text, isStale, onStale, onOutdated
     });
 
   const sendEvidence = () =>
-    attempt('Could not make the letter', async () => {
+    run(async () => {
       const made = !isStale && last?.contents === contentsNow() ? last.made : await make();
       if (made) {
         navigation.navigate('SendEvidence', {
@@ -73,7 +79,7 @@ export function LetterActions({ kind, letter, text, isStale, onStale, onOutdated
     (!letter.evidence.profile.address && 'Add your address first.') ||
     (!letter.evidence.recipient.name && 'Add the recipient’s name first.') ||
     (!tidyText(text.opening) && 'The letter needs some text.');
-  const disabled = !!whyDisabled || progress !== null;
+  const disabled = !!whyDisabled || isBusy;
 
   return (
     <>

@@ -2,7 +2,6 @@ import { type PropsWithChildren, useState } from 'react';
 import { Content, Footer } from '../../components/layout';
 import { Caption, LinkButton, NoticeCard, Row } from '../../components/ui';
 import type { FreshLetter } from '../../services/case/letterWriting';
-import type { DraftKey, LetterKind } from '../../types';
 import { useConfirm } from '../forms/useConfirm';
 import { CautionsCard } from './CautionsCard';
 import { ChangedFactsSheet } from './ChangedFactsSheet';
@@ -11,21 +10,13 @@ import { LetterPage } from './LetterPage';
 import { useDraft } from './useDraft';
 
 interface Props {
-  draftKey: DraftKey;
-  kind: LetterKind;
   letter: FreshLetter;
-  onOutdated(): void;
+  onOutdated(latest: FreshLetter | null): void;
 }
 
 /** One draft, below whatever chooses it. */
-export function LetterEditor({
-  draftKey,
-  kind,
-  letter,
-  onOutdated,
-  children,
-}: PropsWithChildren<Props>) {
-  const { text, isEdited, update, edit, bringUpToDate, reset } = useDraft(draftKey, letter.text);
+export function LetterEditor({ letter, onOutdated, children }: PropsWithChildren<Props>) {
+  const { text, isEdited, update, edit, bringUpToDate, reset } = useDraft(letter);
   const [showsChanges, setShowsChanges] = useState(false);
   const [ask, dialog] = useConfirm();
 
@@ -59,7 +50,6 @@ export function LetterEditor({
       </Content>
       <Footer>
         <LetterActions
-          kind={kind}
           letter={letter}
           text={text}
           isStale={update !== null}

@@ -23,7 +23,7 @@ function Recipient({ contact, lines }: { contact: Contact; lines: string }) {
       onPress={() => navigation.navigate('Contact', { role: contact.role })}
       style={styles.address}
     >
-      {!!lines && <Text weight="medium">{lines}</Text>}
+      {!!(contact.name || contact.address) && <Text weight="medium">{lines}</Text>}
       {!(contact.name && contact.address) && (
         <Row style={styles.prompt}>
           <Icon name="plus" size={12} color="accent" />
@@ -85,9 +85,6 @@ export function LetterPage({ letter: { page, evidence }, text, onEdit }: Props) 
         <Icon name="pen" size={10} color="muted" />
         <Caption>Tap the text to change it</Caption>
       </Row>
-      {!page.some(({ kind }) => kind === 'recipient') && (
-        <Recipient contact={evidence.recipient} lines="" />
-      )}
       {page.map(part =>
         'text' in part ? (
           <View key={part.kind} style={styles.fixed}>

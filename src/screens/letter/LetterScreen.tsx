@@ -1,18 +1,21 @@
 import { useMemo, useState } from 'react';
-import { Content, Footer } from '../../components/layout';
-import { Button, Caption, Card, EmptyState, IconButton } from '../../components/ui';
-import { lettersOf, localeOf, regionsOf } from '../../documents';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Caption, Card, IconButton } from '../../components/ui';
+import { lettersOf, regionsOf } from '../../documents';
 import { placeOf } from '../../domain/profile/countries';
 import { lacksState } from '../../domain/profile/formRules';
 import { useProfile, useRuntime } from '../../hooks';
 import { recipientRoleOf } from '../../services/case/contacts';
 import { letterInHand } from '../../services/case/standing';
+import { usePalette } from '../../theme';
 import type { LetterKey, Profile } from '../../types';
 import { StackPage } from '../pages/StackPage';
 import { CountryFields } from '../profile/CountryFields';
 import type { ScreenProps } from '../routes';
 import { LetterChoiceBar } from './LetterChoiceBar';
 import { LetterEditor } from './LetterEditor';
+import { NoLetter } from './NoLetter';
+import { draftKeyOf } from './useDraft';
 import { useFreshLetter } from './useFreshLetter';
 
 /** A change of country can leave a letter chosen that does not exist there. */
@@ -27,11 +30,11 @@ function kindOf({ role, stage }: LetterKey, profile: Profile) {
 export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Letter'>) {
   const { database } = useRuntime();
   const profile = useProfile();
+  const palette = usePalette();
   const [chosen, setChosen] = useState(() => params.letter ?? letterInHand(database, profile));
   const [asksPlace] = useState(!placeOf(profile).region && regionsOf(profile.country).length > 0);
   const kind = useMemo(() => kindOf(chosen, profile), [chosen, profile]);
-  const [letter, readAgain] = useFreshLetter(kind, params.selection);
-  const draftKey = { role: kind.role, stage: kind.stage, language: localeOf(profile).language };
+  const [letter, setLetter] = useFreshLetter(kind, params.selection);
 
   const choices = (
     <>
@@ -56,42 +59,25 @@ export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Let
         />
       }
     >
-      {letter ? (
+      {letter && (
         <LetterEditor
-          key={Object.values(draftKey).join()}
-          draftKey={draftKey}
-          kind={kind}
+          key={JSON.stringify(draftKeyOf(letter))}
           letter={letter}
-          onOutdated={readAgain}
+          onOutdated={setLetter}
         >
           {choices}
         </LetterEditor>
-      ) : (
-        <>
-          <Content>
-            {choices}
-            {!lacksState(profile) && (
-              <EmptyState
-                icon="book-open"
-                title="This letter needs incidents"
-                help="It rests on your diary. A friendly note to the neighbour needs none."
-                action={{ label: 'Add to diary', onPress: () => navigation.navigate('DiaryEntry') }}
-              />
-            )}
-          </Content>
-          <Footer>
-            <Button
-              label="Export letter"
-              whyDisabled={
-                lacksState(profile)
-                  ? 'Choose your state first.'
-                  : 'There is nothing to write about yet.'
-              }
-              onPress={readAgain}
-            />
-          </Footer>
-        </>
+      )}
+      {letter === null && <NoLetter lacksState={lacksState(profile)}>{choices}</NoLetter>}
+      {letter === undefined && (
+        <ActivityIndicator
+          aria-label="Writing the letter"
+          color={palette.accent}
+          style={styles.waiting}
+        />
       )}
     </StackPage>
   );
 }
+
+const styles = StyleSheet.create({ waiting: { flex: 1 } });

@@ -1,5 +1,6 @@
 import { draftLetter, isFriendlyNote, type LetterDraft, localeOf } from '../../documents';
 import { placeOf } from '../../domain/profile/countries';
+import type { Steps } from '../../domain/sounds/steps';
 import { dayOf } from '../../domain/time/timestamps';
 import type {
   Draft,
@@ -11,17 +12,22 @@ import type {
   Selection,
 } from '../../types';
 import type { Core } from '../core';
-import { createEvidence } from '../paperwork/evidence';
 import type { Exporting } from '../paperwork/exporting';
+import { gatherInSteps } from '../paperwork/gatherInSteps';
+import { runInSlices } from '../review/runInSlices';
 import { contactOf, type Contacts } from './contacts';
 import { selectionFor } from './periods';
 
 /** A letter as Earwitness would write it, with what it is made from. */
 export interface FreshLetter extends LetterDraft {
+  kind: LetterKind;
   selection: Selection;
   evidence: Evidence;
   choice: LetterChoice;
 }
+
+/** Holds the name's place on screen. No letter is exported without one. */
+const NAME_TO_COME = '…';
 
 /** The case must not speak of a date that the resident took out of the letter. */
 function dateAskedFor({ replyBy, evidence, text: fresh }: FreshLetter, text: LetterText) {
@@ -33,17 +39,23 @@ function dateAskedFor({ replyBy, evidence, text: fresh }: FreshLetter, text: Let
 export function createLetterWriting(core: Core, contacts: Contacts, exporting: Exporting) {
   const { database } = core;
 
+  function* writing(kind: LetterKind, selection: Selection): Steps<FreshLetter | null> {
+    const gathered = yield* gatherInSteps(core, selection);
+    const { profile, incidents } = gathered;
+    const choice = { ...placeOf(profile), addressee: kind.addressee, stage: kind.stage };
+    if (incidents.length === 0 && !isFriendlyNote(choice)) {
+      return null;
+    }
+    const recipient = contactOf(database, profile, kind.role);
+    const shown = { ...recipient, name: recipient.name || NAME_TO_COME };
+    const draft = draftLetter({ ...gathered, recipient: shown }, choice);
+    return { ...draft, kind, choice, selection, evidence: { ...gathered, recipient } };
+  }
+
   return {
     /** Null when there is nothing to write about. Without a selection, the case chooses the dates. */
-    freshLetter(kind: LetterKind, selection = selectionFor(core, kind)): FreshLetter | null {
-      const gathered = createEvidence(core).gather(selection);
-      const { profile, incidents } = gathered;
-      const choice = { ...placeOf(profile), addressee: kind.addressee, stage: kind.stage };
-      const evidence = { ...gathered, recipient: contactOf(database, profile, kind.role) };
-      return incidents.length > 0 || isFriendlyNote(choice)
-        ? { ...draftLetter(evidence, choice), selection, evidence, choice }
-        : null;
-    },
+    freshLetter: (kind: LetterKind, selection = selectionFor(core, kind)) =>
+      runInSlices(writing(kind, selection)),
 
     saveDraft: (key: DraftKey, draft: Draft) =>
       database.unannounced(() => database.drafts.save(key, draft)),
