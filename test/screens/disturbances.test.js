@@ -105,3 +105,12 @@ test('the peak of an overloaded microphone reads “at least” wherever it show
   await tap(/^Incident at .*peak at least 111.2 dB/);
   expect(screen.getByLabelText('Peak at least 111.2 dB')).toBeVisible();
 });
+
+test('Select all reaches every incident, however many batches they take', async () => {
+  const { app } = await openDiary(bout(0, 1600));
+  await tap('Select');
+  await tap('Select all');
+  await tap('Set aside');
+  expect(checkbox('1,600 set aside')).toBeVisible();
+  expect(app.database.incidents.count({})).toBe(0);
+});

@@ -90,3 +90,34 @@ test('a line leads to the session that waits for review', async () => {
   await tap('Review');
   expect(button(/^Ignore/)).toBeVisible();
 });
+
+test('a pick ends when all its incidents are deleted', async () => {
+  const { app } = await openChoice(bout(0, 2));
+  await inSheet(() => tick(/^Incident at 22:00/));
+  await act(async () => {
+    app.database.removeAllRecords();
+    storeRecords(app, [NIGHT], bout(30, 1));
+  });
+  expect(button(/^1 of 1 incident/)).toBeVisible();
+});
+
+test('Since the last letter is offered once one is sent, and starts on its date', async () => {
+  const { app } = await openChoice([...bout(0, 3, {}, EARLIER), ...bout(0, 2)]);
+  expect(screen.queryByText('Since the last letter')).toBeNull();
+  await act(async () =>
+    app.database.caseEvents.insert({
+      id: 'letter',
+      kind: 'letter',
+      stage: 'first',
+      delivery: 'email',
+      note: '',
+      replyBy: null,
+      datedOn: '2026-12-19',
+      day: '2026-12-21',
+      contact: { role: 'landlord', name: 'Northgate Homes', address: '', reference: '' },
+    }),
+  );
+  await choose('Since the last letter');
+  expect(button('First day: 19 Dec 2026')).toBeVisible();
+  expect(button(/^5 of 5 incidents/)).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { patternOf } from '../../domain/diary/pattern';
 import { UNITS } from '../../domain/metering/level';
 import { countOf, formatCount, formatDb, formatPeak } from '../../domain/text/format';
 import type { Disturbance } from '../../types';
@@ -20,7 +21,7 @@ export function DiaryRow({ row, tickedCount, onPress }: Props) {
   const isSelecting = tickedCount !== undefined;
   const checked = !!tickedCount && (tickedCount === incidents.length || 'mixed');
   const isLocated = incidents.some(({ lat }) => lat !== null);
-  const counted = countOf(incidents.length, 'incident');
+  const counted = patternOf(row).kind === 'onAndOff' && countOf(incidents.length, 'incident');
   const details = [
     !isFolded && describeBursts(incidents[0]),
     isFolded ? counted : ORIGINS[incidents[0].origin],

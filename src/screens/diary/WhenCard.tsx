@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { describeLength } from '../../components/incidents';
-import { Caption, Card, ChipChoice, Field, Row } from '../../components/ui';
+import { Caption, Card, Row } from '../../components/ui';
 import { type EntryTimes, justNow, periodAt, timesOf } from '../../domain/diary/writtenEntry';
 import { durationOf } from '../../domain/time/periods';
 import { dayOf, MINUTE_MS } from '../../domain/time/timestamps';
 import { useRuntime, useToday } from '../../hooks';
 import type { Period } from '../../types';
+import { ChipField } from '../forms/ChipField';
 import { WheelField } from '../forms/WheelField';
 
 const LENGTHS = [1, 5, 15, 30, 60].map(minutes => ({
@@ -46,14 +47,12 @@ export function WhenCard({ period, error, offersJustNow, onChange }: Props) {
   return (
     <Card title="When was it?">
       {offersJustNow && (
-        <Field label="Just now, for about">
-          <ChipChoice
-            label="Just now, for about"
-            options={LENGTHS}
-            chosen={[justNowMinutes]}
-            onPress={chooseJustNow}
-          />
-        </Field>
+        <ChipField
+          label="Just now, for about"
+          options={LENGTHS}
+          value={justNowMinutes}
+          onChange={chooseJustNow}
+        />
       )}
       <Row>
         <WheelField

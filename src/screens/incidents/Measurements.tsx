@@ -38,7 +38,7 @@ function FiguresAndRecording({ disturbance, incidents }: Props) {
           { label: 'Loudest', value: formatPeak(peakDb, weighting, disturbance.clipped) },
           backgroundDb === null
             ? { label: 'First to last', value: shortDuration(totalMs) }
-            : { label: 'Over the room', value: `+${Math.floor(peakDb - backgroundDb)} dB` },
+            : { label: 'Above room', value: `+${Math.floor(peakDb - backgroundDb)} dB` },
           { label: 'Heard', value: countOf(disturbance.incidents.length, 'time') },
         ]}
       />

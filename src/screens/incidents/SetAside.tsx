@@ -26,7 +26,7 @@ export function SetAsideButton({ incidents }: { incidents: Incident[] }) {
     !incidents[0].setAside && (
       <>
         <Button {...setAside} icon="box-archive" kind="outlined" small />
-        <Caption centered>Keeps it out of your documents. You can bring it back.</Caption>
+        <Caption centered>It is kept, but stays out of your documents.</Caption>
       </>
     )
   );

@@ -13,7 +13,7 @@ export function useDeleteIncidents(ids: string[], onDeleted: () => void) {
   const askToDelete = () =>
     ask({
       title: `Delete ${ids.length === 1 ? 'this incident' : counted}?`,
-      body: 'This cannot be undone. The session and its audio are kept.',
+      body: 'This cannot be undone. Sessions and their audio are kept.',
       confirmLabel: 'Delete',
       onConfirm: () =>
         attempt('Could not delete', async () => {

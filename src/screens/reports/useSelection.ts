@@ -42,6 +42,16 @@ export function useSelection() {
       chosenIds: picked ? type.ids.filter(id => picked.has(id)) : type.ids,
     }));
   }, [idsByType, pickedIds]);
+  const chosenCount = types.reduce((sum, { chosenIds }) => sum + chosenIds.length, 0);
+
+  const isPickDeleted = useQuery(
+    () =>
+      chosenCount === 0 && !!pickedIds?.length && !incidents.count({ pickedIds, setAside: 'too' }),
+    [incidents, pickedIds, chosenCount],
+  );
+  if (isPickDeleted) {
+    setPickedIds(null);
+  }
 
   // Picking starts from all that has been shown as included, so narrower dates untick nothing else.
   const toggle = useCallback(
@@ -58,7 +68,7 @@ export function useSelection() {
     available,
     types,
     availableCount: types.reduce((sum, { ids }) => sum + ids.length, 0),
-    chosenCount: types.reduce((sum, { chosenIds }) => sum + chosenIds.length, 0),
+    chosenCount,
     hasSentLetter: sinceLetter !== null,
     hasBothUnits: weightings.length > 1,
     setDates(next: PeriodChoice) {
