@@ -42,6 +42,7 @@ test('an afternoon never counts as a disturbed night', () => {
   expect(figuresFor([noted(2, '23:00', 5), noted(3, '23:00', 5), afternoon])).toMatchObject({
     datesDisturbed: 2,
     dateCount: 6,
+    firstDisturbed: '2027-01-02',
     daytimeCount: 1,
     effects: [],
   });

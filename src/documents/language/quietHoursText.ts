@@ -21,7 +21,7 @@ export function endsOf({ start, end }: Hours, locale: Locale) {
   };
 }
 
-export function hoursText(hours: Hours, locale: Locale) {
+function hoursText(hours: Hours, locale: Locale) {
   const { span, allDay, roundTheClock } = locale.words.hours;
   const wholeDay = hours.start === MIDNIGHT ? allDay : roundTheClock;
   return fill(hours.start === hours.end ? wholeDay : span, endsOf(hours, locale));

@@ -20,7 +20,7 @@ import { cutToRange, dayCountOf } from './coverage';
 import { loudestOf } from './incidents';
 import { usualHoursOf } from './usualHours';
 
-export type DiaryFacts = Pick<Evidence, 'range' | 'disturbances' | 'sessions' | 'quietHours'>;
+type DiaryFacts = Pick<Evidence, 'range' | 'disturbances' | 'sessions' | 'quietHours'>;
 
 /** Times count overlaps once, and only what lies in the range. */
 export interface DiaryFigures {
@@ -30,6 +30,8 @@ export interface DiaryFigures {
   dates: DateRange;
   dateCount: number;
   datesDisturbed: number;
+  /** The earliest of those. */
+  firstDisturbed: Day | null;
   /** In a diary of nights, the disturbances that came by day, and so count towards no night. */
   daytimeCount: number;
   count: number;
@@ -123,6 +125,7 @@ function dateFigures(entries: Entry[], range: DateRange) {
     dates,
     dateCount: dayCountOf(dates),
     datesDisturbed: new Set(counted.map(({ date }) => date)).size,
+    firstDisturbed: counted[0]?.date ?? null,
     daytimeCount: entries.length - counted.length,
     effects: datesWith(each => each.effects).map(([effect, dateCount]) => ({ effect, dateCount })),
     witnesses: datesWith(each => each.witnesses).map(([name, dateCount]) => ({ name, dateCount })),

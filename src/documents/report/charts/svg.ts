@@ -4,7 +4,7 @@ import { widthOf } from '../../paper/measure';
 import { FONTS, INK, pt } from '../../paper/styles';
 import { escapeHtml } from '../../paper/text';
 
-export type Attributes = Record<string, string | number>;
+type Attributes = Record<string, string | number>;
 
 /** Draws a sample of something in a small frame, and names it. False where there is none. */
 export type LegendEntry = [draw: (frame: Frame) => string, name: string] | false;
