@@ -59,7 +59,7 @@ test('a first morning takes at most 20 taps, and a later one at most 5', async (
   await tap(/^Play examples/);
   await expect(button(/examples/)).toHaveCount(ANSWERS.length);
   for (const [place, answer] of ANSWERS.entries()) {
-    await expect(page.getByText(/^Example \d/)).toBeVisible();
+    await expect(page.getByText(/^Examples, /)).toBeVisible();
     await tap(answer);
     await expect(button(/\. Change$/)).toHaveCount(place + 1);
   }

@@ -6,7 +6,7 @@ import { squaredDistance } from '../sounds/vectors';
 const PRINTS_REMEMBERED = 30;
 const PRINTS_ASKED = 12;
 /** A print that is further than this from every known one is a new kind of sound. */
-const FAMILIAR = 650;
+const FAMILIAR = 550;
 const AGREEMENT = 0.55;
 
 function tellingPrints(sounds: Sound[], count: number): Print[] {

@@ -2,7 +2,7 @@ import type { Sound } from '../../types';
 import { cellsOf, centreOf } from './cells';
 import { type Cluster, joinClusters, mergeDown, wardCost } from './clusters';
 import { companyOf, joinTimed, type TimedCluster, withTimes } from './company';
-import { mergeSameKinds } from './kinds';
+import { FEW_KINDS, mergeSameKinds } from './kinds';
 import type { Steps } from './steps';
 import { whiteningOf } from './whitening';
 
@@ -10,6 +10,7 @@ const MAX_GROUPS = 12;
 const CELLS = 200;
 const SMALL_GROUPS = 60;
 const MOST_SOUNDS = 100;
+const MOST_WHEN_SEEKING_RARE = 12;
 const COMPANY_SLOT_MS = 10_000;
 /** A resident who says "It's a mix" has mostly heard a few odd sounds among many. */
 const MOST_IN_A_SPLIT = 5;
@@ -22,10 +23,10 @@ const tidy = (groups: Sound[][]) =>
 
 const printCost = (a: Cluster, b: Cluster) => wardCost(a, b, MOST_SOUNDS);
 
-function mergerCost(a: TimedCluster, b: TimedCluster) {
+const mergerCost = (mostSounds: number) => (a: TimedCluster, b: TimedCluster) => {
   const { overlap, touching } = companyOf(a, b);
-  return printCost(a, b) / Math.exp(2 * overlap + 1.5 * touching);
-}
+  return wardCost(a, b, mostSounds) / Math.exp(2 * overlap + 1.5 * touching);
+};
 
 /** A faint scrap at the edge of a louder sound is its start or its echo, whatever it sounds like. */
 function withScrapsMoved(groups: Sound[][], all: Sound[]) {
@@ -62,12 +63,19 @@ export function* groupSounds(all: Sound[]): Steps<Sound[][]> {
   }
   const small = withTimes(yield* smallGroupsOf(all, SMALL_GROUPS), all, COMPANY_SLOT_MS);
   yield 0.9;
-  const dozen = yield* mergeDown(small, MAX_GROUPS, mergerCost, joinTimed);
-  const kinds = yield* mergeSameKinds(
-    dozen.map(({ sounds }) => sounds),
-    all,
-  );
-  return tidy(withScrapsMoved(kinds, all));
+
+  function* kindsOf(mostSounds: number) {
+    const dozen = yield* mergeDown(small, MAX_GROUPS, mergerCost(mostSounds), joinTimed);
+    return yield* mergeSameKinds(
+      dozen.map(({ sounds }) => sounds),
+      all,
+    );
+  }
+
+  const kinds = yield* kindsOf(MOST_SOUNDS);
+  // One snorer may have filled all twelve places, and crowded a rare sound out.
+  const groups = kinds.length <= FEW_KINDS ? yield* kindsOf(MOST_WHEN_SEEKING_RARE) : kinds;
+  return tidy(withScrapsMoved(groups, all));
 }
 
 /** Parts a mixed group in two by its prints alone, since keeping company may be what mixed it. */

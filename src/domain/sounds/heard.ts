@@ -63,7 +63,9 @@ export function* heardIn(notes: SoundNote[]): Steps<Heard> {
       background = { flatDb, spectra: [...earlier, spectrum].slice(-SPECTRA_PER_PRINT) };
       backgroundBands = null;
     }
-    if (standsAboveQuiet(flatDb, quiet.quietDb()) && isClearBackground(note)) {
+    const isSteady = standsAboveQuiet(flatDb, quiet.quietDb()) && isClearBackground(note);
+    // A write that failed may have lost the first spectrum.
+    if (isSteady && background.spectra.length > 0) {
       backgroundBands ??= meanOf(background.spectra.map(bandsOf));
       return printOf(backgroundBands, room, { ...STEADY_SHAPE, flatDb });
     }

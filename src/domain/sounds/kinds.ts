@@ -1,5 +1,5 @@
 import type { Sound } from '../../types';
-import { evenSample } from '../lists/picking';
+import { evenSample, highest } from '../lists/picking';
 import { MINUTE_MS } from '../time/timestamps';
 import { mergeDown } from './clusters';
 import { companyOf, joinTimed, type TimedCluster, withTimes } from './company';
@@ -10,10 +10,10 @@ import { squaredDistance, wholeMeanOf } from './vectors';
 /** How far apart the outlines of two groups may be. Sharing their minutes stretches both. */
 const SURELY_SAME = 600;
 const LIKELY_SAME = 1800;
-const FEW_KINDS = 3;
+export const FEW_KINDS = 3;
 const SLOT_MS = 2 * MINUTE_MS;
 const SAMPLE = 60;
-const EVENT_MS = 3000;
+const EVENT_MS = 6000;
 const EVENT_PAUSE_MS = 500;
 
 const costUpTo = (limit: number) => (a: TimedCluster, b: TimedCluster) => {
@@ -21,22 +21,22 @@ const costUpTo = (limit: number) => (a: TimedCluster, b: TimedCluster) => {
   return cost < limit ? cost : Infinity;
 };
 
-const pauseBetween = (a: Sound, b: Sound) => Math.max(a.startMs - b.endMs, b.startMs - a.endMs);
-
-/** The loudest part of the snore, bark or thud that a sound belongs to. */
+/** The loudest part of the snore, bark or thud that a sound belongs to. A long din has none. */
 function heartOf(sound: Sound, shortSounds: Sound[]) {
-  const place = shortSounds.indexOf(sound);
-  const isPart = (next: Sound | undefined, last: Sound) =>
-    next &&
-    pauseBetween(next, last) <= EVENT_PAUSE_MS &&
-    Math.abs(next.startMs - sound.startMs) <= EVENT_MS;
-  let heart = sound;
-  for (const step of sound.steady ? [] : [-1, 1]) {
-    for (let at = place + step; isPart(shortSounds[at], shortSounds[at - step]); at += step) {
-      heart = shortSounds[at].peakDb > heart.peakDb ? shortSounds[at] : heart;
+  const goesOnAt = (at: number) =>
+    shortSounds[at]?.startMs - shortSounds[at - 1]?.endMs <= EVENT_PAUSE_MS;
+  let first = shortSounds.indexOf(sound);
+  let last = first;
+  while (!sound.steady && shortSounds[last].endMs - shortSounds[first].startMs <= EVENT_MS) {
+    if (goesOnAt(first)) {
+      first -= 1;
+    } else if (goesOnAt(last + 1)) {
+      last += 1;
+    } else {
+      return highest(shortSounds.slice(first, last + 1), ({ peakDb }) => peakDb);
     }
   }
-  return heart;
+  return sound;
 }
 
 /**

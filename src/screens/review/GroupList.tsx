@@ -40,8 +40,7 @@ export function GroupList({ session, groups, reviewing }: Props) {
         onLayout={({ nativeEvent }) => setIntroHeight(nativeEvent.layout.height)}
         style={styles.intro}
       >
-        Sounds that are alike are grouped. Listen to the examples, and say what they are. Each
-        answer is saved at once.
+        Sounds that are alike are grouped. Listen to the examples, and say what they are.
       </Caption>
       {groups.map(group => (
         <GroupTile

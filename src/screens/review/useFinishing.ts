@@ -52,12 +52,12 @@ export function useFinishing(night: SessionInReview[]) {
 
   const skipped =
     unanswered > 0
-      ? `You left ${countOf(unanswered, 'group')} without an answer. Those sounds go too. `
+      ? ` You left ${countOf(unanswered, 'group')} without an answer. Those sounds go too.`
       : '';
   const askFirst = () =>
     ask({
       title: `Free ${formatBytes(spareBytes)}?`,
-      body: skipped + WHAT_FREEING_DOES,
+      body: WHAT_FREEING_DOES + skipped,
       confirmLabel: 'Free the space',
       onConfirm: free,
     });

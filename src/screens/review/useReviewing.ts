@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { attempt } from '../../components/ui';
@@ -19,11 +19,16 @@ export function useReviewing(sessionId: string, groups: SoundGroup[]) {
   const [pickedId, setPickedId] = useState<string>();
   const stored = () => database.soundGroups.of(sessionId);
 
+  // Nothing sounds in a bedroom until the resident has asked for it.
+  const hasPressedPlay = useRef(false);
+  useEffect(
+    () => stores.playback.subscribe(({ playing }) => (hasPressedPlay.current ||= playing)),
+    [stores],
+  );
+
   function moveTo(group: SoundGroup | undefined) {
-    // Nothing sounds in a bedroom until the resident has pressed Play.
-    const isListening = stores.playback.getState().key !== null && !isMonitoring;
     setPickedId(group?.id);
-    if (group && isListening) {
+    if (group && hasPressedPlay.current && !isMonitoring) {
       playback.play(examplesOf(group, sessionId));
     } else {
       playback.pause();

@@ -10,12 +10,12 @@ export async function tourReview(page, look) {
   await button('Go on').waitFor();
   await look('review');
   await tap(/^Play examples/);
-  await page.getByText(/^Example \d/).waitFor();
+  await page.getByText(/^Examples, /).waitFor();
   await tap('Ignore: ours or harmless');
   await button('Ignored. Change').waitFor();
   await tap('Music');
   await button('Music. Change').waitFor();
-  await page.getByText(/^Example \d/).waitFor();
+  await page.getByText(/^Examples, /).waitFor();
   await look('review-playing');
   await tap('It’s a mix');
   await look('review-split');
