@@ -9,7 +9,7 @@ export interface SqlJsConnection extends Sql {
 /** Real SQLite, compiled to WebAssembly, for the page, the scripts and the tests. */
 export function connectSqlJs(database: Database): SqlJsConnection {
   const prepared = new Map<string, Statement>();
-  const connectionPragmas = new Set<string>();
+  const connectionPragmas = new Map<string, string>();
 
   function prepare(text: string) {
     if (/;\s*(?!END$)\S/.test(text.replace(/'[^']*'/g, ''))) {
@@ -23,8 +23,9 @@ export function connectSqlJs(database: Database): SqlJsConnection {
 
   return {
     execute<Row>(text: string, params: SqlValue[] = []) {
-      if (/^PRAGMA (foreign_keys|secure_delete) =/.test(text)) {
-        connectionPragmas.add(text);
+      const pragma = /^PRAGMA (foreign_keys|secure_delete) =/.exec(text);
+      if (pragma) {
+        connectionPragmas.set(pragma[1], text);
       }
       const statement = prepare(text);
       const rows: Row[] = [];

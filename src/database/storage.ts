@@ -50,6 +50,11 @@ export const createStorageRepository = (sql: Sql) => ({
        FROM pragma_page_count, pragma_freelist_count, pragma_page_size`,
     )[0],
 
+  /** Outside a transaction. */
+  enforceForeignKeys(isOn: boolean) {
+    sql.execute(`PRAGMA foreign_keys = ${isOn ? 'ON' : 'OFF'}`);
+  },
+
   /** It reads the whole file. */
   isIntact: () =>
     sql.execute<{ quick_check: string }>('PRAGMA quick_check(1)')[0].quick_check === 'ok',

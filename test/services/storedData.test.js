@@ -131,3 +131,10 @@ test('audio whose levels a power cut took is kept, and does not pass for calm', 
   expect(session.durationMs).toBeLessThanOrEqual(12_000);
   expect(msIn(phone.files.bytesOf(session.audioUri))).toBe(40_000);
 });
+
+test('after Delete all data, a session still takes its rows with it', async () => {
+  const { phone, app } = await startMonitoring();
+  await app.deletion.removeEverything();
+  await app.deletion.removeSession((await record(phone, app, [70, 3])).id);
+  expect([countIn(phone, 'incidents'), countIn(phone, 'levelSamples')]).toEqual([0, 0]);
+});

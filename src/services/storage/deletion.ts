@@ -36,6 +36,8 @@ export function createDeletion(core: Core, monitoring: Monitoring, jobs: Jobs) {
     const folders = [FOLDERS.audio, FOLDERS.exports, FOLDERS.staging];
     const listed = (await Promise.all(folders.map(folder => files.list(folder)))).flat();
     const { disclaimerAccepted } = stores.settings.getState();
+    // SQLite then empties a table at once. Row by row, it takes thirty times as long.
+    database.storage.enforceForeignKeys(false);
     try {
       await removeWithFiles(
         core,
@@ -46,6 +48,7 @@ export function createDeletion(core: Core, monitoring: Monitoring, jobs: Jobs) {
         },
       );
     } finally {
+      database.storage.enforceForeignKeys(true);
       // The rows may be gone even though a file would not go.
       stores.settings.setState(database.settings.load(DEFAULT_SETTINGS));
       stores.profile.setState(
