@@ -49,7 +49,7 @@ export interface LetterCopy {
 /** An event as the case's timeline has it. */
 export type FiledEvent = CaseEvent & { copy?: LetterCopy };
 
-/** An exported letter of which the resident has yet to say whether it was sent. Its id is its export's. */
+/** An exported letter that the resident has not yet said was sent. Its id is its export's. */
 export type UnsentLetter = Pick<SentLetter, 'id' | 'contact' | 'stage' | 'datedOn' | 'replyBy'> &
   LetterCopy;
 

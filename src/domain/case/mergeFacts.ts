@@ -6,7 +6,7 @@ export interface Passage {
   fresh: string;
 }
 
-export interface Merge {
+interface Merge {
   text: string;
   /** What the merge changed in the resident's text. */
   updated: Passage[];
@@ -60,7 +60,7 @@ function breakFinder(original: string[], version: string[]) {
   };
 }
 
-/** Cuts each version of a text into the same passages: single sentences, wherever they can be told apart. */
+/** Cuts each version of a text into the same passages: single sentences, where it can. */
 function passagesOf(original: string, versions: string[]) {
   const own = chunksOf(original);
   const chunked = versions.map(chunksOf);

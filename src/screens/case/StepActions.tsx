@@ -91,7 +91,7 @@ function LastResort({ after, standing, other }: SuggestionProps & { after: SentL
   return (
     <>
       <Suggestion title={`Take it further: ${name}`} text={detail} />
-      {timeLimit && <Risks risks={[timeLimit]} />}
+      {timeLimit && <Risks risks={[`Time limit: ${timeLimit}`]} />}
       <Buttons main={standing.lastNoiseOn ? main : undefined} other={other} />
       {progress !== null && <Progress label="Making the report" fraction={progress} />}
     </>

@@ -4,7 +4,7 @@ import type { Standing } from '../../services/case/standing';
 import type { Day } from '../../types';
 import { nameOf } from './eventWording';
 
-export interface StepWording {
+interface StepWording {
   title: string;
   reason: string;
   /** Whether it is the resident's turn. */

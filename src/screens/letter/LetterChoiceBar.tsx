@@ -60,8 +60,7 @@ export function LetterChoiceBar({ kind, onChoose }: Props) {
       )}
       {sentOn && (
         <Caption style={styles.line}>
-          Your case keeps the one that you sent on {formatLongDay(sentOn, today)}. Changes here make
-          a new letter.
+          You sent one on {formatLongDay(sentOn, today)}. This is a new letter.
         </Caption>
       )}
       {open === 'role' && (

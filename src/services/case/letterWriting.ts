@@ -53,7 +53,7 @@ export function createLetterWriting(core: Core, contacts: Contacts, exporting: E
   }
 
   return {
-    /** Null when there is nothing to write about. Without a selection, the case chooses the dates. */
+    /** Null with nothing to write about. Without a selection, the case chooses the dates. */
     freshLetter: (kind: LetterKind, selection = selectionFor(core, kind)) =>
       runInSlices(writing(kind, selection)),
 

@@ -15,7 +15,7 @@ export function createTimeline(core: Core, contacts: Contacts, jobs: Jobs) {
   const { caseEvents, caseMarks } = database;
 
   return {
-    /** Adds or changes an event. A reference that comes with the contact's latest event is kept for the next letter. */
+    /** Adds or changes an event. The latest reference is kept for the next letter. */
     save(event: CaseEvent) {
       const { role, reference } = event.contact;
       const isNew = !caseEvents.all().some(({ id }) => id === event.id);
