@@ -78,7 +78,8 @@ export function partyValuesOf(profile: Profile, recipient: Contact) {
     unit,
     address: lines.join(', '),
     sourceDescription: inOneLine(profile.sourceDescription),
-    recipientName: inOneLine(recipient.name),
+    // It follows "Dear", which takes no article.
+    recipientName: inOneLine(recipient.name).replace(/^the /i, ''),
     recipientAddress: inOneLine(recipient.address),
     reference: inOneLine(recipient.reference),
   };

@@ -37,9 +37,7 @@ test.each([
   ['GB/WLS/landlord/formal', 'Public Services Ombudsman for Wales'],
   ['GB/NIR/authority', 'section 63(1)(i) of the Clean Neighbourhoods'],
   ['AU/SA/authority', 'section 17 of the Local Nuisance and Litter Control Act 2016'],
-  ['AU/NSW/landlord', 'Residential Tenancies Act 2010 (NSW)'],
   ['AU/VIC/landlord', 'owners corporation rules'],
-  ['AU/VIC/landlord', 'section 67 of the Residential Tenancies Act 1997'],
   ['AU/WA/animals', 'section 38 of the Dog Act 1976'],
   ['CA/BC/landlord', 'section 28 of British Columbia’s Residential Tenancy Act'],
   ['CA/QC/landlord', 'article 1861'],
@@ -92,15 +90,38 @@ test.each([
   ['DE//landlord/formal', /Miet/, /§ 14 Abs. 2 WEG/],
   ['DE//neighbour/formal', /§ 862/, /§ 1004/],
   ['PL//neighbour/formal', /art. 690/, /art. 144 Kodeksu/],
-  ['AU/NSW/landlord', /Tenancies Act/, /Strata Schemes/],
+  ['AU/NSW/landlord', /tenancy law/, /Strata Schemes/],
+  ['AU/VIC/landlord', /section 67 of the Residential Tenancies Act 1997/, /section 167/],
   ['CA/ON/landlord/formal', /Landlord and Tenant Board/, /Condominium Authority/],
 ])('%s differs for a tenant and an owner', (name, ...marks) => {
-  const [tenant, owner, unknown] = ['tenant', 'owner', null].map(tenure =>
+  const [tenant, owner] = ['tenant', 'owner'].map(tenure =>
     letterOf(name, BANGING, { profile: { tenure } }),
   );
   expect(marks.map(mark => mark.test(tenant.all))).toEqual([true, false]);
   expect(marks.map(mark => mark.test(owner.all))).toEqual([false, true]);
-  expect(unknown.advice).toContain('takes you for a tenant');
+});
+
+describe('a resident who has not said whether they rent or own', () => {
+  const OF_TENURE =
+    /I (rent|own)|my lease|your tenant|Tenanc(y|ies) Act|Strata Schemes|Miet|Eigentum|art\. 690|vos locataires/;
+
+  test('is a tenant only in a letter to a landlord, and is told so', () => {
+    const letters = allNames.map(name => ({ name, ...letterOf(name, usualDiaryFor(name)) }));
+    for (const { name, advice } of letters.filter(({ all }) => OF_TENURE.test(all))) {
+      // Australia's addressee is the landlord or the strata.
+      expect(name).toMatch(/^(?!AU).*landlord/);
+      expect(advice).toContain('takes you for a tenant');
+    }
+  });
+
+  test.each(['DE//neighbour/formal', 'PL//neighbour/formal', 'AU/NSW/landlord'])(
+    'gets a law that holds for both in %s, and is asked',
+    name => {
+      const { all, advice } = letterOf(name, BANGING);
+      expect(all).toMatch(CITATION);
+      expect(advice).toContain('whether you rent or own');
+    },
+  );
 });
 
 test('no letter rests a complaint about traffic on a law', () => {
@@ -116,6 +137,7 @@ test.each([
   ['AU/ACT/authority', ['dog'], 'animal service'],
   ['US/TX/municipal', ['dog'], 'animal service'],
   ['US/CA/municipal', ['footsteps'], 'landlord or association'],
+  ['PL//authority', ['footsteps'], 'landlord or association'],
   ['PL//landlord', ['construction'], 'municipal office'],
 ])('%s gives way for %j and says where to turn', (name, noiseTypes, body) => {
   const { all, legalBasis, advice } = letterOf(name, diaryOf(...noiseTypes));
@@ -131,6 +153,7 @@ test.each([
   ['AU/NSW/animals', ['dog', 'music'], 'Choose only the barking'],
   ['DE//authority', ['construction'], 'Umweltamt'],
   ['GB/ENG/authority', ['footsteps'], 'rarely count'],
+  ['GB/WLS/authority/formal', ['music'], 'six months'],
   ['GB/SCT/authority', ['dog'], 'Justice of the Peace'],
 ])('%s keeps its law for %j, with a caution', (name, noiseTypes, caution) => {
   const { all, advice } = letterOf(name, diaryOf(...noiseTypes));

@@ -68,6 +68,11 @@ describe('the friendly note', () => {
     }
   });
 
+  test('does not call its only noise an example', () => {
+    expect(letterOf('GB//neighbour', oneIncident).all).not.toContain('For example');
+    expect(letterOf('GB//neighbour', nightsOfNoise(9)).all).toContain('For example');
+  });
+
   test('gives examples, and the hours only when they are the same each night', () => {
     expect(letterOf('GB//neighbour', oneIncident).all).toMatch(
       /heard it at 23:30 on 6 January 2027.*especially between 22:00 and 06:00\?/s,
@@ -178,6 +183,14 @@ test('the subject gives the whole address, whatever its first line holds', () =>
   expect(letterOf('GB//landlord', oneIncident, { profile }).text.subject).toBe(
     'Noise affecting Flat 4, 12 Sample Road, Leeds',
   );
+});
+
+test('a typed article or full stop is not doubled', () => {
+  const recipient = { name: 'The Elm Company' };
+  const { text } = letterOf('US/TX/landlord', oneIncident, { recipient });
+  expect(text.salutation).toBe('Dear Elm Company:');
+  const profile = { address: '14 Elm St.', unit: '' };
+  expect(letterOf('US/TX/neighbour', oneIncident, { profile }).all).toContain('14 Elm St. You');
 });
 
 test('the file name says what the letter is, and holds no typed text', () => {

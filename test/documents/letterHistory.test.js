@@ -15,8 +15,8 @@ const after = (history, name, more) => letterOf(name, sixNights, { history, ...m
 test('a reminder cites the date on the letter, the missed reply and what came after', () => {
   expect(after(HISTORY, 'GB/ENG/landlord/reminder').text.opening).toContain(
     'I refer to my letter of 21 December 2026. I asked for a reply by 4 January 2027, and have had ' +
-      'none in writing. The problem of noise at my home has not been resolved. I called Example ' +
-      'Council on 28 December 2026.\n\n',
+      'none in writing. I called Example Council on 28 December 2026. The noise problem has not ' +
+      'been resolved.\n\n',
   );
 });
 
@@ -29,6 +29,21 @@ test('a formal letter gives every step, but neither the neighbour’s name nor a
   );
   expect(all).not.toMatch(/Noisy|private note/);
 });
+
+test('a missing reply is tied to its letter, whichever step came last', () => {
+  expect(after(HISTORY, 'GB/ENG/landlord/formal').all).toContain(
+    'no written reply to my letter of 21 December 2026, which asked for one by 4 January 2027.',
+  );
+});
+
+test.each(['GB/ENG', 'DE/', 'PL/', 'CA/QC'])(
+  'in %s, an authority learns who was written to',
+  place => {
+    const { all } = after(HISTORY, `${place}/authority`);
+    expect(all).toContain('Example Homes');
+    expect(all).not.toContain('Noisy');
+  },
+);
 
 test('a neighbour is not told who else has had a complaint', () => {
   const { all } = after(HISTORY, 'GB/ENG/neighbour/formal');
@@ -63,7 +78,7 @@ test('a reply that is not yet due is not called late', () => {
 });
 
 test.each([
-  ['2026-12-21', /This was after my last letter/],
+  ['2026-12-21', /All of this came after my last letter/],
   ['2027-01-03', /That includes \d nights since my last letter/],
 ])('tells of the noise since a letter of %s', (day, words) =>
   expect(after([sentLetter('landlord', 'first', day)], 'GB//landlord/reminder').all).toMatch(words),

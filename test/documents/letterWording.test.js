@@ -27,10 +27,10 @@ test('a letter leads with the nights and the effect, and then sums up the diary'
     noiseSince: '2026-10-09',
   };
   expect(openingIn('US/TX', incidents, profile)).toBe(
-    'Noise disturbed me in the home that I rent on 2 nights between January 2, 2027 and January 6, 2027. ' +
+    'Between January 2, 2027 and January 6, 2027, noise disturbed me on 2 nights in the home that I rent. ' +
       'The noise has kept me awake and broken a child’s sleep. We are worn out. The problem began in October 2026.\n\n' +
-      'What I heard was music and barking. The source, as far as I can tell: the dog at 16 Elm Lane. ' +
-      'I logged 3 disturbances, 2 of them wholly or partly between 10:00 p.m. and 6:00 a.m. ' +
+      'I heard music and barking. The source, as far as I can tell: the dog at 16 Elm Lane. ' +
+      'I logged 3 disturbances, 2 of them at least partly between 10:00 p.m. and 6:00 a.m. ' +
       'The longest began at 9:50 p.m. on January 5, 2027 and lasted about 4 hours and 10 minutes (diary no. 2). ' +
       'The highest level that my phone measured was 81.2 dB, against a background of 33.5 dB (no. 2, on January 5, 2027). ' +
       'Someone else has heard the noise too. I have audio recordings, and can provide them.',
@@ -38,9 +38,24 @@ test('a letter leads with the nights and the effect, and then sums up the diary'
 });
 
 test('a night that crosses midnight is one night, and daytime noise counts in days', () => {
-  expect(openingIn('GB/', [party, barking])).toContain('at home on the night of 5 January 2027.');
+  expect(openingIn('GB/', [party, barking])).toContain('On the night of 5 January 2027,');
   const afternoons = ['04', '05'].map(day => writtenAt(`2027-01-${day}T14:00:00.000-06:00`, 9000));
-  expect(openingIn('GB/', afternoons)).toContain('on 2 days between 4 January 2027 and 5');
+  expect(openingIn('GB/', afternoons)).toContain(
+    'and 5 January 2027, noise disturbed me on 2 days',
+  );
+});
+
+test('a daytime entry does not lend its date to the one disturbed night', () => {
+  const afternoon = writtenAt('2027-01-02T14:00:00.000-06:00', HOUR_MS);
+  expect(openingIn('GB/', [afternoon, party])).toContain(
+    'On the night of 5 January 2027, noise disturbed me in my home. There was noise by day too.',
+  );
+});
+
+test('noise is "partly" in the quiet hours only when some of it crossed their edge', () => {
+  const bang = incidentIn(night, 7 * HOUR_MS, 4000);
+  expect(openingIn('GB/', [barking, bang])).toContain('each of them between 22:00 and 06:00');
+  expect(openingIn('GB/', [party, bang])).toContain('each of them at least partly between');
 });
 
 test.each([
@@ -95,14 +110,14 @@ test('a peak that overloaded the microphone is "at least" its figure', () => {
 test('is silent on what is not known', () => {
   const session = { ...night, backgroundDb: null, audioBytes: 0 };
   expect(openingIn('GB/', [incidentIn(session, 0, 4000)], bareProfile('GB'), session)).toBe(
-    'Noise disturbed me at home on the night of 5 January 2027.\n\nI logged one disturbance. ' +
+    'On the night of 5 January 2027, noise disturbed me in my home.\n\nI logged one disturbance. ' +
       'It began at 21:50 on 5 January 2027 and lasted 4 seconds. The highest level that my phone measured was 70.0 dB.',
   );
 });
 
 test('the named kinds do not pass as all of the noise', () => {
   const incidents = [party, incidentIn(night, 6 * HOUR_MS, 4000)];
-  expect(openingIn('GB/', incidents)).toContain('What I heard included music.');
+  expect(openingIn('GB/', incidents)).toContain('The noise included music.');
   expect(openingIn('DE/', incidents)).toContain('unter anderem Musik');
   expect(openingIn('PL/', incidents)).toContain('między innymi muzykę');
 });
@@ -122,8 +137,8 @@ test.each(['2 zakłócenia', '5 zakłóceń', '12 zakłóceń', '21 zakłóceń'
 );
 
 test.each([
-  [{ phone: '(512) 555-0100' }, 'it. My phone number is (512) 555-0100.'],
-  [{ email: 'a@example.com' }, 'it. My email address is a@example.com.'],
+  [{ phone: '(512) 555-0100' }, 'noise. My phone number is (512) 555-0100.'],
+  [{ email: 'a@example.com' }, 'noise. My email address is a@example.com.'],
   [{ phone: '555', email: 'a@example.com' }, 'is 555, and my email address is a@example.com.'],
 ])('gives the ways to reach the resident: %j', (profile, words) =>
   expect(letterOf('US/TX/landlord', nightsOfNoise(1), { profile }).text.closing).toContain(words),
@@ -156,9 +171,7 @@ describe('building work', () => {
 
   test('names no hours where each town sets its own', () => {
     const opening = openingIn('US/TX', week);
-    expect(opening).toContain(
-      'The earliest that I heard building work was 5:48 a.m., on January 5',
-    );
+    expect(opening).toContain('The earliest that I heard the work was 5:48 a.m., on January 5');
     expect(opening).not.toContain('hours for');
   });
 

@@ -1,5 +1,5 @@
 import { patternOf } from '../../domain/diary/pattern';
-import { uniformHours } from '../../domain/hours/quietHours';
+import { quietMsOf, uniformHours } from '../../domain/hours/quietHours';
 import { groupedBy } from '../../domain/lists/grouping';
 import { durationOf } from '../../domain/time/periods';
 import { nightOf } from '../../domain/time/timestamps';
@@ -56,22 +56,38 @@ export function examplesOf({ disturbances }: Diary, { words, locale }: Wording) 
     .slice(-MAX_EXAMPLES)
     .map(night => night.reduce((a, b) => (durationOf(b) > durationOf(a) ? b : a)))
     .map(({ startedAt }) => fill(words.account.moment, momentOf(startedAt, locale)));
-  return moments.length > 0 ? fill(words.account.examples, { moments: locale.list(moments) }) : '';
+  const { everyMoment, someMoments } = words.account;
+  const sentence = moments.length < theirs.length ? someMoments : everyMoment;
+  return moments.length > 0 ? fill(sentence, { moments: locale.list(moments) }) : '';
 }
 
-function countSentence(diary: Diary, quietHours: string, { words: { account }, locale }: Wording) {
+/** "56 of them between 23:00 and 07:00", with "at least partly" where one crosses those hours' edge. */
+function quietShareOf(diary: Diary, wording: Wording) {
+  const { account: words } = wording.words;
   const { count, quietCount } = diary.figures;
+  if (quietCount === 0) {
+    return '';
+  }
+  const hours = quietHoursOf(diary, wording) || words.listedHours;
+  const isPartly = diary.disturbances.some(each => {
+    const quietMs = quietMsOf(each, diary.quietHours);
+    return quietMs > 0 && quietMs < durationOf(each);
+  });
+  const quietHours = isPartly ? fill(words.partly, { quietHours: hours }) : hours;
+  return quietCount === count
+    ? fill(words.allQuiet, { quietHours })
+    : wording.locale.plural(words.someQuiet, quietCount, { quietHours });
+}
+
+function countSentence(diary: Diary, quiet: string, { words: { account }, locale }: Wording) {
+  const { count } = diary.figures;
   const { length: incidentCount } = diary.incidents;
-  const quiet =
-    quietCount === count
-      ? fill(account.allQuiet, { quietHours })
-      : locale.plural(account.someQuiet, quietCount, { quietHours });
   const incidents = locale.plural(account.incidents, incidentCount, {
     incidentCount: locale.whole(incidentCount),
   });
   return locale.plural(account.count, count, {
     incidents: incidentCount > count ? incidents : '',
-    quiet: quietHours && quiet,
+    quiet,
   });
 }
 
@@ -127,8 +143,7 @@ export function accountOf(diary: Diary, wording: Wording) {
   const kinds = kindsHeardIn(diary, wording);
   const sourceDescription = asSentence(inOneLine(profile.sourceDescription));
   const building = buildingWorkOf(diary, wording);
-  const tellsOfHours = figures.quietCount > 0 && !building?.givesHours;
-  const quietHours = tellsOfHours ? quietHoursOf(diary, wording) || words.listedHours : '';
+  const quietShare = building?.givesHours ? '' : quietShareOf(diary, wording);
 
   const what = sentences([
     kinds && fill(namesEveryKind(diary) ? words.allKinds : words.someKinds, { kinds }),
@@ -136,9 +151,8 @@ export function accountOf(diary: Diary, wording: Wording) {
     building?.text,
   ]);
   const howMuch = sentences([
-    countSentence(diary, quietHours, wording),
+    countSentence(diary, quietShare, wording),
     longestSentence(diary, wording),
-    figures.count === 1 && quietHours && fill(words.singleQuiet, { quietHours }),
     loudestSentence(diary, wording),
     figures.witnesses.length > 0 && words.witness,
     sessionsUsed(diary).some(({ audioBytes }) => audioBytes > 0) && words.recordings,

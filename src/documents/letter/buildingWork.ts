@@ -6,7 +6,7 @@ import type { Evidence, QuietWindow } from '../../types';
 import { fill } from '../language/fill';
 import { quietHoursText } from '../language/quietHoursText';
 import { sentences } from '../paper/text';
-import { type Wording } from './wording';
+import type { Wording } from './wording';
 
 const beganEarly = ({ day, firstAt }: BuildingDay, permitted: QuietWindow[]) =>
   permitted.some(

@@ -59,7 +59,7 @@ export function lookUp(choice: LetterChoice, { prefersEnglish }: Preference) {
   return {
     edition,
     region,
-    general: addressee.general,
+    addressee,
     laws: { ...edition.laws, ...region?.laws },
     terms: { regionName: region?.name ?? '', ...edition.terms, ...region?.terms },
     template: {

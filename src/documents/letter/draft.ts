@@ -6,10 +6,17 @@ import { inOneLine, partyValuesOf } from '../parties';
 import { accountOf, examplesOf, kindsHeardIn, quietHoursOf } from './account';
 import { type FoundLetter, isFriendlyNote, lookUp, placedAt } from './catalogue';
 import { earlierLettersOf, historyValuesOf } from './history';
-import { dateRangeOf, type Diary, disturbancesAfter, effectOf, impactOf } from './impact';
+import {
+  dateRangeOf,
+  type Diary,
+  disturbancesAfter,
+  effectOf,
+  homeWordsOf,
+  impactOf,
+} from './impact';
 import { legalBasisOf } from './legalBasis';
 import { pageOf, type PagePart } from './page';
-import { cautionOf, type Wording, wordingOf } from './wording';
+import { cautionOf, remarksOf, type Wording, wordingOf } from './wording';
 
 export interface LetterDraft {
   text: LetterText;
@@ -21,8 +28,8 @@ export interface LetterDraft {
   cautions: Caution[];
 }
 
-/** An abbreviation's own full stop also ends the sentence: "2027 r.", "11:30 p.m.", "et seq.". */
-const DOUBLED_STOP = /\b(r|[ap]\.m|seq)\.\.(?!\.)/g;
+/** An abbreviation's own full stop also ends the sentence: "2027 r.", "11:30 p.m.", "14 Elm St.". */
+const DOUBLED_STOP = /([^.])\.\.(?!\.)/g;
 
 /** Fills each paragraph, and closes the gaps that empty placeholders leave. */
 const written = (paragraphs: string[], values: Values) =>
@@ -40,6 +47,7 @@ function reachOf(profile: Profile, { words: { reach } }: Wording) {
 const diaryValuesOf = (diary: Diary, lastLetterDay: Day | undefined, wording: Wording) => ({
   dateRange: dateRangeOf(diary, wording),
   incidentCount: wording.locale.whole(diary.incidents.length),
+  home: homeWordsOf(diary, wording),
   impact: impactOf(diary, lastLetterDay, wording),
   effect: effectOf(diary, wording),
   account: accountOf(diary, wording),
@@ -60,11 +68,9 @@ function risksOf({ template }: FoundLetter, { disturbances }: Evidence, wording:
 
 /** What a reminder or formal letter would rest on, but the case does not show. */
 function gapsOf(lastLetterDay: Day | undefined, evidence: Evidence, wording: Wording) {
-  if (lastLetterDay && disturbancesAfter(lastLetterDay, evidence).length > 0) {
-    return [];
-  }
-  const key = lastLetterDay ? 'nothingSince' : 'noEarlierLetter';
-  return [cautionOf(wording, ({ words }) => words.fit[key])];
+  return lastLetterDay
+    ? remarksOf(wording, disturbancesAfter(lastLetterDay, evidence).length === 0 && 'nothingSince')
+    : remarksOf(wording, 'noEarlierLetter');
 }
 
 export function draftLetter(evidence: Evidence, choice: LetterChoice): LetterDraft {

@@ -5,7 +5,7 @@ import { fill, type Values } from '../language/fill';
 import { sentences } from '../paper/text';
 import { inOneLine } from '../parties';
 import { partyOf } from './ladder';
-import { type Wording } from './wording';
+import type { Wording } from './wording';
 
 const MAX_LISTED_DATES = 3;
 
@@ -43,9 +43,11 @@ function stepsText(events: CaseEvent[], evidence: Evidence, terms: Values, wordi
       const isReader =
         contact.role === recipient.role && (isNeighbour || contact.name === recipient.name);
       const forms = words.roles[partyOf(contact.role, profile.tenure)];
+      const name = isNeighbour ? '' : inOneLine(contact.name);
       return fill((isReader ? words.you : words.other)[kind], {
         ...forms,
-        name: (!isNeighbour && inOneLine(contact.name)) || fill(forms.whom, terms),
+        name,
+        nameOrRole: name || fill(forms.whom, terms),
         dates: datesText(daysOf(steps), wording),
       });
     }),
@@ -72,10 +74,8 @@ export function historyValuesOf(evidence: Evidence, terms: Values, wording: Word
   const reply = since
     .filter(({ kind, contact }) => kind === 'replied' && contact.role === recipient.role)
     .pop();
-  const silence =
-    last.replyBy && last.replyBy < dayOf(madeAt)
-      ? fill(words.overdue, { date: locale.date(last.replyBy) })
-      : words.unanswered;
+  const replyBy = last.replyBy && last.replyBy < dayOf(madeAt) ? locale.date(last.replyBy) : '';
+  const silence = replyBy ? fill(words.overdue, { replyBy }) : words.notYet;
   const dates = daysOf(letters).map(locale.date);
   const others = since.filter(event => event !== reply);
 
@@ -87,6 +87,6 @@ export function historyValuesOf(evidence: Evidence, terms: Values, wording: Word
       reply ? fill(words.thanks, { date: locale.date(reply.day) }) : silence,
     ]),
     stepsSince: stepsText(others, evidence, terms, wording),
-    unanswered: reply ? '' : silence,
+    unanswered: reply ? '' : fill(words.unanswered, { date: locale.date(last.datedOn), replyBy }),
   };
 }

@@ -1,24 +1,23 @@
 import { type DiaryFigures, figuresOf } from '../../domain/diary/figures';
-import { dayOf, nightOf, shiftDay } from '../../domain/time/timestamps';
+import { dayOf, shiftDay } from '../../domain/time/timestamps';
 import type { Day, Evidence } from '../../types';
 import { fill } from '../language/fill';
-import { sentences } from '../paper/text';
-import { inOneLine } from '../parties';
+import { linesOf, sentences } from '../paper/text';
 import { asSentence, type Wording } from './wording';
 
 /** What a letter tells of: the evidence, and the figures worked out from it. */
 export type Diary = Evidence & { figures: DiaryFigures };
 
-const firstDateOf = ({ disturbances: [first], figures }: Diary) =>
-  (figures.unit === 'night' ? nightOf : dayOf)(first.startedAt);
+/** The home, as rented or owned where the resident has said which. */
+export const homeWordsOf = ({ profile }: Diary, { words }: Wording) =>
+  words.impact.home[profile.tenure ?? 'unknown'];
 
 /** With its preposition: "between … and …". */
-export function dateRangeOf(diary: Diary, { words, locale }: Wording) {
-  const last = diary.disturbances[diary.disturbances.length - 1];
-  return last
+export function dateRangeOf({ disturbances, figures }: Diary, { words, locale }: Wording) {
+  return figures.firstDisturbed
     ? fill(words.impact.between, {
-        from: locale.date(firstDateOf(diary)),
-        to: locale.date(last.startedAt),
+        from: locale.date(figures.firstDisturbed),
+        to: locale.date(disturbances[disturbances.length - 1].startedAt),
       })
     : '';
 }
@@ -51,22 +50,23 @@ export function impactOf(diary: Diary, lastLetterDay: Day | undefined, wording: 
   const { figures, profile } = diary;
   const { locale } = wording;
   const { impact: words } = wording.words;
-  if (figures.count === 0) {
+  const firstDate = figures.firstDisturbed;
+  if (!firstDate) {
     return '';
   }
-  const firstDate = firstDateOf(diary);
   const { noiseSince } = profile;
 
   return sentences([
     locale.plural(words[figures.unit], figures.datesDisturbed, {
-      atHome: words.atHome[profile.tenure ?? 'unknown'],
+      home: homeWordsOf(diary, wording),
       date: locale.date(firstDate),
       nextDate: locale.date(shiftDay(firstDate, 1)),
       dateRange: dateRangeOf(diary, wording),
     }),
     lastLetterDay && sinceSentence(lastLetterDay, diary, wording),
+    figures.daytimeCount > 0 && words.alsoByDay,
     effectOf(diary, wording),
-    asSentence(inOneLine(profile.householdEffect)),
+    asSentence(linesOf(profile.householdEffect).join(' ')),
     noiseSince &&
       noiseSince < firstDate &&
       locale.month(noiseSince) !== locale.month(firstDate) &&

@@ -1,10 +1,10 @@
 import { everyDay, quietMsOf } from '../../domain/hours/quietHours';
-import type { Caution, Disturbance, Evidence } from '../../types';
+import type { Caution, Disturbance, Evidence, Profile } from '../../types';
 import { fill } from '../language/fill';
 import { kindsOf } from './account';
 import type { FoundLetter } from './catalogue';
 import type { Edition, Law } from './templateTypes';
-import { cautionOf, type Wording } from './wording';
+import { cautionOf, remarksOf, type Wording } from './wording';
 
 interface LegalBasis {
   title: string;
@@ -43,32 +43,44 @@ function leftOutText(key: string, leftOut: Disturbance[], edition: Edition, word
   });
 }
 
+/** The first of a letter's laws that protects this resident, and whether their tenure could change it. */
+function lawFor({ template, laws, addressee }: FoundLetter, profile: Profile) {
+  const tenure = profile.tenure ?? addressee.impliedTenure;
+  const candidates = template.laws.flatMap(key => laws[key] ?? []);
+  const hangsOnTenure = !profile.tenure && candidates.some(each => each.tenure);
+  return {
+    law: candidates.find(each => !each.tenure || each.tenure === tenure),
+    tenureRemark: hangsOnTenure && (tenure ? 'assumesTenant' : 'noTenure'),
+  };
+}
+
 /** The law that fits the resident and the diary, or else the wording that cites nothing. */
 export function legalBasisOf(
-  { template, laws, general, edition, region }: FoundLetter,
+  found: FoundLetter,
   { disturbances, profile }: Evidence,
   wording: Wording,
 ): LegalBasis {
-  const remarks = (...keys: (string | false | undefined)[]) =>
-    keys.flatMap(key => (key ? cautionOf(wording, ({ words }) => words.fit[key]) : []));
+  const { template, edition, region } = found;
+  const { general } = found.addressee;
   if (template.laws.length === 0) {
     return { title: '', text: '', cautions: [] };
   }
-  const law = template.laws
-    .flatMap(key => laws[key] ?? [])
-    .find(({ tenure }) => !tenure || tenure === (profile.tenure ?? 'tenant'));
+  const { law, tenureRemark } = lawFor(found, profile);
   if (!law) {
-    return { ...general, cautions: remarks(edition.regions.length > 0 && !region && 'noRegion') };
+    const lacksRegion = edition.regions.length > 0 && !region;
+    return { ...general, cautions: remarksOf(wording, lacksRegion && 'noRegion') };
   }
 
   const { leftOut, givesWay, isMostlyLeftOut } = fitOf(law, disturbances);
   const aboutLeftOut = (key: string) =>
     law.only
-      ? remarks('notBarking')
+      ? remarksOf(wording, 'notBarking')
       : [cautionOf(wording, each => leftOutText(key, leftOut, edition, each))];
   if (givesWay) {
-    return { ...general, cautions: isMostlyLeftOut ? aboutLeftOut('givesWay') : remarks('night') };
+    const why = isMostlyLeftOut ? aboutLeftOut('givesWay') : remarksOf(wording, 'night');
+    return { ...general, cautions: why };
   }
+  const hasUnnamed = disturbances.some(({ noiseType }) => !noiseType);
   return {
     title: law.title,
     text: law.text ?? template.legalBasisText,
@@ -76,10 +88,7 @@ export function legalBasisOf(
     cautions: [
       ...(law.caveat ? [{ english: law.caveat, translated: law.translatedCaveat ?? null }] : []),
       ...(leftOut.length > 0 ? aboutLeftOut('partly') : []),
-      ...remarks(
-        disturbances.some(({ noiseType }) => !noiseType) && 'unnamed',
-        law.tenure && !profile.tenure && 'assumesTenant',
-      ),
+      ...remarksOf(wording, hasUnnamed && 'unnamed', tenureRemark),
     ],
   };
 }

@@ -94,6 +94,8 @@ export interface Edition extends Rules {
   addressees: {
     value: string;
     label: string;
+    /** What choosing this addressee says of a resident who has not said whether they rent or own. */
+    impliedTenure?: string;
     salutation?: string;
     /** The wording that cites nothing. */
     general: { title: string; text: string };

@@ -32,6 +32,10 @@ export const cautionOf = (letter: Wording, say: (wording: Wording) => string): C
   translated: letter.words === APP_WORDING.words ? null : say(letter),
 });
 
+/** Cautions about how well the letter fits the case, by their keys. */
+export const remarksOf = (letter: Wording, ...keys: (string | false)[]) =>
+  keys.flatMap(key => (key ? cautionOf(letter, ({ words }) => words.fit[key]) : []));
+
 /** The resident's own words, with the full stop that they may have left off. */
 export const asSentence = (typed: string) =>
   !typed || /[.!?…]["”’»)]?$/.test(typed) ? typed : `${typed}.`;
