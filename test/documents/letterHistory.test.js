@@ -51,10 +51,17 @@ test('a neighbour is not told who else has had a complaint', () => {
   expect(all).not.toMatch(/Example (Homes|Council)/);
 });
 
-test('a new recipient is not said to have had the earlier letter', () => {
-  const { all } = after(HISTORY, 'GB/ENG/landlord/formal', { recipient: { name: 'New Owners' } });
-  expect(all).toContain('I wrote to Example Homes on 21 December 2026.');
-});
+test.each(['reminder', 'formal'])(
+  'a new recipient has had no letter, and sent no reply: %s',
+  stage => {
+    const history = [...HISTORY, exchange('replied', 'landlord', '2026-12-30')];
+    const { all } = after(history, `GB/ENG/landlord/${stage}`, {
+      recipient: { name: 'New Owners' },
+    });
+    expect(all).toContain('I wrote to Example Homes on 21 December 2026.');
+    expect(all).toContain('I had a reply from Example Homes on 30 December 2026.');
+  },
+);
 
 test('a reply is acknowledged only if it came from them, after the last letter', () => {
   const saysUnanswered = (...events) =>

@@ -157,7 +157,7 @@ describe('building work', () => {
     expect(opening).toMatch(/The usual hours for building work are .*7:00 am to 6:00 pm/);
     expect(opening).toContain(
       'On 3 days the work began before those hours, as early as 5:48 am on 5 January 2027 (diary no. 4). ' +
-        'There was work outside them on 4 days in all.',
+        'I heard work outside those hours on 4 days in all.',
     );
   });
 

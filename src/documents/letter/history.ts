@@ -21,6 +21,11 @@ export const earlierLettersOf = ({ history, recipient }: Evidence) =>
       event.kind === 'letter' && event.contact.role === recipient.role,
   );
 
+/** A landlord or an authority may have changed since, and the new one has had no letter. */
+const isWithReader = ({ contact }: CaseEvent, { recipient }: Evidence) =>
+  contact.role === recipient.role &&
+  (contact.role === 'neighbour' || contact.name === recipient.name);
+
 function datesText(days: Day[], { words: { history }, locale }: Wording) {
   if (days.length > MAX_LISTED_DATES) {
     const [from, to] = [days[0], days[days.length - 1]].map(locale.date);
@@ -33,18 +38,14 @@ function datesText(days: Day[], { words: { history }, locale }: Wording) {
 /** One sentence for each kind of step with each party. The neighbour is never named to others. */
 function stepsText(events: CaseEvent[], evidence: Evidence, terms: Values, wording: Wording) {
   const { history: words } = wording.words;
-  const { recipient, profile } = evidence;
   const alike = groupedBy(events, ({ kind, contact }) => `${kind} ${contact.role} ${contact.name}`);
 
   return sentences(
     Array.from(alike.values(), steps => {
       const [{ kind, contact }] = steps;
-      const isNeighbour = contact.role === 'neighbour';
-      const isReader =
-        contact.role === recipient.role && (isNeighbour || contact.name === recipient.name);
-      const forms = words.roles[partyOf(contact.role, profile.tenure)];
-      const name = isNeighbour ? '' : inOneLine(contact.name);
-      return fill((isReader ? words.you : words.other)[kind], {
+      const forms = words.roles[partyOf(contact.role, evidence.profile.tenure)];
+      const name = contact.role === 'neighbour' ? '' : inOneLine(contact.name);
+      return fill((isWithReader(steps[0], evidence) ? words.you : words.other)[kind], {
         ...forms,
         name,
         nameOrRole: name || fill(forms.whom, terms),
@@ -63,7 +64,8 @@ export function historyValuesOf(evidence: Evidence, terms: Values, wording: Word
   );
   const { locale } = wording;
   const { history: words } = wording.words;
-  const earlierSteps = stepsText(history, evidence, terms, wording);
+  const tell = (events: CaseEvent[]) => stepsText(events, evidence, terms, wording);
+  const earlierSteps = tell(history);
   const letters = earlierLettersOf(evidence);
   if (letters.length === 0) {
     return { earlierSteps, firstLetterDate: '', followUp: '', stepsSince: '', unanswered: '' };
@@ -77,16 +79,21 @@ export function historyValuesOf(evidence: Evidence, terms: Values, wording: Word
   const replyBy = last.replyBy && last.replyBy < dayOf(madeAt) ? locale.date(last.replyBy) : '';
   const silence = replyBy ? fill(words.overdue, { replyBy }) : words.notYet;
   const dates = daysOf(letters).map(locale.date);
-  const others = since.filter(event => event !== reply);
+  const acknowledge = (event: CaseEvent) =>
+    isWithReader(event, evidence)
+      ? fill(words.thanks, { date: locale.date(event.day) })
+      : tell([event]);
 
   return {
     earlierSteps,
     firstLetterDate: dates[0],
     followUp: sentences([
-      locale.plural(words.followUp, dates.length, { dates: locale.list(dates) }),
-      reply ? fill(words.thanks, { date: locale.date(reply.day) }) : silence,
+      letters.every(letter => isWithReader(letter, evidence))
+        ? locale.plural(words.followUp, dates.length, { dates: locale.list(dates) })
+        : tell(letters),
+      reply ? acknowledge(reply) : silence,
     ]),
-    stepsSince: stepsText(others, evidence, terms, wording),
+    stepsSince: tell(since.filter(event => event !== reply)),
     unanswered: reply ? '' : fill(words.unanswered, { date: locale.date(last.datedOn), replyBy }),
   };
 }
