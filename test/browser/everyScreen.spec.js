@@ -3,6 +3,7 @@ import { expect, test } from './fixtures';
 import { tourAudio } from './tours/audio';
 import { tourCase } from './tours/case';
 import { tourDiary } from './tours/diary';
+import { tourExports } from './tours/exports';
 import { tourFreshInstall } from './tours/freshInstall';
 import { tourMeter } from './tours/meter';
 import { tourReview } from './tours/review';
@@ -14,6 +15,7 @@ const SAMPLE_TOURS = {
   audio: tourAudio,
   case: tourCase,
   diary: tourDiary,
+  exports: tourExports,
   meter: tourMeter,
   review: tourReview,
   settings: tourSettings,

@@ -1,6 +1,12 @@
 import { format } from 'date-fns/format';
-import { formatCount, formatDb, formatLevel, formatOffset } from '../../domain/text/format';
-import { dayOf, wallDateOf } from '../../domain/time/timestamps';
+import {
+  formatClock,
+  formatCount,
+  formatDb,
+  formatLevel,
+  formatOffset,
+} from '../../domain/text/format';
+import { dayOf, wallDateOf, wallTimeOf } from '../../domain/time/timestamps';
 import type { DateRange, Day, Language, Timestamp, Weighting } from '../../types';
 import { conventionsOf, type LocaleChoice } from './conventions';
 import { fill, type Values } from './fill';
@@ -29,8 +35,10 @@ export function localeOf(profile: LocaleChoice) {
     tidyDate = String,
   } = conventions;
 
-  const formatter = (pattern: string) => (at: Timestamp | Day) =>
-    tidyDate(format(wallDateOf(at), pattern, { locale: dateLocale }));
+  const formatter =
+    (pattern: string, dateOf = wallDateOf) =>
+    (at: Timestamp | Day) =>
+      tidyDate(format(dateOf(at), pattern, { locale: dateLocale }));
   /** A long table asks for each day many times, and formatting is its dearest step. */
   function dayFormatter(pattern: string) {
     const known: Record<Day, string> = {};
@@ -50,7 +58,7 @@ export function localeOf(profile: LocaleChoice) {
     /** As it follows "since". */
     month: formatter('MMMM yyyy'),
     /** For sentences. Tables keep the app's 24-hour clock. */
-    time: formatter(patterns.time),
+    time: formatter(patterns.time, at => wallTimeOf(formatClock(at))),
     period: ({ from, to }: DateRange) => (from === to ? date(from) : `${date(from)} – ${date(to)}`),
     whole,
     withDecimalMark,

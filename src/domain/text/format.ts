@@ -5,28 +5,27 @@ import { type QuietRule, quietRulesOf, weekdayRunsOf } from '../hours/quietRules
 import { UNITS } from '../metering/level';
 import { secondsOf, twoDigits, wallDateOf } from '../time/timestamps';
 
-const inRecordedTime = (pattern: string) => (at: Timestamp | Day) =>
-  format(wallDateOf(at), pattern);
+const dayAs = (pattern: string) => (at: Timestamp | Day) => format(wallDateOf(at), pattern);
 
 export const formatClock = (at: Timestamp) => at.slice(11, 16);
 export const formatClockSeconds = (at: Timestamp) => at.slice(11, 19);
-export const formatDate = inRecordedTime('d MMM yyyy');
-export const formatDayAndClock = inRecordedTime('EEE d MMM, HH:mm');
-export const formatForFileName = inRecordedTime('yyyy-MM-dd-HH-mm-ss');
+export const formatDate = dayAs('d MMM yyyy');
+export const formatDayAndClock = (at: Timestamp) => `${dayAs('EEE d MMM')(at)}, ${formatClock(at)}`;
+export const formatForFileName = (at: Timestamp) => at.slice(0, 19).replace(/[T:]/g, '-');
 
 const sameYear = (a: Day, b: Day) => a.slice(0, 4) === b.slice(0, 4);
 
 export const formatDay = (day: Day, today: Day) =>
-  inRecordedTime(sameYear(day, today) ? 'EEE d MMMM' : 'EEE d MMM yyyy')(day);
+  dayAs(sameYear(day, today) ? 'EEE d MMMM' : 'EEE d MMM yyyy')(day);
 
 export const formatShortDay = (day: Day, today: Day) =>
-  inRecordedTime(sameYear(day, today) ? 'd MMM' : 'd MMM yyyy')(day);
+  dayAs(sameYear(day, today) ? 'd MMM' : 'd MMM yyyy')(day);
 
 export const formatLongDay = (day: Day, today: Day) =>
-  inRecordedTime(sameYear(day, today) ? 'd MMMM' : 'd MMMM yyyy')(day);
+  dayAs(sameYear(day, today) ? 'd MMMM' : 'd MMMM yyyy')(day);
 
 export function formatRange({ from, to }: DateRange) {
-  const start = sameYear(from, to) ? inRecordedTime('d MMM')(from) : formatDate(from);
+  const start = sameYear(from, to) ? dayAs('d MMM')(from) : formatDate(from);
   return from === to ? formatDate(to) : `${start} – ${formatDate(to)}`;
 }
 

@@ -1,4 +1,4 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { parseISO } from 'date-fns/parseISO';
 import type { Clock, DateRange, Day, Timestamp } from '../../types';
 
 export const MINUTE_MS = 60_000;
@@ -38,8 +38,11 @@ export const epochMsOf = (at: Timestamp) => Date.parse(at);
 export const wallMsOf = (at: Timestamp | Day) =>
   Date.parse(at.includes('T') ? `${at.slice(0, WALL_CLOCK_LENGTH)}Z` : at);
 
-/** A date that date-fns formats in the recorded local time, whatever zone the phone is in now. */
-export const wallDateOf = (at: Timestamp | Day): Date => new UTCDateMini(wallMsOf(at));
+/** The recorded day as a date to format or pick. It is at noon, which no clock change skips. */
+export const wallDateOf = (at: Timestamp | Day): Date => parseISO(`${dayOf(at)}T12:00`);
+
+/** An `HH:mm` as a date to format or pick, on a day when no zone changes its clocks. */
+export const wallTimeOf = (time: string): Date => parseISO(`2024-01-15T${time}`);
 
 export const dayOf = (at: Timestamp): Day => at.slice(0, 10);
 

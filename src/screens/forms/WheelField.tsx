@@ -1,22 +1,21 @@
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Field, Fill, Sheet, Touchable, ValuePill } from '../../components/ui';
 import { formatDate } from '../../domain/text/format';
+import { wallDateOf, wallTimeOf } from '../../domain/time/timestamps';
 import { useDateWheel } from '../../hooks';
 import { SPACE, useScheme } from '../../theme';
 
 const MODES = {
   date: {
     pattern: 'yyyy-MM-dd',
-    toDate: (day: string) => parseISO(`${day}T12:00`),
+    toDate: wallDateOf,
     show: formatDate,
   },
-  // A date on which no zone changes its clocks.
   time: {
     pattern: 'HH:mm',
-    toDate: (time: string) => parseISO(`2024-01-15T${time}`),
+    toDate: wallTimeOf,
     show: String,
   },
 };
