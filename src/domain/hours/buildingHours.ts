@@ -2,7 +2,7 @@ import type { Profile, QuietWindow } from '../../types';
 import { WEEKDAYS } from './quietHours';
 import { MIDNIGHT } from './quietRules';
 
-export interface BuildingHours {
+interface BuildingHours {
   /** When noisy work is usually allowed: at most one window a day. */
   permitted: QuietWindow[];
   status: 'law' | 'guidance';

@@ -15,10 +15,6 @@ export const systemClock: Clock = {
 /** A duration as screens and documents give it. */
 export const secondsOf = (ms: number) => Math.round(ms / 1000);
 
-/** Adds up durations as they are shown, so that a table's rows add up to its total. */
-export const shownTotalMs = (durationsMs: number[]) =>
-  durationsMs.reduce((sum, ms) => sum + secondsOf(ms) * 1000, 0);
-
 export const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 function timestampOf(epochMs: number, offsetMinutes: number): Timestamp {
