@@ -1,7 +1,7 @@
 import { READ_MS, READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio/pcm';
 import { createRandom } from './random';
 
-export const ROOM_DB = 35;
+const ROOM_DB = 35;
 const TAKES = 24;
 
 interface Voice {
@@ -35,7 +35,7 @@ const VOICES = {
   bass: { seconds: 0.25, db: 40, wave: t => sine(48, t) + sine(64, t) },
 } satisfies Record<string, Voice>;
 
-export type HomeSound = keyof typeof VOICES;
+type HomeSound = keyof typeof VOICES;
 
 const amplitudeOf = (db: number) => 32768 * 10 ** ((db - 100) / 20);
 const rmsOf = (wave: number[]) => Math.sqrt(wave.reduce((sum, x) => sum + x * x, 0) / wave.length);

@@ -5,12 +5,16 @@ import type { Stored } from '../statements';
 
 const SERIAL_OF_SESSION = '(SELECT serial FROM sessions WHERE id = ?)';
 const LOWEST_DB = -35;
+const NO_LEVEL = 255;
 
-/** A byte for each value, in half decibels. As JSON, a night's spectra would take 2 MB. */
-const pack = (spectrum: Spectrum) =>
-  btoa(String.fromCharCode(...spectrum.map(db => clamp(Math.round((db - LOWEST_DB) * 2), 0, 255))));
+// Lists are stored as base64 bytes. As JSON, a night's would take some megabytes more.
+const pack = (bytes: number[]) => btoa(String.fromCharCode(...bytes));
 
-function unpack(text: string) {
+/** A byte for each value, in half decibels. */
+const packSpectrum = (spectrum: Spectrum) =>
+  pack(spectrum.map(db => clamp(Math.round((db - LOWEST_DB) * 2), 0, 255)));
+
+function unpackSpectrum(text: string) {
   const bytes = atob(text);
   const spectrum: Spectrum = [];
   for (let at = 0; at < bytes.length; at++) {
@@ -19,16 +23,34 @@ function unpack(text: string) {
   return spectrum;
 }
 
+/** Two bytes for each level: its whole decibels, and its tenths. */
+const packLevels = (levels: SoundNote['levels']) =>
+  pack(
+    levels.flatMap(db =>
+      db === null ? [NO_LEVEL, 0] : [Math.floor(db), Math.round((db % 1) * 10)],
+    ),
+  );
+
+function unpackLevels(text: string) {
+  const bytes = atob(text);
+  const levels: SoundNote['levels'] = [];
+  for (let at = 0; at < bytes.length; at += 2) {
+    const whole = bytes.charCodeAt(at);
+    levels.push(whole === NO_LEVEL ? null : (whole * 10 + bytes.charCodeAt(at + 1)) / 10);
+  }
+  return levels;
+}
+
 export const createSoundNoteRepository = (sql: Sql) => ({
   insert(sessionId: string, { startMs, kind, levels, flatDb, clipped, spectrum }: SoundNote) {
     sql.execute(`INSERT INTO soundNotes VALUES (${SERIAL_OF_SESSION}, ?, ?, ?, ?, ?, ?)`, [
       sessionId,
       startMs,
       kind,
-      JSON.stringify(levels),
+      packLevels(levels),
       flatDb,
       Number(clipped),
-      spectrum && pack(spectrum),
+      spectrum && packSpectrum(spectrum),
     ]);
   },
 
@@ -43,9 +65,9 @@ export const createSoundNoteRepository = (sql: Sql) => ({
       )
       .map(row => ({
         ...row,
-        levels: JSON.parse(row.levels),
+        levels: unpackLevels(row.levels),
         clipped: !!row.clipped,
-        spectrum: row.spectrum === null ? null : unpack(row.spectrum),
+        spectrum: row.spectrum === null ? null : unpackSpectrum(row.spectrum),
       })),
 
   removeAll(sessionId: string) {

@@ -4,7 +4,7 @@ import { centreOf } from '../sounds/cells';
 import { squaredDistance } from '../sounds/vectors';
 import { mergeSpans, totalLength } from '../time/spans';
 
-export const STRIP_PARTS = 96;
+const STRIP_PARTS = 96;
 const EXAMPLES = 5;
 /** Short, so that a neighbouring sound is not taken for the example. */
 const EXAMPLE_MARGIN_MS = 500;
