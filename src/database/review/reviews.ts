@@ -35,13 +35,15 @@ export const createReviewRepository = (sql: Sql) => ({
 
   /**
    * Call it before incidents are deleted, so that no answer logs their sounds again. What a review
-   * had set aside is passed over: the neighbours' sounds in it are incidents of their own.
+   * had set aside is passed over: the neighbours' sounds in it are incidents of their own. So is a
+   * mark by hand that no answer has named, since deleting it only takes the mark back.
    */
   noteDeletion(incidentIds: string[]) {
     sql.execute(
       `INSERT OR IGNORE INTO deletedSpans
        SELECT sessionId, startMs, endMs FROM incidents JOIN reviews USING (sessionId)
-       WHERE id ${IN_LIST} AND origin != 'foundInReview' AND NOT (setAside AND judgedBy IS 'review')`,
+       WHERE id ${IN_LIST} AND NOT (setAside AND judgedBy IS 'review')
+         AND (origin = 'threshold' OR (origin = 'markedByHand' AND namedBy IS 'review'))`,
       [JSON.stringify(incidentIds)],
     );
   },

@@ -38,6 +38,8 @@ export function runsIn(reads: AnsweredReads, claims: Claims, gapMs: number, brea
   const runs: Run[] = [];
   const open = new Map<NoiseType, Run>();
 
+  const answerAt = (read: number) => answers[soundAt[read]];
+
   function canJoin(run: Run, startMs: number, said: string | undefined) {
     const endMs = endOf(run);
     return (
@@ -48,7 +50,7 @@ export function runsIn(reads: AnsweredReads, claims: Claims, gapMs: number, brea
   }
 
   for (let read = 0; read < soundAt.length; read++) {
-    const noiseType = soundAt[read] === NONE ? null : answers[soundAt[read]];
+    const noiseType = soundAt[read] === NONE ? null : answerAt(read);
     if (!noiseType || noiseType === 'ignore') {
       continue;
     }
@@ -63,7 +65,9 @@ export function runsIn(reads: AnsweredReads, claims: Claims, gapMs: number, brea
     }
     const former = claims.found[read];
     if (!run || !canJoin(run, startMs, former?.said)) {
-      const touchesLive = claims.barred[read - 1] || !!claims.live[read - 1]?.standsFor(noiseType);
+      const touchesLive =
+        (claims.barred[read - 1] && answerAt(read - 1) === noiseType) ||
+        !!claims.live[read - 1]?.standsFor(noiseType);
       const parts = [{ startMs, endMs: startMs }];
       run = { noiseType, parts, formerly: new Set(), said: undefined, touchesLive };
       runs.push(run);

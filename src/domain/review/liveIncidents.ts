@@ -22,6 +22,20 @@ function mainAnswerOf(incident: MeasuredIncident, reads: AnsweredReads, threshol
   return weights.size > 0 ? highest([...weights], ([, weight]) => weight)[0] : undefined;
 }
 
+export const answerAtPeak = ({ peakMs }: MeasuredIncident, { answers, soundAt }: AnsweredReads) =>
+  answers[soundAt[Math.floor(peakMs / READ_MS)]];
+
+/** A name that the resident gave stays. */
+export function namedAfter(
+  answer: Answer | null | undefined,
+  incident: MeasuredIncident,
+): MeasuredIncident {
+  const noiseType = answer === 'ignore' ? null : (answer ?? null);
+  return incident.namedBy === 'resident'
+    ? incident
+    : { ...incident, noiseType, namedBy: noiseType && 'review' };
+}
+
 /** What the answers make of an incident that was logged without them. They never overrule the resident. */
 export function judgeLiveIncident(
   incident: MeasuredIncident,
@@ -29,9 +43,9 @@ export function judgeLiveIncident(
   thresholdDb: number,
 ) {
   const main = mainAnswerOf(incident, reads, thresholdDb);
-  const atPeak = reads.answers[reads.soundAt[Math.floor(incident.peakMs / READ_MS)]];
+  const atPeak = answerAtPeak(incident, reads);
   const isVouchedFor = incident.namedBy === 'resident' || incident.origin === 'markedByHand';
-  const judged = { ...incident };
+  const judged = { ...namedAfter(main, incident) };
 
   if (incident.judgedBy !== 'resident') {
     // One that the resident named after the review had set it aside stays aside.
@@ -39,20 +53,11 @@ export function judgeLiveIncident(
       (main === 'ignore' || atPeak === 'ignore') && (incident.setAside || !isVouchedFor);
     judged.judgedBy = judged.setAside ? 'review' : null;
   }
-  if (incident.namedBy !== 'resident') {
-    judged.noiseType = main === 'ignore' ? null : (main ?? null);
-    judged.namedBy = judged.noiseType && 'review';
-  }
 
   return {
     judged,
     /** Whether the sounds in it that have this answer need no incident of their own. */
-    standsFor(answer: Answer) {
-      if (judged.setAside) {
-        return judged.judgedBy === 'resident';
-      }
-      return !main || answer === main || answer === judged.noiseType;
-    },
+    standsFor: (answer: Answer) => !main || answer === main || answer === judged.noiseType,
   };
 }
 

@@ -4,6 +4,8 @@ export const lengthOf = (span: Span) => span.endMs - span.startMs;
 
 export const totalLength = (spans: Span[]) => spans.reduce((sum, span) => sum + lengthOf(span), 0);
 
+export const overlaps = (a: Span, b: Span) => a.startMs < b.endMs && b.startMs < a.endMs;
+
 export const shiftSpans = (spans: Span[], ms: number): Span[] =>
   spans.map(({ startMs, endMs }) => ({ startMs: startMs + ms, endMs: endMs + ms }));
 
