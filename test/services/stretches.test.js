@@ -1,4 +1,6 @@
-import { createPhone, record } from '../fakes/phone';
+import { disturbancesOf } from '../../src/domain/diary/disturbances';
+import { patternOf } from '../../src/domain/diary/pattern';
+import { createPhone, record, startMonitoring } from '../fakes/phone';
 
 async function recorded({ settings = {}, ...options }, ...sounds) {
   const phone = await createPhone(options);
@@ -50,14 +52,16 @@ test('what was set aside gives a stretch neither its peak nor its average', asyn
   await expect(log(10, 13)).rejects.toThrow(/set aside/);
 });
 
-test('the phone’s own alert is not the peak of a stretch', async () => {
-  const { log } = await recorded(
+test('the phone’s own alert is not the peak of a stretch, even once its incident is deleted', async () => {
+  const { app, log } = await recorded(
     { settings: { alertSound: true } },
     [48, 5],
     [60, 2],
     [90, 1],
     [48, 10],
   );
+  expect(await log(0, 18)).toMatchObject({ peakDb: 60 });
+  app.incidents.remove(app.database.incidents.ids({}));
   expect(await log(0, 18)).toMatchObject({ peakDb: 60 });
 });
 
@@ -69,4 +73,28 @@ test.each([
   await lose(night);
   await expect(night.log(12, 15)).rejects.toThrow(/no longer on this phone/);
   expect(night.app.database.incidents.all({})).toHaveLength(1);
+});
+
+test('a stretch is cut where audio was lost or the microphone was blocked', async () => {
+  const { phone, app } = await startMonitoring();
+  await phone.hear([48, 10]);
+  jest.setSystemTime(Date.now() + 600_000);
+  await phone.hear([48, 10], [-Infinity, 20], [48, 10]);
+  const { id } = await app.monitoring.stop();
+  await app.sessionAudio.logStretch(id, { startMs: 5000, endMs: 45_000 });
+  expect(
+    app.database.incidents
+      .all({})
+      .map(({ startedAt, endedAt }) => `${startedAt.slice(11, 19)}-${endedAt.slice(11, 19)}`),
+  ).toEqual(['23:30:05-23:30:10', '23:40:10-23:40:20', '23:40:40-23:40:45']);
+});
+
+test('a stretch over logged noise does not make it one time more', async () => {
+  const { app, log } = await recorded({}, [42, 10], [70, 3], [42, 10], [70, 3], [42, 10]);
+  const pattern = () => patternOf(disturbancesOf(app.database.incidents.all({}))[0]);
+  const [, second] = app.database.incidents.ids({});
+  await log(5, 30);
+  expect(pattern()).toMatchObject({ kind: 'times', times: 2 });
+  app.incidents.remove([second]);
+  expect(pattern()).toMatchObject({ kind: 'bursts', loudMs: 6000 });
 });

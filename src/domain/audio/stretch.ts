@@ -1,6 +1,7 @@
-import type { Detection, Level, MeasuredIncident, Span } from '../../types';
+import type { Detection, Level, LevelSample, Session, Span } from '../../types';
 import { createLevelStats } from '../metering/levelStats';
-import { DEFAULT_SETTINGS } from '../settings/defaults';
+import { breaksOf } from '../sessions/timeline';
+import { subtractSpans } from '../time/spans';
 import { READ_MS } from './pcm';
 
 export const MIN_STRETCH_MS = 1000;
@@ -13,28 +14,32 @@ export function stretchBetween(oneMs: number, otherMs: number): Span {
   return { startMs, endMs };
 }
 
+/** The parts of a stretch that can each be an incident: no unmonitored time may pass for noise. */
+export function monitoredPartsOf(session: Session, stretch: Span): Span[] {
+  const breaks = breaksOf(session);
+  return subtractSpans([stretch], session.silences).flatMap(({ startMs, endMs }) =>
+    [startMs, ...breaks.filter(ms => ms > startMs && ms < endMs)].map((ms, at, starts) =>
+      stretchBetween(ms, starts[at + 1] ?? endMs),
+    ),
+  );
+}
+
 /**
  * Measures a stretch of a session from its reads, in order. What was set aside counts for nothing.
- * The phone's own alert is in the audio too, so no read passes the peak of the incident that raised
- * it: real noise in that time would have been that incident's peak.
+ * The phone's own alert is in the audio but not in the stored levels, so no read passes those.
  */
 export function createStretchMeter(
   stretch: Span,
   thresholdDb: number,
-  incidents: MeasuredIncident[],
+  records: { levels: LevelSample[]; setAside: Span[] },
 ) {
   const stats = createLevelStats();
-  const ceilings = new Map<number, number>();
+  const ceilings = new Map(records.levels.map(({ t, db }) => [t, db]));
   const setAside = new Set<number>();
-  for (const incident of incidents) {
-    const endMs = Math.min(stretch.endMs, incident.endMs + DEFAULT_SETTINGS.endGapSec * 1000);
-    for (let ms = Math.max(stretch.startMs, incident.startMs); ms < endMs; ms += READ_MS) {
-      if (incident.origin === 'threshold') {
-        ceilings.set(ms, incident.peakDb);
-      }
-      if (incident.setAside && ms < incident.endMs) {
-        setAside.add(ms);
-      }
+  for (const { startMs, endMs } of records.setAside) {
+    const untilMs = Math.min(stretch.endMs, endMs);
+    for (let ms = Math.max(stretch.startMs, startMs); ms < untilMs; ms += READ_MS) {
+      setAside.add(ms);
     }
   }
   let peak = { db: -1, startMs: stretch.startMs };
@@ -47,7 +52,7 @@ export function createStretchMeter(
       if (flags.blocked || setAside.has(startMs)) {
         return;
       }
-      const db = Math.min(heardDb, ceilings.get(startMs) ?? Infinity);
+      const db = Math.min(heardDb, ceilings.get(startMs - (startMs % 1000)) ?? Infinity);
       stats.addLevel({ startMs, db, clipped: flags.clipped && db === heardDb });
       peak = db > peak.db ? { db, startMs } : peak;
       if (db >= thresholdDb) {
