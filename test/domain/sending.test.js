@@ -10,7 +10,8 @@ const nightOf = (day, overrides) =>
 
 function contentsOf(sessions, incidents) {
   const evidence = { sessions, incidents, disturbances: disturbancesOf(incidents) };
-  return { evidence, letter: null, candidates: candidatesOf(evidence) };
+  const voices = incidents.filter(({ noiseType }) => noiseType === 'voices');
+  return { evidence, letter: null, candidates: candidatesOf(evidence, voices) };
 }
 
 const suggested = (contents, kind, changes) =>
@@ -87,15 +88,20 @@ test.each([
   },
 );
 
-test('a letter is suggested only while it counts the same incidents', () => {
+test('a letter is suggested only while it counts the same incidents, unchanged', () => {
   const session = nightOf(1);
   const incidents = [1, 30].map(minute => incidentIn(session, minute * MINUTE, 5000));
-  const documentsWith = cited =>
+  const documentsWith = (cited, createdAt = session.endedAt) =>
     suggestedChoice(
-      { ...contentsOf([session], incidents), letter: { incidentIds: cited.map(({ id }) => id) } },
+      {
+        ...contentsOf([session], incidents),
+        letter: { createdAt, incidentIds: cited.map(({ id }) => id) },
+      },
       'email',
     ).documents;
 
   expect(documentsWith(incidents)).toEqual(['letter', 'report', 'csv']);
   expect(documentsWith(incidents.slice(1))).toEqual(['report', 'csv']);
+  Object.assign(incidents[0], { noiseType: 'dog', updatedAt: '2027-01-02T09:00:00.000+01:00' });
+  expect(documentsWith(incidents)).toEqual(['report', 'csv']);
 });

@@ -128,3 +128,16 @@ test('files that turn out too large for an email are not shared', async () => {
   await expect(send('email')).rejects.toThrow(/too large for an email/);
   expect(phone.sharer.share).not.toHaveBeenCalled();
 });
+
+test('voices that are no part of the evidence still count for a recording that holds them', async () => {
+  const { app, session } = await prepare();
+  for (const startMs of [20_000, 70_000]) {
+    const id = await app.sessionAudio.logStretch(session.id, { startMs, endMs: startMs + 2000 });
+    app.incidents.setType([id], 'voices');
+    app.incidents.setAside([id]);
+  }
+  expect((await app.sending.prepare(SELECTION)).candidates).toMatchObject([
+    { disturbance: { noiseType: 'banging' }, mayHoldSpeech: false, uncutAddsSpeech: true },
+    { disturbance: { noiseType: 'music' }, mayHoldSpeech: true },
+  ]);
+});

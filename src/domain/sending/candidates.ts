@@ -2,8 +2,9 @@ import type { Disturbance, Evidence, MeasuredIncident } from '../../types';
 import { clipPartsOf } from '../audio/clips';
 import type { AudioPart } from '../audio/parts';
 import { isMeasured } from '../diary/incidents';
+import { groupedBy } from '../lists/grouping';
 import { energyOf } from '../metering/level';
-import { lengthOf } from '../time/spans';
+import { lengthOf, overlaps } from '../time/spans';
 import { epochMsOf } from '../time/timestamps';
 
 /** Noise maps count the night 10 dB louder too. */
@@ -20,6 +21,10 @@ export interface Candidate {
   /** From the first clip to the last. Null when there is no pause, or its audio is gone. */
   uncut: AudioPart | null;
   weightDb: number;
+  /** An incident named as voices, its own or another, can be heard in its clips. */
+  mayHoldSpeech: boolean;
+  /** Only its pauses hold one. */
+  uncutAddsSpeech: boolean;
 }
 
 /** The sound exposure, which grows with both level and length, and more where it did more harm. */
@@ -32,11 +37,14 @@ function weightDbOf({ effects }: Disturbance, incidents: MeasuredIncident[]) {
   return 10 * Math.log10(exposure) + (effects.length > 0 ? EFFECT_DB : 0);
 }
 
-/** Oldest first. `sessions` are those whose file is on the phone. */
-export function candidatesOf({
-  disturbances,
-  sessions,
-}: Pick<Evidence, 'disturbances' | 'sessions'>): Candidate[] {
+/** Oldest first. `sessions` are those whose file is on the phone. `voices` need not be chosen. */
+export function candidatesOf(
+  { disturbances, sessions }: Pick<Evidence, 'disturbances' | 'sessions'>,
+  voices: AudioPart[],
+): Candidate[] {
+  const voicesBySession = groupedBy(voices, ({ sessionId }) => sessionId);
+  const holdsVoices = (clip: AudioPart) =>
+    (voicesBySession.get(clip.sessionId) ?? []).some(voice => overlaps(voice, clip));
   const byId = new Map(sessions.map(session => [session.id, session]));
   return disturbances.flatMap((disturbance, index) => {
     const incidents = disturbance.incidents
@@ -49,18 +57,20 @@ export function candidatesOf({
     const [first, last] = [clips[0], clips[clips.length - 1]];
     const hasPauses =
       first !== last && first.sessionId === last.sessionId && !byId.get(last.sessionId)?.clipsOnly;
+    const uncut = hasPauses ? { ...first, endMs: last.endMs } : null;
+    const mayHoldSpeech = clips.some(holdsVoices);
     return {
       disturbance,
       diaryNumber: index + 1,
       incidents,
       clips,
-      uncut: hasPauses ? { ...first, endMs: last.endMs } : null,
+      uncut,
       weightDb: weightDbOf(disturbance, incidents),
+      mayHoldSpeech,
+      uncutAddsSpeech: !mayHoldSpeech && !!uncut && holdsVoices(uncut),
     };
   });
 }
-
-export const mayHoldSpeech = ({ disturbance }: Candidate) => disturbance.noiseType === 'voices';
 
 /**
  * Cuts the candidates' time into `count` equal slices, and takes each slice's weightiest before

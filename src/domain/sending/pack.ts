@@ -3,8 +3,8 @@ import { loudestPartsOf } from '../audio/clips';
 import { type AudioPart, sliceParts } from '../audio/parts';
 import { wavBytesOf } from '../audio/wav';
 import { totalLength } from '../time/spans';
-import { MINUTE_MS } from '../time/timestamps';
-import { type Candidate, mayHoldSpeech, weightiestSpread } from './candidates';
+import { epochMsOf, MINUTE_MS } from '../time/timestamps';
+import { type Candidate, weightiestSpread } from './candidates';
 
 /** Encoding adds a third, and most mail services stop at 25 MB. */
 export const EMAIL_BYTES = 18e6;
@@ -32,10 +32,17 @@ export interface PackChoice {
   uncutIds: string[];
 }
 
-/** A letter that counts other incidents than its report would discredit both. */
+/** A letter that counts other incidents than its report, or names them otherwise, discredits both. */
 export function isLetterCurrent({ evidence: { incidents }, letter }: PackContents) {
-  const cited = new Set(letter?.incidentIds);
-  return cited.size === incidents.length && incidents.every(({ id }) => cited.has(id));
+  if (!letter) {
+    return false;
+  }
+  const cited = new Set(letter.incidentIds);
+  const madeMs = epochMsOf(letter.createdAt);
+  return (
+    cited.size === incidents.length &&
+    incidents.every(({ id, updatedAt }) => cited.has(id) && epochMsOf(updatedAt) <= madeMs)
+  );
 }
 
 /** What a pack would hold if speech needed no care. */
@@ -43,7 +50,7 @@ export const shortlistOf = (candidates: Candidate[], kind: PackKind) =>
   kind === 'email' ? weightiestSpread(candidates, EMAIL_RECORDINGS) : candidates;
 
 export function suggestedChoice(contents: PackContents, kind: PackKind): PackChoice {
-  const withoutSpeech = contents.candidates.filter(each => !mayHoldSpeech(each));
+  const withoutSpeech = contents.candidates.filter(each => !each.mayHoldSpeech);
   return {
     kind,
     documents: isLetterCurrent(contents) ? ['letter', 'report', 'csv'] : ['report', 'csv'],

@@ -35,7 +35,7 @@ export function DocumentsCard({ contents, ticked, onToggle }: Props) {
           {...rowOf('letter')}
           title={letter.recipientName ? `Letter to ${letter.recipientName}` : 'Letter'}
           details={[`Made ${formatDayAndClock(letter.createdAt)}`, formatBytes(bytes.letter)]}
-          caution={!isCurrent && 'Its figures differ from this report’s'}
+          caution={!isCurrent && 'Its figures may differ from this report’s'}
         />
       )}
       <TickRow

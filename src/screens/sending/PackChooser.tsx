@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Caption, CardBand, CardSlice, type Option, Segmented } from '../../components/ui';
-import { type Candidate, mayHoldSpeech } from '../../domain/sending/candidates';
+import type { Candidate } from '../../domain/sending/candidates';
 import {
   type PackChoice,
   type PackContents,
@@ -55,15 +55,25 @@ export function PackChooser({ contents }: { contents: PackContents }) {
     .filter(each => showsAll || shortlist.has(idOf(each)) || ticked.has(idOf(each)))
     .reverse();
 
-  function toggle(candidate: Candidate) {
-    const onConfirm = () => change({ recordingIds: toggled(choice.recordingIds, idOf(candidate)) });
-    if (mayHoldSpeech(candidate) && !ticked.has(idOf(candidate))) {
+  function changeWithCare(addsSpeech: boolean, changes: Partial<PackChoice>) {
+    const onConfirm = () => change(changes);
+    if (addsSpeech) {
       const body = `${SPEECH_WARNING.text} Listen first, and leave it out if words can be made out.`;
       ask({ title: SPEECH_WARNING.title, body, confirmLabel: 'Include it', onConfirm });
     } else {
       onConfirm();
     }
   }
+
+  const toggle = (candidate: Candidate) =>
+    changeWithCare(candidate.mayHoldSpeech && !ticked.has(idOf(candidate)), {
+      recordingIds: toggled(choice.recordingIds, idOf(candidate)),
+    });
+
+  const toggleUncut = (candidate: Candidate) =>
+    changeWithCare(candidate.uncutAddsSpeech && !choice.uncutIds.includes(idOf(candidate)), {
+      uncutIds: toggled(choice.uncutIds, idOf(candidate)),
+    });
 
   function listAction() {
     if (shortlist.size < candidates.length) {
@@ -110,7 +120,7 @@ export function PackChooser({ contents }: { contents: PackContents }) {
               choice={choice}
               ticked={ticked.has(idOf(item))}
               onToggle={() => toggle(item)}
-              onToggleUncut={() => change({ uncutIds: toggled(choice.uncutIds, idOf(item)) })}
+              onToggleUncut={() => toggleUncut(item)}
             />
           </CardSlice>
         )}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeType } from '../../components/incidents';
 import { Chip, Row } from '../../components/ui';
 import { wavBytesOf } from '../../domain/audio/wav';
-import { type Candidate, mayHoldSpeech } from '../../domain/sending/candidates';
+import type { Candidate } from '../../domain/sending/candidates';
 import { type PackChoice, partsToSend } from '../../domain/sending/pack';
 import { formatBytes, formatDayAndClock, formatDuration } from '../../domain/text/format';
 import { lengthOf, totalLength } from '../../domain/time/spans';
@@ -35,7 +35,7 @@ export function RecordingRow({ candidate, choice, ticked, onToggle, onToggleUncu
       leading={<PlayButton parts={parts} name={number} />}
       title={`${number} · ${describeType(disturbance.noiseType)}`}
       details={details}
-      caution={!ticked && mayHoldSpeech(candidate) && 'Left out: may hold private speech'}
+      caution={!ticked && candidate.mayHoldSpeech && 'Left out: may hold private speech'}
       ticked={ticked}
       onToggle={onToggle}
     >

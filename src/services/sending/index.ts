@@ -1,4 +1,5 @@
 import { documentNameOf, spreadsheetStyleOf } from '../../documents';
+import { isMeasured } from '../../domain/diary/incidents';
 import { candidatesOf } from '../../domain/sending/candidates';
 import {
   EMAIL_BYTES,
@@ -149,7 +150,10 @@ export function createSending(
       );
       const evidence = { ...gathered, recipient: unsent?.contact ?? gathered.recipient };
       const sessions = await whereFileExists(evidence.sessions, each => each.audioUri);
-      return { evidence, letter, candidates: candidatesOf({ ...evidence, sessions }) };
+      const voices = database.incidents
+        .all({ range: selection.range, noiseType: 'voices', setAside: 'too' })
+        .filter(isMeasured);
+      return { evidence, letter, candidates: candidatesOf({ ...evidence, sessions }, voices) };
     },
 
     make,
