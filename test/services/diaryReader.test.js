@@ -58,3 +58,16 @@ test('a change makes it read only that day again, and no change goes unseen', as
   expect(listed()).toEqual(app.database.incidents.all({}));
   expect(listed().map(({ inQuietHours }) => inQuietHours)).toEqual(Array(4).fill(false));
 });
+
+test('after a change of time zone, a disturbance still begins with its first incident', async () => {
+  const session = sessionAt('2027-01-08T00:10:00.000+01:00', 60 * MINUTE, {
+    clockMarks: [{ audioMs: 2 * MINUTE, at: '2027-01-07T23:12:00.000+00:00' }],
+  });
+  const incidents = [0, 5, 40].map(minute => incidentIn(session, minute * MINUTE, MINUTE));
+  const { reader } = await readerOn([session], incidents);
+  expect(reader.pages(1).days.flatMap(({ disturbances }) => disturbances)).toMatchObject([
+    { incidents: incidents.slice(0, 2) },
+    { incidents: incidents.slice(2) },
+  ]);
+  expect(reader.holding(incidents[1]).id).toBe(incidents[0].id);
+});

@@ -46,14 +46,18 @@ function disturbanceOf(run: Run): Disturbance {
 }
 
 /**
- * Takes and gives them oldest first. A written entry joins nothing, so that it never takes on a
+ * Gives them oldest first. A written entry joins nothing, so that it never takes on a
  * level, and no recording seems to last as long as it.
  */
 export function disturbancesOf(incidents: Incident[]): Disturbance[] {
   const runs: Run[] = [];
   const latestOfType = new Map<NoiseType | null, Run>();
-  for (const incident of incidents) {
-    const { startMs, endMs } = epochSpanOf(incident);
+  // After a change of time zone, an earlier day can hold a later moment.
+  const inOrder = incidents
+    .map(incident => ({ incident, span: epochSpanOf(incident) }))
+    .sort((a, b) => a.span.startMs - b.span.startMs);
+  for (const { incident, span } of inOrder) {
+    const { startMs, endMs } = span;
     const { noiseType, endedAt, weighting } = incident;
     const run = latestOfType.get(noiseType);
     if (run && run.incidents[0].weighting === weighting && isWithinGap(run.endMs, startMs)) {

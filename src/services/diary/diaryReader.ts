@@ -80,7 +80,8 @@ export function createDiaryReader(database: Database, filter: IncidentFilter) {
     holding({ id, startedAt }: Incident) {
       const days = database.incidents.days(filter);
       const ownIndex = days.findIndex(({ day }) => day === dayOf(startedAt));
-      for (let index = ownIndex; days[index]; index++) {
+      // After a change of time zone, its disturbance may have begun on the day after its own.
+      for (let index = ownIndex > 0 ? ownIndex - 1 : ownIndex; days[index]; index++) {
         const found = diaryDayAt(days, index).disturbances.find(({ incidents }) =>
           incidents.some(incident => incident.id === id),
         );
