@@ -59,7 +59,7 @@ test('with a screen reader, bass under the threshold is found and logged', async
     }
   }
   await swipe(40);
-  expect(screen.getByLabelText(WHOLE)).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: WHOLE })).toHaveAccessibilityValue({
     text: '23:33:20, up to 48.0 dB',
   });
   expect(phone.player.heard).toEqual([]);

@@ -62,7 +62,8 @@ export function Scrubber({
   return (
     <View
       accessible
-      role="slider"
+      // VoiceOver cannot adjust a view with `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={time.startMs}
       aria-valuemax={time.endMs}
