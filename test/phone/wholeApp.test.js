@@ -146,6 +146,20 @@ async function deleteAndRestore() {
   );
 }
 
+/** The notification's handlers are bound once, and must reach the app that a restore has restarted. */
+async function stopNextNightDuringCall() {
+  await openTab('Meter');
+  await tap('Start monitoring');
+  await lock();
+  await hear([35, 2]);
+  await happen(beginCall);
+  await happen(() => pressOnLockScreen('ongoing', 'Stop & save'));
+  endCall();
+  await hear([35, 5]);
+  expect([isRecording(), hasHeadlessTask(), shade.has('ongoing')]).toEqual([false, false, false]);
+  expect(filesIn('audio')).toHaveLength(3);
+}
+
 test('the release app, with only native modules faked, goes from first launch to a restore', async () => {
   jest.setSystemTime(new Date(2027, 0, 7, 23, 30));
   const errors = jest.spyOn(console, 'error');
@@ -160,6 +174,7 @@ test('the release app, with only native modules faked, goes from first launch to
   await backUp();
   await deleteAndRestore();
   await playLatestClip();
+  await stopNextNightDuringCall();
 
   expect(errors).not.toHaveBeenCalled();
 }, 300_000);

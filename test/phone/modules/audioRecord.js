@@ -5,6 +5,7 @@ import { isGranted } from './permissions';
 
 /** Core Audio pads its header to a page. */
 const HEADER_BYTES = isAndroid ? 44 : 4096;
+const LAST_CHUNK_BYTES = 1234;
 
 let options;
 let capture = null;
@@ -69,5 +70,9 @@ export const RNAudioRecord = {
     }
   },
 
-  stop: async () => halt(),
+  async stop() {
+    // The buffer that was being filled arrives cut short.
+    deliverAudio(Buffer.alloc(LAST_CHUNK_BYTES));
+    halt();
+  },
 };
