@@ -1,5 +1,8 @@
+import { clipPartOf } from '../domain/audio/clips';
+import { WAV_HEADER_BYTES } from '../domain/audio/wav';
+import { isMeasured } from '../domain/diary/incidents';
 import { buildingHoursOf, windowsOutside } from '../domain/hours/buildingHours';
-import type { Evidence, QuietWindow, Session } from '../types';
+import type { Evidence, Incident, QuietWindow, Session } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';
 import { quietHoursText } from './language/quietHoursText';
@@ -8,6 +11,18 @@ import { quietHoursText } from './language/quietHoursText';
 export function sessionsUsed({ incidents, sessions }: Evidence) {
   const ids = new Set(incidents.map(incident => incident.sessionId));
   return sessions.filter(session => ids.has(session.id));
+}
+
+/** The disturbances of which a recording could be made. A full disk can cut a clip before its noise. */
+export function disturbancesWithAudio({ disturbances, sessions }: Evidence) {
+  const withFile = new Set(
+    sessions.filter(({ audioBytes }) => audioBytes > WAV_HEADER_BYTES).map(({ id }) => id),
+  );
+  const hasClip = (incident: Incident) =>
+    isMeasured(incident) &&
+    withFile.has(incident.sessionId) &&
+    clipPartOf(incident).endMs > incident.startMs;
+  return disturbances.filter(({ incidents }) => incidents.some(hasClip));
 }
 
 /** The reference-only disclaimer, with every calibration offset used. */

@@ -4,6 +4,7 @@ import { dayOf, shiftTime } from '../../domain/time/timestamps';
 import type { DateRange, Day, EnclosedRecording, Evidence, Timestamp } from '../../types';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
+import { disturbancesWithAudio } from '../measurement';
 import type { Block, StyledText } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
@@ -51,13 +52,13 @@ function whenColumn(range: DateRange, locale: Locale): Column<DiaryEntry> {
 }
 
 function evidenceColumn(
-  { sessions, weighting }: Evidence,
+  evidence: Evidence,
   recordings: EnclosedRecording[],
   locale: Locale,
 ): Column<DiaryEntry> {
   const { diary: words } = locale.words;
   const enclosed = new Set(recordings.map(({ diaryNumber }) => diaryNumber));
-  const withAudio = new Set(sessions.filter(each => each.audioBytes > 0).map(({ id }) => id));
+  const withAudio = new Set(disturbancesWithAudio(evidence).map(({ id }) => id));
   return {
     heading: words.evidence,
     relativeWidth: 86,
@@ -66,8 +67,8 @@ function evidenceColumn(
       if (!loudest) {
         return withRemark(...writtenText(entry, locale), FONTS.entry);
       }
-      const level = locale.level(loudest.peakDb, weighting);
-      const kept = withAudio.has(loudest.sessionId) ? words.onRequest : '';
+      const level = locale.level(loudest.peakDb, evidence.weighting);
+      const kept = withAudio.has(entry.id) ? words.onRequest : '';
       return withRemark(
         fill(clipped ? words.atLeast : words.upTo, { level }),
         enclosed.has(number) ? fill(words.recording, { n: String(number) }) : kept,

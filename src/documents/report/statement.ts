@@ -5,7 +5,7 @@ import type { ReportEvidence } from '../../types';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { endsOf } from '../language/quietHoursText';
-import { sessionsUsed } from '../measurement';
+import { disturbancesWithAudio } from '../measurement';
 import { type Block, paragraph } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
@@ -52,7 +52,7 @@ function recordingsSentence(evidence: ReportEvidence, { words, plural }: Locale)
   if (evidence.recordings.length > 0) {
     return plural(words.statement.recordings, evidence.recordings.length);
   }
-  return sessionsUsed(evidence).some(each => each.audioBytes > 0) && words.statement.onRequest;
+  return disturbancesWithAudio(evidence).length > 0 && words.statement.onRequest;
 }
 
 /** The case in a few plain sentences, in the resident's voice. */
