@@ -82,6 +82,11 @@ test.each(['US//HOA', 'US/ZZ/municipal', 'GB//neighbour/formal'])('%s asks for a
   expect(advice).toContain('choose where you live');
 });
 
+test('a state’s act is put to an HOA only to the extent that it applies', () => {
+  const toHoas = allNames.filter(name => name.includes('HOA'));
+  expect(toHoas.filter(name => !letterOf(name, BANGING).all.includes('to the extent'))).toEqual([]);
+});
+
 test('an act for both HOAs and condominiums is named once', () => {
   expect(letterOf('US/CA/HOA', BANGING).all.match(/Davis-Stirling/g)).toHaveLength(1);
 });
