@@ -5,3 +5,9 @@ const height = { get: () => document.body.clientHeight };
 
 Object.defineProperties(document.documentElement, { clientWidth: width, clientHeight: height });
 Object.defineProperties(visualViewport, { width, height });
+
+// A body always reports an offset of 0, which would put a measured view and a touch on it apart.
+Object.defineProperties(document.body, {
+  offsetLeft: { get: () => document.body.getBoundingClientRect().left },
+  offsetTop: { get: () => document.body.getBoundingClientRect().top },
+});

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { SPACE, TOUCH_SIZE, usePalette } from '../../theme';
 import { Fill } from './Row';
 import { Caption, Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -14,7 +15,13 @@ export function SwitchRow({ label, help, value, onChange }: Props) {
   const palette = usePalette();
   return (
     // The whole row takes the tap; screen readers and keyboards reach the switch itself.
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} style={styles.row}>
+    <Touchable
+      role={undefined}
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <Fill>
         <Text weight="medium">{label}</Text>
         {help && <Caption>{help}</Caption>}
@@ -28,7 +35,7 @@ export function SwitchRow({ label, help, value, onChange }: Props) {
         ios_backgroundColor={palette.controlOutline}
         style={styles.control}
       />
-    </Pressable>
+    </Touchable>
   );
 }
 

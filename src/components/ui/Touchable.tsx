@@ -5,7 +5,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { shieldPlaceOf } from './TapShield';
+import { isSecondHalfOfDoubleTap, shieldPlaceOf } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -18,6 +18,9 @@ export const Touchable = ({ style, repeats, onPress, ...props }: TouchableProps)
     role="button"
     {...props}
     onPress={press => {
+      if (isSecondHalfOfDoubleTap(press)) {
+        return;
+      }
       if (!repeats) {
         shieldPlaceOf(press);
       }
