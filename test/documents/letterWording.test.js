@@ -83,7 +83,7 @@ test('noise with pauses never passes as continuous', () => {
     [bangsEvery(9, 3), 'was heard 3 times in about 18 minutes.'],
     [
       bangsEvery(1, 21),
-      'one disturbance (21 incidents in all). It began at 21:50 on 5 January 2027 and went on and off',
+      'one disturbance (21 incidents in all). It began at 21:50 and went on and off',
     ],
   ];
   cases.forEach(([incidents, words]) => expect(openingIn('GB/', incidents)).toContain(words));
@@ -111,7 +111,7 @@ test('is silent on what is not known', () => {
   const session = { ...night, backgroundDb: null, audioBytes: 0 };
   expect(openingIn('GB/', [incidentIn(session, 0, 4000)], bareProfile('GB'), session)).toBe(
     'On the night of 5 January 2027, noise disturbed me in my home.\n\nI logged one disturbance. ' +
-      'It began at 21:50 on 5 January 2027 and lasted 4 seconds. The highest level that my phone measured was 70.0 dB.',
+      'It began at 21:50 and lasted 4 seconds. The highest level that my phone measured was 70.0 dB.',
   );
 });
 
@@ -154,7 +154,7 @@ describe('building work', () => {
 
   test('says when it began, against the region’s hours', () => {
     const opening = openingIn('AU/NSW', week);
-    expect(opening).toMatch(/The usual hours for building work are .*7:00 am to 6:00 pm/);
+    expect(opening).toMatch(/The usual hours for building work are 7:00 am to 6:00 pm on Monday/);
     expect(opening).toContain(
       'On 3 days the work began before those hours, as early as 5:48 am on 5 January 2027 (diary no. 4). ' +
         'I heard work outside those hours on 4 days in all.',

@@ -54,6 +54,7 @@ export function localeOf(profile: LocaleChoice) {
     tableDate: dayFormatter(patterns.tableDate),
     dayAndMonth: dayFormatter(patterns.dayAndMonth),
     weekday: dayFormatter('EEE'),
+    fullWeekday: dayFormatter('EEEE'),
     tableMonth: formatter('LLL yyyy'),
     /** As it follows "since". */
     month: formatter('MMMM yyyy'),

@@ -8,7 +8,7 @@ import { durationText } from '../language/durationText';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { clockText } from '../language/quietHoursText';
-import { sessionsUsed } from '../measurement';
+import { disturbancesWithAudio } from '../measurement';
 import { joinedBy, sentences } from '../paper/text';
 import { inOneLine } from '../parties';
 import { buildingWorkOf } from './buildingWork';
@@ -155,7 +155,7 @@ export function accountOf(diary: Diary, wording: Wording) {
     longestSentence(diary, wording),
     loudestSentence(diary, wording),
     figures.witnesses.length > 0 && words.witness,
-    sessionsUsed(diary).some(({ audioBytes }) => audioBytes > 0) && words.recordings,
+    disturbancesWithAudio(diary).length > 0 && words.recordings,
   ]);
   return joinedBy(building ? '\n\n' : ' ', [what, howMuch]);
 }

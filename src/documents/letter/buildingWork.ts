@@ -40,8 +40,9 @@ export function buildingWorkOf(evidence: Evidence, { words: { building }, locale
     return { quoted, givesHours: false, text: earliest && fill(building.earliest, earliest) };
   }
   const daysOutside = days.filter(({ outsideMs }) => outsideMs > 0).length;
+  const week = quietHoursText(hours.permitted, { ...locale, weekday: locale.fullWeekday });
   const text = sentences([
-    fill(building.hours[hours.status], { hours: quietHoursText(hours.permitted, locale) }),
+    fill(building.hours[hours.status], { hours: week }),
     earliest && locale.plural(building.early, starts.length, earliest),
     daysOutside > starts.length && locale.plural(building.outside, daysOutside),
     daysOutside === 0 && building.within,
