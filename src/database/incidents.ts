@@ -1,10 +1,13 @@
-import { dayOf, epochMsOf } from '../domain/time/timestamps';
-import type { Account, DateRange, Day, Incident, Sql, SqlValue, Timestamp } from '../types';
+import { dayOf, epochMsOf, WEEK_MS } from '../domain/time/timestamps';
+import type { Account, DateRange, Day, Incident, Span, Sql, SqlValue, Timestamp } from '../types';
 import { type IncidentFilter, WEIGHTING, whereOf } from './incidentFilter';
 import { INCIDENT_JSON } from './incidentJson';
 import { IN_LIST, insertRow, type Stored, valuesOf } from './statements';
 
 type Changes = Partial<Omit<Incident, 'id' | 'weighting'>>;
+
+/** `wallMsOf(startedAt)`, to the second. */
+const WALL_MS = 'unixepoch(substr(startedAt, 1, 19)) * 1000';
 
 const placeOf = (startedAt: Timestamp) => ({
   day: dayOf(startedAt),
@@ -93,9 +96,6 @@ export function createIncidentRepository(sql: Sql) {
         'GROUP BY day ORDER BY day DESC',
       ).map(({ day, count }) => ({ day, version: `${count}/${writesByDay.get(day) ?? 0}` })),
 
-    starts: (filter: IncidentFilter) =>
-      select<Pick<Incident, 'id' | 'startedAt'>>('id, startedAt', filter),
-
     /** From the day on which the first incident began to the day on which the last ended. */
     extent(): DateRange | null {
       const [{ from, to }] = select<Record<keyof DateRange, Day | null>>(
@@ -122,11 +122,16 @@ export function createIncidentRepository(sql: Sql) {
       )[0];
     },
 
-    /** Marks these incidents as in quiet hours, and all others as outside them. */
-    markQuiet: (ids: string[]) =>
-      assign('inQuietHours = NOT inQuietHours', [], `inQuietHours != (id ${IN_LIST})`, [
-        JSON.stringify(ids),
-      ]),
+    /** Marks those that began in these spans of the week as in quiet hours, and no others. */
+    markQuiet(spansOfWeek: Span[]) {
+      const isInSpan = ['false', ...spansOfWeek.map(() => 'ms >= ? AND ms < ?')].join(' OR ');
+      assign(
+        'inQuietHours = NOT inQuietHours',
+        [],
+        `inQuietHours != (SELECT ${isInSpan} FROM (SELECT ${WALL_MS} % ${WEEK_MS} AS ms))`,
+        spansOfWeek.flatMap(({ startMs, endMs }) => [startMs, endMs]),
+      );
+    },
 
     clampClips: (sessionId: string, audioMs: number) =>
       assign(

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
+import { isInQuietHours } from '../../src/domain/hours/quietHours';
+import { HOUR_MS, shiftTime } from '../../src/domain/time/timestamps';
 import { createPhone, record, startMonitoring } from '../fakes/phone';
 import { pcmOf, QUIET_DB, script, sine } from '../fakes/signals';
+import { storeRecords, writtenAt } from '../records';
 
 const quiet = seconds => [QUIET_DB, seconds];
 const BARK = [70, 0.25];
@@ -250,4 +253,29 @@ describe('location', () => {
     await phone.hear([70, 3]);
     expect(phone.locator.locate).not.toHaveBeenCalled();
   });
+});
+
+test('new quiet hours mark past incidents as the rule marks new ones', async () => {
+  const app = await (await createPhone()).launch();
+  const starts = ['2027-01-03T00:00:00.000+13:00', '2027-01-03T23:59:59.999-08:00'].flatMap(first =>
+    Array.from({ length: 7 * 24 }, (_, hours) => shiftTime(first, hours * HOUR_MS)),
+  );
+  storeRecords(
+    app,
+    [],
+    starts.map(at => writtenAt(at, 60_000)),
+  );
+  const time = fc.constantFrom('00:00', '06:30', '07:00', '22:00', '23:59');
+  const windows = fc.array(fc.record({ weekday: fc.nat(6), start: time, end: time }));
+
+  fc.assert(
+    fc.property(windows, quietHours => {
+      app.preferences.saveSettings({ quietHours });
+      const incidents = app.database.incidents.all({});
+      expect(incidents.map(each => each.inQuietHours)).toEqual(
+        incidents.map(each => isInQuietHours(each.startedAt, quietHours)),
+      );
+    }),
+    { seed: 1, numRuns: 25, examples: [[[]]] },
+  );
 });

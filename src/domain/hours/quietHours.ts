@@ -1,7 +1,7 @@
 import type { Period, QuietWindow, Span, Timestamp } from '../../types';
 import { clockPartsOf } from '../time/periods';
 import { mergeSpans, shiftSpans, totalLength } from '../time/spans';
-import { DAY_MS, epochMsOf, HOUR_MS, MINUTE_MS, wallMsOf } from '../time/timestamps';
+import { DAY_MS, epochMsOf, HOUR_MS, MINUTE_MS, wallMsOf, WEEK_MS } from '../time/timestamps';
 
 export type Hours = Pick<QuietWindow, 'start' | 'end'>;
 
@@ -51,6 +51,9 @@ export function quietSpansOnWeekday(weekday: number, windows: QuietWindow[]): Sp
   const midnight = (3 + weekday) * DAY_MS;
   return shiftSpans(quietWallSpans(windows, midnight, midnight + DAY_MS), -midnight);
 }
+
+/** Counted as `wallMsOf(at) % WEEK_MS` is. */
+export const quietSpansOfWeek = (windows: QuietWindow[]) => quietWallSpans(windows, 0, WEEK_MS);
 
 export function isInQuietHours(at: Timestamp, windows: QuietWindow[]) {
   const wallMs = wallMsOf(at);

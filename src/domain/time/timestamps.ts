@@ -4,6 +4,7 @@ import type { Clock, DateRange, Day, Timestamp } from '../../types';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const WEEK_MS = 7 * DAY_MS;
 
 const WALL_CLOCK_LENGTH = '2027-01-07T23:30:00.000'.length;
 

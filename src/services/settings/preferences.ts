@@ -1,4 +1,4 @@
-import { isInQuietHours } from '../../domain/hours/quietHours';
+import { quietSpansOfWeek } from '../../domain/hours/quietHours';
 import type { Profile, Settings } from '../../types';
 import type { Core } from '../core';
 
@@ -10,10 +10,7 @@ export const createPreferences = ({ database, stores }: Core) => ({
       database.settings.save(changes);
       // Residents often set their hours just before the first letter.
       if (quietHours) {
-        const quiet = database.incidents
-          .starts({ setAside: 'too' })
-          .filter(({ startedAt }) => isInQuietHours(startedAt, quietHours));
-        database.incidents.markQuiet(quiet.map(({ id }) => id));
+        database.incidents.markQuiet(quietSpansOfWeek(quietHours));
       }
     });
     stores.settings.setState(changes);
