@@ -47,7 +47,8 @@ export function createSqlJsAccess(
     async withDatabaseCopy(path, work) {
       const database = await load(path);
       try {
-        const result = await work(connectSqlJs(database));
+        const { execute } = connectSqlJs(database);
+        const result = await work({ execute, executeAsync: async statement => execute(statement) });
         await files.remove(path);
         await appendBlocks(files, path, database.export());
         return result;

@@ -1,5 +1,5 @@
 import type { RecordCounts } from '../domain/backup/manifest';
-import type { Session, Sql, Timestamp } from '../types';
+import type { CopySql, Session, Sql, Timestamp } from '../types';
 
 type SessionFile = Pick<Session, 'id' | 'startedAt' | 'state' | 'audioUri' | 'audioBytes'>;
 
@@ -54,8 +54,12 @@ export const createStorageRepository = (sql: Sql) => ({
   enforceForeignKeys(isOn: boolean) {
     sql.execute(`PRAGMA foreign_keys = ${isOn ? 'ON' : 'OFF'}`);
   },
-
-  /** It reads the whole file. */
-  isIntact: () =>
-    sql.execute<{ quick_check: string }>('PRAGMA quick_check(1)')[0].quick_check === 'ok',
 });
+
+/** It reads the whole file, which takes seconds after a year. */
+export async function isIntact(copy: CopySql) {
+  const [{ quick_check }] = await copy.executeAsync<{ quick_check: string }>(
+    'PRAGMA quick_check(1)',
+  );
+  return quick_check === 'ok';
+}

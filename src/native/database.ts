@@ -58,7 +58,11 @@ export const databaseAccess: DatabaseAccess = {
   async withDatabaseCopy(path, work) {
     const connection = connect(path);
     try {
-      return await work(sqlOn(() => connection));
+      return await work({
+        ...sqlOn(() => connection),
+        executeAsync: async <Row>(statement: string) =>
+          (await connection.executeAsync(statement)).rows._array as Row[],
+      });
     } finally {
       connection.close();
     }

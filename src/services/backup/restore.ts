@@ -1,10 +1,11 @@
 import { createDatabase, type Database } from '../../database';
 import { isDiskFull } from '../../database/errors';
+import { isIntact } from '../../database/storage';
 import { isAudioOrExport, RECORDS_FILE } from '../../domain/backup/layout';
 import { BackupRefusal } from '../../domain/backup/refusals';
 import { settingsOfThisPhone } from '../../domain/backup/settings';
 import { FOLDERS, parentFolderOf } from '../../domain/storage/folders';
-import type { Device, Settings, Sql } from '../../types';
+import type { CopySql, Device, Settings } from '../../types';
 import { type Jobs, progressBetween } from '../storage/jobs';
 import { emptyStaging, staged } from './staging';
 import { inspectBackup, type InspectedBackup, unpackBackup } from './unpack';
@@ -30,12 +31,12 @@ function assertSafePaths({ storage }: Database) {
 }
 
 /** Migrates and checks the unpacked records, and drops what was only true of the other phone. */
-function prepareRecords(sql: Sql, ownSettings: Partial<Settings>) {
+async function prepareRecords(sql: CopySql, ownSettings: Partial<Settings>) {
   try {
-    const database = createDatabase(sql);
-    if (!database.storage.isIntact()) {
+    if (!(await isIntact(sql))) {
       throw new BackupRefusal('altered');
     }
+    const database = createDatabase(sql);
     assertSafePaths(database);
     database.transaction(() => {
       database.settings.save(ownSettings);
@@ -91,9 +92,7 @@ export function createRestore(device: Device, host: Host) {
           await ensureRoom(backup.bytes);
           await unpackBackup(device, PICKED, progressBetween(onProgress, 0, 0.9));
           const own = settingsOfThisPhone(host.settings(), backup.isSameModel);
-          await device.withDatabaseCopy(staged(RECORDS_FILE), async sql =>
-            prepareRecords(sql, own),
-          );
+          await device.withDatabaseCopy(staged(RECORDS_FILE), sql => prepareRecords(sql, own));
           onProgress(1);
           await host.switchToStaged();
           return true;
