@@ -45,7 +45,7 @@ const selectionOf = ({ device }: Runtime, days: number) =>
 async function writeArchives(folder: string) {
   const runtime = await appIn('US', { nights: ARCHIVED_NIGHTS, withAudio: true });
   const selection = selectionOf(runtime, ARCHIVED_NIGHTS + 1);
-  const evidence = runtime.evidence.gather(selection);
+  const evidence = await runtime.evidence.gather(selection);
   const choice = { ...placeOf(evidence.profile), addressee: 'HOA', stage: 'reminder' } as const;
   const { text } = draftLetter(evidence, choice);
   const letter = await runtime.exporting.makeLetter(evidence, choice, text);
@@ -55,11 +55,11 @@ async function writeArchives(folder: string) {
 
 async function writeDocuments(country: Country, folder: string) {
   const runtime = await appIn(country);
-  const recent = runtime.evidence.gather(selectionOf(runtime, LETTER_DAYS));
+  const recent = await runtime.evidence.gather(selectionOf(runtime, LETTER_DAYS));
   for (const { name, html } of sampleLettersOf(recent)) {
     writeFileSync(join(folder, `${name}.html`), html);
   }
-  const evidence = runtime.evidence.gather(selectionOf(runtime, SAMPLE_NIGHTS + 1));
+  const evidence = await runtime.evidence.gather(selectionOf(runtime, SAMPLE_NIGHTS + 1));
   const { job } = buildReport(withLevels(runtime, evidence));
   writeFileSync(join(folder, `report-${country}.html`), job.html);
   if (country === 'US') {

@@ -53,7 +53,7 @@ describe('data in format 1', () => {
       );
     }
     expect(app.stores.profile.getState()).toMatchObject({ fullName: 'Zoë Größe', country: 'DE' });
-    expect(app.evidence.gather(everythingIn(RANGE, 'flat')).recipient.name).toBe(
+    expect((await app.evidence.gather(everythingIn(RANGE, 'flat'))).recipient.name).toBe(
       'Hausverwaltung Lindner',
     );
     expect(app.stores.settings.getState()).toMatchObject({

@@ -60,28 +60,28 @@ test('a slow report lets others run between its parts', async () => {
   const { phone, app } = await withEvidence();
   const turns = [];
   const timer = setInterval(() => turns.push('other'), 1);
-  function slowly() {
-    turns.push('part');
-    jest.setSystemTime(Date.now() + 100);
-  }
+  const evidence = await app.evidence.gather(SELECTION);
+  let nowMs = Date.now();
+  const slowClock = jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 100));
   await Promise.all([
-    app.exporting.saveReport(app.evidence.gather(SELECTION), [], slowly),
-    phone.wait(20),
+    app.exporting.saveReport(evidence, [], () => turns.push('part')),
+    phone.wait(50),
   ]);
+  slowClock.mockRestore();
   clearInterval(timer);
   expect(turns.filter(turn => turn === 'part').length).toBeGreaterThan(3);
   expect(turns.join()).not.toContain('part,part');
 });
 
-const reportOn = (app, selection) =>
-  textOf(buildReport(withLevels(app, app.evidence.gather(selection))).job.html);
+const reportOn = async (app, selection) =>
+  textOf(buildReport(withLevels(app, await app.evidence.gather(selection))).job.html);
 
 test('noise that runs into a range counts from its midnight, wherever the phone is now', async () => {
   const phone = await createPhone({ now: '2026-12-31T23:59:50+01:00' });
   const app = await phone.launch();
   await record(phone, app, [70, 12], [35, 6], [80, 3]);
   phone.timeZone = 'Pacific/Honolulu';
-  expect(reportOn(app, SELECTION)).toContain('Time, pauses included\n11 s');
+  expect(await reportOn(app, SELECTION)).toContain('Time, pauses included\n11 s');
 });
 
 test('a session that a change of zone carries into the day before makes a whole report', async () => {
@@ -89,7 +89,7 @@ test('a session that a change of zone carries into the day before makes a whole 
   const app = await phone.launch();
   setTimeout(() => Object.assign(phone, { timeZone: 'Europe/London' }), 2000);
   await record(phone, app, [35, 20], [70, 4]);
-  const text = reportOn(app, everythingIn({ from: '2027-01-06', to: '2027-01-06' }, 'flat'));
+  const text = await reportOn(app, everythingIn({ from: '2027-01-06', to: '2027-01-06' }, 'flat'));
   expect(text).toMatch(/Sound level in dB, Wed 6 Jan 2027.*offset used: 0.0 dB.*23:10:20/s);
 });
 
@@ -97,7 +97,7 @@ test('sessions of the other weighting stay out of a report', async () => {
   const { phone, app } = await withEvidence();
   app.preferences.saveSettings({ weighting: 'A', calibrationOffsetDb: 9 });
   await record(phone, app, [85, 4]);
-  const text = reportOn(app, SELECTION);
+  const text = await reportOn(app, SELECTION);
   expect(text).toMatch(/from 2 of the period’s 3 incidents.*12 s in one session/s);
   expect(text).not.toMatch(/\+9\.0|dB\(A\)/);
 });

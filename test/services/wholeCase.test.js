@@ -63,7 +63,7 @@ async function recordingsSent(phone, app) {
 
 test('a restored case gives the same evidence and recordings, and keeps its letters', async () => {
   const { phone, app } = await dispute();
-  const evidence = app.evidence.gather(wholeCase(app));
+  const evidence = await app.evidence.gather(wholeCase(app));
   const recordings = await recordingsSent(phone, app);
   const bytes = await backUp(phone, app);
   const newPhone = await createPhone();
@@ -76,7 +76,7 @@ test('a restored case gives the same evidence and recordings, and keeps its lett
   expect(Object.values(kept)).not.toContainEqual([]);
   expect(rowsOf(newPhone)).toMatchObject({ ...kept, reviews: [], soundNotes: [] });
   expect(filesOf(newPhone, 'exports')).toEqual(filesOf(phone, 'exports'));
-  expect(buildCsv(restored.evidence.gather(wholeCase(restored)))).toEqual(buildCsv(evidence));
+  expect(buildCsv(await restored.evidence.gather(wholeCase(restored)))).toEqual(buildCsv(evidence));
   expect(recordings.length).toBeGreaterThan(3);
   expect(await recordingsSent(newPhone, restored)).toEqual(recordings);
 }, 30_000);

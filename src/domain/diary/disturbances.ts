@@ -1,6 +1,7 @@
 import type { Disturbance, Incident, NoiseType, Timestamp } from '../../types';
 import { epochSpanOf } from '../time/periods';
 import { epochMsOf, MINUTE_MS, offsetMsOf } from '../time/timestamps';
+import { mapInSteps } from '../work/steps';
 import { isMeasured, loudestOf } from './incidents';
 
 export const DISTURBANCE_GAP_MS = 10 * MINUTE_MS;
@@ -49,7 +50,7 @@ function disturbanceOf(run: Run): Disturbance {
  * Gives them oldest first. A written entry joins nothing, so that it never takes on a
  * level, and no recording seems to last as long as it.
  */
-export function disturbancesOf(incidents: Incident[]): Disturbance[] {
+function joinIntoRuns(incidents: Incident[]) {
   const runs: Run[] = [];
   const latestOfType = new Map<NoiseType | null, Run>();
   // After a change of time zone, an earlier day can hold a later moment.
@@ -73,8 +74,13 @@ export function disturbancesOf(incidents: Incident[]): Disturbance[] {
       }
     }
   }
-  return runs.map(disturbanceOf);
+  return runs;
 }
+
+export const disturbancesOf = (incidents: Incident[]) => joinIntoRuns(incidents).map(disturbanceOf);
+
+export const disturbancesInSteps = (incidents: Incident[]) =>
+  mapInSteps(joinIntoRuns(incidents), disturbanceOf);
 
 /** A list's rows, newest first. Each is a whole disturbance, or one incident of a small one. */
 export const rowsOf = (disturbances: Disturbance[]) =>

@@ -81,11 +81,11 @@ function LastResort({ after, standing, other }: SuggestionProps & { after: SentL
   const { name, detail, timeLimit } = lastResortAfter(role, standing);
 
   // It is not for the contact last written to, so it names no recipient.
-  const makeReport = () =>
-    runtime.exporting.makeReport({
-      ...runtime.evidence.gather(wholeCase(runtime)),
-      recipient: { role, name: '', address: '', reference: '' },
-    });
+  const gather = async () => ({
+    ...(await runtime.evidence.gather(wholeCase(runtime))),
+    recipient: { role, name: '', address: '', reference: '' },
+  });
+  const makeReport = () => runtime.exporting.makeReport(gather());
   const main = { label: 'Make the report', onPress: () => makeAndShare(makeReport) };
 
   return (

@@ -1,6 +1,5 @@
 import { draftLetter, isFriendlyNote, type LetterDraft, localeOf } from '../../documents';
 import { placeOf } from '../../domain/profile/countries';
-import type { Steps } from '../../domain/sounds/steps';
 import { dayOf } from '../../domain/time/timestamps';
 import type {
   Draft,
@@ -12,9 +11,8 @@ import type {
   Selection,
 } from '../../types';
 import type { Core } from '../core';
+import { gatherEvidence } from '../paperwork/evidence';
 import type { Exporting } from '../paperwork/exporting';
-import { gatherInSteps } from '../paperwork/gatherInSteps';
-import { runInSlices } from '../review/runInSlices';
 import { contactOf, type Contacts } from './contacts';
 import { selectionFor } from './periods';
 
@@ -39,8 +37,12 @@ function dateAskedFor({ replyBy, evidence, text: fresh }: FreshLetter, text: Let
 export function createLetterWriting(core: Core, contacts: Contacts, exporting: Exporting) {
   const { database } = core;
 
-  function* writing(kind: LetterKind, selection: Selection): Steps<FreshLetter | null> {
-    const gathered = yield* gatherInSteps(core, selection);
+  /** Null with nothing to write about. Without a selection, the case chooses the dates. */
+  async function freshLetter(
+    kind: LetterKind,
+    selection = selectionFor(core, kind),
+  ): Promise<FreshLetter | null> {
+    const gathered = await gatherEvidence(core, selection);
     const { profile, incidents } = gathered;
     const choice = { ...placeOf(profile), addressee: kind.addressee, stage: kind.stage };
     if (incidents.length === 0 && !isFriendlyNote(choice)) {
@@ -53,9 +55,7 @@ export function createLetterWriting(core: Core, contacts: Contacts, exporting: E
   }
 
   return {
-    /** Null with nothing to write about. Without a selection, the case chooses the dates. */
-    freshLetter: (kind: LetterKind, selection = selectionFor(core, kind)) =>
-      runInSlices(writing(kind, selection)),
+    freshLetter,
 
     saveDraft: (key: DraftKey, draft: Draft) =>
       database.unannounced(() => database.drafts.save(key, draft)),

@@ -3,9 +3,10 @@ import { sentLetters } from '../../domain/case/history';
 import { figuresOf } from '../../domain/diary/figures';
 import { everythingIn } from '../../domain/diary/selection';
 import { dayOf, lastDays, shiftDay, stamp } from '../../domain/time/timestamps';
+import { runAtOnce } from '../../domain/work/steps';
 import type { Day, LetterKey } from '../../types';
 import type { Core } from '../core';
-import { createEvidence } from '../paperwork/evidence';
+import { evidenceInSteps } from '../paperwork/evidence';
 
 /** Counting further back would hold up the screen, and say little more. */
 const MAX_COUNTED_DAYS = 45;
@@ -34,7 +35,7 @@ export function disturbedAfter(core: Core, day: Day, today: Day) {
   const [next, earliest] = [shiftDay(day, 1), lastDays(today, MAX_COUNTED_DAYS).from];
   const isAtLeast = next < earliest;
   const selection = everythingFrom(core, isAtLeast ? earliest : next);
-  const evidence = createEvidence(core).gather(selection);
+  const evidence = runAtOnce(evidenceInSteps(core, selection));
   const disturbances = disturbancesAfter(day, evidence);
   const { unit, datesDisturbed } = figuresOf({ ...evidence, disturbances });
   return { unit, count: datesDisturbed, isAtLeast };

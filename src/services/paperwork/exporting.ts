@@ -7,24 +7,21 @@ import type {
   Evidence,
   Export,
   ExportKind,
+  OnProgress,
   PrintJob,
 } from '../../types';
 import type { Core } from '../core';
-import type { Jobs } from '../storage/jobs';
+import { type Jobs, progressBetween } from '../storage/jobs';
 import { removeWithFiles, writeAtomically } from '../storage/looseFiles';
+import { letOthersRun, runInSlices } from '../work/runInSlices';
 import { withLevels } from './reportLevels';
 
 type Built = { fileName: string } & ({ job: PrintJob } | { text: string });
-type OnProgress = (fraction: number) => void;
 
 /** The part of the progress bar that comes before printing, which reports none of its own. */
 const BUILT = 0.5;
-const MAX_HOLD_MS = 50;
 
 const folderOf = (id: string) => `${FOLDERS.exports}/${id}`;
-
-/** Lets the screen draw, and a running session empty its buffers. */
-const letOthersRun = () => new Promise<void>(resolve => setTimeout(resolve, 0));
 
 /** Makes documents and lists them in Exports. */
 export function createExporting(core: Core, jobs: Jobs) {
@@ -62,21 +59,15 @@ export function createExporting(core: Core, jobs: Jobs) {
   async function saveReport(
     evidence: Evidence,
     recordings: EnclosedRecording[],
-    onProgress?: OnProgress,
+    onProgress: OnProgress,
   ) {
     await letOthersRun();
-    let heldSince = clock.now();
     const steps = reportSteps(withLevels(core, evidence, recordings));
-    let step = steps.next();
-    while (!step.done) {
-      onProgress?.(step.value * BUILT);
-      if (clock.now() - heldSince > MAX_HOLD_MS) {
-        await letOthersRun();
-        heldSince = clock.now();
-      }
-      step = steps.next();
-    }
-    return save('pdfReport', evidence, step.value);
+    return save(
+      'pdfReport',
+      evidence,
+      await runInSlices(steps, progressBetween(onProgress, 0, BUILT)),
+    );
   }
 
   async function saveCsv(evidence: Evidence, style: CsvStyle) {
@@ -89,15 +80,15 @@ export function createExporting(core: Core, jobs: Jobs) {
     saveReport,
     saveCsv,
 
-    /** Each maker is a job, and gives null for a second tap. */
-    makeReport: (evidence: Evidence) =>
-      jobs.run('pdfReport', onProgress => saveReport(evidence, [], onProgress)),
+    /** Each maker is a job, and gives null for a second tap. The job covers the gathering too. */
+    makeReport: (gathering: Promise<Evidence>) =>
+      jobs.run('pdfReport', async onProgress => saveReport(await gathering, [], onProgress)),
 
     makeLetter: (...letter: Parameters<typeof buildLetter>) =>
       jobs.run('letter', async () => save('letter', letter[0], buildLetter(...letter))),
 
-    makeCsv: (evidence: Evidence, style: CsvStyle = 'standard') =>
-      jobs.run('csv', () => saveCsv(evidence, style)),
+    makeCsv: (gathering: Promise<Evidence>, style: CsvStyle = 'standard') =>
+      jobs.run('csv', async () => saveCsv(await gathering, style)),
 
     async share({ kind, fileUri }: Pick<Export, 'kind' | 'fileUri'>) {
       if ((await files.size(fileUri)) === null) {

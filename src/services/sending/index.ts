@@ -15,9 +15,10 @@ import { stamp } from '../../domain/time/timestamps';
 import type { EnclosedRecording, Export, OnProgress, Selection } from '../../types';
 import { AUDIO_COPIES_FOLDER } from '../audio/audioCopies';
 import type { Core } from '../core';
-import type { EvidenceService } from '../paperwork/evidence';
+import { type EvidenceService, incidentsInSteps } from '../paperwork/evidence';
 import type { Exporting } from '../paperwork/exporting';
 import { type Jobs, progressBetween } from '../storage/jobs';
+import { runInSlices } from '../work/runInSlices';
 import { writeRecordings } from './recordings';
 
 /** Holds the latest pack alone. */
@@ -38,11 +39,6 @@ export function createSending(
 ) {
   const { database } = core;
   const { archives, clock, files, sharer } = core.device;
-
-  async function whereFileExists<Item>(items: Item[], pathOf: (item: Item) => string) {
-    const sizes = await Promise.all(items.map(item => files.size(pathOf(item))));
-    return items.filter((_, index) => sizes[index] !== null);
-  }
 
   async function forEmail(documents: Export[], recordings: EnclosedRecording[]) {
     const paths = [
@@ -139,21 +135,23 @@ export function createSending(
   return {
     /** Without `letterId`, the letter is the latest that waits to be sent, unless to a neighbour. */
     async prepare(selection: Selection, letterId?: string): Promise<PackContents> {
-      const gathered = evidenceService.gather(selection);
+      const gathered = await evidenceService.gather(selection);
       const unsent = database.unsentLetters
         .all()
         .find(({ id, contact }) => (letterId ? id === letterId : contact.role !== 'neighbour'));
       const exported = database.exports.find(letterId ?? unsent?.id ?? '');
-      const [letter = null] = await whereFileExists(
-        exported ? [exported] : [],
-        each => each.fileUri,
-      );
+      const letter = exported && (await files.size(exported.fileUri)) !== null ? exported : null;
       const evidence = { ...gathered, recipient: unsent?.contact ?? gathered.recipient };
-      const sessions = await whereFileExists(evidence.sessions, each => each.audioUri);
-      const voices = database.incidents
-        .all({ range: selection.range, noiseType: 'voices', setAside: 'too' })
-        .filter(isMeasured);
-      return { evidence, letter, candidates: candidatesOf({ ...evidence, sessions }, voices) };
+      const sessions = evidence.sessions.filter(({ audioBytes }) => audioBytes > 0);
+      const voices = await runInSlices(
+        incidentsInSteps(database, {
+          range: selection.range,
+          noiseType: 'voices',
+          setAside: 'too',
+        }),
+      );
+      const candidates = candidatesOf({ ...evidence, sessions }, voices.filter(isMeasured));
+      return { evidence, letter, candidates };
     },
 
     make,
