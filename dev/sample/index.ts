@@ -21,6 +21,8 @@ interface SampleOptions extends Pick<Seeding, 'clock' | 'writeAudio'> {
   /** The morning on which the last night ends. */
   endDay?: Day;
   profile?: Profile;
+  /** False makes audio for the last night alone. */
+  withClips?: boolean;
 }
 
 /** Yesterday until 08:00, so that no sample night ends in the future. */
@@ -29,7 +31,7 @@ export const latestMorning = (clock: Clock): Day => dayOf(stamp(clock, clock.now
 /** Fills an empty database with a resident who is past onboarding, and their dispute. */
 export function seedSample(sql: Sql, options: SampleOptions) {
   const { clock, seed = 1, nights = SAMPLE_NIGHTS, incidentsPerNight = 10, writeAudio } = options;
-  const { endDay = latestMorning(clock), profile = PROFILES.US } = options;
+  const { endDay = latestMorning(clock), profile = PROFILES.US, withClips = true } = options;
   const { country } = profile;
   const database = createDatabase(sql);
   const random = createRandom(seed);
@@ -43,7 +45,15 @@ export function seedSample(sql: Sql, options: SampleOptions) {
     disclaimerAccepted: true,
     nightTipsSeen: true,
   };
-  const seeding = { sql, database, country, clock, settings, random, writeAudio };
+  const seeding = {
+    sql,
+    database,
+    country,
+    clock,
+    settings,
+    random,
+    ...(withClips && { writeAudio }),
+  };
 
   database.transaction(() => {
     database.profile.save({ ...profile, noiseSince: shiftDay(endDay, -nights - 14) });
@@ -53,7 +63,8 @@ export function seedSample(sql: Sql, options: SampleOptions) {
     }
     addAccounts(seeding);
     addWrittenEntries(seeding, endDay, nights);
-    addSession(seeding, planLastNight(endDay, random), { reviewed: false });
+    addSession({ ...seeding, writeAudio }, planLastNight(endDay, random), { reviewed: false });
     addCase(seeding, endDay);
   });
+  return seeding;
 }

@@ -8,9 +8,9 @@ const nothing = async () => {};
  * What a script's session runs on. The microphone hears the chunks passed to `feed`, and keeps no
  * audio. The clock moves with that audio, however fast it is fed.
  */
-export function createHeadlessMonitoring() {
+export function createHeadlessMonitoring(startMs = Date.now()) {
   let capture: Capture | null = null;
-  let nowMs = Date.now();
+  let nowMs = startMs;
 
   const parts: Pick<Device, 'microphone' | 'notifier' | 'clock'> = {
     microphone: {
@@ -33,7 +33,7 @@ export function createHeadlessMonitoring() {
   };
 
   function feed(base64: string) {
-    nowMs += Buffer.byteLength(base64, 'base64') / BYTES_PER_MS;
+    nowMs += atob(base64).length / BYTES_PER_MS;
     capture?.onChunk(base64);
   }
 

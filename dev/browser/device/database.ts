@@ -12,7 +12,7 @@ import type { Store } from './store';
 const BLOCK_BYTES = 4096;
 const WORD_BYTES = Int32Array.BYTES_PER_ELEMENT;
 
-const loadSqlJs = () => initSqlJs({ locateFile: () => wasmUrl });
+export const loadSqlJs = () => initSqlJs({ locateFile: () => wasmUrl });
 
 const wordsOf = (bytes: Uint8Array) =>
   new Int32Array(bytes.buffer, bytes.byteOffset, Math.floor(bytes.length / WORD_BYTES));
