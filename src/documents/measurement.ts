@@ -1,7 +1,9 @@
 import { clipPartOf } from '../domain/audio/clips';
 import { WAV_HEADER_BYTES } from '../domain/audio/wav';
+import { DISTURBANCE_GAP_MS } from '../domain/diary/disturbances';
 import { isMeasured } from '../domain/diary/incidents';
 import { buildingHoursOf, windowsOutside } from '../domain/hours/buildingHours';
+import { MINUTE_MS } from '../domain/time/timestamps';
 import type { Evidence, Incident, QuietWindow, Session } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';
@@ -36,6 +38,10 @@ export function disclaimerOf(sessions: Session[], { words, difference, list, plu
     ? `${measured} ${plural(used, offsets.length, { offsets: list(offsets) })}`
     : unmeasured;
 }
+
+/** What one disturbance is, and what the diary's "heard in" means. */
+export const disturbanceRule = ({ words: { method } }: Locale) =>
+  `${fill(method.disturbance, { gap: String(DISTURBANCE_GAP_MS / MINUTE_MS) })} ${method.heardIn}`;
 
 const keyOf = (windows: QuietWindow[]) =>
   windows

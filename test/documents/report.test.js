@@ -4,7 +4,7 @@ import { windowsOf } from '../../src/domain/hours/quietRules';
 import { COUNTRY_CODES } from '../../src/domain/profile/countries';
 import { emptyProfile } from '../../src/domain/profile/emptyProfile';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/timestamps';
-import { incidentIn, sessionAt } from '../records';
+import { incidentIn, sessionAt, writtenAt } from '../records';
 import { DISPUTES, HISTORY, recordingOf, RESIDENTS } from './disputes';
 import { evidenceOf, nightsOfNoise } from './evidence';
 import { hum, night, party, partyNight, steps } from './partyNight';
@@ -39,6 +39,25 @@ describe('page one', () => {
     );
     expect(wordsOf(evidence)).toContain('I was disturbed on 1 of 6 nights. ');
     expect(wordsOf(evidence)).not.toContain('on request');
+  });
+
+  test('offers only the clips that reach their noise', () => {
+    const cutOff = { ...hum, clipEndMs: hum.startMs };
+    const html = htmlOf(evidenceOf([night], [steps, cutOff]));
+    expect(diaryOf(html).map(row => row.includes('on request'))).toEqual([true, false]);
+    expect(textOf(html)).toContain('A recording is available on request.');
+    expect(wordsOf(evidenceOf([night], [cutOff]))).not.toContain('on request');
+  });
+
+  test('does not put the daytime’s kinds of noise into the nights', () =>
+    expect(wordsOf(DISPUTES['written entries alone'](RESIDENTS.en))).toContain(
+      'on 3 of 6 nights and once in the daytime by music, banging and voices.',
+    ));
+
+  test('breaks a long address before its last line', () => {
+    const address = '4615, rue des Tisserandes, app. 302\nMontréal (Québec)  H2J 0Z9';
+    const profile = { ...RESIDENTS.fr, address, unit: '' };
+    expect(wordsOf(partyNight({ profile }))).toContain(address);
   });
 
   test('makes no comparison without a background', () =>
@@ -99,16 +118,29 @@ describe('the method', () => {
       'found in review: 1.',
       'entered manually: 1.',
       'directly by the resident: 2.',
-      'not each heard singly: 1.',
+      'not one by one: 1.',
       'Not named: 1.',
       'own sounds: 7.',
       'not chosen for this report: 2.',
       'a quarter-second mean',
       'the next 1.5 s',
-      'any session with another weighting',
+      'any session with a different weighting',
       'Banging for < 1 s',
     ]);
     expect(text).not.toMatch(/\b0 s/);
+  });
+
+  test('keeps written entries out of the time that was recorded', () => {
+    const written = writtenAt('2027-01-03T22:00:00.000-06:00', 2 * HOUR_MS);
+    expect(wordsOf(evidenceOf([night], [written, steps]))).toContain(
+      'recorded incidents last 48 s.',
+    );
+  });
+
+  test('warns against comparing flat levels with limits in dB(A)', () => {
+    const warning = 'cannot be compared with limits in dB(A)';
+    expect(wordsOf(partyNight())).toContain(warning);
+    expect(wordsOf(evidenceOf([{ ...night, weighting: 'A' }], [party]))).not.toContain(warning);
   });
 
   test('does not count time with a blocked microphone as monitored', () => {
@@ -125,9 +157,9 @@ describe('the method', () => {
     });
     const html = htmlOf(evidence);
     expect(tableWith('Sessions', html).rows).toEqual([
-      '1 Jan 2027 21:30:00\n3 Jan 2027 06:30:00|2|55.0 dB|2 s|Flat|+12.35 dB|0.0 dB\nnot calibrated',
-      '3 Jan 2027 21:30:00\n4 Jan 2027 06:30:00|1|50.0 dB|2 s|Flat|+12.35 dB|+5.0 dB\nset by hand',
-      '4 Jan 2027 21:30:00\n7 Jan 2027 06:30:00|3|55.0 dB|2 s|Flat|+12.35 dB|0.0 dB\nnot calibrated',
+      '1 Jan 2027 21:30:00 –\n3 Jan 2027 06:30:00|2|55.0 dB|2 s|Flat|+12.35 dB|0.0 dB\nnot calibrated',
+      '3 Jan 2027 21:30:00 –\n4 Jan 2027 06:30:00|1|50.0 dB|2 s|Flat|+12.35 dB|+5.0 dB\nset by hand',
+      '4 Jan 2027 21:30:00 –\n7 Jan 2027 06:30:00|3|55.0 dB|2 s|Flat|+12.35 dB|0.0 dB\nnot calibrated',
     ]);
     expect(pagesOf(html)[0]).toContain('Calibration offsets used: 0.0 dB and +5.0 dB.');
   });

@@ -1,6 +1,7 @@
 import { buildReport, graphedSessionsOf } from '../../src/documents';
 import { HOUR_MS, lastDays, MINUTE_MS } from '../../src/domain/time/timestamps';
 import { incidentIn, sessionAt, writtenAt } from '../records';
+import { DISPUTES, RESIDENTS } from './disputes';
 import { evidenceOf, nightsOfNoise, TODAY } from './evidence';
 import { night, party, partyNight } from './partyNight';
 import { textOf } from './reading';
@@ -82,6 +83,12 @@ describe('the night-by-night chart', () => {
       '24 Dec–30 Dec|not monitored|31 Dec–6 Jan|6 h 10 min',
     ));
 
+  test('names six weeks by the week where the page is short, and shrinks no type', () => {
+    const [chart] = drawingsOf(DISPUTES['six weeks'](RESIDENTS.fr));
+    expect(labelsOf(chart)).toContain('26 nov.–2 déc.');
+    expect(new Set(chart.match(/(?<=font-size=")[\d.]+/g))).toEqual(new Set(['7']));
+  });
+
   test('becomes a calendar for a year, shaded as its legend says', () => {
     const [chart] = drawingsOf(mixedWeek({ range: lastDays(TODAY, 365) }));
     const shapes = shapesOf(chart);
@@ -128,6 +135,8 @@ describe('the level graph', () => {
     const evidence = evidenceOf([...others, night], [...bangs, ...partyNight().incidents]);
     expect(Object.keys(evidence.levels)).toEqual([night.id]);
     expect(drawingsOf(evidence)[1]).toContain('Tue 5 Jan – Wed 6 Jan 2027');
+    const saysSo = shown => buildReport(shown).job.html.includes('disturbed for longest');
+    expect([evidence, partyNight()].map(saysSo)).toEqual([true, false]);
   });
 
   test('asks for every second of a short session', () => {

@@ -112,13 +112,13 @@ test.each([1, 2, 3, 4, 5, 6])(
     const [random, expected] = [createRandom(seed), new Map()];
     const steps = stepsFor(app, random, expected);
     const list = createDiaryReader(app.database, { range: SELECTION.range });
-    let evidence = app.evidence.gather(SELECTION);
+    let evidence = await app.evidence.gather(SELECTION);
 
     steps[0]();
     for (let count = 0; count < 120; count++) {
       const whole = random.chance(0.5) && random.pick(evidence.disturbances);
       random.pick(steps)(whole ? idsOf(whole.incidents) : [random.pick([...expected.keys()])]);
-      evidence = app.evidence.gather(SELECTION);
+      evidence = await app.evidence.gather(SELECTION);
       const listed = list
         .pages(9)
         .days.reverse()
@@ -135,8 +135,11 @@ test.each([1, 2, 3, 4, 5, 6])(
     expect(app.database.incidents.count(SELECTION)).toBe(chosen.length);
     expect(evidence.setAsideCount).toBe(inRange.length - chosen.length);
     const figures = figuresOf(evidence);
-    expect([figures.totalMs / 1000, figures.incidentsMs / 1000]).toEqual(
-      [evidence.disturbances, chosen].map(secondsCoveredBy),
+    expect([figures.totalMs / 1000, figures.recordedMs / 1000]).toEqual(
+      [
+        evidence.disturbances,
+        chosen.filter(({ id }) => app.database.incidents.find(id).sessionId),
+      ].map(secondsCoveredBy),
     );
 
     async function contentOf(making) {

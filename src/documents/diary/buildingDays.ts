@@ -1,5 +1,5 @@
 import { shortDuration } from '../../domain/diary/timeText';
-import { type BuildingDay } from '../../domain/hours/buildingDays';
+import type { BuildingDay } from '../../domain/hours/buildingDays';
 import { buildingHoursOf } from '../../domain/hours/buildingHours';
 import { formatClock } from '../../domain/text/format';
 import type { Evidence } from '../../types';
@@ -33,9 +33,12 @@ export function buildingDays(
       cell: ({ outsideMs }) => (outsideMs > 0 ? shortDuration(outsideMs) : NOTHING),
     },
   ];
-  const explanation = sentences([
-    hours && fill(words.usualHours, { hours: quietHoursText(hours.permitted, locale) }),
-    hours && words.status[hours.status],
-  ]);
+  const explanation = hours
+    ? sentences([
+        fill(words.usualHours, { hours: quietHoursText(hours.permitted, locale) }),
+        words.status[hours.status],
+        words.holidays,
+      ])
+    : '';
   return [...introduction(words.heading, explanation, width), table(columns, days, width)];
 }

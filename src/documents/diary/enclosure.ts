@@ -1,17 +1,20 @@
-import { DISTURBANCE_GAP_MS } from '../../domain/diary/disturbances';
 import { figuresOf } from '../../domain/diary/figures';
 import { buildingDaysOf } from '../../domain/hours/buildingDays';
-import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { Disturbance, Evidence } from '../../types';
-import { fill } from '../language/fill';
-import { disclaimerOf, quietHoursSentence, selectionRemark, sessionsUsed } from '../measurement';
+import {
+  disclaimerOf,
+  disturbanceRule,
+  quietHoursSentence,
+  selectionRemark,
+  sessionsUsed,
+} from '../measurement';
 import { type Block, introduction, keptWithNext, paragraph, space } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
 import { joinedBy, sentences } from '../paper/text';
 import { buildingDays } from './buildingDays';
 import { diaryTable } from './diaryTable';
-import { diaryEntriesOf } from './entries';
+import { cutNoticeOf, diaryEntriesOf } from './entries';
 
 /** About five pages. */
 const MAX_ENTRIES = 100;
@@ -20,23 +23,17 @@ const MAX_ENTRIES = 100;
 export function enclosureOf(evidence: Evidence, sheet: Sheet, quoted: Disturbance[] = []): Block[] {
   const { disturbances, range } = evidence;
   const { locale, width } = sheet;
-  const { words, whole } = locale;
-  const { count, longest, loudest } = figuresOf(evidence);
-  const entries = diaryEntriesOf(disturbances, MAX_ENTRIES, [
-    longest,
-    disturbances.find(each => each.loudest === loudest),
-    ...quoted,
-  ]);
+  const { words } = locale;
+  const figures = figuresOf(evidence);
+  const entries = diaryEntriesOf(disturbances, figures, MAX_ENTRIES, quoted);
   const scope = joinedBy(' · ', [
     locale.period(range),
-    locale.plural(words.disturbances, count),
+    locale.plural(words.disturbances, figures.count),
     selectionRemark(evidence, locale),
   ]);
-  const cutNotice =
-    entries.length < count &&
-    fill(words.diary.cut, { n: whole(entries.length), total: whole(count) });
+  const cutNotice = cutNoticeOf(entries, figures, locale);
   const smallPrint = sentences([
-    loudest && fill(words.method.disturbance, { gap: String(DISTURBANCE_GAP_MS / MINUTE_MS) }),
+    figures.loudest && disturbanceRule(locale),
     words.method.localTimes,
     quietHoursSentence(evidence, locale),
     disclaimerOf(sessionsUsed(evidence), locale),

@@ -1,5 +1,8 @@
+import type { DiaryFigures } from '../../domain/diary/figures';
 import { durationOf } from '../../domain/time/periods';
 import type { Disturbance } from '../../types';
+import { fill } from '../language/fill';
+import type { Locale } from '../language/locale';
 
 /** The number is the disturbance's place among all that were chosen, in every document. */
 export type DiaryEntry = Disturbance & { number: number };
@@ -8,15 +11,17 @@ const hasOwnWords = ({ loudest, effects, witnesses, incidents }: Disturbance) =>
   !loudest || effects.length + witnesses.length > 0 || incidents.some(({ note }) => note);
 
 /**
- * The whole diary, or as much as fits: every entry that is `needed`, then those of which the
- * resident said something, then the longest. Oldest first.
+ * The whole diary, or as much as fits: the longest, the loudest and those `needed`, then those of
+ * which the resident said something, then the longer ones. Oldest first.
  */
 export function diaryEntriesOf(
   disturbances: Disturbance[],
+  { longest, loudest }: DiaryFigures,
   maxCount: number,
-  needed: (Disturbance | null | undefined)[],
+  needed: Disturbance[],
 ): DiaryEntry[] {
-  const neededIds = new Set(needed.flatMap(each => each?.id ?? []));
+  const withLoudest = disturbances.find(each => each.loudest === loudest);
+  const neededIds = new Set([longest, withLoudest, ...needed].flatMap(each => each?.id ?? []));
   return disturbances
     .map((disturbance, index) => ({
       index,
@@ -28,3 +33,13 @@ export function diaryEntriesOf(
     .sort((a, b) => a.index - b.index)
     .map(({ index }) => ({ ...disturbances[index], number: index + 1 }));
 }
+
+/** Empty for a whole diary. */
+export const cutNoticeOf = (
+  entries: DiaryEntry[],
+  { count }: DiaryFigures,
+  { words, whole }: Locale,
+) =>
+  entries.length < count
+    ? fill(words.diary.cut, { n: whole(entries.length), total: whole(count) })
+    : '';

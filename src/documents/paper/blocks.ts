@@ -36,7 +36,12 @@ const totalHeight = (pieces: Piece[]) => pieces.reduce((sum, { height }) => sum 
 
 export const joined = (pieces: Piece[]) => pieces.map(({ html }) => html).join('');
 
+const htmlOf = (block: Block) => block.frame(joined(block.pieces));
+
 export const blockHeight = (block: Block) => block.frameHeight + totalHeight(block.pieces);
+
+export const heightOfBlocks = (blocks: Block[]) =>
+  blocks.reduce((sum, block) => sum + blockHeight(block), 0);
 
 export const keptWithNext = (block: Block): Block => ({ ...block, keepWithNext: true });
 
@@ -46,11 +51,13 @@ export const solid = (piece: Piece): Block => ({
   frameHeight: 0,
 });
 
-/** Keeps blocks on one page, unless they are taller than a page. */
-export function together(blocks: Block[], pageHeight: number): Block[] {
-  const height = blocks.reduce((sum, block) => sum + blockHeight(block), 0);
-  const html = blocks.map(block => block.frame(joined(block.pieces))).join('\n');
-  return height <= pageHeight ? [solid({ html, height })] : blocks;
+/** Keeps blocks on one page, unless together they are taller than `maxHeight`. */
+export function unbrokenUpTo(maxHeight: number, blocks: Block[]): Block[] {
+  const height = heightOfBlocks(blocks);
+  if (height === 0 || height > maxHeight) {
+    return blocks;
+  }
+  return [solid({ html: blocks.map(htmlOf).join('\n'), height })];
 }
 
 export const space = (height: number) =>
@@ -87,19 +94,23 @@ export function paragraph(
   };
 }
 
-function headline(tag: 'h1' | 'h2', font: Font, text: string, above: number, below: number) {
+function headline(tag: 'h1' | 'h2', font: Font, html: string, above: number, below: number) {
   const style = `padding:${pt(above)} 0 ${pt(below)}`;
   return keptWithNext(
     solid({
-      html: `<${tag} class="${font.name}" style="${style}">${escapeHtml(text)}</${tag}>`,
+      html: `<${tag} class="${font.name}" style="${style}">${html}</${tag}>`,
       height: above + font.line + below,
     }),
   );
 }
 
-export const title = (text: string) => headline('h1', FONTS.title, text, 0, 1.5);
+export const title = (text: string) => headline('h1', FONTS.title, escapeHtml(text), 0, 1.5);
 
-export const heading = (text: string) => headline('h2', FONTS.heading, text, 12, 3);
+/** One line, with a short remark in small type after it. */
+export function heading(text: string, remark = '') {
+  const remarkHtml = remark && ` <small class="${FONTS.aside.name}">${escapeHtml(remark)}</small>`;
+  return headline('h2', FONTS.heading, escapeHtml(text) + remarkHtml, 12, 3);
+}
 
 /** A heading with the lines that explain what follows. */
 export const introduction = (name: string, text: string, width: number) => [
@@ -114,7 +125,7 @@ export const facts = (entries: [label: string, value: string][], width: number):
     .map(([label, value]) => {
       const block = paragraph(value, FONTS.entry, width, { gap: 3, indent: FACT_LABEL_WIDTH });
       const labelHtml = `<p class="entry label">${escapeHtml(label)}</p>`;
-      return { ...block, frame: html => labelHtml + block.frame(html) };
+      return solid({ html: labelHtml + htmlOf(block), height: heightOfBlocks([block]) });
     });
 
 /** Stacks of short texts side by side, each under a rule: figures, or lines to sign on. */

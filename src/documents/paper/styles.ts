@@ -55,6 +55,7 @@ ${Object.values(FONTS).map(fontRule).join('\n')}
 .page{position:relative;page-break-inside:avoid}
 .page+.page{page-break-before:always}
 footer{position:absolute;display:flex;justify-content:space-between}
+h2 small{margin-left:4pt}
 .tied{white-space:nowrap}
 .label{float:left;color:${INK.muted}}
 .row{display:flex;justify-content:space-between}

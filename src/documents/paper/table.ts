@@ -7,7 +7,6 @@ export interface Column<Item> {
   heading: string;
   /** Its width in proportion to the other columns. */
   relativeWidth: number;
-  alignRight?: boolean;
   cell(item: Item, above: Item | undefined): string | StyledText[];
 }
 
@@ -46,7 +45,7 @@ export function table<Item>(
     let [html, height] = ['', 0];
     for (const column of columns) {
       const cell = stack(cellOf(column), roomIn(column.relativeWidth));
-      html += `<${tag}${column.alignRight ? ' class="right"' : ''}>${cell.html}</${tag}>`;
+      html += `<${tag}>${cell.html}</${tag}>`;
       height = Math.max(height, cell.height);
     }
     return { html: `<tr>${html}</tr>`, height: height + 2 * CELL_PADDING.y + RULE };

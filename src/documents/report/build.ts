@@ -5,12 +5,11 @@ import { periodOf } from '../../domain/sessions/timeline';
 import type { Evidence, ReportEvidence } from '../../types';
 import { buildingDays } from '../diary/buildingDays';
 import { diaryTable } from '../diary/diaryTable';
-import { diaryEntriesOf } from '../diary/entries';
+import { cutNoticeOf, diaryEntriesOf } from '../diary/entries';
 import { fileNameOf } from '../fileName';
-import { fill } from '../language/fill';
 import { localeOf } from '../language/locale';
 import { sessionsUsed } from '../measurement';
-import { type Block, introduction, together } from '../paper/blocks';
+import { type Block, introduction, unbrokenUpTo } from '../paper/blocks';
 import { printJobOf, sheetOf } from '../paper/sheet';
 import { declaration } from './declaration';
 import { history } from './history';
@@ -37,38 +36,29 @@ export function* reportSteps(gathered: ReportEvidence) {
   const evidence = { ...gathered, sessions: sessionsOfReport(gathered) };
   const { disturbances, profile, range, recordings } = evidence;
   const locale = localeOf(profile);
-  const { words, whole } = locale;
+  const { words } = locale;
   const sheet = sheetOf(locale, MARGINS);
   const figures = figuresOf(evidence);
-  const entries = diaryEntriesOf(disturbances, MAX_DIARY_ENTRIES, [
-    figures.longest,
-    disturbances.find(each => each.loudest === figures.loudest),
-    ...recordings.map(({ diaryNumber }) => disturbances[diaryNumber - 1]),
-  ]);
-  const counts = { n: whole(entries.length), total: whole(figures.count) };
-  const cutNotice = entries.length < figures.count ? fill(words.diary.cut, counts) : '';
+  const withRecording = recordings.map(({ diaryNumber }) => disturbances[diaryNumber - 1]);
+  const entries = diaryEntriesOf(disturbances, figures, MAX_DIARY_ENTRIES, withRecording);
   const workDays = buildingDaysOf(evidence);
 
   const parts: (() => Block[])[] = [
     () => overview(evidence, figures, workDays, sheet),
     () => [
-      ...introduction(words.diary.heading, cutNotice, sheet.width),
+      ...introduction(words.diary.heading, cutNoticeOf(entries, figures, locale), sheet.width),
       diaryTable(entries, evidence, sheet, recordings),
     ],
     () => buildingDays(workDays, evidence, sheet),
     () => history(evidence, sheet),
     () => incidentLog(entries, evidence, sheet),
     () => recordingList(evidence, sheet),
-    () =>
-      together(
-        [...method(evidence, figures, sheet), ...declaration(evidence, sheet)],
-        sheet.height,
-      ),
+    () => [...method(evidence, figures, sheet), ...declaration(evidence, sheet)],
   ];
   const blocks: Block[] = [];
   for (const [index, part] of parts.entries()) {
     yield (index + 1) / (parts.length + 1);
-    blocks.push(...part());
+    blocks.push(...unbrokenUpTo(sheet.height / 2, part()));
   }
   return {
     fileName: fileNameOf('report', range, 'pdf'),

@@ -15,7 +15,7 @@ export interface GraphedSession extends Span {
 }
 
 /** More side by side would look like a barcode. */
-export const MAX_GRAPHED_SESSIONS = 3;
+const MAX_GRAPHED_SESSIONS = 3;
 /** About one for each point of the graph's width. */
 const GRAPH_POINTS = 480;
 

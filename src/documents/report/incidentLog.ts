@@ -4,7 +4,7 @@ import { quietMsOf } from '../../domain/hours/quietHours';
 import { UNITS } from '../../domain/metering/level';
 import { formatClockSeconds } from '../../domain/text/format';
 import { durationOf, shownEndOf } from '../../domain/time/periods';
-import type { Evidence, Incident } from '../../types';
+import type { Evidence, MeasuredIncident } from '../../types';
 import type { DiaryEntry } from '../diary/entries';
 import { clockChangeRemark, notesOf, quotedNote } from '../diary/entryText';
 import { fill } from '../language/fill';
@@ -20,17 +20,17 @@ import { commonLocationOf, coordinatesOf, SAME_PLACE_M } from './location';
 const MAX_IN_FULL = 100;
 
 /** `number` is the incident's row in the CSV. */
-type Row = Incident & { number: number; entry: DiaryEntry };
+type Row = MeasuredIncident & { number: number; entry: DiaryEntry };
 
 function rowsOf(entries: DiaryEntry[], { incidents }: Evidence, isInFull: boolean): Row[] {
   const entryOf = new Map<string, DiaryEntry>();
   for (const entry of entries) {
-    const listed = isInFull || !entry.loudest ? entry.incidents : [entry.loudest];
+    const listed = isInFull ? entry.incidents : [entry.loudest ?? []].flat();
     listed.forEach(({ id }) => entryOf.set(id, entry));
   }
   return incidents.flatMap((incident, index) => {
     const entry = entryOf.get(incident.id);
-    return entry ? { ...incident, number: index + 1, entry } : [];
+    return entry && isMeasured(incident) ? { ...incident, number: index + 1, entry } : [];
   });
 }
 
@@ -52,26 +52,25 @@ function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<
   const { log: words, noiseTypes } = locale.words;
   const levelColumn = (name: string, field: 'peakDb' | 'avgDb'): Column<Row> => ({
     heading: `${name}\n${UNITS[weighting]}`,
-    relativeWidth: 45,
-    cell: ({ clipped, [field]: db }) =>
-      db === null ? NOTHING : `${clipped ? '≥ ' : ''}${locale.tenths(db)}`,
+    relativeWidth: 43,
+    cell: ({ clipped, [field]: db }) => `${clipped ? '≥ ' : ''}${locale.tenths(db)}`,
   });
   return [
     { heading: words.number, relativeWidth: 32, cell: row => String(row.number) },
     { heading: words.entry, relativeWidth: 40, cell: row => String(row.entry.number) },
-    { heading: words.date, relativeWidth: 64, cell: row => locale.tableDate(row.startedAt) },
-    { heading: words.start, relativeWidth: 44, cell: row => formatClockSeconds(row.startedAt) },
-    { heading: words.end, relativeWidth: 44, cell: row => formatClockSeconds(shownEndOf(row)) },
+    { heading: words.date, relativeWidth: 60, cell: row => locale.tableDate(row.startedAt) },
+    { heading: words.start, relativeWidth: 41, cell: row => formatClockSeconds(row.startedAt) },
+    { heading: words.end, relativeWidth: 41, cell: row => formatClockSeconds(shownEndOf(row)) },
     {
       heading: words.duration,
-      relativeWidth: 74,
+      relativeWidth: 100,
       cell: (row, above) => durationCell(row, above, locale),
     },
     levelColumn(words.peak, 'peakDb'),
     levelColumn(words.average, 'avgDb'),
     {
       heading: words.quiet,
-      relativeWidth: 56,
+      relativeWidth: 52,
       cell(row) {
         const quietMs = quietMsOf(row, quietHours);
         return quietMs > 0 ? exactDuration(quietMs) : NOTHING;
@@ -79,7 +78,7 @@ function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<
     },
     {
       heading: words.type,
-      relativeWidth: 84,
+      relativeWidth: 88,
       cell: ({ noiseType, origin }) =>
         withRemark(
           noiseType ? noiseTypes[noiseType] : NOTHING,
@@ -89,7 +88,7 @@ function columnsOf({ weighting, quietHours }: Evidence, locale: Locale): Column<
   ];
 }
 
-/** The incidents behind the diary's entries. Written entries alone would only repeat it. */
+/** The recorded incidents behind the diary. A written entry has no seconds or levels to add. */
 export function incidentLog(entries: DiaryEntry[], evidence: Evidence, sheet: Sheet): Block[] {
   const measured = evidence.incidents.filter(isMeasured);
   if (measured.length === 0) {
@@ -97,11 +96,12 @@ export function incidentLog(entries: DiaryEntry[], evidence: Evidence, sheet: Sh
   }
   const { locale, width } = sheet;
   const { log: words } = locale.words;
-  const rows = rowsOf(entries, evidence, evidence.incidents.length <= MAX_IN_FULL);
+  const rows = rowsOf(entries, evidence, measured.length <= MAX_IN_FULL);
   const location = commonLocationOf(measured);
   const explanation = sentences([
-    rows.length < evidence.incidents.length &&
+    rows.length < measured.length &&
       fill(words.loudestOnly, { total: locale.whole(measured.length) }),
+    rows.length < evidence.incidents.length && words.numbering,
     rows.some(({ clipped }) => clipped) && words.clipped,
     location &&
       locale.plural(words.commonLocation, location.count, {

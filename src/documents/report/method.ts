@@ -1,19 +1,16 @@
 import { cutToRange } from '../../domain/diary/coverage';
-import { DISTURBANCE_GAP_MS } from '../../domain/diary/disturbances';
 import { coveredMsOf, type DiaryFigures, NIGHT_HOURS } from '../../domain/diary/figures';
 import { shortDuration } from '../../domain/diary/timeText';
 import { monitoredPeriodsOf } from '../../domain/sessions/timeline';
 import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
-import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { Incident, ReportEvidence } from '../../types';
 import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { endsOf } from '../language/quietHoursText';
-import { quietHoursSentence, sessionsUsed } from '../measurement';
+import { disturbanceRule, quietHoursSentence } from '../measurement';
 import { type Block, facts, heading, keptWithNext } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { inline, joinedBy, sentences } from '../paper/text';
-import { MAX_GRAPHED_SESSIONS } from './graphedSessions';
 import { settingsTable } from './settingsTable';
 
 type Fact = [label: string, text: string];
@@ -41,7 +38,7 @@ const namerOf = ({ noiseType, namedBy }: Incident) =>
 function diaryFacts(evidence: ReportEvidence, figures: DiaryFigures, locale: Locale): Fact[] {
   const { incidents, incidentsInRange, setAsideCount } = evidence;
   const { labels, ...words } = locale.words.method;
-  const [total, withoutPauses] = [figures.totalMs, figures.incidentsMs].map(shortDuration);
+  const [total, recorded] = [figures.totalMs, figures.recordedMs].map(shortDuration);
   const unchosenCount = incidentsInRange - incidents.length;
   return [
     [labels.found, tally(incidents, ({ origin }) => origin, words.origins, locale)],
@@ -49,16 +46,19 @@ function diaryFacts(evidence: ReportEvidence, figures: DiaryFigures, locale: Loc
     [
       labels.leftOut,
       sentences([
-        setAsideCount > 0 && fill(words.setAside, { n: locale.whole(setAsideCount) }),
+        setAsideCount > 0
+          ? fill(words.setAside, { n: locale.whole(setAsideCount) })
+          : words.noneSetAside,
         unchosenCount > 0 && fill(words.unchosen, { n: locale.whole(unchosenCount) }),
-      ]) || words.noneSetAside,
+        words.deleted,
+      ]),
     ],
     [
       labels.counting,
       sentences([
-        figures.loudest && fill(words.disturbance, { gap: String(DISTURBANCE_GAP_MS / MINUTE_MS) }),
+        figures.loudest && disturbanceRule(locale),
         words.totals,
-        withoutPauses !== total && fill(words.withoutPauses, { time: withoutPauses }),
+        figures.loudest && recorded !== total && fill(words.withoutPauses, { time: recorded }),
         figures.unit === 'night' && fill(words.night, endsOf(NIGHT_HOURS, locale)),
       ]),
     ],
@@ -68,7 +68,7 @@ function diaryFacts(evidence: ReportEvidence, figures: DiaryFigures, locale: Loc
 }
 
 function measurementFacts(evidence: ReportEvidence, figures: DiaryFigures, locale: Locale): Fact[] {
-  const { sessions, range, profile, deviceModel } = evidence;
+  const { sessions, range, profile, weighting } = evidence;
   const { labels, ...words } = locale.words.method;
   const monitored = sessions
     .flatMap(monitoredPeriodsOf)
@@ -79,8 +79,8 @@ function measurementFacts(evidence: ReportEvidence, figures: DiaryFigures, local
       labels.levels,
       sentences([
         words.levels,
+        weighting === 'flat' && words.unweighted,
         figures.backgroundDb !== null && words.background,
-        sessionsUsed(evidence).length > MAX_GRAPHED_SESSIONS && words.worstGraphed,
       ]),
     ],
     [
@@ -88,30 +88,31 @@ function measurementFacts(evidence: ReportEvidence, figures: DiaryFigures, local
       sentences([locale.plural(words.monitored, sessions.length, { time }), words.unmonitored]),
     ],
     [labels.place, inline(profile.phonePlace)],
-    [labels.device, deviceModel],
   ];
+}
+
+/** The device is the one that made the report: after a restore, another may have measured. */
+function madeFact({ appVersion, deviceModel, madeAt }: ReportEvidence, locale: Locale): Fact {
+  const { labels, made } = locale.words.method;
+  const utcOffset = madeAt.slice(-'+00:00'.length);
+  const moment = `${locale.date(madeAt)}, ${locale.time(madeAt)} (UTC${utcOffset})`;
+  return [labels.made, fill(made, { moment, version: appVersion, device: deviceModel })];
 }
 
 /** How each figure came about, so that a reader can weigh it. */
 export function method(evidence: ReportEvidence, figures: DiaryFigures, sheet: Sheet): Block[] {
-  const { appVersion, madeAt, sessions } = evidence;
   const { locale, width } = sheet;
   const { method: words, settings } = locale.words;
-  const utcOffset = madeAt.slice(-'+00:00'.length);
-  const wasMeasured = sessions.length > 0;
+  const allFacts = [
+    ...diaryFacts(evidence, figures, locale),
+    ...(figures.loudest ? measurementFacts(evidence, figures, locale) : []),
+    madeFact(evidence, locale),
+  ];
   return [
     heading(words.heading),
-    ...facts(
-      [
-        ...diaryFacts(evidence, figures, locale),
-        ...(wasMeasured ? measurementFacts(evidence, figures, locale) : []),
-        [words.labels.software, `Earwitness ${appVersion}`],
-        [words.labels.made, `${locale.date(madeAt)}, ${locale.time(madeAt)} (UTC${utcOffset})`],
-      ],
-      width,
-    ),
-    ...(wasMeasured
-      ? [heading(settings.heading), keptWithNext(settingsTable(sessions, sheet))]
+    ...facts(allFacts, width),
+    ...(figures.loudest
+      ? [heading(settings.heading), keptWithNext(settingsTable(evidence.sessions, sheet))]
       : []),
   ];
 }

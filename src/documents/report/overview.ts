@@ -1,23 +1,24 @@
 import type { DiaryFigures } from '../../domain/diary/figures';
 import type { BuildingDay } from '../../domain/hours/buildingDays';
 import { clamp } from '../../domain/metering/level';
-import type { Evidence, ReportEvidence } from '../../types';
+import type { Evidence, Profile, ReportEvidence } from '../../types';
 import { fill } from '../language/fill';
 import { disclaimerOf } from '../measurement';
 import {
   type Block,
-  blockHeight,
   heading,
+  heightOfBlocks,
   paragraph,
   ruledRow,
   space,
   type StyledText,
   title,
 } from '../paper/blocks';
+import { widthOf } from '../paper/measure';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
-import { inline, joinedBy } from '../paper/text';
-import { homeOf } from '../parties';
+import { capitalised, inline, joinedBy } from '../paper/text';
+import { envelopeOf, homeOf } from '../parties';
 import { dateChart } from './charts/dateChart';
 import { levelGraph } from './charts/levelGraph';
 import { headlineFigures } from './headlineFigures';
@@ -25,16 +26,25 @@ import { statement } from './statement';
 
 const GRAPH_HEIGHT = { min: 88, max: 150 };
 
+/** A long address breaks before its last line, and so never inside a postcode. */
+function addressOf(profile: Profile, width: number) {
+  const oneLine = homeOf(profile);
+  const lines = envelopeOf({ ...profile, fullName: '' });
+  return widthOf(oneLine, FONTS.body) <= width
+    ? oneLine
+    : joinedBy('\n', [lines.slice(0, -1).join(', '), lines.at(-1)]);
+}
+
 function parties({ profile }: Evidence, { locale, width }: Sheet): Block[] {
   const { report: words } = locale.words;
   const { fullName, tenure, phone, email, sourceDescription, noiseSince } = profile;
   const resident = [
     joinedBy(', ', [inline(fullName), tenure && words.tenures[tenure]]),
-    homeOf(profile),
+    addressOf(profile, width / 2),
     joinedBy(' · ', [phone, email]),
   ];
   const source = [
-    inline(sourceDescription),
+    capitalised(inline(sourceDescription)),
     noiseSince && fill(words.since, { month: locale.month(noiseSince) }),
   ];
   const columns = [
@@ -58,8 +68,6 @@ function subtitle({ range, recipient }: Evidence, { locale, width }: Sheet) {
   return paragraph(text, FONTS.body, width, { gap: 9 });
 }
 
-const heightOfAll = (blocks: Block[]) => blocks.reduce((sum, each) => sum + blockHeight(each), 0);
-
 /** Page one. The chart takes what it needs of the height that is left, and the graph the rest. */
 export function overview(
   evidence: ReportEvidence,
@@ -77,12 +85,12 @@ export function overview(
     headlineFigures(evidence, figures, sheet),
   ];
   const below = [space(6), paragraph(disclaimerOf(evidence.sessions, locale), FONTS.aside, width)];
-  const room = Math.floor(sheet.height - heightOfAll([...above, ...below]));
-  const headingHeight = blockHeight(heading(''));
+  const room = Math.floor(sheet.height - heightOfBlocks([...above, ...below]));
+  const headingHeight = heightOfBlocks([heading('')]);
 
   const forGraph = figures.loudest ? headingHeight + GRAPH_HEIGHT.min : 0;
   const chart = dateChart(evidence, figures, sheet, room - headingHeight - forGraph);
-  const left = Math.floor(room - heightOfAll(chart) - headingHeight);
+  const left = Math.floor(room - heightOfBlocks(chart) - headingHeight);
   const graphHeight = clamp(left, GRAPH_HEIGHT.min, GRAPH_HEIGHT.max);
   return [...above, ...chart, ...levelGraph(evidence, sheet, graphHeight), ...below];
 }

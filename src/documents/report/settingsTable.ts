@@ -25,10 +25,10 @@ export function settingsTable(sessions: Session[], { locale, width }: Sheet) {
     [
       {
         heading: words.period,
-        relativeWidth: 96,
+        relativeWidth: 102,
         cell: ({ first, last }) =>
           withRemark(
-            `${moment(first.startedAt)}\n${moment(shownEndOf(periodOf(last)))}`,
+            `${moment(first.startedAt)} –\n${moment(shownEndOf(periodOf(last)))}`,
             last.endedAt ? '' : words.stillRecording,
           ),
       },

@@ -33,6 +33,21 @@ function kindsOf({ noiseTypes }: DiaryFigures, { words, list }: Locale) {
   };
 }
 
+/** It takes in the daytime's disturbances, since the kinds that it names may be theirs. */
+function openingSentence(figures: DiaryFigures, dates: string, locale: Locale) {
+  const { statement: words } = locale.words;
+  const byDay = figures.daytimeCount > 0 ? locale.plural(words.byDay, figures.daytimeCount) : '';
+  return fill(words.opening, { dates, byDay, ...kindsOf(figures, locale) });
+}
+
+/** "12 of 14 nights". */
+function datesText({ unit, dates, dateCount, datesDisturbed }: DiaryFigures, locale: Locale) {
+  const words = locale.words.statement[unit];
+  return dateCount === 1
+    ? fill(words.only, { date: locale.date(dates.from) })
+    : locale.plural(words.disturbed, datesDisturbed, { total: locale.whole(dateCount) });
+}
+
 function accountSentences({ unit, dateCount, effects, witnesses }: DiaryFigures, locale: Locale) {
   const { statement: words } = locale.words;
   const on = (count: number) => (dateCount > 1 ? locale.plural(words[unit].on, count) : '');
@@ -52,7 +67,8 @@ function recordingsSentence(evidence: ReportEvidence, { words, plural }: Locale)
   if (evidence.recordings.length > 0) {
     return plural(words.statement.recordings, evidence.recordings.length);
   }
-  return disturbancesWithAudio(evidence).length > 0 && words.statement.onRequest;
+  const { length } = disturbancesWithAudio(evidence);
+  return length > 0 && plural(words.statement.onRequest, length);
 }
 
 /** The case in a few plain sentences, in the resident's voice. */
@@ -63,19 +79,13 @@ export function statement(
   { locale, width }: Sheet,
 ): Block[] {
   const { statement: words, quoted } = locale.words;
-  const { unit, count, dateCount, daytimeCount, usualHours } = figures;
-  const dates =
-    dateCount === 1
-      ? fill(words[unit].only, { date: locale.date(figures.dates.from) })
-      : locale.plural(words[unit].disturbed, figures.datesDisturbed, {
-          total: locale.whole(dateCount),
-        });
+  const { count, usualHours } = figures;
+  const dates = datesText(figures, locale);
   const daysOutside = workDays.filter(({ outsideMs }) => outsideMs > 0).length;
   const text = sentences([
-    fill(words.opening, { dates, ...kindsOf(figures, locale) }),
+    openingSentence(figures, dates, locale),
     count >= MIN_FOR_USUAL_HOURS && usualHours && fill(words.usually, endsOf(usualHours, locale)),
     ...accountSentences(figures, locale),
-    daytimeCount > 0 && locale.plural(words.byDay, daytimeCount),
     daysOutside > 0 &&
       buildingHoursOf(evidence.profile) &&
       locale.plural(words.outsideHours, daysOutside),

@@ -39,8 +39,8 @@ export interface DiaryFigures {
   writtenCount: number;
   /** From each disturbance's start to its end, pauses included. */
   totalMs: number;
-  /** The same without the pauses between a disturbance's incidents. */
-  incidentsMs: number;
+  /** The recorded incidents alone, without the pauses between them. */
+  recordedMs: number;
   /** The part of `totalMs` in quiet hours, and the disturbances that have a part in it. */
   quietMs: number;
   quietCount: number;
@@ -156,7 +156,7 @@ export function figuresOf({ range, disturbances, sessions, quietHours }: DiaryFa
       : [];
   });
   const lengths = entries.map(({ span }) => lengthOf(span));
-  const incidents = disturbances.flatMap(disturbance => disturbance.incidents);
+  const recorded = disturbances.flatMap(each => (each.loudest ? each.incidents : []));
   const peaks = disturbances.flatMap(disturbance => disturbance.loudest ?? []);
   const loudest = loudestOf(peaks);
   return {
@@ -166,7 +166,7 @@ export function figuresOf({ range, disturbances, sessions, quietHours }: DiaryFa
     recordedCount: peaks.length,
     writtenCount: disturbances.length - peaks.length,
     totalMs: timeOf(entries),
-    incidentsMs: coveredMsOf(incidents.flatMap(incident => cutToRange(incident, range) ?? [])),
+    recordedMs: coveredMsOf(recorded.flatMap(incident => cutToRange(incident, range) ?? [])),
     noiseTypes: timeByType(entries),
     usualHours: usualHoursOf(entries.map(({ period }) => period)),
     longest:

@@ -2,6 +2,7 @@ import type { DiaryFigures } from '../../../domain/diary/figures';
 import type { Evidence } from '../../../types';
 import { type Block, heading } from '../../paper/blocks';
 import type { Sheet } from '../../paper/sheet';
+import { joinedBy } from '../../paper/text';
 import { calendar } from './calendar';
 import { dateRowsOf } from './dateRows';
 import { drawing } from './svg';
@@ -17,11 +18,16 @@ export function dateChart(
   sheet: Sheet,
   room: number,
 ): Block[] {
-  const name = sheet.locale.words.chart.headings[figures.unit];
+  const { chart: words } = sheet.locale.words;
+  const name = words.headings[figures.unit];
+  const remark = joinedBy('; ', [
+    figures.unit === 'night' && words.byEvening,
+    figures.loudest && words.withPauses,
+  ]);
   const rows = dateRowsOf(evidence, figures);
   const { height, shapes } =
     rows.length > MAX_TIMELINES
       ? calendar(rows, sheet, room)
       : timelines(rows, figures.unit, evidence.quietHours, sheet, room);
-  return [heading(name), drawing(name, sheet.width, height, shapes)];
+  return [heading(name, remark), drawing(name, sheet.width, height, shapes)];
 }

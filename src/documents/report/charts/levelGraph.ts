@@ -12,6 +12,7 @@ import { dayOf } from '../../../domain/time/timestamps';
 import type { LevelSample, ReportEvidence } from '../../../types';
 import { fill } from '../../language/fill';
 import type { Locale } from '../../language/locale';
+import { sessionsUsed } from '../../measurement';
 import { type Block, heading } from '../../paper/blocks';
 import type { Sheet } from '../../paper/sheet';
 import { INK } from '../../paper/styles';
@@ -140,5 +141,7 @@ export function levelGraph(
     ]),
     ...legend(legendEntries(strips, evidence, locale), height - LEGEND_HEIGHT),
   ];
-  return [heading(name), drawing(name, width, height, shapes)];
+  const remark =
+    sessionsUsed(evidence).length > sessions.length ? locale.words.chart.worstSession : '';
+  return [heading(name, remark), drawing(name, width, height, shapes)];
 }

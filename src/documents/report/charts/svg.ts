@@ -39,11 +39,17 @@ export const label = (
   text: string,
   x: number,
   y: number,
-  { anchor = 'start', fill = INK.muted, size = FONTS.aside.size } = {},
+  { anchor = 'start', fill = INK.muted } = {},
 ) =>
   shape(
     'text',
-    { x, y: y + 0.36 * size, 'text-anchor': anchor, 'font-size': size, fill },
+    {
+      x,
+      y: y + 0.36 * FONTS.aside.size,
+      'text-anchor': anchor,
+      'font-size': FONTS.aside.size,
+      fill,
+    },
     escapeHtml(text),
   );
 

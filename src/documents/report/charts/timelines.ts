@@ -26,14 +26,23 @@ import {
 const NAME_WIDTH = 66;
 const TOTAL_WIDTH = 60;
 const AXIS_HEIGHT = 15;
-/** Rows too low for a name of their own are named by the week. */
-const ROW_HEIGHT = { min: 3, named: 5.75, max: 13 };
+/** Where rows would be lower than their names, they are named by the week. Type never shrinks. */
+const NAMED_ROW = { min: FONTS.aside.size, max: 13 };
+const WEEK_ROW = { min: 3, max: 5.5 };
+const ALWAYS_NAMED_ROWS = 14;
 const MIN_MARK_WIDTH = 1;
 const QUIET_LINE = { ...QUIET_BAR, 'stroke-width': 0.7 };
 const KINDS = ['monitored', 'written', 'recorded'] as const;
 /** The least that the axis shows, in hours from a row's midnight. */
 const USUAL_HOURS = { night: [20, 24 + 8], day: [6, 20] };
 const HOURS_PER_TICK = 2;
+
+function rowHeightFor(rowCount: number, room: number) {
+  const height = room / rowCount;
+  const { min, max } =
+    height >= NAMED_ROW.min || rowCount <= ALWAYS_NAMED_ROWS ? NAMED_ROW : WEEK_ROW;
+  return clamp(height, min, max);
+}
 
 /** Even hours that take in every disturbance. */
 function ticksOf(rows: DateRow[], unit: DiaryFigures['unit']) {
@@ -61,8 +70,7 @@ function totalText(rows: DateRow[], wasEverMonitored: boolean, { words }: Locale
 }
 
 function namesAndTotals(rows: DateRow[], rowHeight: number, { locale, width }: Sheet) {
-  const rowsPerName = rowHeight < ROW_HEIGHT.named ? 7 : 1;
-  const size = Math.min(FONTS.aside.size, rowsPerName * rowHeight - 0.25);
+  const rowsPerName = rowHeight < NAMED_ROW.min ? 7 : 1;
   const wasEverMonitored = rows.some(row => row.monitored.length > 0);
   // A day or two left over join the last week.
   const lastGroup = Math.round(rows.length / rowsPerName) - 1;
@@ -78,8 +86,8 @@ function namesAndTotals(rows: DateRow[], rowHeight: number, { locale, width }: S
     const fill = totalMsOf(items) > 0 ? INK.text : INK.muted;
     return [
       first === last ? '' : rule(0, top, width, GRID),
-      label(name, 0, y, { fill: INK.text, size }),
-      label(totalText(items, wasEverMonitored, locale), width, y, { anchor: 'end', fill, size }),
+      label(name, 0, y, { fill: INK.text }),
+      label(totalText(items, wasEverMonitored, locale), width, y, { anchor: 'end', fill }),
     ];
   });
 }
@@ -93,12 +101,7 @@ export function timelines(
   room: number,
 ) {
   const { chart: words } = sheet.locale.words;
-  const rowRoom = (room - AXIS_HEIGHT - LEGEND_HEIGHT) / rows.length;
-  const rowHeight = clamp(
-    rowRoom,
-    rows.length > 14 ? ROW_HEIGHT.min : ROW_HEIGHT.named,
-    ROW_HEIGHT.max,
-  );
+  const rowHeight = rowHeightFor(rows.length, room - AXIS_HEIGHT - LEGEND_HEIGHT);
   const area = {
     left: NAME_WIDTH,
     top: AXIS_HEIGHT,
