@@ -14,6 +14,9 @@ export const folders = {
 
 beforeEach(() => Object.values(folders).forEach(path => fs.mkdirSync(path, { recursive: true })));
 
+// The documents' language follows the phone's, which must not be that of whoever runs the test.
+jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ locale: 'en-GB' });
+
 /** What a native module that sends events has. */
 export const sendsEvents = { addListener() {}, removeListeners() {} };
 
