@@ -7,7 +7,8 @@ test('Acceptance check 9, PDF report', async ({ page, openApp, shareSheet }) => 
   const { openTab, tap, choose, confirm, button } = stepsIn(page);
   const store = await openApp({ sample: true });
   await openTab('Reports');
-  await choose('All time');
+  await tap(/^Last 7 days/);
+  await choose('All dates');
   await tap(/Choose which to include/);
   await tap('Select none');
   const unfolded = page.getByRole('checkbox', { name: /^Incident at/, checked: false });

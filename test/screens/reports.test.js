@@ -15,11 +15,13 @@ import {
 
 test('an empty range disables the buttons and says so', async () => {
   await openReports();
+  await tap(/^Last 7 days: 1 Jan/);
+  await choose('Other dates');
   await turnWheel(/^Last day/, '2026-12-20T12:00');
   expect(screen.getByText('No incidents in this range')).toBeVisible();
   expect(button('First day: 20 Dec 2026')).toBeVisible();
   ['Make PDF', 'Make letter', 'Export CSV'].forEach(name => expect(button(name)).toBeDisabled());
-  await choose('All time');
+  await tap('Use all dates');
   expect(button('Make PDF')).toBeEnabled();
 });
 

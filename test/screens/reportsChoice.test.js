@@ -15,6 +15,11 @@ async function inSheet(pick) {
   await tap('Done');
 }
 
+async function chooseDates(name) {
+  await tap(/^Last \d+ days/);
+  await choose(name);
+}
+
 test('incidents are chosen by type and by disturbance', async () => {
   const { sharedRows } = await openChoice([
     ...bout(0, 6),
@@ -32,13 +37,13 @@ test('incidents are chosen by type and by disturbance', async () => {
 
 test('Select none on narrower dates changes no other tick', async () => {
   await openChoice([...bout(0, 3, {}, EARLIER), ...bout(0, 2)]);
-  await choose('30 days');
+  await chooseDates('Last 30 days');
   await inSheet(() => tick(/^Incident at 20:01/));
-  await choose('7 days');
+  await chooseDates('Last 7 days');
   await inSheet(() => tap('Select none'));
   expect(button('Make PDF')).toBeDisabled();
   expect(screen.getByText(/needs at least one incident/)).toBeVisible();
-  await choose('30 days');
+  await chooseDates('Last 30 days');
   expect(button(/^2 of 5 incidents/)).toBeVisible();
 });
 
@@ -103,7 +108,9 @@ test('a pick ends when all its incidents are deleted', async () => {
 
 test('Since the last letter is offered once one is sent, and starts on its date', async () => {
   const { app } = await openChoice([...bout(0, 3, {}, EARLIER), ...bout(0, 2)]);
+  await tap(/^Last 7 days/);
   expect(screen.queryByText('Since the last letter')).toBeNull();
+  await tap('Close');
   await act(async () =>
     app.database.caseEvents.insert({
       id: 'letter',
@@ -117,7 +124,7 @@ test('Since the last letter is offered once one is sent, and starts on its date'
       contact: { role: 'landlord', name: 'Northgate Homes', address: '', reference: '' },
     }),
   );
-  await choose('Since the last letter');
-  expect(button('First day: 19 Dec 2026')).toBeVisible();
+  await chooseDates('Since the last letter');
+  expect(button(/^Since the last letter: 19 Dec 2026/)).toBeVisible();
   expect(button(/^5 of 5 incidents/)).toBeVisible();
 });

@@ -10,6 +10,7 @@ import {
   Segmented,
 } from '../../components/ui';
 import { countOf, formatCount } from '../../domain/text/format';
+import { useQuery } from '../../hooks';
 import { WEIGHTING_OPTIONS } from '../settings/texts';
 import { ChoiceSheet } from './ChoiceSheet';
 import type { SelectionState } from './useSelection';
@@ -17,13 +18,19 @@ import type { SelectionState } from './useSelection';
 export function IncidentChoice(state: SelectionState) {
   const { selection, availableCount, chosenCount } = state;
   const [choosing, setChoosing] = useState(false);
+  const hasAny = useQuery(database => !!database.incidents.extent(), []);
   const summary = `${formatCount(chosenCount)} of ${countOf(availableCount, 'incident')}`;
 
   if (availableCount === 0) {
     return (
       <NoticeCard
         title="No incidents in this range"
-        body="Choose other dates, monitor a night, or add to your diary."
+        body={
+          hasAny ? 'Your diary has some on other dates.' : 'Monitor a night, or add to your diary.'
+        }
+        actions={
+          hasAny ? [{ label: 'Use all dates', onPress: () => state.setDates('all') }] : undefined
+        }
       />
     );
   }

@@ -1,6 +1,5 @@
 import { Button, ButtonRow, Caption, Card, Progress } from '../../components/ui';
-import { COUNTRIES } from '../../domain/profile/countries';
-import { useProfile, useRuntime, useStore } from '../../hooks';
+import { useRuntime, useStore } from '../../hooks';
 import { useOpenLetter } from '../letter/useOpenLetter';
 import { useAppNavigation } from '../routes';
 import { ExportCsvButton } from './ExportCsvButton';
@@ -16,7 +15,6 @@ export function MakeCard(state: SelectionState) {
   const navigation = useAppNavigation();
   const makeAndShare = useMakeAndShare();
   const openLetter = useOpenLetter();
-  const profile = useProfile();
   const job = useStore('job', running => running);
   const disabled = isEmpty || job.kind !== null;
 
@@ -54,18 +52,13 @@ export function MakeCard(state: SelectionState) {
         disabled={disabled}
         onPress={() => navigation.navigate('SendEvidence', { selection })}
       />
-      {job.kind ? (
+      {job.kind && (
         <Progress
           label={job.kind in EXPORT_NAMES ? 'Making the file' : 'Waiting for other work to finish'}
           fraction={job.progress}
         />
-      ) : (
-        <Caption>
-          {isEmpty
-            ? 'A document needs at least one incident or written entry.'
-            : `Language and paper size follow your profile: ${COUNTRIES[profile.country].name}.`}
-        </Caption>
       )}
+      {isEmpty && <Caption centered>A document needs at least one incident.</Caption>}
     </Card>
   );
 }

@@ -1,19 +1,13 @@
-import { Card, Chip, type Option, Row, Segmented } from '../../components/ui';
-import { RECENT_DAYS } from '../../domain/time/ranges';
+import { Card } from '../../components/ui';
 import { BackupOffer } from '../backup/BackupOffer';
 import { CaseCard } from '../case/CaseCard';
-import { RangeFields } from '../forms/RangeFields';
 import { Notices } from '../notices/Notices';
 import { TabPage } from '../pages/TabPage';
+import { DateChoice } from './DateChoice';
 import { ExportList } from './ExportList';
 import { IncidentChoice } from './IncidentChoice';
 import { MakeCard } from './MakeCard';
-import { type PeriodChoice, useSelection } from './useSelection';
-
-const PERIODS: Option<PeriodChoice>[] = [
-  ...RECENT_DAYS.map(days => ({ value: days, label: `${days} days` })),
-  { value: 'all', label: 'All time' },
-];
+import { useSelection } from './useSelection';
 
 export function ReportsScreen() {
   const state = useSelection();
@@ -26,24 +20,7 @@ export function ReportsScreen() {
             <Notices />
             <CaseCard />
             <Card title="What to include">
-              <Segmented
-                label="Period"
-                options={PERIODS}
-                value={state.dates}
-                onChange={state.setDates}
-              />
-              {state.hasSentLetter && (
-                <Row>
-                  <Chip
-                    role="radio"
-                    label="Since the last letter"
-                    icon="envelope"
-                    chosen={state.dates === 'sinceLetter'}
-                    onPress={() => state.setDates('sinceLetter')}
-                  />
-                </Row>
-              )}
-              <RangeFields range={state.selection.range} onChange={state.setDates} />
+              <DateChoice {...state} />
               <IncidentChoice {...state} />
             </Card>
             <MakeCard {...state} />
