@@ -29,11 +29,12 @@ test('an entry may cross midnight, but may not lie in the future or lack a type 
   await tap('Save');
   expect(errors()).toEqual(['Choose what you heard.', expect.stringMatching(/how long/)]);
   await choose('Music');
-  await turnWheel(/^Start/, '2024-01-15T23:30');
+  await turnWheel(/^Start/, '2024-01-15T09:30');
   await turnWheel(/^End/, '2024-01-15T01:15');
   await tap('Save');
   expect([errors(), stored()]).toEqual([[expect.stringMatching(/future/)], []]);
-  await turnWheel(/^Date/, '2027-01-07T12:00');
+  await turnWheel(/^Start/, '2024-01-15T23:30');
+  expect(screen.getByText('Began yesterday')).toBeVisible();
   expect(screen.getByText('That is 1 h 45 min, ending on the next day.')).toBeVisible();
   await tap('Save');
   expect(stored()).toMatchObject([
@@ -43,6 +44,17 @@ test('an entry may cross midnight, but may not lie in the future or lack a type 
       inQuietHours: true,
     },
   ]);
+});
+
+test('the date follows the start time only until it is chosen', async () => {
+  await openEmpty();
+  await tap('Add to diary');
+  await turnWheel(/^Start/, '2024-01-15T23:30');
+  await turnWheel(/^Start/, '2024-01-15T00:30');
+  expect(button('Date: 8 Jan 2027')).toBeVisible();
+  await turnWheel(/^Date/, '2027-01-03T12:00');
+  await turnWheel(/^Start/, '2024-01-15T23:30');
+  expect(button('Date: 3 Jan 2027')).toBeVisible();
 });
 
 describe('a saved entry', () => {

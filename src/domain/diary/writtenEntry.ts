@@ -2,7 +2,16 @@ import * as z from 'zod/mini';
 import type { Account, Clock, Day, NoiseType, Period } from '../../types';
 import { formatClock } from '../text/format';
 import { durationOf, periodOnClock } from '../time/periods';
-import { DAY_MS, dayOf, epochMsOf, MINUTE_MS, wallMsOf } from '../time/timestamps';
+import {
+  DAY_MS,
+  dayOf,
+  epochMsOf,
+  HOUR_MS,
+  MINUTE_MS,
+  shiftDay,
+  stamp,
+  wallMsOf,
+} from '../time/timestamps';
 
 /** What the resident writes of noise that has no recording. */
 export interface WrittenEntry {
@@ -59,4 +68,14 @@ export function periodAt(clock: Clock, { day, start, end }: EntryTimes) {
     startMs: epochMsAt(clock, wallMsAt(start)),
     endMs: epochMsAt(clock, wallMsAt(end) + (end < start ? DAY_MS : 0)),
   });
+}
+
+/** A start that is less far ahead may be a slip, so it is refused and not moved by a day. */
+const SLIP_MS = 3 * HOUR_MS;
+
+/** The day that a start time means by itself: in the morning, 23:30 is last night. */
+export function dayMeantBy(clock: Clock, start: string): Day {
+  const today = dayOf(stamp(clock));
+  const aheadMs = epochMsAt(clock, wallMsOf(`${today}T${start}`)) - clock.now();
+  return aheadMs > SLIP_MS ? shiftDay(today, -1) : today;
 }

@@ -117,7 +117,7 @@ export function DiaryEntryScreen({ route, navigation }: ScreenProps<'DiaryEntry'
         {saved && <SetAsideNotice incidents={[saved]} />}
         <Caption centered>
           {saved
-            ? `${describeWriting(saved)} It has no recording or level.`
+            ? `${describeWriting(saved)} It has no audio or level.`
             : 'For noise that the phone did not record.'}
         </Caption>
         <Card title="What was it?">
@@ -136,7 +136,7 @@ export function DiaryEntryScreen({ route, navigation }: ScreenProps<'DiaryEntry'
         <WhenCard
           period={period.value}
           error={errors.period?.message}
-          offersJustNow={!id}
+          isNew={!id}
           onChange={period.onChange}
         />
         <Card title="How did it affect you?">

@@ -1,9 +1,15 @@
 import { useState } from 'react';
 import { describeLength } from '../../components/incidents';
 import { Caption, Card, Row } from '../../components/ui';
-import { type EntryTimes, justNow, periodAt, timesOf } from '../../domain/diary/writtenEntry';
+import {
+  dayMeantBy,
+  type EntryTimes,
+  justNow,
+  periodAt,
+  timesOf,
+} from '../../domain/diary/writtenEntry';
 import { durationOf } from '../../domain/time/periods';
-import { dayOf, MINUTE_MS } from '../../domain/time/timestamps';
+import { dayOf, MINUTE_MS, shiftDay } from '../../domain/time/timestamps';
 import { useRuntime, useToday } from '../../hooks';
 import type { Period } from '../../types';
 import { ChipField } from '../forms/ChipField';
@@ -17,20 +23,23 @@ const LENGTHS = [1, 5, 15, 30, 60].map(minutes => ({
 interface Props {
   period: Required<Period>;
   error?: string;
-  /** An entry that is already in the diary is not moved to the present by one tap. */
-  offersJustNow: boolean;
+  /** An entry that is already in the diary moves to another day only by its date. */
+  isNew: boolean;
   onChange(period: Required<Period>): void;
 }
 
-export function WhenCard({ period, error, offersJustNow, onChange }: Props) {
+export function WhenCard({ period, error, isNew, onChange }: Props) {
   const { clock } = useRuntime().device;
   const today = useToday();
   const [justNowMinutes, setJustNowMinutes] = useState<number | null>(null);
+  const [isDayChosen, setDayChosen] = useState(!isNew);
   const times = timesOf(period);
+  const began = { [today]: 'Began today', [shiftDay(today, -1)]: 'Began yesterday' }[times.day];
   const nextDay = dayOf(period.endedAt) === times.day ? '' : ', ending on the next day';
 
   function chooseJustNow(minutes: number) {
     setJustNowMinutes(minutes);
+    setDayChosen(false);
     onChange(justNow(clock, minutes));
   }
 
@@ -39,14 +48,16 @@ export function WhenCard({ period, error, offersJustNow, onChange }: Props) {
     onChange(value: string) {
       if (value !== times[part]) {
         setJustNowMinutes(null);
-        onChange(periodAt(clock, { ...times, [part]: value }));
+        setDayChosen(isDayChosen || part === 'day');
+        const day = part === 'start' && !isDayChosen ? dayMeantBy(clock, value) : times.day;
+        onChange(periodAt(clock, { ...times, day, [part]: value }));
       }
     },
   });
 
   return (
     <Card title="When was it?">
-      {offersJustNow && (
+      {isNew && (
         <ChipField
           label="Just now, for about"
           options={LENGTHS}
@@ -57,7 +68,7 @@ export function WhenCard({ period, error, offersJustNow, onChange }: Props) {
       <Row>
         <WheelField
           mode="date"
-          label="Began on"
+          label={began ?? 'Began on'}
           title="Date"
           maximum={today}
           {...wheelFor('day')}
