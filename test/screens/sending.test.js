@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { writtenAt } from '../records';
+import { MINUTE, openDiary } from './diaries';
 import { openReports } from './openings';
-import { button, choose, tap, tick, wait } from './resident';
+import { button, choose, openTab, tap, tick, wait } from './resident';
 
 const row = name => screen.getByRole('checkbox', { name });
 
@@ -42,6 +44,8 @@ test('a recording is heard as it will be sent', async () => {
   expect(screen.getByText(/made 31\sdB louder/)).toBeVisible();
 
   await tick(/^Uncut, 2 min 12 s/);
+  expect(screen.getByText(/can be an offence. Listen first/)).toBeVisible();
+  await tap('Include it');
   expect(phone.player.playing).toBeNull();
   expect(row(/Dog.*4.2\sMB/)).toBeChecked();
 });
@@ -65,4 +69,12 @@ test('going back while the files are made cancels them', async () => {
   await wait(6000);
   expect(phone.sharer.share).not.toHaveBeenCalled();
   expect(app.database.exports.newest(9)).toEqual([]);
+});
+
+test('a diary without audio is sent with no choice about recordings', async () => {
+  await openDiary([writtenAt('2027-01-06T18:30:00.000+01:00', 45 * MINUTE)]);
+  await openTab('Reports');
+  await tap('Send evidence');
+  expect(button('Share 2 files')).toBeEnabled();
+  expect(screen.queryByText(/Everything|recording/)).toBeNull();
 });

@@ -35,6 +35,7 @@ const toggled = <Item,>(items: Item[], item: Item) =>
 
 export function PackChooser({ contents }: { contents: PackContents }) {
   const { candidates } = contents;
+  const hasAudio = candidates.length > 0;
   const isMaking = useStore('job', job => job.kind === 'sendEvidence');
   const [ask, dialog] = useConfirm();
   const [kind, setKind] = useState<PackKind>('email');
@@ -100,17 +101,23 @@ export function PackChooser({ contents }: { contents: PackContents }) {
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            <Segmented label="What to send" options={KINDS} value={kind} onChange={setKind} />
-            <Caption style={styles.about}>{ABOUT_KINDS[kind]}</Caption>
+            {hasAudio && (
+              <>
+                <Segmented label="What to send" options={KINDS} value={kind} onChange={setKind} />
+                <Caption style={styles.about}>{ABOUT_KINDS[kind]}</Caption>
+              </>
+            )}
             <DocumentsCard
               contents={contents}
               ticked={choice.documents}
               onToggle={document => change({ documents: toggled(choice.documents, document) })}
             />
-            <CardBand
-              title={tickedCount > 0 ? countOf(tickedCount, 'recording') : 'No recordings'}
-              action={listAction()}
-            />
+            {hasAudio && (
+              <CardBand
+                title={tickedCount > 0 ? countOf(tickedCount, 'recording') : 'No recordings'}
+                action={listAction()}
+              />
+            )}
           </>
         }
         renderItem={({ item, index }) => (
@@ -133,9 +140,9 @@ export function PackChooser({ contents }: { contents: PackContents }) {
           ) : null
         }
         ListEmptyComponent={
-          <CardSlice first last>
-            <Caption>None of these disturbances has audio on this phone.</Caption>
-          </CardSlice>
+          <Caption style={[styles.about, styles.footer]}>
+            None of these disturbances has audio on this phone.
+          </Caption>
         }
       />
       <SendFooter contents={contents} choice={choice} />

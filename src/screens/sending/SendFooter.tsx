@@ -53,7 +53,7 @@ export function SendFooter({ contents, choice }: { contents: PackContents; choic
       <View style={styles.status}>
         {progress !== null ? (
           <JobProgress label="Making the files" fraction={progress} />
-        ) : isForEmail ? (
+        ) : isForEmail && contents.candidates.length > 0 ? (
           <Progress
             label={`About ${formatBytes(bytes)} of the ${formatBytes(EMAIL_BYTES)} that fit an email`}
             fraction={Math.min(1, bytes / EMAIL_BYTES)}
