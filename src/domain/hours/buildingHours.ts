@@ -1,6 +1,6 @@
 import type { Profile, QuietWindow } from '../../types';
 import { WEEKDAYS } from './quietHours';
-import { MIDNIGHT } from './quietRules';
+import { MIDNIGHT, sameWindows } from './quietRules';
 
 interface BuildingHours {
   /** When noisy work is usually allowed: at most one window a day. */
@@ -86,4 +86,10 @@ export function windowsOutside({ permitted }: BuildingHours): QuietWindow[] {
     const allDay = { weekday, start: MIDNIGHT, end: MIDNIGHT };
     return tomorrow ? [allDay, { ...tomorrow, start: MIDNIGHT, end: tomorrow.start }] : allDay;
   });
+}
+
+/** Whether these quiet hours are all the time outside the region's building hours. */
+export function followsBuildingHours(quietHours: QuietWindow[], profile: Profile) {
+  const building = buildingHoursOf(profile);
+  return !!building && sameWindows(windowsOutside(building), quietHours);
 }

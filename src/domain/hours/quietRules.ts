@@ -44,6 +44,14 @@ export const windowsOf = (rules: QuietRule[]): QuietWindow[] =>
     })),
   );
 
+const keyOf = (windows: QuietWindow[]) =>
+  windows
+    .map(({ weekday, start, end }) => weekday + start + end)
+    .sort()
+    .join();
+
+export const sameWindows = (a: QuietWindow[], b: QuietWindow[]) => keyOf(a) === keyOf(b);
+
 /** `Mon–Thu`, `Sat`, `Sun`: three or more days in a row are named by their ends. */
 export function weekdayRunsOf(weekdays: number[], nameOf: (weekday: number) => string): string[] {
   const runs: number[][] = [[]];

@@ -21,7 +21,7 @@ export function BackupOffer() {
         <LinkTile
           icon="box-archive"
           title="Back up your evidence"
-          text={`What you have logged since ${formatDate(since)} is in no backup`}
+          text={`Nothing since ${formatDate(since)} is backed up`}
           onPress={() => setIsOpen(true)}
         />
       )}

@@ -1,10 +1,17 @@
+import { useState } from 'react';
 import { Button, Caption, Card, Text } from '../../components/ui';
-import { buildingHoursOf, windowsOutside } from '../../domain/hours/buildingHours';
+import {
+  buildingHoursOf,
+  followsBuildingHours,
+  windowsOutside,
+} from '../../domain/hours/buildingHours';
+import { sameWindows } from '../../domain/hours/quietRules';
+import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import { formatQuietHours } from '../../domain/text/format';
 import { useProfile, useSettings } from '../../hooks';
 import type { QuietWindow } from '../../types';
 import { useConfirm } from '../forms/useConfirm';
-import { CountryFields } from '../profile/CountryFields';
+import { CountryFields, lacksRegion } from '../profile/CountryFields';
 
 const STATUS = { law: 'Law', guidance: 'Guidance' };
 
@@ -12,39 +19,44 @@ export function BuildingHoursCard({ onUse }: { onUse(windows: QuietWindow[]): vo
   const profile = useProfile();
   const { quietHours } = useSettings();
   const [ask, dialog] = useConfirm();
+  const [asksPlace] = useState(lacksRegion(profile));
   const hours = buildingHoursOf(profile);
-  const outside = hours ? windowsOutside(hours) : [];
 
-  const askToUse = () =>
+  function replaceWith(windows: QuietWindow[]) {
+    if (sameWindows(quietHours, DEFAULT_SETTINGS.quietHours)) {
+      return onUse(windows);
+    }
     ask({
       title: 'Replace your quiet hours?',
       body: 'All the time outside the building hours becomes quiet hours.',
       confirmLabel: 'Replace',
-      onConfirm: () => onUse(outside),
+      onConfirm: () => onUse(windows),
     });
+  }
 
   return (
     <Card title="Building hours" summary={hours ? STATUS[hours.status] : undefined}>
-      <CountryFields isForLetter={false} />
+      {asksPlace && <CountryFields />}
       {hours ? (
         <>
           <Text weight="medium">{formatQuietHours(hours.permitted)}</Text>
           <Caption>{hours.scope} A permit or a local rule can set other hours.</Caption>
-          <Button
-            small
-            kind="outlined"
-            label="Make all other hours quiet"
-            whyDisabled={
-              formatQuietHours(outside) === formatQuietHours(quietHours) &&
-              'Your quiet hours follow these.'
-            }
-            onPress={askToUse}
-          />
+          {followsBuildingHours(quietHours, profile) ? (
+            <Caption color="accent">All other hours are your quiet hours.</Caption>
+          ) : (
+            <Button
+              small
+              kind="outlined"
+              label="Make all other hours quiet"
+              onPress={() => replaceWith(windowsOutside(hours))}
+            />
+          )}
         </>
       ) : (
         <Caption>
-          Earwitness has no usual hours for this place. Ask your council, or look at the site’s
-          permit, and add them above.
+          {lacksRegion(profile)
+            ? 'When a site may make noise depends on where you live.'
+            : 'Earwitness has no usual hours for this place. Look at the site’s permit or your local rules, and make all other hours quiet.'}
         </Caption>
       )}
       {dialog}

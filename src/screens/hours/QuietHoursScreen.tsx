@@ -8,6 +8,7 @@ import { useSaveSettings } from '../forms/useSave';
 import { StackPage } from '../pages/StackPage';
 import { BuildingHoursCard } from './BuildingHoursCard';
 import { RuleFields, USUAL_HOURS } from './RuleFields';
+import { useIsBuildingNoise } from './useIsBuildingNoise';
 import { WeekPicture } from './WeekPicture';
 
 const NEW_RULE: QuietRule = { kind: 'nights', weekdays: [], ...USUAL_HOURS.nights };
@@ -15,6 +16,7 @@ const NEW_RULE: QuietRule = { kind: 'nights', weekdays: [], ...USUAL_HOURS.night
 export function QuietHoursScreen() {
   const { quietHours } = useSettings();
   const saveSettings = useSaveSettings();
+  const isBuildingNoise = useIsBuildingNoise();
   // Held here, so that a rule neither joins another nor vanishes while it is being edited.
   const [rules, setRules] = useState(() => quietRulesOf(quietHours));
   const [openIndex, setOpenIndex] = useState(rules.length === 1 ? 0 : null);
@@ -26,6 +28,8 @@ export function QuietHoursScreen() {
     }
   }
 
+  const buildingHours = <BuildingHoursCard onUse={windows => save(quietRulesOf(windows), null)} />;
+
   return (
     <StackPage title="Quiet hours">
       <Content>
@@ -35,6 +39,7 @@ export function QuietHoursScreen() {
             Use the hours in your lease, house rules or local bylaw. They mark past incidents too.
           </Caption>
         </Card>
+        {isBuildingNoise && buildingHours}
         {rules.map((rule, index) =>
           index === openIndex ? (
             <Card
@@ -75,7 +80,7 @@ export function QuietHoursScreen() {
           kind="outlined"
           onPress={() => save([...rules, { ...NEW_RULE }], rules.length)}
         />
-        <BuildingHoursCard onUse={windows => save(quietRulesOf(windows), null)} />
+        {!isBuildingNoise && buildingHours}
       </Content>
     </StackPage>
   );

@@ -1,16 +1,13 @@
-import { ChipChoice, Field, type Option, Row, Segmented } from '../../components/ui';
-import { WEEKDAYS } from '../../domain/hours/quietHours';
+import { Field, type Option, Row, Segmented } from '../../components/ui';
 import type { QuietRule } from '../../domain/hours/quietRules';
-import { formatWeekday } from '../../domain/text/format';
 import { WheelField } from '../forms/WheelField';
+import { WeekdayChoice } from './WeekdayChoice';
 
 const KINDS: Option<QuietRule['kind']>[] = [
   { value: 'nights', label: 'Nights' },
   { value: 'days', label: 'Daytime' },
   { value: 'allDay', label: 'All day' },
 ];
-
-const DAYS = WEEKDAYS.map(weekday => ({ value: weekday, label: formatWeekday(weekday) }));
 
 export const USUAL_HOURS = {
   nights: { start: '22:00', end: '06:00' },
@@ -26,11 +23,6 @@ export function RuleFields({
   onChange(rule: QuietRule): void;
 }) {
   const { kind, weekdays, start, end } = rule;
-  const toggle = (pressed: number) =>
-    onChange({
-      ...rule,
-      weekdays: WEEKDAYS.filter(day => weekdays.includes(day) !== (day === pressed)),
-    });
   const daysLabel = kind === 'nights' ? 'Which nights?' : 'Which days?';
 
   return (
@@ -63,7 +55,11 @@ export function RuleFields({
         label={daysLabel}
         hint={kind === 'nights' ? 'Friday night runs into Saturday morning.' : undefined}
       >
-        <ChipChoice many label={daysLabel} options={DAYS} chosen={weekdays} onPress={toggle} />
+        <WeekdayChoice
+          label={daysLabel}
+          weekdays={weekdays}
+          onChange={next => onChange({ ...rule, weekdays: next })}
+        />
       </Field>
     </>
   );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Caption, Card, IconButton } from '../../components/ui';
-import { lettersOf, regionsOf } from '../../documents';
+import { lettersOf } from '../../documents';
 import { placeOf } from '../../domain/profile/countries';
 import { lacksState } from '../../domain/profile/formRules';
 import { useProfile, useRuntime } from '../../hooks';
@@ -10,7 +10,7 @@ import { letterInHand } from '../../services/case/standing';
 import { usePalette } from '../../theme';
 import type { LetterKey, Profile } from '../../types';
 import { StackPage } from '../pages/StackPage';
-import { CountryFields } from '../profile/CountryFields';
+import { CountryFields, lacksRegion } from '../profile/CountryFields';
 import type { ScreenProps } from '../routes';
 import { LetterChoiceBar } from './LetterChoiceBar';
 import { LetterEditor } from './LetterEditor';
@@ -32,7 +32,7 @@ export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Let
   const profile = useProfile();
   const palette = usePalette();
   const [chosen, setChosen] = useState(() => params.letter ?? letterInHand(database, profile));
-  const [asksPlace] = useState(!placeOf(profile).region && regionsOf(profile.country).length > 0);
+  const [asksPlace] = useState(lacksRegion(profile));
   const kind = useMemo(() => kindOf(chosen, profile), [chosen, profile]);
   const [letter, setLetter] = useFreshLetter(kind, params.selection);
 

@@ -28,6 +28,9 @@ export const offersEnglish = (profile: Profile) =>
   localeOf({ ...profile, prefersEnglish: true }).language !==
   localeOf({ ...profile, prefersEnglish: false }).language;
 
+export const lacksRegion = (profile: Profile) =>
+  !placeOf(profile).region && regionsOf(profile.country).length > 0;
+
 /** For a letter, a missing US state is marked. */
 export function CountryFields({ isForLetter }: { isForLetter?: boolean }) {
   const profile = useProfile();
@@ -35,7 +38,7 @@ export function CountryFields({ isForLetter }: { isForLetter?: boolean }) {
   const { country, region } = placeOf(profile);
   const regionLabel = REGION_LABELS[country];
   const regions = [
-    { value: null, label: country === 'US' ? 'Choose' : 'Not given' },
+    { value: null, label: 'Choose' },
     ...regionsOf(country).map(({ code, name }) => ({ value: code, label: name })),
   ];
 

@@ -101,7 +101,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
             autoCapitalize="sentences"
             multiline
           />
-          <QuietHoursOffer country={profile.country} />
+          <QuietHoursOffer />
         </Card>
         <DetailsCard control={control} />
       </Content>

@@ -1,30 +1,51 @@
 import { NoticeCard, showToast } from '../../components/ui';
-import { everyDay, sameHours, uniformHours } from '../../domain/hours/quietHours';
+import { buildingHoursOf, windowsOutside } from '../../domain/hours/buildingHours';
+import { everyDay } from '../../domain/hours/quietHours';
+import { sameWindows } from '../../domain/hours/quietRules';
 import { COUNTRIES } from '../../domain/profile/countries';
+import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import { formatHours, formatQuietHours } from '../../domain/text/format';
-import { useSettings } from '../../hooks';
-import type { Country } from '../../types';
+import { useProfile, useSettings } from '../../hooks';
+import type { Profile } from '../../types';
 import { useSaveSettings } from '../forms/useSave';
+import { useIsBuildingNoise } from '../hours/useIsBuildingNoise';
 
-export function QuietHoursOffer({ country }: { country: Country }) {
+function offerFor(profile: Profile, isBuildingNoise: boolean) {
+  const building = isBuildingNoise && buildingHoursOf(profile);
+  const customary = COUNTRIES[profile.country].customaryQuietHours;
+  return building
+    ? {
+        title: `Building hours here are usually ${formatQuietHours(building.permitted)}`,
+        label: 'Make all other hours quiet',
+        windows: windowsOutside(building),
+      }
+    : {
+        title: `Quiet hours here are usually ${formatHours(customary)}`,
+        label: `Use ${formatHours(customary)}`,
+        windows: everyDay(customary),
+      };
+}
+
+/** The usual hours of the place, until the resident has set their own. */
+export function QuietHoursOffer() {
   const { quietHours } = useSettings();
   const saveSettings = useSaveSettings();
-  const customary = COUNTRIES[country].customaryQuietHours;
-  const own = uniformHours(quietHours);
+  const { title, label, windows } = offerFor(useProfile(), useIsBuildingNoise());
 
   async function accept() {
-    if (await saveSettings({ quietHours: everyDay(customary) })) {
-      showToast('done', `Quiet hours set to ${formatHours(customary)}`);
+    if (await saveSettings({ quietHours: windows })) {
+      showToast('done', 'Quiet hours changed');
     }
   }
 
   return (
-    !(own && sameHours(own, customary)) && (
+    sameWindows(quietHours, DEFAULT_SETTINGS.quietHours) &&
+    !sameWindows(quietHours, windows) && (
       <NoticeCard
         edge="quietHours"
-        title={`Quiet hours here are usually ${formatHours(customary)}`}
-        body={`Yours: ${formatQuietHours(quietHours)}.`}
-        actions={[{ label: `Use ${formatHours(customary)}`, onPress: accept }]}
+        title={title}
+        body={`Your quiet hours: ${formatQuietHours(quietHours)}.`}
+        actions={[{ label, onPress: accept }]}
       />
     )
   );

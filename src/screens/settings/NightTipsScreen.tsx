@@ -13,7 +13,7 @@ export const NightTipsScreen = () => (
         <Point
           icon="tag"
           title="Review while you remember"
-          text="Stop & save, listen, label what you heard, and delete any noise of your own."
+          text="Stop & save, then name each kind of sound, or ignore it if it is your own."
         />
         <Point
           icon="calendar-check"

@@ -80,11 +80,11 @@ export function SettingsForm() {
         </View>
         <Segmented {...weighting} label="Weighting" options={WEIGHTING_OPTIONS} />
       </Card>
-      <Card title="When an incident opens">
+      <Card title="When an incident begins">
         <SwitchRow
           {...alertSound}
           label="Alert sound"
-          help="Off keeps alerts silent. On, the 1.5 seconds after each alert are not measured, so that the phone does not log its own sound."
+          help="The 1.5 seconds after each alert are then not measured, so the phone does not log itself."
         />
         <PermissionHint
           kind="notifications"

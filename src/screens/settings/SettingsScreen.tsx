@@ -1,5 +1,6 @@
 import { Content } from '../../components/layout';
 import { Caption, Card, LinkTile, Points } from '../../components/ui';
+import { followsBuildingHours } from '../../domain/hours/buildingHours';
 import { COUNTRIES } from '../../domain/profile/countries';
 import { formatOffset, formatQuietHours } from '../../domain/text/format';
 import { useProfile, useRuntime, useSettings } from '../../hooks';
@@ -14,7 +15,8 @@ import { DISCLAIMER, SPEECH_WARNING } from './texts';
 export function SettingsScreen() {
   const { device } = useRuntime();
   const { navigate } = useAppNavigation();
-  const { fullName, country } = useProfile();
+  const profile = useProfile();
+  const { fullName, country } = profile;
   const { quietHours, offsetSource, calibrationOffsetDb } = useSettings();
 
   return (
@@ -35,7 +37,11 @@ export function SettingsScreen() {
           <LinkTile
             icon="moon"
             title="Quiet hours"
-            text={formatQuietHours(quietHours)}
+            text={
+              followsBuildingHours(quietHours, profile)
+                ? 'Outside the building hours'
+                : formatQuietHours(quietHours)
+            }
             onPress={() => navigate('QuietHours')}
           />
         </Card>

@@ -11,7 +11,7 @@ import { addresseesFor, contactOf, recipientRoleOf } from './contacts';
 /** The days up to the latest incident that decide what the dispute is about. */
 const TELLING_DAYS = 30;
 
-function latestNoise({ incidents, commonest }: Database) {
+export function latestNoise({ incidents, commonest }: Database) {
   const lastNoiseOn = incidents.extent()?.to ?? null;
   const noiseType = lastNoiseOn
     ? commonest('noiseType', lastDays(lastNoiseOn, TELLING_DAYS))

@@ -1,7 +1,8 @@
 import { stepsIn } from '../steps';
 
 export async function tourSettings(page, look) {
-  const { tap, openTab, choose, tick, select, confirm } = stepsIn(page);
+  const { tap, openTab, choose, tick, confirm } = stepsIn(page);
+  await page.goto(new URL('/?sample=AU', page.url()).href);
   await openTab('Settings');
   await look('settings');
   await tap(/^Quiet hours/);
@@ -10,8 +11,6 @@ export async function tourSettings(page, look) {
   await choose('All day');
   await tick('Sun');
   await look('quiet-hours-sunday');
-  await select('Country', 'Australia');
-  await select('State or territory', 'New South Wales');
   await tap('Make all other hours quiet');
   await look('building-hours-question');
   await confirm('Replace');
