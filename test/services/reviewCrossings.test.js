@@ -88,3 +88,15 @@ test('noise found on both sides of lost audio is two incidents, each on the cloc
     { startedAt: '2027-01-07T23:40:30.000+01:00', endedAt: '2027-01-07T23:40:40.000+01:00' },
   ]);
 });
+
+test('a note stays in the diary when only its incident’s peak is ignored', async () => {
+  const cues = [10, ...barking(4), { kind: 'snore', db: 74 }, ...barking(4), 10];
+  const { app, answer, incidents } = await morningAfter(cues);
+  const [{ id }] = incidents();
+  app.incidents.setNote(id, 'Rex again');
+  await answer(10, 'dog');
+  await answer(14, 'ignore');
+  expect(incidents()).toMatchObject([{ origin: 'foundInReview', note: 'Rex again' }]);
+  await app.review.undo();
+  expect(incidents('too')).toMatchObject([{ id, setAside: false, note: 'Rex again' }]);
+});

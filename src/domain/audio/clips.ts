@@ -1,4 +1,5 @@
 import type { MeasuredIncident, Span } from '../../types';
+import { highest } from '../lists/picking';
 import { clamp } from '../metering/level';
 import { lengthOf, mergeSpans, totalLength } from '../time/spans';
 import { MINUTE_MS } from '../time/timestamps';
@@ -46,7 +47,7 @@ export function clipPartsOf(incidents: MeasuredIncident[]): AudioPart[] {
 /** At most `maxMs` of the incidents' clips, around the loudest moment. */
 export function loudestPartsOf(incidents: MeasuredIncident[], maxMs: number): AudioPart[] {
   const parts = clipPartsOf(incidents);
-  const { sessionId, peakMs } = incidents.reduce((a, b) => (b.peakDb > a.peakDb ? b : a));
+  const { sessionId, peakMs } = highest(incidents, ({ peakDb }) => peakDb);
   const index = parts.findIndex(part => part.sessionId === sessionId && peakMs < part.endMs);
   // A full disk can end the audio before the peak.
   const peakAtMs =

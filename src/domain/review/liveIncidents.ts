@@ -56,6 +56,7 @@ export function judgeLiveIncident(
 
   return {
     judged,
+    main,
     /** Whether the sounds in it that have this answer need no incident of their own. */
     standsFor: (answer: Answer) => !main || answer === main || answer === judged.noiseType,
   };

@@ -1,77 +1,10 @@
-import type { Detection, Finding, MeasuredIncident, Session, Span } from '../../types';
+import type { Detection, Finding, MeasuredIncident, NoiseType, Session, Span } from '../../types';
 import { breaksOf } from '../sessions/timeline';
 import { overlaps } from '../time/spans';
-import { epochMsOf } from '../time/timestamps';
-import { type AnsweredReads, readsOf } from './answeredReads';
-import { type Claims, measureRun, type Run, runsIn } from './foundRuns';
-import { answerAtPeak, judgeLiveIncident, namedAfter, type Verdict } from './liveIncidents';
-
-interface Records {
-  session: Session;
-  /** All of the session's, also those that are set aside. */
-  incidents: MeasuredIncident[];
-  findings: Finding[];
-  deletedSpans: Span[];
-  gapMs: number;
-}
-
-function residentsWordsOn({ note, effects, room, witness, noiseType, namedBy }: MeasuredIncident) {
-  const name = namedBy === 'resident' && { noiseType, namedBy };
-  const hasSpoken = name || note || effects.length > 0 || room || witness;
-  return hasSpoken ? { note, effects, room, witness, ...name } : undefined;
-}
-
-/** A stretch that the resident logged over incidents which had been found already. */
-const isLoggedOverFindings = (live: MeasuredIncident, incidents: MeasuredIncident[]) =>
-  live.origin === 'markedByHand' &&
-  incidents.some(
-    each =>
-      each.origin === 'foundInReview' &&
-      overlaps(each, live) &&
-      epochMsOf(each.createdAt) < epochMsOf(live.createdAt),
-  );
-
-/** What the resident did to one incident never takes another out of the log. */
-function claimsOn(
-  reads: AnsweredReads,
-  { incidents, findings, deletedSpans }: Records,
-  verdicts: Verdict[],
-) {
-  const forEachRead = <Value>(value: Value) => Array(reads.soundAt.length).fill(value);
-  const claims: Claims = {
-    barred: forEachRead(false),
-    live: forEachRead(undefined),
-    found: forEachRead(undefined),
-  };
-  const bar = (span: Span) => claims.barred.fill(true, ...readsOf(span));
-  deletedSpans.forEach(bar);
-
-  for (const verdict of verdicts) {
-    const { judged } = verdict;
-    if (judged.setAside && judged.judgedBy === 'resident') {
-      bar(judged);
-    } else if (!judged.setAside && !isLoggedOverFindings(judged, incidents)) {
-      claims.live.fill(verdict, ...readsOf(judged));
-    }
-  }
-
-  const byId = new Map(incidents.map(incident => [incident.id, incident]));
-  const partsBefore = new Map<MeasuredIncident, Span[]>();
-  for (const { incidentId, parts } of findings) {
-    const incident = byId.get(incidentId);
-    if (!incident || incident.judgedBy === 'resident') {
-      parts.forEach(bar);
-    } else {
-      const claim = { incident, said: JSON.stringify(residentsWordsOn(incident)) };
-      parts.forEach(part => claims.found.fill(claim, ...readsOf(part)));
-      if (!incident.setAside) {
-        parts.forEach(part => claims.barred.fill(false, ...readsOf(part)));
-      }
-      partsBefore.set(incident, parts);
-    }
-  }
-  return { claims, partsBefore };
-}
+import type { AnsweredReads } from './answeredReads';
+import { claimsOn, type Records, residentsWordsOn } from './claims';
+import { measureRun, type Run, runsIn } from './foundRuns';
+import { answerAtPeak, judgeLiveIncident, namedAfter } from './liveIncidents';
 
 /**
  * Works out a session's incidents from all of its answers, so that their order never matters.
@@ -87,10 +20,19 @@ export function outcomeOf(
   const verdicts = incidents
     .filter(({ origin }) => origin !== 'foundInReview')
     .map(incident => judgeLiveIncident(incident, reads, session.thresholdDb));
+  const spokenOf = verdicts.filter(({ judged }) => residentsWordsOn(judged));
   const { claims, partsBefore } = claimsOn(reads, records, verdicts);
   const runs = runsIn(reads, claims, gapMs, breaksOf(session));
   const leftOver = new Set(partsBefore.keys());
   const changedFindings: Finding[] = [];
+
+  /** What was written on a live incident there, if that was mostly of this noise. */
+  function wordsAround(span: Span, noiseType: NoiseType | null) {
+    const around = spokenOf.find(
+      ({ judged, main }) => main === noiseType && overlaps(judged, span),
+    );
+    return around && residentsWordsOn(around.judged);
+  }
 
   function incidentFor(run: Run): MeasuredIncident {
     const formerly = [...run.formerly];
@@ -110,13 +52,20 @@ export function outcomeOf(
       namedBy: 'review',
       setAside: false,
       judgedBy: null,
-      ...formerly.map(residentsWordsOn).find(Boolean),
+      ...(formerly.length > 0
+        ? formerly.map(residentsWordsOn).find(Boolean)
+        : wordsAround(measured, run.noiseType)),
     };
   }
 
   const found = runs.map(incidentFor);
   const carriedOn = new Set(runs.flatMap(({ formerly }) => [...formerly]));
-  const holdsLastWords = (each: MeasuredIncident) => !carriedOn.has(each) && residentsWordsOn(each);
+
+  function holdsLastWords(each: MeasuredIncident) {
+    const words = !carriedOn.has(each) && residentsWordsOn(each);
+    return words && JSON.stringify(words) !== JSON.stringify(wordsAround(each, each.noiseType));
+  }
+
   const shelved = [...leftOver]
     .filter(holdsLastWords)
     .map((each): MeasuredIncident => ({ ...each, setAside: true, judgedBy: 'review' }));
