@@ -34,7 +34,12 @@ function soundsIn(cues) {
   const listener = createSoundListener(note => notes.push(note));
   homeSounds(cues).forEach((bytes, at) => listener.push({ ...measure(bytes), startMs: at * 250 }));
   listener.finish();
-  return resultOf(heardIn(notes.sort((a, b) => a.startMs - b.startMs))).sounds;
+  return resultOf(
+    heardIn(
+      notes.sort((a, b) => a.startMs - b.startMs),
+      55,
+    ),
+  ).sounds;
 }
 
 const groupsIn = cues => resultOf(groupSounds(soundsIn(cues)));

@@ -1,7 +1,7 @@
 import { times } from '../../dev/sample/homeSounds';
 import { hearHome } from '../fakes/home';
 import { createPhone, record, startMonitoring } from '../fakes/phone';
-import { LOUD_SNORE, morningAfter, NIGHT, reviewOf } from './reviewing';
+import { LOUD_SNORE, morningAfter, NIGHT, reviewOf } from './morningAfter';
 
 describe('during the night', () => {
   test('sounds raise no alert and make no incident, and outlast a kill', async () => {

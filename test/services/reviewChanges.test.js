@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { times } from '../../dev/sample/homeSounds';
 import { DAY_MS } from '../../src/domain/time/timestamps';
 import { recordHome } from '../fakes/home';
-import { LOUD_SNORE, morningAfter, NIGHT, reviewOf } from './reviewing';
+import { LOUD_SNORE, morningAfter, NIGHT, reviewOf } from './morningAfter';
 
 describe('changing an answer', () => {
   test('loses nothing that the resident wrote', async () => {

@@ -100,3 +100,19 @@ test('a note stays in the diary when only its incident’s peak is ignored', asy
   await app.review.undo();
   expect(incidents('too')).toMatchObject([{ id, setAside: false, note: 'Rex again' }]);
 });
+
+test.each([0, 5])(
+  'a party that fills all but %d s of a session outlasts an ignored bang',
+  async calm => {
+    const loud = times(120, { kind: 'bass', db: 62 });
+    const { answer, log } = await morningAfter([
+      ...loud,
+      { kind: 'bang', db: 78 },
+      ...loud.slice(2),
+      calm,
+    ]);
+    await answer(30, 'ignore');
+    await answer(0, 'music');
+    expect(log()).toEqual(['0-60 music']);
+  },
+);

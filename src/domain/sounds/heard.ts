@@ -37,8 +37,8 @@ function roomBandsOf(notes: SoundNote[], quietDb: number): number[] {
 }
 
 /** Only now is it known how quiet the session was, and so which backgrounds are steady sounds. */
-export function* heardIn(notes: SoundNote[]): Steps<Heard> {
-  const quiet = createQuietLevel();
+export function* heardIn(notes: SoundNote[], thresholdDb?: number): Steps<Heard> {
+  const quiet = createQuietLevel(thresholdDb);
   let reads = 0;
   yield* forEachInSteps(notes, note => {
     quiet.add(note);

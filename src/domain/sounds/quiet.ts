@@ -1,4 +1,5 @@
 import type { SoundNote } from '../../types';
+import { DEFAULT_SETTINGS } from '../settings/defaults';
 import { createRoomLevel } from './roomLevel';
 
 const STEADY_DB = 4;
@@ -10,22 +11,37 @@ export const isClearBackground = ({ kind, levels }: SoundNote) =>
 
 export const standsAboveQuiet = (flatDb: number, quietDb: number) => flatDb >= quietDb + STEADY_DB;
 
-/** Follows how quiet the whole session has been, and whether anything has stood out from that. */
-export function createQuietLevel() {
-  const quietWith = createRoomLevel(Infinity);
-  let quietDb = 0;
+const staysUnder = ({ levels }: SoundNote, thresholdDb: number) =>
+  levels.every(db => db === null || db < thresholdDb);
+
+/**
+ * Follows how quiet the whole session has been, and whether anything has stood out from that. Noise
+ * at the threshold is never the quiet, even when it lasts from Start to Stop.
+ */
+export function createQuietLevel(thresholdDb = DEFAULT_SETTINGS.thresholdDb) {
+  const roomLevelWith = createRoomLevel(Infinity);
+  let roomDb = 0;
   let loudestDb = 0;
+  let backgrounds = 0;
+  const calm = { count: 0, lowestDb: 0 };
   let hasShortSounds = false;
+  const quietDb = () => (calm.count * 10 > backgrounds ? roomDb : calm.lowestDb);
 
   return {
     add(note: SoundNote) {
       hasShortSounds ||= note.kind === 'short';
-      if (isClearBackground(note)) {
-        quietDb = quietWith(note.flatDb);
-        loudestDb = Math.max(loudestDb, note.flatDb);
+      if (!isClearBackground(note)) {
+        return;
+      }
+      backgrounds += 1;
+      roomDb = roomLevelWith(note.flatDb);
+      loudestDb = Math.max(loudestDb, note.flatDb);
+      if (staysUnder(note, thresholdDb)) {
+        calm.lowestDb = calm.count > 0 ? Math.min(calm.lowestDb, note.flatDb) : note.flatDb;
+        calm.count += 1;
       }
     },
-    quietDb: () => quietDb,
-    hasSounds: () => hasShortSounds || standsAboveQuiet(loudestDb, quietDb),
+    quietDb,
+    hasSounds: () => hasShortSounds || standsAboveQuiet(loudestDb, quietDb()),
   };
 }

@@ -31,14 +31,15 @@ export function createReview(core: Core) {
     return session;
   }
 
-  function* hearAndGroup({ id, durationMs }: Session): Steps<{ heard: Heard; groups: Groups }> {
+  function* hearAndGroup(session: Session): Steps<{ heard: Heard; groups: Groups }> {
+    const { id, durationMs, thresholdDb } = session;
     const notes: SoundNote[] = [];
     for (let startMs = 0; startMs < durationMs; startMs += PAGE_MS) {
       const endMs = Math.min(durationMs, startMs + PAGE_MS);
       notes.push(...database.soundNotes.within(id, { startMs, endMs }));
       yield (LOADING_SHARE * endMs) / durationMs;
     }
-    const heard = yield* heardIn(notes);
+    const heard = yield* heardIn(notes, thresholdDb);
     let groups = database.soundGroups.withSounds(id);
     if (groups.length === 0) {
       groups = yield* newGroups(yield* groupSounds(heard.sounds), durationMs, database.newId);

@@ -3,8 +3,12 @@ import { createQuietLevel } from '../../domain/sounds/quiet';
 import type { Core } from '../core';
 
 /** Stores a session's sounds as they are heard, so that a kill loses none. It never throws. */
-export function createSoundLog({ database }: Pick<Core, 'database'>, sessionId: string) {
-  const quiet = createQuietLevel();
+export function createSoundLog(
+  { database }: Pick<Core, 'database'>,
+  sessionId: string,
+  thresholdDb?: number,
+) {
+  const quiet = createQuietLevel(thresholdDb);
   let waitsForReview = false;
 
   const listener = createSoundListener(note => {
