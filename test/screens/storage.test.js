@@ -13,7 +13,7 @@ test('Acceptance check 12, delete all data', async () => {
     settings: { thresholdDb: 60 },
   });
   const [incident] = app.database.incidents.all({});
-  app.incidents.setNote(incident.id, 'Secret note');
+  await act(async () => app.incidents.setNote(incident.id, 'Secret note'));
   await act(() => app.sessionAudio.shareClip([incident]));
   await tap('Start monitoring');
   await hear([70, 3]);
