@@ -1,4 +1,4 @@
-import type { Detection, Finding, MeasuredIncident, NoiseType, Session, Span } from '../../types';
+import type { Detection, Finding, MeasuredIncident, NoiseType, Span } from '../../types';
 import { breaksOf } from '../sessions/timeline';
 import { overlaps } from '../time/spans';
 import type { AnsweredReads } from './answeredReads';
