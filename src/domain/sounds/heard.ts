@@ -1,12 +1,12 @@
-import type { Sound, SoundNote, Spectrum } from '../../types';
+import type { Sound,SoundNote,Spectrum } from '../../types';
 import { READ_MS } from '../audio/pcm';
 import { evenSample } from '../lists/picking';
 import { energyOf } from '../metering/level';
+import { forEachInSteps,type Steps } from '../work/steps';
 import { NEW_BACKGROUND_DB } from './listener';
-import { printOf, STEADY_SHAPE } from './print';
-import { createQuietLevel, isClearBackground, standsAboveQuiet } from './quiet';
+import { printOf,STEADY_SHAPE } from './print';
+import { createQuietLevel,isClearBackground,standsAboveQuiet } from './quiet';
 import { BANDS } from './spectrum';
-import { forEachInSteps, type Steps } from './steps';
 import { meanOf } from './vectors';
 
 /** One read's spectrum is rough, so a steady sound's print is the mean of its last few. */
