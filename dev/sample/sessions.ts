@@ -40,7 +40,7 @@ function locationNearHome({ country, random }: Seeding) {
 }
 
 function noteSounds(seeding: Seeding, session: Session, reads: SoundRead[], wav: Uint8Array) {
-  const log = createSoundLog(seeding, session.id);
+  const log = createSoundLog(seeding, session);
   const audio = Buffer.from(wav.buffer, WAV_HEADER_BYTES);
   reads.forEach((read, index) => {
     const startMs = index * READ_MS;

@@ -1,11 +1,11 @@
-import type { Sound,SoundNote,Spectrum } from '../../types';
+import type { Sound, SoundNote, Spectrum } from '../../types';
 import { READ_MS } from '../audio/pcm';
 import { evenSample } from '../lists/picking';
 import { energyOf } from '../metering/level';
-import { forEachInSteps,type Steps } from '../work/steps';
+import { forEachInSteps, type Steps } from '../work/steps';
 import { NEW_BACKGROUND_DB } from './listener';
-import { printOf,STEADY_SHAPE } from './print';
-import { createQuietLevel,isClearBackground,standsAboveQuiet } from './quiet';
+import { printOf, STEADY_SHAPE } from './print';
+import { createQuietLevel, isClearBackground, standsAboveQuiet } from './quiet';
 import { BANDS } from './spectrum';
 import { meanOf } from './vectors';
 
@@ -37,7 +37,7 @@ function roomBandsOf(notes: SoundNote[], quietDb: number): number[] {
 }
 
 /** Only now is it known how quiet the session was, and so which backgrounds are steady sounds. */
-export function* heardIn(notes: SoundNote[], thresholdDb?: number): Steps<Heard> {
+export function* heardIn(notes: SoundNote[], thresholdDb: number): Steps<Heard> {
   const quiet = createQuietLevel(thresholdDb);
   let reads = 0;
   yield* forEachInSteps(notes, note => {

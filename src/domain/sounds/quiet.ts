@@ -1,5 +1,4 @@
 import type { SoundNote } from '../../types';
-import { DEFAULT_SETTINGS } from '../settings/defaults';
 import { createRoomLevel } from './roomLevel';
 
 const STEADY_DB = 4;
@@ -18,7 +17,7 @@ const staysUnder = ({ levels }: SoundNote, thresholdDb: number) =>
  * Follows how quiet the whole session has been, and whether anything has stood out from that. Noise
  * at the threshold is never the quiet, even when it lasts from Start to Stop.
  */
-export function createQuietLevel(thresholdDb = DEFAULT_SETTINGS.thresholdDb) {
+export function createQuietLevel(thresholdDb: number) {
   const roomLevelWith = createRoomLevel(Infinity);
   let roomDb = 0;
   let loudestDb = 0;

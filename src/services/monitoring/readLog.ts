@@ -24,7 +24,7 @@ export function createReadLog(core: Core, started: Session, listener: ReadLogLis
   // Its clock marks change as the night goes on.
   const session = { ...started };
   const levels = createLevelLog(core, session);
-  const sounds = createSoundLog(core, session.id, session.thresholdDb);
+  const sounds = createSoundLog(core, session);
   const incidents = createIncidentLog(core, session);
   let alertSoundsUntilMs = 0;
   let unmaskedDb = 0;

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { newGroups,soundsOf,withSuggestions } from '../../domain/review/groups';
-import { groupSounds,splitSounds } from '../../domain/sounds/grouping';
-import { type Heard,heardIn } from '../../domain/sounds/heard';
+import { newGroups, soundsOf, withSuggestions } from '../../domain/review/groups';
+import { groupSounds, splitSounds } from '../../domain/sounds/grouping';
+import { type Heard, heardIn } from '../../domain/sounds/heard';
 import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { Steps } from '../../domain/work/steps';
-import type { Answer,GroupWithSounds,Session,SoundNote } from '../../types';
+import type { Answer, GroupWithSounds, Session, SoundNote } from '../../types';
 import type { Core } from '../core';
 import { createQueue } from '../queue';
 import { runInSlices } from '../work/runInSlices';

@@ -1,12 +1,12 @@
 import { createSoundListener, type HeardRead } from '../../domain/sounds/listener';
 import { createQuietLevel } from '../../domain/sounds/quiet';
+import type { Session } from '../../types';
 import type { Core } from '../core';
 
 /** Stores a session's sounds as they are heard, so that a kill loses none. It never throws. */
 export function createSoundLog(
   { database }: Pick<Core, 'database'>,
-  sessionId: string,
-  thresholdDb?: number,
+  { id: sessionId, thresholdDb }: Session,
 ) {
   const quiet = createQuietLevel(thresholdDb);
   let waitsForReview = false;
