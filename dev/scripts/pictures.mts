@@ -34,7 +34,7 @@ async function photographApp(page: Page, url: string) {
   }
 
   await page.goto(url);
-  await page.getByText(/kinds of sound/).waitFor({ timeout: 90_000 });
+  await page.getByText(/groups of sounds/).waitFor({ timeout: 90_000 });
   // The live graph fills in a minute.
   await page.waitForTimeout(60_000);
   await photograph('dark');

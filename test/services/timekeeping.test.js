@@ -133,10 +133,11 @@ test('a session that starts at 00:10 in Berlin and moves to London is evidence o
     address: '1 Mill Lane',
     recipientName: 'Acme',
   });
-  const letter = app.letterWriting.freshLetter(
+  const drafting = app.letterWriting.freshLetter(
     { role: 'landlord', addressee: 'landlord', stage: 'first' },
     everythingIn({ from: '2027-01-07', to: '2027-01-07' }, 'flat'),
   );
+  const [letter] = await Promise.all([drafting, phone.wait(1000)]);
   expect(letter.evidence).toMatchObject({
     sessions: [{ id }],
     incidents: [{ startedAt: '2027-01-07T23:10:20.000+00:00' }],
