@@ -106,6 +106,13 @@ describe('the night-by-night chart', () => {
     ).toContain('|31|Jan 2027|'));
 });
 
+test('the legends name quiet hours only where some are drawn', () => {
+  const morning = sessionAt('2027-01-05T09:00:00.000-06:00', HOUR_MS);
+  const named = evidence => drawingsOf(evidence).map(svg => svg.includes('Quiet hours'));
+  expect(named(evidenceOf([morning], [incidentIn(morning, 0, 4000)]))).toEqual([false, false]);
+  expect(named(partyNight())).toEqual([true, true]);
+});
+
 describe('the level graph', () => {
   /** Reads a height off the graph's own scale. */
   function levelAt(shapes, y) {

@@ -98,11 +98,14 @@ export function incidentLog(entries: DiaryEntry[], evidence: Evidence, sheet: Sh
   const { log: words } = locale.words;
   const rows = rowsOf(entries, evidence, measured.length <= MAX_IN_FULL);
   const location = commonLocationOf(measured);
-  const explanation = sentences([
+  const scope = sentences([
     rows.length < measured.length &&
       fill(words.loudestOnly, { total: locale.whole(measured.length) }),
     rows.length < evidence.incidents.length && words.numbering,
     rows.some(({ clipped }) => clipped) && words.clipped,
+  ]);
+  const explanation = joinedBy('\n', [
+    scope,
     location &&
       locale.plural(words.commonLocation, location.count, {
         coordinates: location.coordinates,

@@ -8,7 +8,7 @@ import { fill } from '../language/fill';
 import type { Locale } from '../language/locale';
 import { endsOf } from '../language/quietHoursText';
 import { disturbanceRule, quietHoursSentence } from '../measurement';
-import { type Block, facts, heading, keptWithNext } from '../paper/blocks';
+import { type Block, facts, heading, keptWithNext, unbrokenUpTo } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { inline, joinedBy, sentences } from '../paper/text';
 import { settingsTable } from './settingsTable';
@@ -55,10 +55,12 @@ function diaryFacts(evidence: ReportEvidence, figures: DiaryFigures, locale: Loc
     ],
     [
       labels.counting,
-      sentences([
+      joinedBy('\n', [
         figures.loudest && disturbanceRule(locale),
-        words.totals,
-        figures.loudest && recorded !== total && fill(words.withoutPauses, { time: recorded }),
+        sentences([
+          words.totals,
+          figures.loudest && recorded !== total && fill(words.withoutPauses, { time: recorded }),
+        ]),
         figures.unit === 'night' && fill(words.night, endsOf(NIGHT_HOURS, locale)),
       ]),
     ],
@@ -77,9 +79,8 @@ function measurementFacts(evidence: ReportEvidence, figures: DiaryFigures, local
   return [
     [
       labels.levels,
-      sentences([
-        words.levels,
-        weighting === 'flat' && words.unweighted,
+      joinedBy('\n', [
+        sentences([words.levels, weighting === 'flat' && words.unweighted]),
         figures.backgroundDb !== null && words.background,
       ]),
     ],
@@ -101,7 +102,7 @@ function madeFact({ appVersion, deviceModel, madeAt }: ReportEvidence, locale: L
 
 /** How each figure came about, so that a reader can weigh it. */
 export function method(evidence: ReportEvidence, figures: DiaryFigures, sheet: Sheet): Block[] {
-  const { locale, width } = sheet;
+  const { locale, width, height } = sheet;
   const { method: words, settings } = locale.words;
   const allFacts = [
     ...diaryFacts(evidence, figures, locale),
@@ -109,8 +110,7 @@ export function method(evidence: ReportEvidence, figures: DiaryFigures, sheet: S
     madeFact(evidence, locale),
   ];
   return [
-    heading(words.heading),
-    ...facts(allFacts, width),
+    ...unbrokenUpTo(height, [heading(words.heading), ...facts(allFacts, width)]),
     ...(figures.loudest
       ? [heading(settings.heading), keptWithNext(settingsTable(evidence.sessions, sheet))]
       : []),

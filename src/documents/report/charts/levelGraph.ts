@@ -55,6 +55,11 @@ function ruledLevels({ minDb, maxDb }: LevelScale, { height }: Frame) {
   return Array.from({ length }, (_, step) => minDb + stepDb * step);
 }
 
+const quietBandsOf = ({ session, plot }: Strip, { quietHours }: ReportEvidence) =>
+  audioSpansOf(session, period => quietSpansOf(period, quietHours))
+    .map(span => plot.band(span))
+    .filter(({ width }) => width > 0);
+
 /** The trace holds every sound in the room, so the diary's disturbances are shaded. */
 function stripShapes(
   strip: Strip,
@@ -64,7 +69,6 @@ function stripShapes(
 ) {
   const { session, frame, plot } = strip;
   const bottom = frame.top + frame.height;
-  const quietSpans = audioSpansOf(session, period => quietSpansOf(period, evidence.quietHours));
   return [
     ...strip.disturbed
       .map(span => plot.band(span, MIN_SHADE_WIDTH))
@@ -72,9 +76,7 @@ function stripShapes(
     ...levels.map(db => rule(frame.left, plot.y(db), frame.width, GRID)),
     shape('path', { d: plot.trace(spreadOver(samples, strip)).line, ...TRACE }),
     rule(frame.left, plot.y(session.thresholdDb), frame.width, THRESHOLD),
-    ...quietSpans
-      .map(span => plot.band(span))
-      .map(({ x, width }) => rule(x, bottom + 1, width, QUIET_BAR)),
+    ...quietBandsOf(strip, evidence).map(({ x, width }) => rule(x, bottom + 1, width, QUIET_BAR)),
     ...timeAxis(strip, bottom + 2),
   ];
 }
@@ -96,11 +98,12 @@ function legendEntries(strips: Strip[], evidence: ReportEvidence, locale: Locale
   const thresholds = new Set(
     strips.map(({ session }) => locale.level(session.thresholdDb, session.weighting)),
   );
+  const hasQuietHours = strips.some(strip => quietBandsOf(strip, evidence).length > 0);
   return [
     [lineSwatch(TRACE), words.level],
     [at => box(at, SHADE), words.disturbance],
     [lineSwatch(THRESHOLD), `${settings.threshold} ${[...thresholds].join(' / ')}`],
-    evidence.quietHours.length > 0 && [lineSwatch(QUIET_BAR), words.quietHours],
+    hasQuietHours && [lineSwatch(QUIET_BAR), words.quietHours],
   ];
 }
 

@@ -114,23 +114,23 @@ export function timelines(
 
   const isUniform = uniformHours(quietHours) !== null;
   const quietStyle = isUniform ? QUIET_BAR : QUIET_LINE;
-  const quietLines = (date: Day, y: number) =>
+  const quietLinesOf = ({ date }: DateRow, y: number) =>
     quietSpansFrom(date, quietHours)
       .map(span => axis.band(span))
-      .map(({ x, width }) => (width > 0 ? rule(x, y, width, quietStyle) : ''));
+      .flatMap(({ x, width }) => (width > 0 ? rule(x, y, width, quietStyle) : []));
+  const quietLines = isUniform
+    ? quietLinesOf(rows[0], area.top - 2.5)
+    : rows.flatMap((row, index) => quietLinesOf(row, area.top + (index + 0.94) * rowHeight));
 
   function marksOf(row: DateRow, index: number) {
     const [top, height] = [area.top + (index + 0.17) * rowHeight, 0.66 * rowHeight];
     const isShown = (span: Span) => span.endMs > hours.startMs && span.startMs < hours.endMs;
-    return [
-      ...KINDS.flatMap(kind =>
-        row[kind].filter(isShown).map(span => {
-          const { x: left, width } = axis.band(span, MIN_MARK_WIDTH);
-          return box({ left, top, width, height }, MARKS[kind]);
-        }),
-      ),
-      ...(isUniform ? [] : quietLines(row.date, top + height + 0.11 * rowHeight)),
-    ];
+    return KINDS.flatMap(kind =>
+      row[kind].filter(isShown).map(span => {
+        const { x: left, width } = axis.band(span, MIN_MARK_WIDTH);
+        return box({ left, top, width, height }, MARKS[kind]);
+      }),
+    );
   }
 
   const entries = [...KINDS]
@@ -146,11 +146,11 @@ export function timelines(
       const name = label(`${twoDigits(hour % 24)}:00`, x, 5, { anchor: 'middle', fill: INK.text });
       return upright(x, area.top, area.height, GRID) + name;
     }),
-    ...(isUniform ? quietLines(rows[0].date, area.top - 2.5) : []),
+    ...quietLines,
     ...namesAndTotals(rows, rowHeight, sheet),
     ...rows.flatMap(marksOf),
     ...legend(
-      [...entries, quietHours.length > 0 && [lineSwatch(quietStyle), words.quietHours]],
+      [...entries, quietLines.length > 0 && [lineSwatch(quietStyle), words.quietHours]],
       bottom,
     ),
   ];
