@@ -2,9 +2,9 @@ import { clipPartOf } from '../domain/audio/clips';
 import { WAV_HEADER_BYTES } from '../domain/audio/wav';
 import { DISTURBANCE_GAP_MS } from '../domain/diary/disturbances';
 import { isMeasured } from '../domain/diary/incidents';
-import { buildingHoursOf, windowsOutside } from '../domain/hours/buildingHours';
+import { buildingHoursOf, followsBuildingHours } from '../domain/hours/buildingHours';
 import { MINUTE_MS } from '../domain/time/timestamps';
-import type { Evidence, Incident, QuietWindow, Session } from '../types';
+import type { Evidence, Incident, Session } from '../types';
 import { fill } from './language/fill';
 import type { Locale } from './language/locale';
 import { quietHoursText } from './language/quietHoursText';
@@ -43,18 +43,12 @@ export function disclaimerOf(sessions: Session[], { words, difference, list, plu
 export const disturbanceRule = ({ words: { method } }: Locale) =>
   `${fill(method.disturbance, { gap: String(DISTURBANCE_GAP_MS / MINUTE_MS) })} ${method.heardIn}`;
 
-const keyOf = (windows: QuietWindow[]) =>
-  windows
-    .map(({ weekday, start, end }) => weekday + start + end)
-    .sort()
-    .join();
-
 /** Names the quiet hours that a document's figures go by. */
 export function quietHoursSentence({ quietHours, profile }: Evidence, locale: Locale) {
   const { hours: words } = locale.words;
   const building = buildingHoursOf(profile);
   const hours =
-    building && keyOf(windowsOutside(building)) === keyOf(quietHours)
+    building && followsBuildingHours(quietHours, profile)
       ? fill(words.outsideBuilding, { hours: quietHoursText(building.permitted, locale) })
       : quietHoursText(quietHours, locale);
   return fill(words.asSet, { hours });

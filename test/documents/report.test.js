@@ -138,7 +138,7 @@ describe('the method', () => {
   });
 
   test('warns against comparing flat levels with limits in dB(A)', () => {
-    const warning = 'cannot be compared with limits in dB(A)';
+    const warning = 'cannot be compared with A-weighted limits';
     expect(wordsOf(partyNight())).toContain(warning);
     expect(wordsOf(evidenceOf([{ ...night, weighting: 'A' }], [party]))).not.toContain(warning);
   });

@@ -42,10 +42,13 @@ export const sentences = (parts: Part[]) =>
   );
 
 const NUMBERED_PART = /(?:§|\b(?:art|ust|Abs|lok)\.|\bsections?) \d{1,4}/;
+const HOURS_AND_MINUTES = /\b\d+ h \d\d min\b/;
 const FIGURE_WITH_UNIT = /[+−]?\b\d[\d.,:]{0,5} (?:(?:dB|Uhr|min|[ap]\.?m)\b|[hs](?=[ .])|r\.)/;
 const POLISH_SHORT_WORD = /(?<=[ (])(?:[iouwzWZ]|ul\.) [A-Za-ząćęłńóśźż]{1,15}/;
 const TIED = new RegExp(
-  [NUMBERED_PART, FIGURE_WITH_UNIT, POLISH_SHORT_WORD].map(({ source }) => source).join('|'),
+  [NUMBERED_PART, HOURS_AND_MINUTES, FIGURE_WITH_UNIT, POLISH_SHORT_WORD]
+    .map(({ source }) => source)
+    .join('|'),
   'g',
 );
 
