@@ -23,6 +23,8 @@ export interface LetterKind {
   addressee: Addressee;
   stage: LetterStage;
   role: ContactRole;
+  /** What the contact is called in this place: Council, Ordnungsamt. */
+  roleLabel: string;
   label: string;
   purpose: string;
   /** How long to wait after it before the next step. */

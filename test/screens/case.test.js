@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { writtenAt } from '../records';
+import { MINUTE, openDiary } from './diaries';
 import { openReports } from './openings';
 import { button, choose, openApp, openTab, tap, turnWheel, type } from './resident';
 
@@ -116,4 +118,17 @@ test('an empty case leads through the profile to a friendly note, and to no othe
   await choose('Landlord');
   expect(screen.getByText('This letter needs incidents')).toBeOnTheScreen();
   expect(button('Export letter')).toBeDisabled();
+});
+
+test('building work goes to the council first, with its own hours on offer', async () => {
+  const entry = writtenAt('2027-01-06T06:10:00.000+01:00', 45 * MINUTE);
+  await openDiary([{ ...entry, noiseType: 'construction' }], {
+    profile: { country: 'AU', region: 'NSW' },
+  });
+  await openTab('Reports');
+  expect(button('Your case: Write to the council')).toBeVisible();
+  await tap('Make letter');
+  expect(screen.getByRole('radio', { name: 'Council' })).toBeChecked();
+  await tap('Make all other hours quiet');
+  expect(screen.queryByText(/here are usually/)).toBeNull();
 });

@@ -48,17 +48,19 @@ export const addresseesOf = (country: Country, region: string | null) =>
   });
 
 export const lettersOf = (place: Place): LetterKind[] =>
-  addresseesOf(place.country, place.region).flatMap(({ value: addressee, role }) => {
-    const stages: LetterStage[] =
-      addressee === 'neighbour' ? ['first', 'formal'] : ['first', 'reminder', 'formal'];
-    return stages.map(stage => {
-      const { template } = lookUp({ ...place, addressee, stage }, { prefersEnglish: true });
-      const usual = isFriendlyNote({ addressee, stage }) ? FRIENDLY_NOTE : STAGES[stage];
-      const { label, purpose, waitDays } = { ...usual, ...template };
-      const risks = template.risks.map(key => APP_WORDING.words.cautions[key]);
-      return { addressee, stage, role, label, purpose, waitDays, risks };
-    });
-  });
+  addresseesOf(place.country, place.region).flatMap(
+    ({ value: addressee, role, label: roleLabel }) => {
+      const stages: LetterStage[] =
+        addressee === 'neighbour' ? ['first', 'formal'] : ['first', 'reminder', 'formal'];
+      return stages.map(stage => {
+        const { template } = lookUp({ ...place, addressee, stage }, { prefersEnglish: true });
+        const usual = isFriendlyNote({ addressee, stage }) ? FRIENDLY_NOTE : STAGES[stage];
+        const { label, purpose, waitDays } = { ...usual, ...template };
+        const risks = template.risks.map(key => APP_WORDING.words.cautions[key]);
+        return { addressee, stage, role, roleLabel, label, purpose, waitDays, risks };
+      });
+    },
+  );
 
 /** The ombudsman, tribunal or court that follows the formal letter to an addressee. */
 export function lastResortOf(place: Place, addressee: Addressee, tenure: Profile['tenure']) {

@@ -13,7 +13,7 @@ export function CaseScreen({ navigation }: ScreenProps<'Case'>) {
   const { caseTimeline } = useRuntime();
   const standing = useStanding();
   const openLetter = useOpenLetter();
-  const { step, resolvedOn } = standing;
+  const { step, resolvedOn, history } = standing;
 
   const resolve = () =>
     attempt('Could not change your case', () => {
@@ -38,7 +38,7 @@ export function CaseScreen({ navigation }: ScreenProps<'Case'>) {
         {!resolvedOn && step.kind !== 'quiet' && (
           <>
             <FallbackCard standing={standing} />
-            <LinkButton label="Mark as resolved" onPress={resolve} />
+            {history.length > 0 && <LinkButton label="Mark as resolved" onPress={resolve} />}
           </>
         )}
       </Content>

@@ -61,7 +61,7 @@ function WriteLetter({ kind, standing, other }: SuggestionProps & { kind: Letter
   const what = stage === 'reminder' ? 'a reminder' : isNote(letter) ? 'the note' : 'the letter';
   return (
     <>
-      {stage !== 'reminder' && (
+      {stage !== 'reminder' && standing.step.kind !== 'begin' && (
         <Suggestion title={letterTitleOf(letter, standing.letters)} text={purpose} />
       )}
       <Risks risks={risks} />

@@ -23,16 +23,27 @@ export const DELIVERIES: (Option<Delivery> & { told: string })[] = [
 export const deliveryOf = ({ delivery }: SentLetter) =>
   DELIVERIES.find(({ value }) => value === delivery)!.told;
 
+/** Those labels of the authority that fit a sentence. */
+const LOCAL_NOUNS: Record<string, string | undefined> = {
+  'Bylaw office': 'the bylaw office',
+  Council: 'the council',
+  EPA: 'the EPA',
+  Ordnungsamt: 'the Ordnungsamt',
+  Police: 'the police',
+};
+
 /** The neighbour's name is often a form of address, such as “The occupier”, which fits no sentence. */
-export const nameOf = ({ name, role }: Contact) =>
-  (role !== 'neighbour' && name) || ROLES[role].noun;
+export function nameOf({ name, role }: Pick<Contact, 'name' | 'role'>, letters: LetterKind[]) {
+  const label = letters.find(letter => letter.role === role)?.roleLabel;
+  return (role !== 'neighbour' && name) || (label && LOCAL_NOUNS[label]) || ROLES[role].noun;
+}
 
 export function letterTitleOf(
   { contact, stage }: Pick<SentLetter, 'contact' | 'stage'>,
   letters: LetterKind[],
 ) {
   const kind = letters.find(each => each.role === contact.role && each.stage === stage);
-  return `${kind?.label ?? 'Letter'} to ${nameOf(contact)}`;
+  return `${kind?.label ?? 'Letter'} to ${nameOf(contact, letters)}`;
 }
 
 const EXCHANGES = {
@@ -64,7 +75,7 @@ export function wordingOf(event: FiledEvent, letters: LetterKind[]): EventWordin
     title:
       event.kind === 'letter'
         ? letterTitleOf(event, letters)
-        : `${EXCHANGES[event.kind]} ${nameOf(contact)}`,
+        : `${EXCHANGES[event.kind]} ${nameOf(contact, letters)}`,
     detail: details.filter(Boolean).join(' · '),
   };
 }

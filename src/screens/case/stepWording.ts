@@ -1,7 +1,6 @@
 import { isNote, type Outcome } from '../../domain/case/nextStep';
 import { formatLongDay } from '../../domain/text/format';
 import type { Standing } from '../../services/case/standing';
-import type { Day } from '../../types';
 import { nameOf } from './eventWording';
 
 interface StepWording {
@@ -11,8 +10,11 @@ interface StepWording {
   isDue?: boolean;
 }
 
-function outcomeWording({ kind, sent, dueOn, repliedOn }: Outcome, today: Day): StepWording {
-  const name = nameOf(sent.contact);
+function outcomeWording(
+  { kind, sent, dueOn, repliedOn }: Outcome,
+  { letters, today }: Standing,
+): StepWording {
+  const name = nameOf(sent.contact, letters);
   const [due, sentOn] = [dueOn, sent.day].map(day => formatLongDay(day, today));
   const asked =
     dueOn === sent.replyBy ? `You asked for an answer by ${due}.` : `You wrote on ${sentOn}.`;
@@ -42,7 +44,8 @@ function outcomeWording({ kind, sent, dueOn, repliedOn }: Outcome, today: Day): 
 }
 
 /** Where the case stands, in a title and a sentence or two. */
-export function stepWordingOf({ step, unsent, resolvedOn, today }: Standing): StepWording {
+export function stepWordingOf(standing: Standing): StepWording {
+  const { step, unsent, resolvedOn, letters, today } = standing;
   if (resolvedOn) {
     return {
       title: `Resolved on ${formatLongDay(resolvedOn, today)}`,
@@ -51,15 +54,18 @@ export function stepWordingOf({ step, unsent, resolvedOn, today }: Standing): St
   }
   if (unsent) {
     return {
-      title: `Did you send your letter to ${nameOf(unsent.contact)}?`,
+      title: `Did you send your letter to ${nameOf(unsent.contact, letters)}?`,
       reason: `It is dated ${formatLongDay(unsent.datedOn, today)}. Later letters cite it only once it is sent.`,
       isDue: true,
     };
   }
   if (step.kind === 'begin') {
+    const { role, purpose } = step.letter;
     const title =
-      step.letter.role === 'neighbour' ? 'Start with a friendly note' : 'Report the noise';
-    return { title, reason: 'No letter has been sent yet.' };
+      role === 'neighbour'
+        ? 'Start with a friendly note'
+        : `Write to ${nameOf({ role, name: '' }, letters)}`;
+    return { title, reason: purpose };
   }
-  return outcomeWording(step, today);
+  return outcomeWording(step, standing);
 }

@@ -53,7 +53,7 @@ export function RecipientCard({ control, thenLetter }: Props) {
         name="recipientAddress"
         label="Recipient address"
         error={
-          thenLetter && isNew && !profile.recipientAddress
+          thenLetter && isNew && role !== 'neighbour' && !profile.recipientAddress
             ? 'Add it, unless the letter goes by email or by hand.'
             : undefined
         }

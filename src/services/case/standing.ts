@@ -5,7 +5,7 @@ import { type CaseState, nextStepOf } from '../../domain/case/nextStep';
 import { routeOf } from '../../domain/case/route';
 import { placeOf } from '../../domain/profile/countries';
 import { lastDays } from '../../domain/time/timestamps';
-import type { ContactRole, Day, LetterKey, Profile } from '../../types';
+import type { ContactRole, Day, LetterKey, NoiseType, Profile } from '../../types';
 import { addresseesFor, contactOf, recipientRoleOf } from './contacts';
 
 /** The days up to the latest incident that decide what the dispute is about. */
@@ -19,15 +19,26 @@ export function latestNoise({ incidents, commonest }: Database) {
   return { lastNoiseOn, noiseType };
 }
 
+function routeFor(database: Database, profile: Profile, noiseType: NoiseType | null) {
+  const roles = addresseesFor(profile).map(({ role }) => role);
+  const named = roles.filter(role => contactOf(database, profile, role).name);
+  return routeOf({ roles, named, tenure: profile.tenure, noiseType });
+}
+
+/** Who gets the first complaint, unless the resident has begun to say: for a site, the authority. */
+export function firstRecipientOf(database: Database, profile: Profile) {
+  const isBegun = profile.addressee || profile.usAddressee || profile.recipientAddress;
+  const route = isBegun ? [] : routeFor(database, profile, latestNoise(database).noiseType);
+  return route.find(role => role !== 'neighbour') ?? recipientRoleOf(profile);
+}
+
 /** Where the case stands today. */
 export function standingOf(database: Database, profile: Profile, today: Day) {
   const { lastNoiseOn, noiseType } = latestNoise(database);
-  const roles = addresseesFor(profile).map(({ role }) => role);
-  const named = roles.filter(role => contactOf(database, profile, role).name);
   const state: CaseState = {
     history: database.caseEvents.all(),
     letters: lettersOf(placeOf(profile)),
-    route: routeOf({ roles, named, tenure: profile.tenure, noiseType }),
+    route: routeFor(database, profile, noiseType),
     lastNoiseOn,
     today,
   };
