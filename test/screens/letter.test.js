@@ -167,3 +167,15 @@ test('the optional details reach the letter', async () => {
     expect(sharedText()).toMatch(part),
   );
 });
+
+test('a name or a “P.S.” that is typed shows once, as it prints', async () => {
+  await openReports();
+  await tap('Make letter');
+  const fixed = () =>
+    screen.queryAllByText(/^(P\.S\.|Priya Shah)$/, { includeHiddenElements: true });
+  await type('P.S.', 'Please call.');
+  expect(fixed()).toHaveLength(2);
+  await type('P.S.', 'PS: Please call.');
+  await type('Sign-off', 'Yours, Priya Shah');
+  expect(fixed()).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { endsInName, hasOwnLabel } from '../../domain/case/drafts';
 import type { Evidence, LetterChoice, LetterText } from '../../types';
 import { enclosureOf } from '../diary/enclosure';
 import { fileNameOf } from '../fileName';
@@ -24,18 +25,15 @@ const SIGNATURE_ROOM = 24;
 const USUAL: Setting = { font: FONTS.letter, paragraphGap: 9 };
 const CLOSE: Setting = { font: FONTS.closeLetter, paragraphGap: 6 };
 
-const POSTSCRIPT_LABEL = /^p\.?[ -]?s\b/i;
-
-/** The page prints the name and "P.S." itself, so neither is doubled where it was typed too. */
 function tidied(text: LetterText, fullName: string, { words }: Wording): LetterText {
   const postscript = text.postscript.trim();
   const signOff = linesOf(text.signOff).join('\n');
   const name = inOneLine(fullName);
   return {
     ...text,
-    signOff: name && signOff.endsWith(name) ? signOff.slice(0, -name.length) : signOff,
+    signOff: endsInName(signOff, name) ? signOff.slice(0, -name.length) : signOff,
     postscript:
-      postscript && !POSTSCRIPT_LABEL.test(postscript)
+      postscript && !hasOwnLabel(postscript)
         ? fill(words.postscript, { text: postscript })
         : postscript,
   };

@@ -27,3 +27,9 @@ export function updateOf({ original, edited }: Draft, fresh: LetterText): DraftU
   }
   return update.updated.length + update.kept.length > 0 ? update : null;
 }
+
+/** The page prints "P.S." and the name itself, so neither is doubled where it was typed too. */
+export const hasOwnLabel = (postscript: string) => /^\s*p\.?[ -]?s\b/i.test(postscript);
+
+export const endsInName = (signOff: string, name: string) =>
+  !!name && signOff.trimEnd().endsWith(name);

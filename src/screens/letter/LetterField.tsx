@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Fill, GrowingInput, Row, Text } from '../../components/ui';
+import { hasOwnLabel } from '../../domain/case/drafts';
 import { FONTS, SPACE } from '../../theme';
 import type { LetterText } from '../../types';
 
@@ -23,7 +24,7 @@ export function LetterField({ part, value, onChange }: Props) {
   const { label, placeholder, isLine } = FIELDS[part];
   return (
     <Row style={styles.row}>
-      {part === 'postscript' && !!value && (
+      {part === 'postscript' && !!value && !hasOwnLabel(value) && (
         <Text aria-hidden style={styles.text}>
           {label}
         </Text>

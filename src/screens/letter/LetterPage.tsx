@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Caption, Icon, Row, Text, Touchable } from '../../components/ui';
 import type { PagePart } from '../../documents';
+import { endsInName } from '../../domain/case/drafts';
 import type { FreshLetter } from '../../services/case/letterWriting';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
 import type { Contact, LetterText } from '../../types';
@@ -79,13 +80,14 @@ function FixedPart({
 /** The letter in the order in which it prints. Its text is edited in place. */
 export function LetterPage({ letter: { page, evidence }, text, onEdit }: Props) {
   const styles = useStyles();
+  const parts = page.filter(part => part.kind !== 'name' || !endsInName(text.signOff, part.text));
   return (
     <View style={styles.paper}>
       <Row style={styles.hint}>
         <Icon name="pen" size={10} color="muted" />
         <Caption>Tap the text to change it</Caption>
       </Row>
-      {page.map(part =>
+      {parts.map(part =>
         'text' in part ? (
           <View key={part.kind} style={styles.fixed}>
             <FixedPart part={part} contact={evidence.recipient} />

@@ -4,6 +4,7 @@ import { Caption, Card, IconButton } from '../../components/ui';
 import { lettersOf } from '../../documents';
 import { placeOf } from '../../domain/profile/countries';
 import { lacksState } from '../../domain/profile/formRules';
+import { formatRange } from '../../domain/text/format';
 import { useProfile, useRuntime } from '../../hooks';
 import { recipientRoleOf } from '../../services/case/contacts';
 import { letterInHand } from '../../services/case/standing';
@@ -50,6 +51,7 @@ export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Let
 
   return (
     <StackPage
+      kind={letter?.evidence.incidents.length ? formatRange(letter.selection.range) : undefined}
       title="Letter"
       action={
         <IconButton
