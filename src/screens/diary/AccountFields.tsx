@@ -54,6 +54,7 @@ export function AccountFields({ holders, onChange }: AccountProps) {
           );
         })}
       </Row>
+      <AsLastTime holders={holders} onChange={onChange} />
       <Field label="Where did you hear it?">
         <Row wrap role="radiogroup" aria-label="Room">
           {(Object.keys(ROOMS) as Room[]).map(room => (
@@ -67,7 +68,6 @@ export function AccountFields({ holders, onChange }: AccountProps) {
         </Row>
       </Field>
       <WitnessFields holders={holders} onChange={onChange} />
-      <AsLastTime holders={holders} onChange={onChange} />
     </>
   );
 }

@@ -23,6 +23,7 @@ export function WitnessFields({ holders, onChange }: AccountProps) {
       key={part[0].id}
       label={parts.length === 1 ? 'Who else heard it?' : `Who else heard part ${index + 1}?`}
       hint={parts.length > 1 ? `${part.length} of the ${holders.length} incidents` : undefined}
+      placeholder="A name, if anyone did"
       autoCapitalize="words"
       maxLength={MAX_WITNESS_LENGTH}
       value={part[0].witness}

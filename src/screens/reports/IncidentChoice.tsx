@@ -26,7 +26,9 @@ export function IncidentChoice(state: SelectionState) {
       <NoticeCard
         title="No incidents in this range"
         body={
-          hasAny ? 'Your diary has some on other dates.' : 'Monitor a night, or add to your diary.'
+          hasAny
+            ? 'Your diary has some on other dates.'
+            : 'A document needs at least one. Monitor a night, or add to your diary.'
         }
         actions={
           hasAny ? [{ label: 'Use all dates', onPress: () => state.setDates('all') }] : undefined
@@ -49,7 +51,9 @@ export function IncidentChoice(state: SelectionState) {
       <LinkTile
         icon="list-check"
         title={summary}
-        text={chosenCount > 0 ? 'Choose which to include' : 'Choose at least one'}
+        text={
+          chosenCount > 0 ? 'Choose which to include' : 'A document needs at least one incident'
+        }
         onPress={() => setChoosing(true)}
       />
       {selection.pickedIds && (

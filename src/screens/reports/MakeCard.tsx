@@ -1,4 +1,4 @@
-import { Button, ButtonRow, Caption, Card, Progress } from '../../components/ui';
+import { Button, ButtonRow, Card, Progress } from '../../components/ui';
 import { useRuntime, useStore } from '../../hooks';
 import { useOpenLetter } from '../letter/useOpenLetter';
 import { useAppNavigation } from '../routes';
@@ -10,13 +10,12 @@ import type { SelectionState } from './useSelection';
 
 export function MakeCard(state: SelectionState) {
   const { selection } = state;
-  const isEmpty = state.chosenCount === 0;
   const { evidence, exporting } = useRuntime();
   const navigation = useAppNavigation();
   const makeAndShare = useMakeAndShare();
   const openLetter = useOpenLetter();
   const job = useStore('job', running => running);
-  const disabled = isEmpty || job.kind !== null;
+  const disabled = state.chosenCount === 0 || job.kind !== null;
 
   return (
     <Card
@@ -58,7 +57,6 @@ export function MakeCard(state: SelectionState) {
           fraction={job.progress}
         />
       )}
-      {isEmpty && <Caption centered>A document needs at least one incident.</Caption>}
     </Card>
   );
 }

@@ -26,8 +26,10 @@ export function RecordingRow({ candidate, choice, ticked, onToggle, onToggleUncu
   const number = `No.\u00a0${diaryNumber}`;
   const details = [
     formatDayAndClock(disturbance.startedAt),
-    `${lengthMs < totalLength(clips) ? 'loudest ' : ''}${formatDuration(lengthMs)}`,
-    formatBytes(wavBytesOf(parts)),
+    // Excerpts are all of one size.
+    ...(lengthMs < totalLength(clips)
+      ? [`loudest ${formatDuration(lengthMs)}`]
+      : [formatDuration(lengthMs), formatBytes(wavBytesOf(parts))]),
   ];
 
   return (

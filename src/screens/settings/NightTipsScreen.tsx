@@ -18,7 +18,7 @@ export const NightTipsScreen = () => (
         <Point
           icon="calendar-check"
           title="Keep going for two weeks"
-          text="Landlords and authorities look for a pattern. Keep only the clips of each night to save space."
+          text="Landlords and authorities look for a pattern. Free each night’s spare audio after its review."
         />
       </Card>
     </Content>

@@ -57,8 +57,8 @@ export function FreeSpaceScreen({ route, navigation }: ScreenProps<'FreeSpace'>)
         {sessions.length > 0 && (
           <Card title="Largest sessions">
             <Caption>
-              Open one to keep only its clips, or to delete it. Keeping the clips leaves its graph
-              and incidents whole.
+              Open one to free its spare audio, which leaves its clips, graph and incidents whole,
+              or to delete it.
             </Caption>
             {sessions.map(({ id, startedAt, spareBytes, audioBytes: bytes }) => (
               <LinkTile

@@ -32,8 +32,9 @@ export function StorageCard() {
     <Card title="Storage" summary={`${formatBytes(sessions.bytes + exported.bytes)} used`}>
       <Facts
         facts={{
-          [`Audio of ${countOf(sessions.count, 'session')}`]: formatBytes(sessions.bytes),
-          [countOf(exported.count, 'export')]: formatBytes(exported.bytes),
+          [`Audio of ${countOf(sessions.count, 'session')}`]:
+            sessions.count > 0 && formatBytes(sessions.bytes),
+          [countOf(exported.count, 'export')]: exported.count > 0 && formatBytes(exported.bytes),
           'Free on this phone': freeBytes !== null && formatBytes(freeBytes),
         }}
       />
