@@ -1,6 +1,7 @@
 import { disturbancesOf } from '../../src/domain/diary/disturbances';
 import { candidatesOf } from '../../src/domain/sending/candidates';
 import { recordingsOf, sizeOfPack, suggestedChoice } from '../../src/domain/sending/pack';
+import { runAtOnce } from '../../src/domain/work/steps';
 import { totalLength } from '../../src/domain/time/spans';
 import { incidentIn, sessionAt, writtenAt } from '../records';
 
@@ -11,7 +12,7 @@ const nightOf = (day, overrides) =>
 function contentsOf(sessions, incidents) {
   const evidence = { sessions, incidents, disturbances: disturbancesOf(incidents) };
   const voices = incidents.filter(({ noiseType }) => noiseType === 'voices');
-  return { evidence, letter: null, candidates: candidatesOf(evidence, voices) };
+  return { evidence, letter: null, candidates: runAtOnce(candidatesOf(evidence, voices)) };
 }
 
 const suggested = (contents, kind, changes) =>

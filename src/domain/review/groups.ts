@@ -1,6 +1,6 @@
 import type { GroupWithSounds, KnownSound, Sound } from '../../types';
 import type { Heard } from '../sounds/heard';
-import type { Steps } from '../sounds/steps';
+import type { Steps } from '../work/steps';
 import { suggestionFor } from './suggestions';
 import { summaryOf } from './summary';
 

@@ -1,7 +1,7 @@
 import type { Answer, KnownSound, Print, Sound } from '../../types';
 import { evenSample } from '../lists/picking';
-import type { Steps } from '../sounds/steps';
 import { squaredDistance } from '../sounds/vectors';
+import type { Steps } from '../work/steps';
 
 const PRINTS_REMEMBERED = 30;
 const PRINTS_ASKED = 12;

@@ -6,6 +6,7 @@ import { groupedBy } from '../lists/grouping';
 import { energyOf } from '../metering/level';
 import { lengthOf, overlaps } from '../time/spans';
 import { epochMsOf } from '../time/timestamps';
+import { mapInSteps, type Steps } from '../work/steps';
 
 /** Noise maps count the night 10 dB louder too. */
 const QUIET_HOURS_DB = 10;
@@ -38,15 +39,15 @@ function weightDbOf({ effects }: Disturbance, incidents: MeasuredIncident[]) {
 }
 
 /** Oldest first. `sessions` are those whose file is on the phone. `voices` need not be chosen. */
-export function candidatesOf(
+export function* candidatesOf(
   { disturbances, sessions }: Pick<Evidence, 'disturbances' | 'sessions'>,
   voices: AudioPart[],
-): Candidate[] {
+): Steps<Candidate[]> {
   const voicesBySession = groupedBy(voices, ({ sessionId }) => sessionId);
   const holdsVoices = (clip: AudioPart) =>
     (voicesBySession.get(clip.sessionId) ?? []).some(voice => overlaps(voice, clip));
   const byId = new Map(sessions.map(session => [session.id, session]));
-  return disturbances.flatMap((disturbance, index) => {
+  const found = yield* mapInSteps([...disturbances.entries()], ([index, disturbance]) => {
     const incidents = disturbance.incidents
       .filter(isMeasured)
       .filter(each => byId.has(each.sessionId) && each.clipStartMs < each.clipEndMs);
@@ -70,6 +71,7 @@ export function candidatesOf(
       uncutAddsSpeech: !mayHoldSpeech && !!uncut && holdsVoices(uncut),
     };
   });
+  return found.flat();
 }
 
 /**

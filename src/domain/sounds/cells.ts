@@ -1,6 +1,6 @@
 import type { Print, Sound } from '../../types';
 import { evenSample, highest } from '../lists/picking';
-import { forEachInSteps, type Steps } from './steps';
+import { forEachInSteps, type Steps } from '../work/steps';
 import { differenceOf, dot, squaredDistance, wholeMeanOf } from './vectors';
 
 /** Enough sounds to place a centre or a cut. */

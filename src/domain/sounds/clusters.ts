@@ -1,6 +1,6 @@
 import type { Print, Sound } from '../../types';
 import { highest } from '../lists/picking';
-import type { Steps } from './steps';
+import type { Steps } from '../work/steps';
 import { addTo, differenceOf, squaredDistance, toWhole } from './vectors';
 
 export interface Cluster {

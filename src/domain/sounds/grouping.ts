@@ -1,9 +1,9 @@
 import type { Sound } from '../../types';
+import type { Steps } from '../work/steps';
 import { cellsOf, centreOf } from './cells';
 import { type Cluster, joinClusters, mergeDown, wardCost } from './clusters';
 import { companyOf, joinTimed, type TimedCluster, withTimes } from './company';
 import { FEW_KINDS, mergeSameKinds } from './kinds';
-import type { Steps } from './steps';
 import { whiteningOf } from './whitening';
 
 const MAX_GROUPS = 12;

@@ -1,10 +1,10 @@
 import type { Sound } from '../../types';
 import { evenSample, highest } from '../lists/picking';
 import { MINUTE_MS } from '../time/timestamps';
+import type { Steps } from '../work/steps';
 import { mergeDown } from './clusters';
 import { companyOf, joinTimed, type TimedCluster, withTimes } from './company';
 import { outlineOf } from './print';
-import type { Steps } from './steps';
 import { squaredDistance, wholeMeanOf } from './vectors';
 
 /** How far apart the outlines of two groups may be. Sharing their minutes stretches both. */

@@ -1,7 +1,7 @@
 import type { Print } from '../../types';
 import { evenSample } from '../lists/picking';
+import type { Steps } from '../work/steps';
 import type { Cluster } from './clusters';
-import type { Steps } from './steps';
 import { addTo, differenceOf, dot, sumOf, toWhole } from './vectors';
 
 const SAMPLE = 600;

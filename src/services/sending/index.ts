@@ -150,7 +150,9 @@ export function createSending(
           setAside: 'too',
         }),
       );
-      const candidates = candidatesOf({ ...evidence, sessions }, voices.filter(isMeasured));
+      const candidates = await runInSlices(
+        candidatesOf({ ...evidence, sessions }, voices.filter(isMeasured)),
+      );
       return { evidence, letter, candidates };
     },
 
