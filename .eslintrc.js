@@ -59,7 +59,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['android/', 'ios/', '!.*.js'],
   rules: {
-    'react-hooks/exhaustive-deps': ['error', { additionalHooks: '^use(Paged)?Query$' }],
+    'react-hooks/exhaustive-deps': ['error', { additionalHooks: '^useQuery$' }],
   },
   overrides: [
     ...importRules,

@@ -8,11 +8,11 @@ const COLUMNS = 'id, kind, fileUri, fileBytes, rangeFrom, rangeTo, createdAt, re
 export const createExportRepository = (sql: Sql) => ({
   insert: (record: Export) => insertRow(sql, 'exports', { ...record }),
 
-  newest: (limit: number) =>
+  newest: (limit: number, skipped = 0) =>
     sql.execute<ListedExport>(
       `SELECT ${COLUMNS}, json_array_length(incidentIds) AS incidentCount
-       FROM exports ORDER BY serial DESC LIMIT ?`,
-      [limit],
+       FROM exports ORDER BY serial DESC LIMIT ? OFFSET ?`,
+      [limit, skipped],
     ),
 
   find(id: string): Export | undefined {

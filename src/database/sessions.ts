@@ -71,7 +71,8 @@ export function createSessionRepository(sql: Sql) {
 
     findRecording: (): Session | undefined => select("WHERE state = 'recording'")[0],
 
-    newest: (limit: number) => select('ORDER BY serial DESC LIMIT ?', [limit]),
+    newest: (limit: number, skipped = 0) =>
+      select('ORDER BY serial DESC LIMIT ? OFFSET ?', [limit, skipped]),
 
     /**
      * Oldest first. No session lasts a day, so one that reaches in began the day before. Where the

@@ -1,16 +1,25 @@
-import { type DependencyList, useState } from 'react';
-import type { Database } from '../database';
 import { useQuery } from './useQuery';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 10;
 
-export function usePagedQuery<Row>(
-  read: (database: Database, limit: number) => Row[],
-  dependencies: DependencyList,
-) {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- The rule checks each caller instead.
-  const rows = useQuery(database => read(database, limit), [limit, ...dependencies]);
-  const loadMore = () => rows.length === limit && setLimit(limit + PAGE_SIZE);
-  return [rows, loadMore] as const;
+interface Table<Row> {
+  totals(): { count: number };
+  newest(limit: number, skipped: number): Row[];
+}
+
+/**
+ * All of a table's rows, newest first, for a `LongList`. A page is read only when one of its rows
+ * is asked for, so a change costs the same however far the list has been scrolled.
+ */
+export function usePagedQuery<Row>(table: Table<Row>) {
+  return useQuery(() => {
+    const pages: Row[][] = [];
+    return {
+      length: table.totals().count,
+      at(index: number) {
+        const page = Math.floor(index / PAGE_SIZE);
+        return (pages[page] ??= table.newest(PAGE_SIZE, page * PAGE_SIZE)).at(index % PAGE_SIZE);
+      },
+    };
+  }, [table]);
 }

@@ -1,6 +1,7 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme';
 import { Icon } from './Icon';
+import { LongList, type Rows } from './LongList';
 import type { Option } from './option';
 import { Fill } from './Row';
 import { Sheet } from './Sheet';
@@ -9,22 +10,14 @@ import { Tile } from './Tile';
 
 interface Props<Value> {
   title: string;
-  options: (Option<Value> & { detail?: string })[];
+  options: Rows<Option<Value> & { detail?: string }>;
   value?: Value;
   onChoose(value: Value): void;
   onClose(): void;
-  onEndReached?(): void;
 }
 
 /** A list of options. One tap chooses, and closes it. */
-export function OptionSheet<Value>({
-  title,
-  options,
-  value,
-  onChoose,
-  onClose,
-  onEndReached,
-}: Props<Value>) {
+export function OptionSheet<Value>({ title, options, value, onChoose, onClose }: Props<Value>) {
   function choose(next: Value) {
     onClose();
     onChoose(next);
@@ -32,11 +25,10 @@ export function OptionSheet<Value>({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <FlatList
-        data={options}
-        onEndReached={onEndReached}
+      <LongList
+        rows={options}
         contentContainerStyle={styles.list}
-        renderItem={({ item }) => (
+        renderRow={item => (
           <Tile role="radio" aria-checked={item.value === value} onPress={() => choose(item.value)}>
             {item.icon && (
               <View style={styles.icon}>

@@ -14,6 +14,7 @@ export * from './IconDisc';
 export { GrowingInput } from './Input';
 export * from './LinkButton';
 export * from './LinkTile';
+export * from './LongList';
 export * from './NoticeCard';
 export * from './option';
 export * from './OptionSheet';

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Chip, type Option, OptionSheet } from '../../components/ui';
+import type { CountedSession } from '../../database/sessions';
 import { countOf, formatDayAndClock } from '../../domain/text/format';
 import { type RangeChoice, RECENT_DAYS } from '../../domain/time/ranges';
 import { lastDays } from '../../domain/time/timestamps';
-import { usePagedQuery, useToday } from '../../hooks';
+import { usePagedQuery, useRuntime, useToday } from '../../hooks';
 import type { Session } from '../../types';
 
 export function DateFilter({
@@ -51,19 +52,20 @@ interface SessionFilterProps {
   onChange(sessionId: string | undefined): void;
 }
 
+const optionOf = (session: CountedSession | undefined) =>
+  session && {
+    value: session.id,
+    label: formatDayAndClock(session.startedAt),
+    detail: countOf(session.incidentCount, 'incident'),
+  };
+
 function SessionSheet({ session, onChange, onClose }: SessionFilterProps & { onClose(): void }) {
-  const [sessions, loadMore] = usePagedQuery(
-    (database, limit) => database.sessions.newest(limit),
-    [],
-  );
-  const options = [
-    { value: undefined, label: 'All sessions' },
-    ...sessions.map(({ id, startedAt, incidentCount }) => ({
-      value: id,
-      label: formatDayAndClock(startedAt),
-      detail: countOf(incidentCount, 'incident'),
-    })),
-  ];
+  const sessions = usePagedQuery(useRuntime().database.sessions);
+  const options = {
+    length: sessions.length + 1,
+    at: (index: number) =>
+      index === 0 ? { value: undefined, label: 'All sessions' } : optionOf(sessions.at(index - 1)),
+  };
   return (
     <OptionSheet
       title="Filter by session"
@@ -71,7 +73,6 @@ function SessionSheet({ session, onChange, onClose }: SessionFilterProps & { onC
       value={session?.id}
       onChoose={onChange}
       onClose={onClose}
-      onEndReached={loadMore}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { useRuntime } from '../../hooks';
+import { letOthersRun } from '../../services/work/runInSlices';
 
 const BATCH_SIZE = 1500;
 
@@ -17,7 +18,7 @@ export function useInBatches() {
     try {
       while (left.length > 0) {
         database.unannounced(() => change(left.splice(-BATCH_SIZE)));
-        await new Promise<void>(resolve => setTimeout(resolve, 0));
+        await letOthersRun();
       }
     } finally {
       // One announced write, so that the screens read again once, however far it got.

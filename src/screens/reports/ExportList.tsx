@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   attempt,
   Caption,
@@ -7,6 +7,7 @@ import {
   CardSlice,
   Fill,
   IconButton,
+  LongList,
   Point,
   Row,
   Text,
@@ -69,13 +70,10 @@ function ExportRow({ record }: { record: ListedExport }) {
 
 /** The Exports card, under the rest of the screen, which scrolls with it. */
 export function ExportList({ header }: { header: ReactNode }) {
-  const [records, loadMore] = usePagedQuery(
-    (database, limit) => database.exports.newest(limit),
-    [],
-  );
+  const records = usePagedQuery(useRuntime().database.exports);
 
   return (
-    <FlatList
+    <LongList
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -92,11 +90,10 @@ export function ExportList({ header }: { header: ReactNode }) {
           />
         </CardSlice>
       }
-      data={records}
-      onEndReached={loadMore}
-      renderItem={({ item, index }) => (
+      rows={records}
+      renderRow={(record, index) => (
         <CardSlice first={index === 0} last={index === records.length - 1}>
-          <ExportRow record={item} />
+          <ExportRow record={record} />
         </CardSlice>
       )}
     />

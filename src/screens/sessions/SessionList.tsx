@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { EmptyState } from '../../components/ui';
-import { usePagedQuery, useQuery, useToday } from '../../hooks';
+import { StyleSheet } from 'react-native';
+import { EmptyState, LongList } from '../../components/ui';
+import { usePagedQuery, useQuery, useRuntime, useToday } from '../../hooks';
 import { SPACE } from '../../theme';
 import { useAppNavigation } from '../routes';
 import { SessionRow } from './SessionRow';
@@ -9,24 +9,20 @@ import { SessionRow } from './SessionRow';
 export function SessionList({ header }: { header: ReactElement }) {
   const navigation = useAppNavigation();
   const today = useToday();
-  const [sessions, loadMore] = usePagedQuery(
-    (database, limit) => database.sessions.newest(limit),
-    [],
-  );
+  const sessions = usePagedQuery(useRuntime().database.sessions);
   const waiting = useQuery(database => new Set(database.reviews.waiting()), []);
 
   return (
-    <FlatList
-      data={sessions}
-      renderItem={({ item }) => (
+    <LongList
+      rows={sessions}
+      renderRow={session => (
         <SessionRow
-          session={item}
+          session={session}
           today={today}
-          waitsForReview={waiting.has(item.id)}
-          onPress={() => navigation.navigate('Session', { id: item.id })}
+          waitsForReview={waiting.has(session.id)}
+          onPress={() => navigation.navigate('Session', { id: session.id })}
         />
       )}
-      onEndReached={loadMore}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
