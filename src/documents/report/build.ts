@@ -2,6 +2,7 @@ import { spanInRange } from '../../domain/diary/coverage';
 import { figuresOf } from '../../domain/diary/figures';
 import { buildingDaysOf } from '../../domain/hours/buildingDays';
 import { periodOf } from '../../domain/sessions/timeline';
+import { runAtOnce } from '../../domain/work/steps';
 import type { Evidence, ReportEvidence } from '../../types';
 import { buildingDays } from '../diary/buildingDays';
 import { diaryTable } from '../diary/diaryTable';
@@ -66,11 +67,4 @@ export function* reportSteps(gathered: ReportEvidence) {
   };
 }
 
-export function buildReport(evidence: ReportEvidence) {
-  const steps = reportSteps(evidence);
-  let step = steps.next();
-  while (!step.done) {
-    step = steps.next();
-  }
-  return step.value;
-}
+export const buildReport = (evidence: ReportEvidence) => runAtOnce(reportSteps(evidence));
