@@ -3,7 +3,7 @@ import { WEIGHTING } from './incidentFilter';
 
 const plain = (column: string) => column;
 const flag = (column: string) => `json(CASE ${column} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
-/** SQLite's JSON keeps only 15 digits, where `quote` keeps them all. */
+/** SQLite's JSON keeps only 15 digits, where `quote` keeps them all, slowly. Levels are in tenths. */
 const real = (column: string) => `json(nullif(quote(${column}), 'NULL'))`;
 
 const FIELDS: Record<keyof Incident, (column: string) => string> = {
@@ -18,10 +18,10 @@ const FIELDS: Record<keyof Incident, (column: string) => string> = {
   endMs: plain,
   clipStartMs: plain,
   clipEndMs: plain,
-  peakDb: real,
+  peakDb: plain,
   clipped: flag,
   peakMs: plain,
-  avgDb: real,
+  avgDb: plain,
   bursts: plain,
   loudMs: plain,
   inQuietHours: flag,

@@ -1,26 +1,23 @@
 import type { DateRange, Period, Span } from '../../types';
 import { clockPartsOf, timeWithin } from '../time/periods';
-import { DAY_MS, dayOf, epochMsOf, offsetMsOf, wallMsOf } from '../time/timestamps';
+import { DAY_MS, dayOf, offsetMsOf, wallMsOf } from '../time/timestamps';
 
 export const dayCountOf = ({ from, to }: DateRange) => (wallMsOf(to) - wallMsOf(from)) / DAY_MS + 1;
 
 /** A period as the wall clock showed it: one span, or two when the clocks changed. */
-export function wallSpansOf(period: Period) {
-  const origin = epochMsOf(period.startedAt);
-  return clockPartsOf(period).map(({ startMs, endMs, offsetMs }) => ({
-    startMs: origin + offsetMs + startMs,
-    endMs: origin + offsetMs + endMs,
+export const wallSpansOf = (period: Period) =>
+  clockPartsOf(period).map(({ startMs, endMs, offsetMs, wallOriginMs }) => ({
+    startMs: wallOriginMs + startMs,
+    endMs: wallOriginMs + endMs,
     offsetMs,
   }));
-}
 
 /** The part of a period between the range's first and last midnight, counted from its start. */
 export function spanInRange(period: Period, { from, to }: DateRange): Span | null {
-  const origin = epochMsOf(period.startedAt);
   const parts = clockPartsOf(period)
-    .map(({ startMs, endMs, offsetMs }) => ({
-      startMs: Math.max(startMs, wallMsOf(from) - origin - offsetMs),
-      endMs: Math.min(endMs, wallMsOf(to) + DAY_MS - origin - offsetMs),
+    .map(({ startMs, endMs, wallOriginMs }) => ({
+      startMs: Math.max(startMs, wallMsOf(from) - wallOriginMs),
+      endMs: Math.min(endMs, wallMsOf(to) + DAY_MS - wallOriginMs),
     }))
     .filter(({ startMs, endMs }) => endMs > startMs);
   return parts.length > 0 ? { ...parts[0], endMs: parts[parts.length - 1].endMs } : null;

@@ -18,12 +18,33 @@ interface Run {
   endedAt: Timestamp;
 }
 
-const distinct = <Value>(values: Value[]) => [...new Set(values)];
+function addNew<Value>(values: Value[], value: Value | null) {
+  if (value && !values.includes(value)) {
+    values.push(value);
+  }
+}
+
+/** What the resident has said of any of them, each thing once. */
+function saidOf(incidents: Incident[]) {
+  const said: Pick<Disturbance, 'effects' | 'rooms' | 'witnesses'> = {
+    effects: [],
+    rooms: [],
+    witnesses: [],
+  };
+  for (const { effects, room, witness } of incidents) {
+    effects.forEach(effect => addNew(said.effects, effect));
+    addNew(said.rooms, room);
+    addNew(said.witnesses, witness);
+  }
+  return said;
+}
 
 /** A change in a pause is put at the next incident, the first moment known to be after it. */
 function clockChangeIn({ incidents, endedAt }: Run) {
-  const hasChanged = (at: Timestamp) => offsetMsOf(at) !== offsetMsOf(incidents[0].startedAt);
-  const changed = hasChanged(endedAt) && incidents.find(incident => hasChanged(incident.endedAt));
+  const offsetMs = offsetMsOf(incidents[0].startedAt);
+  const changed =
+    offsetMsOf(endedAt) !== offsetMs &&
+    incidents.find(each => offsetMsOf(each.endedAt) !== offsetMs);
   return changed ? (changed.clockChangedAt ?? changed.startedAt) : null;
 }
 
@@ -40,9 +61,7 @@ function disturbanceOf(run: Run): Disturbance {
     loudest: loudestOf(incidents),
     clipped: incidents.some(incident => incident.clipped),
     inQuietHours: incidents.some(incident => incident.inQuietHours),
-    effects: distinct(incidents.flatMap(({ effects }) => effects)),
-    rooms: distinct(incidents.flatMap(({ room }) => room ?? [])),
-    witnesses: distinct(incidents.flatMap(({ witness }) => witness || [])),
+    ...saidOf(incidents),
   };
 }
 

@@ -100,7 +100,10 @@ function dateFigures(entries: Entry[], range: DateRange) {
   const atNight = entries.filter(isAtNight);
   const isByNight = atNight.length * 2 >= entries.length;
   const dateOf = ({ period, night }: Entry) => (isByNight ? night : dayOf(period.startedAt));
-  const counted = (isByNight ? atNight : entries).map(entry => ({ ...entry, date: dateOf(entry) }));
+  const counted = (isByNight ? atNight : entries).map(entry => ({
+    disturbance: entry.disturbance,
+    date: dateOf(entry),
+  }));
 
   function datesWith<Value>(valuesOf: (disturbance: Disturbance) => Value[]) {
     const found = new Map<Value, Set<Day>>();

@@ -2,7 +2,7 @@ import type { Day, Evidence, Period, Timestamp } from '../../types';
 import { groupedBy } from '../lists/grouping';
 import { clockPartsOf, timeWithin } from '../time/periods';
 import { mergeSpans, subtractSpans, totalLength } from '../time/spans';
-import { DAY_MS, dayOf, epochMsOf } from '../time/timestamps';
+import { DAY_MS, dayOf } from '../time/timestamps';
 import { buildingHoursOf, windowsOutside } from './buildingHours';
 import { quietSpansOnWeekday } from './quietHours';
 
@@ -16,21 +16,27 @@ export interface BuildingDay {
 
 /** A period's part of each day, counted from that day's midnight. */
 function cutAtMidnights(period: Period) {
-  const originMs = epochMsOf(period.startedAt);
-  return clockPartsOf(period).flatMap(({ startMs, endMs, offsetMs }) => {
-    const [fromMs, toMs] = [originMs + offsetMs + startMs, originMs + offsetMs + endMs];
-    const pieces = [];
+  const pieces = [];
+  for (const { startMs, endMs, wallOriginMs } of clockPartsOf(period)) {
+    const fromMs = wallOriginMs + startMs;
+    const toMs = wallOriginMs + endMs;
     for (let midnight = fromMs - (fromMs % DAY_MS); midnight < toMs; midnight += DAY_MS) {
       pieces.push({
         midnight,
         startMs: Math.max(0, fromMs - midnight),
         endMs: Math.min(DAY_MS, toMs - midnight),
-        timeAt: (ms: number) => timeWithin(period, midnight + ms - offsetMs - originMs),
+        period,
+        wallOriginMs,
       });
     }
-    return pieces;
-  });
+  }
+  return pieces;
 }
+
+type Piece = ReturnType<typeof cutAtMidnights>[number];
+
+const timeIn = ({ period, midnight, wallOriginMs }: Piece, ms: number) =>
+  timeWithin(period, midnight + ms - wallOriginMs);
 
 /**
  * Each day of the range with construction noise, oldest first. Where the region has no building
@@ -53,12 +59,12 @@ export function buildingDaysOf({
   return Array.from(days, own => {
     const [first] = own;
     const last = own.reduce((a, b) => (b.endMs > a.endMs ? b : a));
-    const firstAt = first.timeAt(first.startMs);
+    const firstAt = timeIn(first, first.startMs);
     const closed = quietSpansOnWeekday(new Date(first.midnight).getUTCDay(), outside);
     return {
       day: dayOf(firstAt),
       firstAt,
-      lastAt: last.timeAt(last.endMs),
+      lastAt: timeIn(last, last.endMs),
       outsideMs: totalLength(mergeSpans(own)) - totalLength(subtractSpans(own, closed)),
     };
   }).filter(({ day }) => day >= range.from && day <= range.to);

@@ -1,7 +1,7 @@
 import type { Period, QuietWindow, Span, Timestamp } from '../../types';
 import { clockPartsOf } from '../time/periods';
 import { mergeSpans, shiftSpans, totalLength } from '../time/spans';
-import { DAY_MS, epochMsOf, HOUR_MS, MINUTE_MS, wallMsOf, WEEK_MS } from '../time/timestamps';
+import { DAY_MS, HOUR_MS, MINUTE_MS, wallMsOf, WEEK_MS } from '../time/timestamps';
 
 export type Hours = Pick<QuietWindow, 'start' | 'end'>;
 
@@ -11,7 +11,7 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 export const everyDay = ({ start, end }: Hours): QuietWindow[] =>
   WEEKDAYS.map(weekday => ({ weekday, start, end }));
 
-export const sameHours = (a: Hours, b: Hours) => a.start === b.start && a.end === b.end;
+const sameHours = (a: Hours, b: Hours) => a.start === b.start && a.end === b.end;
 
 /** The hours that all seven days share, or null when they differ. */
 export const uniformHours = (windows: QuietWindow[]): Hours | null =>
@@ -63,10 +63,9 @@ export function isInQuietHours(at: Timestamp, windows: QuietWindow[]) {
 /** The quiet parts of a session or incident, counted from its start. */
 export const quietSpansOf = (period: Period, windows: QuietWindow[]): Span[] =>
   mergeSpans(
-    clockPartsOf(period).flatMap(({ startMs, endMs, offsetMs }) => {
-      const origin = epochMsOf(period.startedAt) + offsetMs;
-      return shiftSpans(quietWallSpans(windows, origin + startMs, origin + endMs), -origin);
-    }),
+    clockPartsOf(period).flatMap(({ startMs, endMs, wallOriginMs: origin }) =>
+      shiftSpans(quietWallSpans(windows, origin + startMs, origin + endMs), -origin),
+    ),
   );
 
 export const quietMsOf = (period: Period, windows: QuietWindow[]) =>

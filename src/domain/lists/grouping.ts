@@ -16,9 +16,10 @@ export function runsOf<Item>(items: Item[], keyOf: (item: Item) => unknown) {
 export function groupedBy<Item>(items: Item[], keyOf: (item: Item) => string) {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
-    const group = groups.get(keyOf(item)) ?? [];
+    const key = keyOf(item);
+    const group = groups.get(key) ?? [];
     group.push(item);
-    groups.set(keyOf(item), group);
+    groups.set(key, group);
   }
   return groups;
 }

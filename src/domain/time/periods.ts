@@ -24,17 +24,25 @@ export function periodOnClock(clock: Clock, { startMs, endMs }: Span): Required<
   return { ...ends, clockChangedAt: stamp(clock, after) };
 }
 
-/** A period before and after a clock change, counted from its start. Most have only the first part. */
+function clockPart(originMs: number, onClockOf: Timestamp, startMs: number, endMs: number) {
+  const offsetMs = offsetMsOf(onClockOf);
+  return { startMs, endMs, offsetMs, wallOriginMs: originMs + offsetMs };
+}
+
+/**
+ * A period before and after a clock change, counted from its start. Most have only the first part.
+ * Adding a part's `wallOriginMs` gives what the wall clock showed.
+ */
 export function clockPartsOf(period: Period) {
   const { startedAt, clockChangedAt } = period;
-  const whole = { startMs: 0, endMs: durationOf(period), offsetMs: offsetMsOf(startedAt) };
+  const whole = epochSpanOf(period);
   if (!clockChangedAt) {
-    return [whole];
+    return [clockPart(whole.startMs, startedAt, 0, lengthOf(whole))];
   }
-  const changeMs = epochMsOf(clockChangedAt) - epochMsOf(startedAt);
+  const changeMs = epochMsOf(clockChangedAt) - whole.startMs;
   return [
-    { ...whole, endMs: changeMs },
-    { ...whole, startMs: changeMs, offsetMs: offsetMsOf(clockChangedAt) },
+    clockPart(whole.startMs, startedAt, 0, changeMs),
+    clockPart(whole.startMs, clockChangedAt, changeMs, lengthOf(whole)),
   ];
 }
 
