@@ -1,6 +1,7 @@
 import { patternOf } from '../../domain/diary/pattern';
 import { quietMsOf, uniformHours } from '../../domain/hours/quietHours';
 import { groupedBy } from '../../domain/lists/grouping';
+import { highest } from '../../domain/lists/picking';
 import { durationOf } from '../../domain/time/periods';
 import { nightOf } from '../../domain/time/timestamps';
 import type { Disturbance, NoiseType, Timestamp } from '../../types';
@@ -54,7 +55,7 @@ export function examplesOf({ disturbances }: Diary, { words, locale }: Wording) 
   const theirs = disturbances.filter(({ noiseType }) => noiseType !== 'traffic');
   const moments = Array.from(groupedBy(theirs, ({ startedAt }) => nightOf(startedAt)).values())
     .slice(-MAX_EXAMPLES)
-    .map(night => night.reduce((a, b) => (durationOf(b) > durationOf(a) ? b : a)))
+    .map(night => highest(night, durationOf))
     .map(({ startedAt }) => fill(words.account.moment, momentOf(startedAt, locale)));
   const { everyMoment, someMoments } = words.account;
   const sentence = moments.length < theirs.length ? someMoments : everyMoment;
@@ -62,7 +63,7 @@ export function examplesOf({ disturbances }: Diary, { words, locale }: Wording) 
 }
 
 /** "56 of them between 23:00 and 07:00", with "at least partly" where one crosses those hours' edge. */
-function quietShareOf(diary: Diary, wording: Wording) {
+function quietCountText(diary: Diary, wording: Wording) {
   const { account: words } = wording.words;
   const { count, quietCount } = diary.figures;
   if (quietCount === 0) {
@@ -143,7 +144,7 @@ export function accountOf(diary: Diary, wording: Wording) {
   const kinds = kindsHeardIn(diary, wording);
   const sourceDescription = asSentence(inOneLine(profile.sourceDescription));
   const building = buildingWorkOf(diary, wording);
-  const quietShare = building?.givesHours ? '' : quietShareOf(diary, wording);
+  const quiet = building?.givesHours ? '' : quietCountText(diary, wording);
 
   const what = sentences([
     kinds && fill(namesEveryKind(diary) ? words.allKinds : words.someKinds, { kinds }),
@@ -151,7 +152,7 @@ export function accountOf(diary: Diary, wording: Wording) {
     building?.text,
   ]);
   const howMuch = sentences([
-    countSentence(diary, quietShare, wording),
+    countSentence(diary, quiet, wording),
     longestSentence(diary, wording),
     loudestSentence(diary, wording),
     figures.witnesses.length > 0 && words.witness,

@@ -5,7 +5,7 @@ import { HOUR_MS, twoDigits } from '../time/timestamps';
 import { wallSpansOf } from './coverage';
 
 const MAX_HOURS = 6;
-const USUAL_SHARE = 2 / 3;
+const USUAL_FRACTION = 2 / 3;
 
 const onTheHour = (hour: number) => `${twoDigits(hour % 24)}:00`;
 
@@ -23,7 +23,7 @@ export function usualHoursOf(periods: Period[]): Hours | null {
   for (let hours = 1; hours <= MAX_HOURS; hours += 1) {
     msFromHour = msFromHour.map((ms, first) => ms + msByHour[(first + hours - 1) % 24]);
     const mostMs = Math.max(...msFromHour);
-    if (mostMs > USUAL_SHARE * totalLength(spans)) {
+    if (mostMs > USUAL_FRACTION * totalLength(spans)) {
       const first = msFromHour.indexOf(mostMs);
       return { start: onTheHour(first), end: onTheHour(first + hours) };
     }

@@ -11,7 +11,7 @@ import { runInSlices } from '../work/runInSlices';
 import { saveAnswers } from './saveAnswers';
 
 const PAGE_MS = 10 * MINUTE_MS;
-const LOADING_SHARE = 0.3;
+const LOADING_FRACTION = 0.3;
 
 type Groups = GroupWithSounds[];
 
@@ -37,7 +37,7 @@ export function createReview(core: Core) {
     for (let startMs = 0; startMs < durationMs; startMs += PAGE_MS) {
       const endMs = Math.min(durationMs, startMs + PAGE_MS);
       notes.push(...database.soundNotes.within(id, { startMs, endMs }));
-      yield (LOADING_SHARE * endMs) / durationMs;
+      yield (LOADING_FRACTION * endMs) / durationMs;
     }
     const heard = yield* heardIn(notes, thresholdDb);
     let groups = database.soundGroups.withSounds(id);
