@@ -23,9 +23,9 @@ const level = (db: number | null, mark: string) => db?.toFixed(1).replace('.', m
 const coordinate = (degrees: number | null, mark: string) =>
   degrees === null ? null : String(Number(degrees.toFixed(6))).replace('.', mark);
 
-type Column = (incident: Incident, decimalMark: string) => string | number | boolean | null;
+type CellOf = (incident: Incident, decimalMark: string) => string | number | boolean | null;
 
-const COLUMNS: Record<string, Column> = {
+const COLUMNS: Record<string, CellOf> = {
   id: incident => incident.id,
   start: incident => toTheSecond(incident.startedAt),
   end: incident => toTheSecond(shownEndOf(incident)),

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { Caption, Text } from './Text';
 
-interface Figure {
+interface LabelledFigure {
   label: string;
   /** Numbers and their units, such as `61.5 dB` or `2 min 05 s`. The words are set small. */
   value: string;
@@ -11,7 +11,7 @@ interface Figure {
 const NARROW_WIDTH = 375;
 const UNIT = /(^[a-z ]+(?=\d)| [a-z][a-z()]*)/i;
 
-export function Figures({ figures }: { figures: Figure[] }) {
+export function Figures({ figures }: { figures: LabelledFigure[] }) {
   const styles = useStyles();
   const size = useWindowDimensions().width < NARROW_WIDTH ? 'lead' : 'heading';
   return (

@@ -39,19 +39,19 @@ const candidateFrom = (startMs: number) => ({
   markedByHand: false,
 });
 
-type Candidate = ReturnType<typeof candidateFrom>;
+type PossibleIncident = ReturnType<typeof candidateFrom>;
 
 /** Turns a session's reads into incidents. It knows no clock, only audio time. */
 export function createDetector(rules: DetectorRules, listener: DetectorListener) {
   const minDurationMs = rules.minDurationSec * 1000;
   const recent: Level[] = [];
-  let candidate: Candidate | null = null;
+  let candidate: PossibleIncident | null = null;
   let nowMs = 0;
   let previousEndMs = 0;
 
   const isLoud = (read: Level) => !read.masked && read.db >= rules.thresholdDb;
 
-  function absorb(into: Candidate, read: Level) {
+  function absorb(into: PossibleIncident, read: Level) {
     if (read.db < rules.thresholdDb) {
       into.burstMs = 0;
     }
@@ -80,13 +80,16 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
     }
   }
 
-  const qualifies = (burstMs: number, { sinceMs, bursts }: NonNullable<Candidate['chain']>) =>
+  const qualifies = (
+    burstMs: number,
+    { sinceMs, bursts }: NonNullable<PossibleIncident['chain']>,
+  ) =>
     burstMs >= minDurationMs ||
     (rules.repeatedBursts &&
       bursts >= CHAIN_MIN_BURSTS &&
       nowMs - sinceMs >= Math.max(minDurationMs, CHAIN_MIN_SPAN_MS));
 
-  function report(current: Candidate) {
+  function report(current: PossibleIncident) {
     const { startMs, endMs, peakDb, clipped, peakMs, bursts, loudMs, markedByHand } = current;
     const avgDb = energyMean(current.energy, current.reads);
     const detection = { startMs, endMs, peakDb, clipped, peakMs, avgDb, bursts, loudMs };
@@ -97,7 +100,7 @@ export function createDetector(rules: DetectorRules, listener: DetectorListener)
     return detection;
   }
 
-  function addLoud(current: Candidate, read: Level) {
+  function addLoud(current: PossibleIncident, read: Level) {
     absorb(current, read);
     current.endMs = nowMs;
     const { chain, burstMs } = current;

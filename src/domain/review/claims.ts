@@ -2,10 +2,10 @@ import type { Finding, MeasuredIncident, Session, Span } from '../../types';
 import { overlaps } from '../time/spans';
 import { epochMsOf } from '../time/timestamps';
 import { type AnsweredReads, readsOf } from './answeredReads';
-import type { Claims } from './foundRuns';
+import type { ReadClaims } from './foundRuns';
 import type { Verdict } from './liveIncidents';
 
-export interface Records {
+export interface SessionRecords {
   session: Session;
   /** All of the session's, also those that are set aside. */
   incidents: MeasuredIncident[];
@@ -14,6 +14,7 @@ export interface Records {
   gapMs: number;
 }
 
+/** The name, note and account that the resident gave an incident, if any. */
 export function residentsWordsOn({
   note,
   effects,
@@ -38,13 +39,13 @@ const isLoggedOverFindings = (live: MeasuredIncident, incidents: MeasuredInciden
   );
 
 /** What the resident did to one incident never takes another out of the log. */
-export function claimsOn(
+export function claimsOnReads(
   reads: AnsweredReads,
-  { incidents, findings, deletedSpans }: Records,
+  { incidents, findings, deletedSpans }: SessionRecords,
   verdicts: Verdict[],
 ) {
   const forEachRead = <Value>(value: Value) => Array(reads.soundAt.length).fill(value);
-  const claims: Claims = {
+  const claims: ReadClaims = {
     barred: forEachRead(false),
     live: forEachRead(undefined),
     found: forEachRead(undefined),

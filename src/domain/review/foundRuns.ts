@@ -10,7 +10,7 @@ import type { Verdict } from './liveIncidents';
 const FRINGE_MS = 1000;
 
 /** Sounds of one type, close enough together to be one incident. */
-export interface Run {
+export interface SoundRun {
   noiseType: NoiseType;
   parts: Span[];
   /** The found incidents that held some of it before this answer. */
@@ -20,27 +20,35 @@ export interface Run {
   touchesLive: boolean;
 }
 
-/** Each list has an entry for the reads that it concerns. */
-export interface Claims {
+/** What already lies on each of a session's reads. */
+export interface ReadClaims {
+  /** The resident deleted it or set it aside, so no answer logs it again. */
   barred: boolean[];
+  /** An incident that was logged without the review. */
   live: (Verdict | undefined)[];
+  /** An incident that an earlier answer found. */
   found: ({ incident: MeasuredIncident; said: string | undefined } | undefined)[];
 }
 
-const endOf = ({ parts }: Run) => parts[parts.length - 1].endMs;
+const endOf = ({ parts }: SoundRun) => parts[parts.length - 1].endMs;
 
 /**
  * Joins named sounds by the detector's gap. It never joins across a break in the audio, across what
  * is logged or barred already, or two incidents of which the resident said different things.
  */
-export function runsIn(reads: AnsweredReads, claims: Claims, gapMs: number, breaks: number[]) {
+export function soundRunsIn(
+  reads: AnsweredReads,
+  claims: ReadClaims,
+  gapMs: number,
+  breaks: number[],
+) {
   const { answers, soundAt } = reads;
-  const runs: Run[] = [];
-  const open = new Map<NoiseType, Run>();
+  const runs: SoundRun[] = [];
+  const open = new Map<NoiseType, SoundRun>();
 
   const answerAt = (read: number) => answers[soundAt[read]];
 
-  function canJoin(run: Run, startMs: number, said: string | undefined) {
+  function canJoin(run: SoundRun, startMs: number, said: string | undefined) {
     const endMs = endOf(run);
     return (
       startMs - endMs < gapMs &&
@@ -85,7 +93,7 @@ export function runsIn(reads: AnsweredReads, claims: Claims, gapMs: number, brea
 }
 
 /** Its peak is from its own sounds. Its average takes in their pauses too, but no other sound. */
-export function measureRun(run: Run, { sounds, soundAt, tenthsDb }: AnsweredReads): Detection {
+export function measureRun(run: SoundRun, { sounds, soundAt, tenthsDb }: AnsweredReads): Detection {
   const { parts } = run;
   const span = { startMs: parts[0].startMs, endMs: endOf(run) };
   let peak = readsOf(span)[0];

@@ -2,8 +2,8 @@ import type { Detection, Finding, MeasuredIncident, NoiseType, Span } from '../.
 import { breaksOf } from '../sessions/timeline';
 import { overlaps } from '../time/spans';
 import type { AnsweredReads } from './answeredReads';
-import { claimsOn, type Records, residentsWordsOn } from './claims';
-import { measureRun, type Run, runsIn } from './foundRuns';
+import { claimsOnReads, residentsWordsOn, type SessionRecords } from './claims';
+import { measureRun, type SoundRun, soundRunsIn } from './foundRuns';
 import { answerAtPeak, judgeLiveIncident, namedAfter } from './liveIncidents';
 
 /**
@@ -13,7 +13,7 @@ import { answerAtPeak, judgeLiveIncident, namedAfter } from './liveIncidents';
  */
 export function outcomeOf(
   reads: AnsweredReads,
-  records: Records,
+  records: SessionRecords,
   makeIncident: (detection: Detection, id?: string) => MeasuredIncident,
 ) {
   const { session, incidents, gapMs } = records;
@@ -21,8 +21,8 @@ export function outcomeOf(
     .filter(({ origin }) => origin !== 'foundInReview')
     .map(incident => judgeLiveIncident(incident, reads, session.thresholdDb));
   const spokenOf = verdicts.filter(({ judged }) => residentsWordsOn(judged));
-  const { claims, partsBefore } = claimsOn(reads, records, verdicts);
-  const runs = runsIn(reads, claims, gapMs, breaksOf(session));
+  const { claims, partsBefore } = claimsOnReads(reads, records, verdicts);
+  const runs = soundRunsIn(reads, claims, gapMs, breaksOf(session));
   const leftOver = new Set(partsBefore.keys());
   const changedFindings: Finding[] = [];
 
@@ -34,7 +34,7 @@ export function outcomeOf(
     return around && residentsWordsOn(around.judged);
   }
 
-  function incidentFor(run: Run): MeasuredIncident {
+  function incidentFor(run: SoundRun): MeasuredIncident {
     const formerly = [...run.formerly];
     const forerunner = formerly.find(each => leftOver.delete(each));
     const isUnchanged =
@@ -61,13 +61,14 @@ export function outcomeOf(
   const found = runs.map(incidentFor);
   const carriedOn = new Set(runs.flatMap(({ formerly }) => [...formerly]));
 
-  function holdsLastWords(each: MeasuredIncident) {
+  /** Whether words of the resident would be lost with it. */
+  function holdsOnlyCopyOfWords(each: MeasuredIncident) {
     const words = !carriedOn.has(each) && residentsWordsOn(each);
     return words && JSON.stringify(words) !== JSON.stringify(wordsAround(each, each.noiseType));
   }
 
   const shelved = [...leftOver]
-    .filter(holdsLastWords)
+    .filter(holdsOnlyCopyOfWords)
     .map((each): MeasuredIncident => ({ ...each, setAside: true, judgedBy: 'review' }));
   const renamed = incidents
     .filter(each => each.origin === 'foundInReview' && each.judgedBy === 'resident')
@@ -76,6 +77,6 @@ export function outcomeOf(
   return {
     incidents: [...verdicts.map(({ judged }) => judged), ...found, ...shelved, ...renamed],
     changedFindings,
-    removedIds: [...leftOver].filter(each => !holdsLastWords(each)).map(({ id }) => id),
+    removedIds: [...leftOver].filter(each => !holdsOnlyCopyOfWords(each)).map(({ id }) => id),
   };
 }
