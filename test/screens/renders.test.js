@@ -6,7 +6,7 @@ function hostProps() {
   return new Map(hosts.map(host => [host, host.props]));
 }
 
-const LIVE_PARTS = ['Readout', 'LiveGraph', 'LiveFigures', 'RecordingTimer'];
+const LIVE_PARTS = ['Readout', 'LiveGraph', 'LiveFigures', 'SessionTimer'];
 
 const partOf = node =>
   node
@@ -46,7 +46,7 @@ test('only the readout, bar and live graph render four times a second', async ()
     Readout: 40,
     LiveGraph: 40,
     LiveFigures: 10,
-    RecordingTimer: 10,
+    SessionTimer: 10,
   });
 });
 

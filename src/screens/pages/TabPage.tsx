@@ -3,7 +3,7 @@ import { Page, TabHeader } from '../../components/layout';
 import { IconButton } from '../../components/ui';
 import { useOtherScheme } from '../../theme';
 import { useSaveSettings } from '../forms/useSave';
-import { RecordingTimer } from './RecordingTimer';
+import { SessionTimer } from './SessionTimer';
 
 export function TabPage({ title, children }: PropsWithChildren<{ title: string }>) {
   const saveSettings = useSaveSettings();
@@ -12,7 +12,7 @@ export function TabPage({ title, children }: PropsWithChildren<{ title: string }
   return (
     <Page aboveTabs>
       <TabHeader title={title}>
-        <RecordingTimer />
+        <SessionTimer />
         <IconButton
           label={`Switch to ${other} theme`}
           icon={other === 'dark' ? 'moon' : 'circle-half-stroke'}

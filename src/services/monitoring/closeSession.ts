@@ -17,7 +17,7 @@ export async function closeSession(core: Core, reason: EndReason) {
     return;
   }
   const wav = await inspectWav(device.files, session.audioUri);
-  // A full disk can refuse even this. Playback then repairs the header.
+  // A full disk can refuse even this. The audio is then read by the size of its file.
   await wav.repair().catch(() => {});
 
   const audioMs = Math.floor(wav.dataBytes / BYTES_PER_MS);

@@ -7,7 +7,7 @@ import { createAlerts } from './alerts';
 import { announceEnd, noteResumption, raiseNotice, tellIfInFront } from './notices';
 import { createOngoingNotification } from './ongoingNotification';
 import { type Pause, startPause } from './pause';
-import { type Recording, startRecording } from './recording';
+import { type RunningSession, startSession } from './runningSession';
 
 /** A resumed session that lasts this long has ended its pause. */
 const RECOVERED_MS = 10_000;
@@ -26,22 +26,21 @@ export function createNight(
   const rules = stores.settings.getState();
   const notification = createOngoingNotification(core);
   const raiseAlert = createAlerts(core, rules);
-  let recording: Recording | null = null;
+  let running: RunningSession | null = null;
   let pause: Pause | null = null;
   let lastSaved: Session | undefined;
   let isOver = false;
 
   async function record() {
-    const started: Recording | null = await startRecording(core, microphone, {
+    const started: RunningSession | null = await startSession(core, microphone, {
       rules,
       isResumed: pause !== null,
       raiseAlert,
       onFirstRead: ({ startedAt }) => lastSaved && noteResumption(core, lastSaved, startedAt),
       onStatus: notification.update,
-      onFault: reason =>
-        inTurn(async () => started && recording === started && end(started, reason)),
+      onFault: reason => inTurn(async () => started && running === started && end(started, reason)),
     });
-    recording = started;
+    running = started;
     if (started) {
       stores.monitoring.setState({ status: 'recording', session: started.session, pause: null });
     }
@@ -73,8 +72,8 @@ export function createNight(
   }
 
   /** Every session ends here. */
-  async function end(ended: Recording, requested: EndReason) {
-    recording = null;
+  async function end(ended: RunningSession, requested: EndReason) {
+    running = null;
     stores.monitoring.setState({ status: 'stopping' });
     const { reason, saved } = await ended.stop(requested);
     lastSaved = saved ?? lastSaved;
@@ -109,7 +108,7 @@ export function createNight(
 
   return {
     isOver: () => isOver,
-    markByHand: () => recording?.markByHand() ?? false,
+    markByHand: () => running?.markByHand() ?? false,
 
     async start() {
       // First, while the resident's finger is still on Start and the app is in front.
@@ -119,7 +118,7 @@ export function createNight(
           raiseNotice(core, 'microphoneBusy', null);
         }
       } finally {
-        if (!recording) {
+        if (!running) {
           await finish('stopped');
         }
       }
@@ -127,7 +126,7 @@ export function createNight(
 
     /** Gives the last session, unless the resident has deleted it during a pause. */
     async stop() {
-      await (recording ? end(recording, 'stopped') : finish('stopped'));
+      await (running ? end(running, 'stopped') : finish('stopped'));
       return lastSaved && database.sessions.find(lastSaved.id);
     },
   };

@@ -17,7 +17,7 @@ const REASONS: Record<CaptureFault, EndReason> = {
   read_failed: 'microphoneLost',
 };
 
-interface RecordingOptions extends ReadLogListener {
+interface SessionOptions extends ReadLogListener {
   rules: SessionRules;
   /** Started by the app after an interruption, and not by the resident. */
   isResumed: boolean;
@@ -42,10 +42,10 @@ async function discard(
 }
 
 /** One session, from opening the microphone to its saved row. Null if the microphone is busy. */
-export async function startRecording(
+export async function startSession(
   core: Core,
   microphone: MicrophoneOwner,
-  options: RecordingOptions,
+  options: SessionOptions,
 ) {
   const { device, database, stores } = core;
   await device.files.makeFolder(FOLDERS.audio);
@@ -145,4 +145,4 @@ export async function startRecording(
   };
 }
 
-export type Recording = NonNullable<Awaited<ReturnType<typeof startRecording>>>;
+export type RunningSession = NonNullable<Awaited<ReturnType<typeof startSession>>>;

@@ -3,7 +3,7 @@ import { formatDuration, formatTimer } from '../../domain/text/format';
 import { useStore } from '../../hooks';
 import { RADIUS, themedStyles } from '../../theme';
 
-export function RecordingTimer() {
+export function SessionTimer() {
   const styles = useStyles();
   const elapsedMs = useStore('monitoring', state => (state.session ? state.elapsedMs : null));
   const isPaused = useStore('monitoring', state => state.pause !== null);
