@@ -1,5 +1,5 @@
 import type { Capture, Microphone } from '../../types';
-import { createQueue } from '../queue';
+import { createQueue } from '../work/queue';
 
 /** The one holder of the microphone, which the meter, calibration and sessions take in turns. */
 export function createMicrophoneOwner(microphone: Microphone) {

@@ -2,7 +2,7 @@ import { pauseMessage } from '../../domain/sessions/notices';
 import { countOf, formatLevel, formatMinutes } from '../../domain/text/format';
 import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { Core } from '../core';
-import { createQueue } from '../queue';
+import { createQueue } from '../work/queue';
 import { dismissNotice, warn } from './notices';
 
 const LEVEL_CHANGE_DB = 6;

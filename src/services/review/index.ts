@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../../domain/time/timestamps';
 import type { Steps } from '../../domain/work/steps';
 import type { Answer, GroupWithSounds, Session, SoundNote } from '../../types';
 import type { Core } from '../core';
-import { createQueue } from '../queue';
+import { createQueue } from '../work/queue';
 import { runInSlices } from '../work/runInSlices';
 import { saveAnswers } from './saveAnswers';
 
