@@ -15,8 +15,8 @@ interface ShellState {
   stoppedBy: NoticeKind | null;
 }
 
-export const createShellStore = () =>
-  createStore<ShellState>(() => ({
+export function createShellStore() {
+  const store = createStore<ShellState>(() => ({
     inFront: false,
     granted: { microphone: false, notifications: false, location: false },
     notices: [],
@@ -25,3 +25,11 @@ export const createShellStore = () =>
     savedSessionId: null,
     stoppedBy: null,
   }));
+
+  return {
+    ...store,
+    /** Listens for the app coming to the front, and gives the way to stop. */
+    onForeground: (listener: () => void) =>
+      store.subscribe((now, before) => now.inFront && !before.inFront && listener()),
+  };
+}

@@ -67,7 +67,7 @@ export function createMonitoring(
   // The resident may have made room, in the app or outside it.
   const tryClosingLeftover = () => inTurn(closeLeftover).catch(() => {});
   stores.revision.subscribe(tryClosingLeftover);
-  stores.shell.subscribe((now, before) => now.inFront && !before.inFront && tryClosingLeftover());
+  stores.shell.onForeground(tryClosingLeftover);
   dismissNoticesWithTheirCauses(core);
 
   return {

@@ -67,9 +67,7 @@ export function createOngoingNotification(core: Core) {
     start: () =>
       post().catch(() => {
         warn(core, 'backgroundRefused', null);
-        stopRetrying = shell.subscribe(
-          (now, before) => now.inFront && !before.inFront && tryToPost(),
-        );
+        stopRetrying = shell.onForeground(tryToPost);
       }),
 
     update() {

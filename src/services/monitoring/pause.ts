@@ -35,9 +35,7 @@ export function startPause(
         waitedMs += waitMs;
         tryNow();
       }, waitMs);
-      const unsubscribe = stores.shell.subscribe(
-        (now, before) => now.inFront && !before.inFront && tryNow(),
-      );
+      const unsubscribe = stores.shell.onForeground(tryNow);
       cancel = () => {
         clearTimeout(timer);
         unsubscribe();
