@@ -6,7 +6,7 @@ import { createRestore } from './services/backup/restore';
 import { createJobs } from './services/storage/jobs';
 import { createRescue } from './services/storage/rescue';
 import { createJobStore } from './store/job';
-import { NOT_MONITORING } from './store/monitoring';
+import { createMonitoringStore, isMonitoring } from './store/monitoring';
 import type { Device, NotificationAction } from './types';
 
 interface LaunchState {
@@ -25,7 +25,7 @@ export function createLauncher(device: Device) {
   const state = createStore<LaunchState>(() => ({ runtime: null, failure: null, launches: 0 }));
   const jobsWithoutRuntime = createJobs({
     device,
-    stores: { job: createJobStore(), monitoring: createStore(() => NOT_MONITORING) },
+    stores: { job: createJobStore(), monitoring: createMonitoringStore() },
   });
   const jobs = () => state.getState().runtime?.jobs ?? jobsWithoutRuntime;
   const stores = () => state.getState().runtime?.stores;
@@ -53,7 +53,8 @@ export function createLauncher(device: Device) {
   let launched = launch();
 
   function assertIdle() {
-    if ((stores()?.monitoring.getState().status ?? 'idle') !== 'idle') {
+    const monitoring = stores()?.monitoring.getState();
+    if (monitoring && isMonitoring(monitoring)) {
       throw new Error('Stop and save the session first.');
     }
   }

@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { ExtractState } from 'zustand/vanilla';
 import type { Stores } from '../store';
+import { isMonitoring } from '../store/monitoring';
 import { useRuntime } from './useRuntime';
 
 /** Reads a store, and renders again only while the screen is in view. It catches up on return. */
@@ -38,4 +39,4 @@ export const useSettings = () => useStore('settings', settings => settings);
 
 export const useProfile = () => useStore('profile', profile => profile);
 
-export const useIsMonitoring = () => useStore('monitoring', ({ status }) => status !== 'idle');
+export const useIsMonitoring = () => useStore('monitoring', isMonitoring);

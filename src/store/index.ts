@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Profile, Settings } from '../types';
 import { createJobStore } from './job';
 import { createLiveStore } from './live';
-import { NOT_MONITORING } from './monitoring';
+import { createMonitoringStore } from './monitoring';
 import { createPlaybackStore } from './playback';
 import { createShellStore } from './shell';
 
@@ -10,7 +10,7 @@ export const createStores = (settings: Settings, profile: Profile, revision: Sto
   settings: createStore(() => settings),
   profile: createStore(() => profile),
   live: createLiveStore(),
-  monitoring: createStore(() => NOT_MONITORING),
+  monitoring: createMonitoringStore(),
   shell: createShellStore(),
   playback: createPlaybackStore(),
   job: createJobStore(),

@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import type { MonitoringPause, Session } from '../types';
 
 interface MonitoringState {
@@ -16,3 +17,8 @@ export const NOT_MONITORING: MonitoringState = {
   elapsedMs: 0,
   incidentCount: 0,
 };
+
+export const createMonitoringStore = () => createStore(() => NOT_MONITORING);
+
+/** From the tap on Start until the last session is saved, pauses included. */
+export const isMonitoring = ({ status }: MonitoringState) => status !== 'idle';

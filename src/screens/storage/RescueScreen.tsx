@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import { Content, Footer, Page, TabHeader } from '../../components/layout';
 import { attempt, Button, Caption, Card, LinkTile, NoticeCard } from '../../components/ui';
 import { isDamage } from '../../database/errors';
 import { useLauncher } from '../../hooks';
 import type { Runtime } from '../../runtime';
-import { NOT_MONITORING } from '../../store/monitoring';
+import { createMonitoringStore, isMonitoring } from '../../store/monitoring';
 import { RestoreSheet } from '../backup/RestoreSheet';
 import { useConfirm } from '../forms/useConfirm';
 import { RescuedFilesSheet } from './RescuedFilesSheet';
@@ -20,15 +20,12 @@ const UNOPENED = {
   body: 'Nothing has been deleted. Check that the phone has free space, then try again. Uninstalling would erase your records.',
 };
 
-const NO_MONITORING = createStore(() => NOT_MONITORING);
+const NO_MONITORING = createMonitoringStore();
 
 /** Takes the place of the whole app when the database cannot be opened or read. */
 export function RescueScreen({ failure, runtime }: { failure: Error; runtime: Runtime | null }) {
   const { restore, tryAgain } = useLauncher();
-  const isMonitoring = useStore(
-    runtime?.stores.monitoring ?? NO_MONITORING,
-    ({ status }) => status !== 'idle',
-  );
+  const isRunning = useStore(runtime?.stores.monitoring ?? NO_MONITORING, isMonitoring);
   const [sheet, setSheet] = useState<'files' | 'restore' | null>(null);
   const [ask, dialog] = useConfirm();
   const close = () => setSheet(null);
@@ -51,7 +48,7 @@ export function RescueScreen({ failure, runtime }: { failure: Error; runtime: Ru
       <TabHeader title="Earwitness" />
       <Content>
         <NoticeCard edge="over" {...(isDamage(failure) ? DAMAGED : UNOPENED)} />
-        {isMonitoring && <NoticeCard title="Monitoring is still running" actions={[stopAndSave]} />}
+        {isRunning && <NoticeCard title="Monitoring is still running" actions={[stopAndSave]} />}
         <Card title="What you can do">
           <LinkTile
             icon="share-nodes"
@@ -81,7 +78,7 @@ export function RescueScreen({ failure, runtime }: { failure: Error; runtime: Ru
       </Footer>
       {sheet === 'files' && <RescuedFilesSheet onClose={close} />}
       {sheet === 'restore' && (
-        <RestoreSheet present={null} isMonitoring={isMonitoring} onClose={close} />
+        <RestoreSheet present={null} isMonitoring={isRunning} onClose={close} />
       )}
       {dialog}
     </Page>

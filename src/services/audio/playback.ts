@@ -1,6 +1,7 @@
 import { type AudioPart, keyOfParts, sliceParts } from '../../domain/audio/parts';
 import { totalLength } from '../../domain/time/spans';
 import { MINUTE_MS } from '../../domain/time/timestamps';
+import { isMonitoring } from '../../store/monitoring';
 import type { Span } from '../../types';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from '../meter/microphoneOwner';
@@ -120,7 +121,7 @@ export function createPlayback(core: Core, microphone: MicrophoneOwner) {
   /** Resolves when the playing is over. A failure shows in the store. */
   async function play(parts: AudioPart[], fromMs = 0) {
     cue(parts, fromMs);
-    if (monitoring.getState().status !== 'idle') {
+    if (isMonitoring(monitoring.getState())) {
       return;
     }
     const turn = { parts, folder: `${AUDIO_COPIES_FOLDER}/playing-${++turns}` };

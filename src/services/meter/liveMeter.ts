@@ -1,6 +1,7 @@
 import { displayedLevel } from '../../domain/metering/level';
 import { createLevelStats } from '../../domain/metering/levelStats';
 import { createReadCutter, type Read } from '../../domain/metering/reads';
+import { isMonitoring } from '../../store/monitoring';
 import type { Capture } from '../../types';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from './microphoneOwner';
@@ -66,7 +67,7 @@ export function createLiveMeter({ device, stores }: Core, microphone: Microphone
 
   function sync() {
     const { inFront, granted } = shell.getState();
-    const isFree = monitoring.getState().status === 'idle';
+    const isFree = !isMonitoring(monitoring.getState());
     if (!(watchers > 0 && inFront && granted.microphone && isFree)) {
       close();
     } else if (!stop) {

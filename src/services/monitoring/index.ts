@@ -1,5 +1,5 @@
 import { FULL_BYTES } from '../../domain/storage/limits';
-import { NOT_MONITORING } from '../../store/monitoring';
+import { isMonitoring, NOT_MONITORING } from '../../store/monitoring';
 import type { NoticeKind } from '../../types';
 import type { Core } from '../core';
 import type { MicrophoneOwner } from '../meter/microphoneOwner';
@@ -73,7 +73,7 @@ export function createMonitoring(
   return {
     /** A refusal to start is told in a notice. */
     async start() {
-      if (stores.monitoring.getState().status !== 'idle') {
+      if (isMonitoring(stores.monitoring.getState())) {
         return;
       }
       stores.monitoring.setState({ status: 'starting' });

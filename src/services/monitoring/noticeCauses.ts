@@ -1,4 +1,5 @@
 import { FULL_BYTES, LOW_SPACE_BYTES } from '../../domain/storage/limits';
+import { isMonitoring } from '../../store/monitoring';
 import type { Core } from '../core';
 import { dismissNotice, hasNotice } from './notices';
 
@@ -35,7 +36,7 @@ export function dismissNoticesWithTheirCauses(core: Core) {
   revision.subscribe(() => roomTimer && checkRoom());
 
   live.subscribe(({ read, blockedMs }) => {
-    if (read && blockedMs === 0 && monitoring.getState().status === 'idle') {
+    if (read && blockedMs === 0 && !isMonitoring(monitoring.getState())) {
       dismissNotice(core, 'microphoneBusy');
     }
   });

@@ -3,6 +3,7 @@ import { emptyProfile } from '../../domain/profile/emptyProfile';
 import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import { FOLDERS } from '../../domain/storage/folders';
 import { totalBytesOf } from '../../domain/storage/room';
+import { isMonitoring } from '../../store/monitoring';
 import { AUDIO_COPIES_FOLDER } from '../audio/audioCopies';
 import type { Core } from '../core';
 import type { Monitoring } from '../monitoring';
@@ -18,7 +19,7 @@ export function createDeletion(core: Core, monitoring: Monitoring, jobs: Jobs) {
     if (!session) {
       return;
     }
-    if (session.state === 'recording' && stores.monitoring.getState().status !== 'idle') {
+    if (session.state === 'recording' && isMonitoring(stores.monitoring.getState())) {
       throw new Error('Stop and save the session first.');
     }
     await removeWithFiles(core, [session.audioUri, AUDIO_COPIES_FOLDER], () =>

@@ -1,6 +1,7 @@
 import { assertRoom, type RoomClaim } from '../../domain/storage/room';
 import type { Stores } from '../../store';
 import { type JobKind, NO_JOB } from '../../store/job';
+import { isMonitoring } from '../../store/monitoring';
 import type { Device, OnProgress } from '../../types';
 
 /**
@@ -19,7 +20,6 @@ interface JobHost {
 
 /** Long work on files, one job at a time, with its progress in the job store. */
 export function createJobs({ device, stores: { job, monitoring } }: JobHost) {
-  const isMonitoring = () => monitoring.getState().status !== 'idle';
   let running: Promise<unknown> = Promise.resolve();
 
   async function perform<Result>(work: Work<Result>) {
@@ -32,7 +32,7 @@ export function createJobs({ device, stores: { job, monitoring } }: JobHost) {
       }
       // Again at each step, since a session may have started meanwhile.
       if (claim) {
-        assertRoom(claim, isMonitoring());
+        assertRoom(claim, isMonitoring(monitoring.getState()));
       }
     }
 
