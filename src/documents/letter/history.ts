@@ -1,6 +1,7 @@
+import { replyTo, sentLetters } from '../../domain/case/history';
 import { groupedBy } from '../../domain/lists/grouping';
 import { dayOf } from '../../domain/time/timestamps';
-import type { CaseEvent, Day, Evidence, SentLetter } from '../../types';
+import type { CaseEvent, Day, Evidence } from '../../types';
 import { fill, type Values } from '../language/fill';
 import { sentences } from '../paper/text';
 import { inOneLine } from '../parties';
@@ -16,10 +17,7 @@ const daysOf = (events: CaseEvent[]) => [...new Set(events.map(citedDayOf))].sor
 
 /** What has been sent to this letter's addressee, oldest first. */
 export const earlierLettersOf = ({ history, recipient }: Evidence) =>
-  history.filter(
-    (event): event is SentLetter =>
-      event.kind === 'letter' && event.contact.role === recipient.role,
-  );
+  sentLetters(history, recipient.role);
 
 /** A landlord or an authority may have changed since, and the new one has had no letter. */
 const isWithReader = ({ contact }: CaseEvent, { recipient }: Evidence) =>
@@ -73,9 +71,7 @@ export function historyValuesOf(evidence: Evidence, terms: Values, wording: Word
 
   const last = letters[letters.length - 1];
   const since = history.slice(history.indexOf(last) + 1);
-  const reply = since
-    .filter(({ kind, contact }) => kind === 'replied' && contact.role === recipient.role)
-    .pop();
+  const reply = replyTo(last, history);
   const replyBy = last.replyBy && last.replyBy < dayOf(madeAt) ? locale.date(last.replyBy) : '';
   const silence = replyBy ? fill(words.overdue, { replyBy }) : words.notYet;
   const dates = daysOf(letters).map(locale.date);
