@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { type DimensionValue, View } from 'react-native';
 import { clamp } from '../../domain/metering/level';
-import { lengthOf } from '../../domain/time/spans';
+import { lengthOf, overlaps } from '../../domain/time/spans';
 import { SPACE, themedStyles } from '../../theme';
 import type { Span } from '../../types';
 import { Caption, Row } from '../ui';
@@ -41,7 +41,7 @@ export function LevelGraph({
           {width > 0 && <LevelDrawing {...levels} width={width} height={height} />}
         </View>
         <View style={styles.plot}>
-          {marked && marked.startMs < time.endMs && time.startMs < marked.endMs && (
+          {marked && overlaps(marked, time) && (
             <View
               style={[
                 styles.marked,

@@ -1,5 +1,5 @@
 import type { ClockMark, Period, Session, Span } from '../../types';
-import { mergeSpans, subtractSpans } from '../time/spans';
+import { lengthOf, mergeSpans, shiftSpans, subtractSpans } from '../time/spans';
 import { epochMsOf, offsetMsOf, shiftTime } from '../time/timestamps';
 
 /** A shorter loss lies inside an incident, as a pause of that length would. */
@@ -53,7 +53,7 @@ function periodOnTimeline(session: Timeline, span: Span, leastMs: number): Requi
 
 /** A span of a session's audio, on the clock. It never lasts less than its audio. */
 export const periodInSession = (session: Timeline, span: Span) =>
-  periodOnTimeline(session, span, span.endMs - span.startMs);
+  periodOnTimeline(session, span, lengthOf(span));
 
 /** A session that is still recording reaches to its latest level. */
 export const periodOf = (session: Session) =>
@@ -108,9 +108,6 @@ export const monitoredPeriodsOf = (session: Session): Period[] =>
 export const audioSpansOf = (session: Session, pick: (period: Period) => Span[]): Span[] =>
   mergeSpans(
     unbrokenRunsIn(session, allAudioOf(session)).flatMap(run =>
-      pick(run.period).map(({ startMs, endMs }) => ({
-        startMs: run.startMs + startMs,
-        endMs: run.startMs + endMs,
-      })),
+      shiftSpans(pick(run.period), run.startMs),
     ),
   );
