@@ -1,6 +1,5 @@
 import type { LevelSample, Span, Sql } from '../types';
-
-const SERIAL_OF_SESSION = '(SELECT serial FROM sessions WHERE id = ?)';
+import { SERIAL_OF_SESSION } from './statements';
 
 export const createSampleRepository = (sql: Sql) => ({
   insert(sessionId: string, { t, db }: LevelSample) {

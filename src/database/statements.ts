@@ -12,6 +12,9 @@ export type Stored<T> = {
 /** Matches any number of ids, bound as one JSON array. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+/** Takes a session's id. The largest tables are keyed by its serial, which is shorter. */
+export const SERIAL_OF_SESSION = '(SELECT serial FROM sessions WHERE id = ?)';
+
 export const valuesOf = (columns: Columns) =>
   Object.values(columns).map(value => {
     if (Array.isArray(value)) {

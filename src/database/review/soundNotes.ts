@@ -1,9 +1,8 @@
 import { clamp } from '../../domain/metering/level';
-import type { Span, Sql } from '../../types';
-import type { SoundNote, Spectrum } from '../../types';
+import type { SoundNote, Span, Spectrum, Sql } from '../../types';
 import type { Stored } from '../statements';
+import { SERIAL_OF_SESSION } from '../statements';
 
-const SERIAL_OF_SESSION = '(SELECT serial FROM sessions WHERE id = ?)';
 const LOWEST_DB = -35;
 const NO_LEVEL = 255;
 
