@@ -9,6 +9,7 @@ import { stamp } from '../../domain/time/timestamps';
 import type { Files, OnProgress, Timestamp } from '../../types';
 import { bytesOfClips, copyClips } from '../audio/clipsOnly';
 import type { Core } from '../core';
+import { createPreferences } from '../settings/preferences';
 import { type Jobs, progressBetween } from '../storage/jobs';
 import { checksumsOfStaging, emptyStaging, staged } from './staging';
 
@@ -115,7 +116,7 @@ export async function writeBackup(core: Core, onProgress: OnProgress) {
 }
 
 export function createBackup(core: Core, jobs: Jobs) {
-  const { database, stores } = core;
+  const { saveSettings } = createPreferences(core);
   const { files, filePicker } = core.device;
 
   /** What cannot be removed now goes at the next launch. */
@@ -135,8 +136,7 @@ export function createBackup(core: Core, jobs: Jobs) {
           const { path, createdAt } = await writeBackup(core, onProgress);
           const isSaved = await filePicker.save(path, 'application/zip');
           if (isSaved) {
-            database.settings.save({ lastBackupAt: createdAt });
-            stores.settings.setState({ lastBackupAt: createdAt });
+            saveSettings({ lastBackupAt: createdAt });
           }
           return isSaved;
         } finally {
