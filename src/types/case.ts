@@ -2,7 +2,7 @@ import type { LetterStage, LetterText } from './letters';
 import type { Language } from './profile';
 import type { Day } from './time';
 
-/** Only in the US is an association written to apart from the landlord. */
+/** Only the US has letters to an association as well as to a landlord. */
 export type ContactRole = 'neighbour' | 'landlord' | 'association' | 'authority' | 'animals';
 
 export interface Contact {

@@ -44,7 +44,7 @@ export interface ReportEvidence extends Evidence {
   appVersion: string;
 }
 
-/** The second has semicolons, for a spreadsheet in a language that writes 30,5. */
+/** `decimalComma` has semicolons, for a spreadsheet in a language that writes 30,5. */
 export type CsvStyle = 'standard' | 'decimalComma';
 
 export type ExportKind = 'pdfReport' | 'letter' | 'csv';

@@ -76,7 +76,7 @@ export interface Disturbance extends Required<Period> {
   clipped: boolean;
   /** One of its incidents, at least, began in quiet hours. */
   inQuietHours: boolean;
-  /** These three hold what was said of any part of it. `claimsOf` tells of which. */
+  /** These three hold what was said of any part of it. `claimsOf` says of which part. */
   effects: Effect[];
   rooms: Room[];
   witnesses: string[];
@@ -88,6 +88,6 @@ export interface Selection {
   range: DateRange;
   /** A written entry fits either. */
   weighting: Weighting;
-  /** Those picked by hand, which nothing joins by itself. Null takes them all. */
+  /** The incidents picked by hand. Null takes them all, new ones included. */
   pickedIds: string[] | null;
 }

@@ -14,11 +14,11 @@ export interface Profile {
   recipientAddress: string;
   country: Country;
   usState: string | null;
-  /** Who the recipient is, if one of these two. */
+  /** The recipient's role, when it is one that only the US has. */
   usAddressee: UsAddressee | null;
   /** The nation, state or province outside the US. */
   region: string | null;
-  /** Who the recipient is otherwise. */
+  /** The recipient's role, unless `usAddressee` gives it. */
   addressee: 'neighbour' | 'landlord' | 'authority' | 'animals' | null;
   /** Asks for English documents in Québec. */
   prefersEnglish: boolean;

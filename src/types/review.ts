@@ -36,7 +36,7 @@ export type Answer = NoiseType | 'ignore';
 
 /** What the review shows of a group of sounds that are alike. */
 export interface GroupSummary extends Span {
-  /** How often it began anew. */
+  /** How many separate times it was heard. */
   times: number;
   heardMs: number;
   steady: boolean;
@@ -59,7 +59,7 @@ export interface GroupWithSounds extends SoundGroup {
   soundKeys: number[];
 }
 
-/** The sounds that a found incident was made of. It outlasts the incident, which so stays deleted. */
+/** The sounds that a found incident was made of. It is kept, so that a deletion lasts. */
 export interface Finding {
   incidentId: string;
   parts: Span[];

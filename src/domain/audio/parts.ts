@@ -32,6 +32,6 @@ export function placeInParts(parts: AudioPart[], positionMs: number) {
   return { partIndex, sessionMs: (parts[partIndex]?.startMs ?? 0) + intoMs };
 }
 
-/** The same for any two lists of the same audio. */
+/** Two lists of the same audio have the same key. */
 export const keyOfParts = (parts: AudioPart[]) =>
   parts.map(({ sessionId, startMs, endMs }) => `${sessionId} ${startMs} ${endMs}`).join();

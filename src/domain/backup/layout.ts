@@ -20,7 +20,7 @@ export const isAudioOrExport = (path: string) =>
 const hasText = (entries: ArchiveEntry[], name: string) =>
   entries.some(({ path, bytes }) => path === name && bytes < MAX_TEXT_BYTES);
 
-/** What holds for a backup of any version. */
+/** The checks that a backup of any version must pass before its manifest is read. */
 export function assertSafeToInspect(entries: ArchiveEntry[]) {
   if (entries.some(({ path }) => leavesItsFolder(path))) {
     throw new BackupRefusal('unsafePath');

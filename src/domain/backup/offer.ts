@@ -3,6 +3,6 @@ import { dayOf, shiftDay } from '../time/timestamps';
 
 const OFFER_AFTER_DAYS = 14;
 
-/** Whether evidence that was logged then, and is in no backup, has waited long enough for one. */
+/** Takes the time of the oldest evidence that is in no backup. */
 export const isBackupDue = (loggedAt: Timestamp, today: Day) =>
   shiftDay(dayOf(loggedAt), OFFER_AFTER_DAYS) <= today;

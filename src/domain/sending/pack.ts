@@ -45,7 +45,7 @@ export function isLetterCurrent({ evidence: { incidents }, letter }: PackContent
   );
 }
 
-/** What a pack would hold if speech needed no care. */
+/** The recordings that suit a kind of pack, whether or not they may hold speech. */
 export const shortlistOf = (candidates: Candidate[], kind: PackKind) =>
   kind === 'email' ? weightiestSpread(candidates, EMAIL_RECORDINGS) : candidates;
 

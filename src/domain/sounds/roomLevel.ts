@@ -2,7 +2,7 @@ import { READ_MS } from '../audio/pcm';
 import { MAX_DB } from '../metering/level';
 
 /**
- * Takes levels one by one, and gives the one that 90% of the latest exceed, without sorting.
+ * A running L90: takes each level, and gives the one that 90% of the latest exceed.
  * Unless told otherwise, it looks back over a minute of reads.
  */
 export function createRoomLevel(windowLength = 60_000 / READ_MS) {

@@ -19,7 +19,7 @@ export function dot(a: number[], b: number[]) {
   return sum;
 }
 
-/** It gives up once it has passed `limit`. */
+/** Stops adding once the sum has passed `limit`. */
 export function squaredDistance(a: number[], b: number[], limit = 2 ** 29) {
   let sum = 0;
   for (let at = a.length - 1; at >= 0 && sum <= limit; at--) {

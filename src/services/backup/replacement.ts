@@ -8,7 +8,7 @@ const PARTS = [
   { name: RECORDS_FILE, to: DATABASE_FILE, replaces: DATABASE_FILES },
 ];
 
-/** The one step that decides: a launch before it finds the old data, and after it the staged. */
+/** One rename decides a restore: a launch before it finds the old data, and after it the new. */
 export async function commitReplacement(files: Files) {
   // An earlier one is still there only if no launch could finish it.
   await files.remove(FOLDERS.replacement);

@@ -11,11 +11,11 @@ export function createIncidents({ device, database, stores }: Core) {
   const change = (ids: string[], changes: Partial<Incident>) =>
     database.incidents.updateAll(ids, { ...changes, updatedAt: stamp(device.clock) });
 
-  /** It changes nothing that the diary says, so paper does not call the entry changed. */
+  /** Leaves `updatedAt` alone, or a report would call the entry changed. */
   const judge = (ids: string[], setAside: boolean) =>
     database.incidents.updateAll(ids, { setAside, judgedBy: 'resident' });
 
-  /** With its row gone, the rest of that noise would be logged nowhere. */
+  /** An open incident cannot be deleted: the rest of its noise would be logged nowhere. */
   function isOneBeingLogged(ids: string[]) {
     const { loggingSinceMs } = stores.live.getState();
     const { session } = stores.monitoring.getState();

@@ -1,22 +1,22 @@
-const LOOK_MS = 1000;
-const STALL_LOOKS = 7;
+const TICK_MS = 1000;
+const STALL_TICKS = 7;
 
 /**
- * Tells of a microphone that has sent nothing for six seconds. It counts its own looks and never
+ * Tells of a microphone that has sent nothing for six seconds. It counts timer ticks and never reads
  * the clock: a busy thread delays them along with the audio, and the clock may be set.
  */
 export function watchForStall(onStall: () => void) {
-  let emptyLooks = 0;
+  let emptyTicks = 0;
   const timer = setInterval(() => {
-    emptyLooks += 1;
-    if (emptyLooks === STALL_LOOKS) {
+    emptyTicks += 1;
+    if (emptyTicks === STALL_TICKS) {
       onStall();
     }
-  }, LOOK_MS);
+  }, TICK_MS);
 
   return {
     onRead() {
-      emptyLooks = 0;
+      emptyTicks = 0;
     },
     stop: () => clearInterval(timer),
   };

@@ -9,7 +9,7 @@ const ROOM_NOTICES = [
   ['storageLow', LOW_SPACE_BYTES],
 ] as const;
 
-/** A notice of how things stand goes when they change. One of what happened stays until it is read. */
+/** Dismisses the notices of low space and a busy microphone once they are no longer true. */
 export function dismissNoticesWithTheirCauses(core: Core) {
   const { shell, live, monitoring, revision } = core.stores;
   let roomTimer: ReturnType<typeof setInterval> | undefined;

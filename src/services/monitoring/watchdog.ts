@@ -7,7 +7,7 @@ import { watchForStall } from '../meter/stallWatch';
 import { dismissNotice, raiseNotice, warn } from './notices';
 
 const SPACE_CHECK_MS = 30_000;
-/** A gated microphone opens for each loud sound, and is no better for that. */
+/** A microphone with a noise gate opens for each loud sound, so its warning lingers this long. */
 const UNBLOCKED_MS = MINUTE_MS;
 
 /** Watches a session for low space, the time limit, and a blocked or stalled microphone. */

@@ -27,7 +27,7 @@ export function createSoundLog(
     }
   });
 
-  const harmless =
+  const ignoringErrors =
     <Args extends [HeardRead] | []>(work: (...args: Args) => void) =>
     (...args: Args) => {
       try {
@@ -37,5 +37,5 @@ export function createSoundLog(
       }
     };
 
-  return { add: harmless(listener.push), finish: harmless(listener.finish) };
+  return { add: ignoringErrors(listener.push), finish: ignoringErrors(listener.finish) };
 }
