@@ -1,5 +1,15 @@
 import { memo, useId, useMemo } from 'react';
-import Svg, { Defs, G, Line, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
+import Svg, {
+  ClipPath,
+  Defs,
+  G,
+  Line,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+  Text,
+} from 'react-native-svg';
 import { createPlot, type LevelScale, levelScaleOf } from '../../domain/charts/plot';
 import { NEAR_THRESHOLD_DB } from '../../domain/metering/level';
 import { FONTS, TEXT_SIZES, usePalette } from '../../theme';
@@ -10,11 +20,15 @@ export const PLOT_MARGIN = { left: 28, top: 8, right: 4 };
 const QUIET_STRIP = 4;
 const ROUND_LEVELS = [10, 40, 70, 100];
 
+type Peak = Span & { peakDb: number };
+
 export interface DrawnLevels {
   samples: LevelSample[];
   time: Span;
   thresholdDb: number;
-  incidents: Span[];
+  incidents?: Span[];
+  /** With these the trace is grey, and in colour only during each and up to its peak. */
+  peaks?: Peak[];
   quietHours?: Span[];
   unmonitored?: Span[];
 }
@@ -31,7 +45,8 @@ function Drawing({
   samples,
   time,
   thresholdDb,
-  incidents,
+  incidents = [],
+  peaks,
   quietHours = [],
   unmonitored = [],
   width,
@@ -40,6 +55,7 @@ function Drawing({
   const palette = usePalette();
   const { left, top, right } = PLOT_MARGIN;
   const gradientId = `zones${useId().replace(/\W/g, '')}`;
+  const clipId = `${gradientId}peaks`;
   const scale = useMemo(() => levelScaleOf(samples, [thresholdDb]), [samples, thresholdDb]);
   const plot = useMemo(
     () => createPlot({ left, top, width: width - left - right, height: height - top }, time, scale),
@@ -49,11 +65,11 @@ function Drawing({
   const overEnds = plot.y(thresholdDb) / height;
   const nearEnds = plot.y(thresholdDb - NEAR_THRESHOLD_DB) / height;
   // One path for all, since a night can hold a thousand.
-  const bandsOf = (spans: Span[]) =>
+  const bandsOf = <Each extends Span>(spans: Each[], topOf: (span: Each) => number = () => top) =>
     spans
       .filter(({ startMs, endMs }) => startMs < time.endMs && time.startMs < endMs)
-      .map(span => plot.band(span, 2))
-      .map(band => `M${band.x} ${top}h${band.width}V${height}H${band.x}Z`)
+      .map(span => ({ ...plot.band(span, 2), y: topOf(span) }))
+      .map(band => `M${band.x} ${band.y}h${band.width}V${height}H${band.x}Z`)
       .join('');
 
   return (
@@ -72,6 +88,11 @@ function Drawing({
           <Stop offset={nearEnds} stopColor={palette.near} />
           <Stop offset={nearEnds + 0.001} stopColor={palette.accent} />
         </LinearGradient>
+        {peaks && (
+          <ClipPath id={clipId}>
+            <Path d={bandsOf(peaks, ({ peakDb }) => plot.y(peakDb))} clipRule="nonzero" />
+          </ClipPath>
+        )}
       </Defs>
       <Path d={bandsOf(unmonitored)} fill={palette.muted} opacity={0.3} />
       <Path d={bandsOf(incidents)} fill={palette.over} opacity={0.14} />
@@ -85,7 +106,7 @@ function Drawing({
           fill={palette.quietHours}
         />
       ))}
-      <Path d={area} fill={`url(#${gradientId})`} opacity={0.18} />
+      <Path d={area} fill={peaks ? palette.muted : `url(#${gradientId})`} opacity={0.18} />
       {rulesOf(scale, thresholdDb).map(db => {
         const isThreshold = db === thresholdDb;
         const color = isThreshold ? palette.text : palette.muted;
@@ -112,13 +133,24 @@ function Drawing({
           </G>
         );
       })}
-      <Path
-        d={line}
-        fill="none"
-        stroke={`url(#${gradientId})`}
-        strokeWidth={1.6}
-        strokeLinejoin="round"
-      />
+      {peaks ? (
+        <Path
+          d={area}
+          fill={palette.over}
+          stroke={palette.over}
+          strokeWidth={2}
+          clipPath={`url(#${clipId})`}
+          clipRule="nonzero"
+        />
+      ) : (
+        <Path
+          d={line}
+          fill="none"
+          stroke={`url(#${gradientId})`}
+          strokeWidth={1.6}
+          strokeLinejoin="round"
+        />
+      )}
     </Svg>
   );
 }

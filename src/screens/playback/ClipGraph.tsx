@@ -26,8 +26,9 @@ function GraphInSession({ incidents, parts, session }: Props & { session: Sessio
   return (
     <LevelGraph
       {...graph}
-      label={`Graph of the ${incidents.length > 1 ? 'disturbance' : 'incident'}`}
-      incidents={own}
+      {...(incidents.length > 1
+        ? { label: 'Graph of the disturbance', peaks: own }
+        : { label: 'Graph of the incident', incidents: own })}
       playheadMs={isHere ? sessionMs : undefined}
     />
   );
