@@ -1,9 +1,18 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { showToast } from '../components/ui';
 import { NOTICES, pauseMessage } from '../domain/sessions/notices';
 import { countOf, formatDuration } from '../domain/text/format';
 import { useRuntime } from '../hooks';
 import { useAppNavigation } from '../screens/routes';
+import { nightInReview, type SessionInReview } from '../services/review/nightInReview';
+
+function describeSaved(night: SessionInReview[]) {
+  const total = (field: 'durationMs' | 'incidentCount') =>
+    night.reduce((sum, session) => sum + session[field], 0);
+  const inSessions = night.length > 1 ? `, in ${night.length} sessions` : '';
+  return `${formatDuration(total('durationMs'))} with ${countOf(total('incidentCount'), 'incident')}${inSessions}`;
+}
 
 /** On any screen: shows alerts and each pause or end of monitoring, and follows notifications. */
 export function useMonitoringEvents() {
@@ -14,6 +23,9 @@ export function useMonitoringEvents() {
     const openIncidents = () =>
       navigation.popTo('Tabs', { screen: 'Incidents', params: { opening: {} } });
     const openMeter = () => navigation.popTo('Tabs', { screen: 'Meter' });
+    const isOnMeter = () =>
+      navigation.isFocused() &&
+      (getFocusedRouteNameFromRoute(navigation.getState().routes[0]) ?? 'Meter') === 'Meter';
 
     function follow() {
       const { inFront, alert, tapped, savedSessionId, stoppedBy } = stores.shell.getState();
@@ -24,16 +36,21 @@ export function useMonitoringEvents() {
       if (alert) {
         showToast('alert', alert.title, alert.body, openIncidents);
       }
-      if (stoppedBy) {
+      // On the Meter, the toast would only cover the notice that says the same.
+      if (stoppedBy && !isOnMeter()) {
         const { pause } = stores.monitoring.getState();
         const { title, body } = pause ? pauseMessage(pause) : NOTICES[stoppedBy];
         showToast('alert', title, body, openMeter);
       }
-      const saved = savedSessionId && database.sessions.find(savedSessionId);
-      if (saved) {
-        const incidents = countOf(saved.incidentCount, 'incident');
-        showToast('done', 'Session saved', `${formatDuration(saved.durationMs)} with ${incidents}`);
-        navigation.navigate('Session', { id: saved.id });
+      const night = savedSessionId ? nightInReview(database, savedSessionId) : [];
+      if (night.length > 0) {
+        showToast('done', 'Session saved', describeSaved(night));
+        // The last session of several would pass for the whole night.
+        if (night.length > 1) {
+          openMeter();
+        } else {
+          navigation.navigate('Session', { id: night[0].id });
+        }
       }
       if (tapped === 'openIncidents') {
         openIncidents();

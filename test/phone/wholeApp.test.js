@@ -71,7 +71,7 @@ async function stopFromNotification() {
 
   await unlock();
   expect(screen.getByText('Session saved')).toBeOnTheScreen();
-  await tap('Back');
+  expect(screen.getByText(/with 2 incidents, in 2 sessions$/)).toBeOnTheScreen();
 }
 
 /** The incident after the call: two loud seconds, with three quiet ones on each side. */

@@ -27,12 +27,11 @@ export async function tourMeter(page, look) {
     .locator('#app')
     .getByText(/refuses the microphone/)
     .waitFor();
-  await tap(/Monitoring is paused/);
   await look('meter-paused');
   await switchFault('Phone call');
   await page.getByText(/Monitoring went on at/).waitFor();
   await look('meter-resumed');
   await tap('Dismiss');
   await tap('Stop & save');
-  await tap('Back');
+  await tap(/^Session saved/);
 }
