@@ -40,7 +40,9 @@ export function GroupList({ session, groups, reviewing }: Props) {
         onLayout={({ nativeEvent }) => setIntroHeight(nativeEvent.layout.height)}
         style={styles.intro}
       >
-        Sounds that are alike are grouped. Listen to the examples, and say what they are.
+        Sounds that are alike are grouped. Play each group, and say what it is.
+        {groups.some(({ suggestion }) => suggestion) &&
+          ' Suggestions come from your earlier answers.'}
       </Caption>
       {groups.map(group => (
         <GroupTile
@@ -49,6 +51,7 @@ export function GroupList({ session, groups, reviewing }: Props) {
           group={group}
           isOpen={group.id === openId}
           onOpen={() => reviewing.open(group)}
+          onOpenAndPlay={() => reviewing.openAndPlay(group)}
           onAnswer={answer => reviewing.answer(group, answer)}
           onSplit={() => reviewing.split(group)}
           onLayout={({ nativeEvent: { layout } }) =>

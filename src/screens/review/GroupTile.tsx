@@ -16,6 +16,7 @@ interface Props extends AnswerProps {
   session: Session;
   isOpen: boolean;
   onOpen(): void;
+  onOpenAndPlay(): void;
   onLayout(event: LayoutChangeEvent): void;
 }
 
@@ -23,7 +24,14 @@ export const examplesOf = ({ summary }: SoundGroup, sessionId: string): AudioPar
   summary.examples.map(span => ({ sessionId, ...span }));
 
 /** One group of sounds: a row with its answer or suggestion, or opened for an answer. */
-export function GroupTile({ session, isOpen, onOpen, onLayout, ...answering }: Props) {
+export function GroupTile({
+  session,
+  isOpen,
+  onOpen,
+  onOpenAndPlay,
+  onLayout,
+  ...answering
+}: Props) {
   const styles = useStyles();
   const { group, onAnswer } = answering;
   const { summary, answer, suggestion } = group;
@@ -36,7 +44,11 @@ export function GroupTile({ session, isOpen, onOpen, onLayout, ...answering }: P
   return (
     <View onLayout={onLayout} style={[styles.tile, isOpen && styles.open]}>
       <Row>
-        <PlayButton parts={examples} name={`examples: ${amount}`} />
+        <PlayButton
+          parts={examples}
+          name={`examples: ${amount}`}
+          onPlay={isOpen ? undefined : onOpenAndPlay}
+        />
         <Touchable
           aria-label={`${amount}, ${detail}`}
           aria-expanded={isOpen}
@@ -46,7 +58,7 @@ export function GroupTile({ session, isOpen, onOpen, onLayout, ...answering }: P
           <Text weight="semibold">{amount}</Text>
           <Caption>{detail}</Caption>
         </Touchable>
-        {isOpen && playing && <Caption>{`${partIndex + 1} of ${examples.length}`}</Caption>}
+        {playing && <Caption>{`${partIndex + 1} of ${examples.length}`}</Caption>}
         {!isOpen && answer && answerLabel && (
           <Chip
             chosen

@@ -45,11 +45,10 @@ function WaitingNight({ night }: { night: SessionInReview[] }) {
 
   return (
     <Card title={headingOf(longest, useToday())} summary={describeTimes(whole)}>
-      <SoundStrip strip={strip} session={longest} />
       <Row>
         <Fill>
           <Text weight="semibold">
-            {isGrouped ? `${countOf(groups.length, 'kind')} of sound` : 'Grouping the sounds…'}
+            {isGrouped ? `${countOf(groups.length, 'group')} of sounds` : 'Grouping the sounds…'}
           </Text>
           <Caption>{waiting.length > 1 ? `${waiting.length} sessions · ${soFar}` : soFar}</Caption>
         </Fill>
@@ -59,6 +58,7 @@ function WaitingNight({ night }: { night: SessionInReview[] }) {
           onPress={() => navigation.navigate('Review', { sessionId: waiting[0].id })}
         />
       </Row>
+      <SoundStrip strip={strip} session={longest} />
     </Card>
   );
 }

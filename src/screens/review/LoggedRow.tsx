@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { describeDisturbance, describeTimes } from '../../components/incidents';
 import { Caption, Chip, Fill, Text, Tile } from '../../components/ui';
 import { clipPartsOf } from '../../domain/audio/clips';
-import { isMeasured } from '../../domain/diary/incidents';
+import { idsOf, isMeasured } from '../../domain/diary/incidents';
 import { formatPeak } from '../../domain/text/format';
 import type { Disturbance } from '../../types';
 import { useSetAside } from '../incidents/useSetAside';
@@ -10,19 +10,15 @@ import { PlayButton } from '../playback/PlayButton';
 import { usePlayer } from '../playback/usePlayer';
 import { describeGain } from '../playback/wording';
 
-/** A disturbance that the review logged. Remove sets it aside, so that a slip costs nothing. */
+/** A disturbance that the review logged. It stays listed when set aside, so a slip costs nothing. */
 export const LoggedRow = memo(({ disturbance }: { disturbance: Disturbance }) => {
   const { incidents, loudest } = disturbance;
   const [{ setAside }] = incidents;
   const parts = useMemo(() => clipPartsOf(incidents.filter(isMeasured)), [incidents]);
   const what = useMemo(() => describeDisturbance(disturbance), [disturbance]);
   const { playing, loudness } = usePlayer(parts);
-  const move = useSetAside(
-    incidents.map(({ id }) => id),
-    setAside,
-  );
+  const { label, onPress } = useSetAside(idsOf(incidents), setAside);
   const times = describeTimes(disturbance);
-  const label = setAside ? move.label : 'Remove';
   const peak = loudest && formatPeak(loudest.peakDb, loudest.weighting, loudest.clipped);
 
   return (
@@ -41,7 +37,7 @@ export const LoggedRow = memo(({ disturbance }: { disturbance: Disturbance }) =>
               : `Peak ${peak}`}
         </Caption>
       </Fill>
-      <Chip label={label} spokenLabel={`${label} ${times}, ${what}`} onPress={move.onPress} />
+      <Chip label={label} spokenLabel={`${label} ${times}, ${what}`} onPress={onPress} />
     </Tile>
   );
 });

@@ -52,7 +52,7 @@ function GoOn({ session, night, groups }: Props & { groups: SoundGroup[] }) {
       {unanswered > 0 && (
         <Caption
           centered
-        >{`${countOf(unanswered, 'group')} without an answer will not be logged.`}</Caption>
+        >{`This skips ${countOf(unanswered, 'group')} without an answer.`}</Caption>
       )}
     </Footer>
   );

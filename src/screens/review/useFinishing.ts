@@ -32,8 +32,7 @@ export function useFinishing(night: SessionInReview[]) {
     [night, sessionAudio],
   );
 
-  // Past the groups, to the screen that led to them.
-  const leave = () => navigation.isFocused() && navigation.pop(2);
+  const leave = () => navigation.isFocused() && navigation.popToTop();
 
   const free = () =>
     attemptJob('Could not free the space', async () => {

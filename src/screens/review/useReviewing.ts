@@ -40,6 +40,12 @@ export function useReviewing(sessionId: string, groups: SoundGroup[]) {
     canUndo: useStore(review.state, ({ earlier }) => earlier.length > 0),
     open: moveTo,
 
+    /** The answers in sight are always those of the group that is heard. */
+    openAndPlay(group: SoundGroup) {
+      hasPressedPlay.current = true;
+      moveTo(group);
+    },
+
     answer: ({ id }: SoundGroup, answer: Answer | null) =>
       attempt('Could not save the answer', async () => {
         await review.answer(sessionId, id, answer);

@@ -4,7 +4,7 @@ import { stepsIn } from '../steps';
 export async function tourReview(page, look) {
   const { tap, tick, confirm, button } = stepsIn(page);
 
-  await page.getByText(/kinds? of sound/).scrollIntoViewIfNeeded();
+  await page.getByText(/groups? of sounds/).scrollIntoViewIfNeeded();
   await look('last-night');
   await tap('Review');
   await button('Go on').waitFor();
