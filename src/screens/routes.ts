@@ -5,10 +5,9 @@ import type {
 } from '@react-navigation/native-stack';
 import type { CaseEvent, ContactRole, DateRange, LetterKey, Selection } from '../types';
 
-/** Each new one opens the incidents afresh: all of them, or one session's, ready to select. */
+/** Each new one opens the incidents afresh. */
 export interface ListOpening {
-  selectFromSessionId?: string;
-  /** Those of these dates that are not named yet. */
+  /** Shows only those of these dates that are not named yet. */
   unnamedIn?: DateRange;
 }
 

@@ -46,7 +46,7 @@ test('a reload in mid-recording shows the banner, and keeps the incident and its
   const { incidents, tap, store } = await monitorUntilAlert(page, openApp);
   await page.reload();
   await expect(page.getByText('Monitoring was interrupted')).toBeVisible();
-  await tap('Review session');
+  await tap('Open session');
   await incidents.click();
   await tap('Play');
 

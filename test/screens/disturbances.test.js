@@ -101,7 +101,7 @@ test('ticking a folded row names all its incidents', async () => {
 test('the peak of an overloaded microphone reads “at least” wherever it shows', async () => {
   await openDiary([...bout(0, 1, { peakDb: 111.2, clipped: true }), ...bout(1, 4)]);
   await tap(/^Disturbance at .*peak at least 111.2 dB/);
-  expect(screen.getByLabelText('Loudest at least 111.2 dB')).toBeVisible();
+  expect(screen.getByLabelText('Peak at least 111.2 dB')).toBeVisible();
   await tap(/^Incident at .*peak at least 111.2 dB/);
   expect(screen.getByLabelText('Peak at least 111.2 dB')).toBeVisible();
 });

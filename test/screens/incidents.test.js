@@ -159,10 +159,10 @@ test('ticks go with their incidents', async () => {
   expect(button('Delete')).toBeDisabled();
 });
 
-test('a session’s own filter does not hide the next night', async () => {
+test('sorting one night’s incidents does not hide the next night', async () => {
   const { phone, app } = await openIncident({ recorded: THREE_INCIDENTS });
-  await tap('Open session');
-  await tap(/or delete several$/);
+  await tap('Back');
+  await tap('Select');
   await tick(/peak 72.0/);
   await tap('Set aside');
   await openTab('Meter');

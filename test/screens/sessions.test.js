@@ -22,14 +22,16 @@ async function openSessions(before, options) {
   return opened;
 }
 
-test('from a session: hear the loudest, name the lot, and drop one', async () => {
+test('hear a session’s loudest, name the lot, and drop one', async () => {
   const { phone, app } = await openSessions(null, { recorded: THREE_INCIDENTS });
   await tap(/3 incidents/);
   await tap(/^Hear the loudest: 72.0 dB/);
   const clip = storedPcm(phone, app.database.sessions.newest(1)[0], [60, 69]);
   expect(gainBetween(clip, phone.player.playing.pcm)).toBe(22);
   await tap('Back');
-  await tap('Name or delete several');
+  await tap('Back');
+  await choose('Incidents');
+  await tap('Select');
   await tap('Select all');
   await tap('Name');
   await choose('Footsteps');

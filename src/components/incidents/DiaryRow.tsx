@@ -22,9 +22,11 @@ export function DiaryRow({ row, tickedCount, onPress }: Props) {
   const checked = !!tickedCount && (tickedCount === incidents.length || 'mixed');
   const isLocated = incidents.some(({ lat }) => lat !== null);
   const counted = patternOf(row).kind === 'onAndOff' && countOf(incidents.length, 'incident');
+  const [{ origin }] = incidents;
   const details = [
     !isFolded && describeBursts(incidents[0]),
-    isFolded ? counted : ORIGINS[incidents[0].origin],
+    // Most incidents are found in review, so only their details say so.
+    isFolded ? counted : origin !== 'foundInReview' && ORIGINS[origin],
     checked === 'mixed' && `${formatCount(tickedCount!)} ticked`,
     ...describeAccount(incidents),
   ].filter(Boolean);

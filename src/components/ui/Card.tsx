@@ -13,8 +13,9 @@ interface BandProps {
 
 /** A card's top. With `CardSlice` it lets a virtualised list draw a card row by row. */
 export function CardBand({ title, summary, action }: BandProps) {
+  const styles = useStyles();
   return (
-    <Row spread wrap style={useStyles().band}>
+    <Row spread wrap style={[styles.band, !action && styles.padded]}>
       <Text role="heading" weight="medium">
         {title}
       </Text>
@@ -60,6 +61,7 @@ const useStyles = themedStyles(palette => ({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
+  padded: { paddingVertical: SPACE.sm },
   slice: {
     gap: SPACE.md,
     paddingTop: SPACE.sm,

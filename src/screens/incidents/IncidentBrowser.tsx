@@ -12,12 +12,15 @@ import type { ListView } from './useListView';
 
 function Filters({ filters, session, setAsideCount, tickedIds, setTickedIds, filterBy }: ListView) {
   const { dates, unnamed, setAside } = filters;
+  const hasSessions = useQuery(database => database.sessions.newest(1).length > 0, []);
 
   return (
     <>
       <Row wrap>
         <DateFilter value={dates} onChange={next => filterBy({ dates: next })} />
-        <SessionFilter session={session} onChange={sessionId => filterBy({ sessionId })} />
+        {hasSessions && (
+          <SessionFilter session={session} onChange={sessionId => filterBy({ sessionId })} />
+        )}
         <Chip
           label="Select"
           icon="check-double"

@@ -35,7 +35,7 @@ function FiguresAndRecording({ disturbance, incidents }: Props) {
     <>
       <Figures
         figures={[
-          { label: 'Loudest', value: formatPeak(peakDb, weighting, disturbance.clipped) },
+          { label: 'Peak', value: formatPeak(peakDb, weighting, disturbance.clipped) },
           backgroundDb === null
             ? { label: 'First to last', value: shortDuration(totalMs) }
             : { label: 'Above room', value: `+${Math.floor(peakDb - backgroundDb)} dB` },

@@ -26,10 +26,9 @@ export function useListView(opening: ListOpening | undefined) {
   const { dates, unnamed } = filters;
 
   useEffect(() => {
-    const { selectFromSessionId: sessionId, unnamedIn } = opening ?? {};
-    const areBorrowed = !!(sessionId ?? unnamedIn);
-    setFilters({ dates: unnamedIn ?? 'all', sessionId, unnamed: !!unnamedIn, areBorrowed });
-    setTickedIds(sessionId ? [] : null);
+    const unnamedIn = opening?.unnamedIn;
+    setFilters(unnamedIn ? { dates: unnamedIn, unnamed: true, areBorrowed: true } : NO_FILTERS);
+    setTickedIds(null);
   }, [opening]);
 
   useEffect(() => {

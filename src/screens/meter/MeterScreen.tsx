@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { Content } from '../../components/layout';
-import { Caption, Card, LinkButton, NoticeCard, Row } from '../../components/ui';
-import { useIsMonitoring, useRuntime, useSettings } from '../../hooks';
+import { Card, NoticeCard } from '../../components/ui';
+import { useIsMonitoring, useRuntime, useSettings, useStore } from '../../hooks';
 import { OverdueReply } from '../case/OverdueReply';
 import { useSaveSettings } from '../forms/useSave';
 import { MicrophoneProblem } from '../notices/MicrophoneProblem';
@@ -18,8 +18,10 @@ import { MeterPanel } from './MeterPanel';
 export function MeterScreen() {
   const navigation = useAppNavigation();
   const saveSettings = useSaveSettings();
-  const { offsetSource, nightTipsSeen } = useSettings();
+  const { nightTipsSeen } = useSettings();
   const isMonitoring = useIsMonitoring();
+  const isPaused = useStore('monitoring', state => state.pause !== null);
+  const canMeasure = useStore('shell', shell => shell.granted.microphone) && !isPaused;
   useFocusEffect(useRuntime().liveMeter.watch);
 
   return (
@@ -28,10 +30,10 @@ export function MeterScreen() {
         <MicrophoneProblem />
         <Notices />
         <MeterPanel />
-        <LiveFigures />
+        {canMeasure && <LiveFigures />}
         {!isMonitoring && <LastNightCard />}
         <OverdueReply />
-        {isMonitoring && !nightTipsSeen && (
+        {isMonitoring && canMeasure && !nightTipsSeen && (
           <NoticeCard
             edge="accent"
             title="Leaving it on overnight?"
@@ -42,14 +44,10 @@ export function MeterScreen() {
             ]}
           />
         )}
-        <Card title="Last 60 seconds">
-          <LiveGraph />
-        </Card>
-        {offsetSource === 'none' && !isMonitoring && (
-          <Row spread>
-            <Caption>This phone is not calibrated yet.</Caption>
-            <LinkButton label="Calibrate" onPress={() => navigation.navigate('Calibration')} />
-          </Row>
+        {canMeasure && (
+          <Card title="Last 60 seconds">
+            <LiveGraph />
+          </Card>
         )}
       </Content>
       <MeterControls />

@@ -37,7 +37,7 @@ export function Readout() {
   const { thresholdDb, weighting } = useMeterRules();
   const live = useStore('live', state => state);
   const db = live.read && !isBlocked(live) ? live.read.db : null;
-  const digits = db === null ? '--.-' : formatDb(db);
+  const digits = db === null ? '–' : formatDb(db);
 
   return (
     <>

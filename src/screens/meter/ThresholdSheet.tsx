@@ -39,8 +39,8 @@ export function ThresholdSheet({ onClose }: { onClose(): void }) {
         {!isMonitoring && <FitToRoom onAccept={acceptFit} />}
         <Divider />
         <SwitchRow
-          label="Also log barking, footsteps and banging"
-          help="Three short bursts in a row then count too."
+          label="Count short bursts too"
+          help="Three in a row: barks and bangs, but also snores. The morning review finds them either way."
           value={repeatedBursts}
           onChange={value => saveSettings({ repeatedBursts: value })}
         />

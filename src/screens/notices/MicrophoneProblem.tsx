@@ -23,7 +23,7 @@ function AccessRefused() {
     <NoticeCard
       edge="over"
       title="Microphone access is off"
-      body={`${reason} Allow it in your phone’s settings, and the meter starts when you come back.`}
+      body={`${reason} Allow it in your phone’s settings. The diary works without it.`}
       actions={wasAskedAgain ? [openSettings] : [openSettings, askAgain]}
     />
   );

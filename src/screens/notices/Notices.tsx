@@ -27,7 +27,7 @@ function UnreadNotice({ kind, sessionId, at, resumedAt }: Notice) {
   }
   if (sessionId && kind !== 'storageLow') {
     actions.push({
-      label: 'Review session',
+      label: 'Open session',
       onPress() {
         navigation.navigate('Session', { id: sessionId });
         dismiss();

@@ -5,6 +5,6 @@ export const HeadphonesHint = ({ loudness }: { loudness?: Loudness | null }) =>
   loudness?.lowPitched && (
     <Row>
       <Icon name="headphones" size={14} color="muted" />
-      <Caption>This sound is too low for a phone’s speaker. Headphones help.</Caption>
+      <Caption>This is a deep sound. Headphones help.</Caption>
     </Row>
   );

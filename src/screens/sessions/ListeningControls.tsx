@@ -28,7 +28,7 @@ export function ListeningControls({ session, listening }: Props) {
         {atMs === undefined ? (
           <Fill style={styles.words}>
             <Text weight="medium">Listen anywhere</Text>
-            <Caption>Tap or drag on the graph, then log what you hear.</Caption>
+            <Caption>Tap the graph, and log what you hear.</Caption>
           </Fill>
         ) : (
           <>
@@ -43,7 +43,7 @@ export function ListeningControls({ session, listening }: Props) {
               onPress={() => moveTo(atMs - SKIP_MS)}
             />
             <IconButton
-              label="On 10 seconds"
+              label="Forward 10 seconds"
               icon="forward"
               repeats
               onPress={() => moveTo(atMs + SKIP_MS)}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Footer } from '../../components/layout';
-import { attempt, Button, EmptyState, IconButton, showToast } from '../../components/ui';
+import { attempt, EmptyState, IconButton, showToast } from '../../components/ui';
 import type { CountedSession } from '../../database/sessions';
 import { countOf, formatBytes, formatDayAndClock } from '../../domain/text/format';
 import { useIsMonitoring, useQuery, useRuntime } from '../../hooks';
@@ -42,12 +42,6 @@ function SessionPage({ session }: { session: CountedSession }) {
       },
     });
 
-  const selectSeveral = () =>
-    navigation.popTo('Tabs', {
-      screen: 'Incidents',
-      params: { opening: { selectFromSessionId: id } },
-    });
-
   return (
     <StackPage
       kind="Session"
@@ -72,15 +66,6 @@ function SessionPage({ session }: { session: CountedSession }) {
             <SessionOverview session={session} hasAudio={hasAudio} />
             {session.state !== 'recording' && (
               <AudioCard session={session} hasAudio={hasAudio} waitsForReview={waitsForReview} />
-            )}
-            {incidentCount > 1 && (
-              <Button
-                label="Name or delete several"
-                icon="check-double"
-                kind="outlined"
-                small
-                onPress={selectSeveral}
-              />
             )}
           </>
         }
