@@ -3,7 +3,7 @@ import type { Evidence, LetterChoice, LetterText } from '../../types';
 import { enclosureOf } from '../diary/enclosure';
 import { fileNameOf } from '../fileName';
 import { fill } from '../language/fill';
-import { type Block, blockHeight, keptWithNext, paragraph, space } from '../paper/blocks';
+import { type Block, heightOfBlocks, keptWithNext, paragraph, space } from '../paper/blocks';
 import { printJobOf, type Sheet, sheetOf } from '../paper/sheet';
 import { type Font, FONTS, mm } from '../paper/styles';
 import { linesOf, withPlainBreaks } from '../paper/text';
@@ -76,8 +76,7 @@ function layOut(evidence: Evidence, choice: LetterChoice, text: LetterText, shee
     ...letterheadOf(layout, head, setting.font, sheet),
     ...page.slice(bodyAt).flatMap(part => blocksOf(part, text, setting, sheet)),
   ];
-  const fitsOnePage = (blocks: Block[]) =>
-    blocks.reduce((sum, block) => sum + blockHeight(block), 0) <= sheet.height;
+  const fitsOnePage = (blocks: Block[]) => heightOfBlocks(blocks) <= sheet.height;
 
   // A letter is set closer only where that lets it be signed on its first page.
   const usual = setIn(USUAL);

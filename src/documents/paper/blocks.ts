@@ -38,10 +38,8 @@ export const joined = (pieces: Piece[]) => pieces.map(({ html }) => html).join('
 
 const htmlOf = (block: Block) => block.frame(joined(block.pieces));
 
-export const blockHeight = (block: Block) => block.frameHeight + totalHeight(block.pieces);
-
 export const heightOfBlocks = (blocks: Block[]) =>
-  blocks.reduce((sum, block) => sum + blockHeight(block), 0);
+  blocks.reduce((sum, block) => sum + block.frameHeight + totalHeight(block.pieces), 0);
 
 export const keptWithNext = (block: Block): Block => ({ ...block, keepWithNext: true });
 

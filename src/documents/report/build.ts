@@ -20,7 +20,7 @@ import { overview } from './overview';
 import { recordingList } from './recordingList';
 
 const MARGINS = { top: 42, left: 45, right: 39 };
-/** About 40 pages. Far more would be read by nobody, and can outlast a phone's printer. */
+/** About 70 pages with the log. More would go unread, and can outlast a phone's printer. */
 const MAX_DIARY_ENTRIES = 1000;
 
 /** Written entries alone claim no measurement, and a session outside the range made none here. */
