@@ -13,12 +13,13 @@ interface Props<Row> extends Omit<VirtualizedListProps<Row | undefined>, 'render
 }
 
 /** Asks only for the rows within two screens of those in view. */
-export const LongList = <Row,>({ rows, renderRow, ...props }: Props<Row>) => (
+export const LongList = <Row extends object>({ rows, renderRow, ...props }: Props<Row>) => (
   <VirtualizedList<Row | undefined>
     data={rows}
     getItem={(data: Rows<Row>, index) => data.at(index)}
     getItemCount={(data: Rows<Row>) => data.length}
     renderItem={({ item, index }) => (item ? renderRow(item, index) : null)}
+    keyExtractor={(row, index) => String(row && 'id' in row ? row.id : index)}
     windowSize={5}
     {...props}
   />
