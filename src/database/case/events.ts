@@ -24,12 +24,6 @@ export const createCaseEventRepository = (sql: Sql) => ({
   /** Oldest first. */
   all: () => sql.execute<EventRow>('SELECT * FROM caseEvents ORDER BY day, serial').map(eventOf),
 
-  /** The case's own copies of the letters that were sent. */
-  fileUris: () =>
-    sql
-      .execute<{ fileUri: string }>('SELECT fileUri FROM caseEvents WHERE fileUri NOT NULL')
-      .map(({ fileUri }) => fileUri),
-
   remove(id: string) {
     sql.execute('DELETE FROM caseEvents WHERE id = ?', [id]);
   },
