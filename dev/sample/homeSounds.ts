@@ -1,5 +1,6 @@
 import { READ_MS, READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio/pcm';
 import { createRandom } from './random';
+import { amplitudeOf, sine } from './sounds';
 
 const ROOM_DB = 35;
 const TAKES = 24;
@@ -11,7 +12,6 @@ interface Voice {
   wave(t: number, pitch: number, noise: number): number;
 }
 
-const sine = (hz: number, t: number) => Math.sin(2 * Math.PI * hz * t);
 const buzz = (hz: number, t: number) => sine(hz, t) + sine(2 * hz, t) / 2 + sine(3 * hz, t) / 3;
 
 const VOICES = {
@@ -37,7 +37,6 @@ const VOICES = {
 
 type HomeSound = keyof typeof VOICES;
 
-const amplitudeOf = (db: number) => 32768 * 10 ** ((db - 100) / 20);
 const rmsOf = (wave: number[]) => Math.sqrt(wave.reduce((sum, x) => sum + x * x, 0) / wave.length);
 
 /** One sound over the room's noise, as reads of PCM. Its loudest read is at about `db`. */

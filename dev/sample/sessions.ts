@@ -1,11 +1,12 @@
 import type { Database } from '../../src/database';
+import { SERIAL_OF_SESSION } from '../../src/database/statements';
 import { clipAround, planClipsOnly } from '../../src/domain/audio/clips';
 import { BYTES_PER_MS, READ_MS } from '../../src/domain/audio/pcm';
-import { WAV_HEADER_BYTES } from '../../src/domain/audio/wav';
+import { WAV_HEADER_BYTES, wavBytesOf } from '../../src/domain/audio/wav';
 import { newMeasuredIncident } from '../../src/domain/diary/incidents';
 import { newSession } from '../../src/domain/sessions/newSession';
+import { stateAfter } from '../../src/domain/sessions/notices';
 import { periodOnClock } from '../../src/domain/time/periods';
-import { totalLength } from '../../src/domain/time/spans';
 import { epochMsOf, HOUR_MS, MINUTE_MS, wallMsOf } from '../../src/domain/time/timestamps';
 import { createSoundLog } from '../../src/services/review/soundLog';
 import type { Clock, Country, Day, Session, Settings, Sql } from '../../src/types';
@@ -79,9 +80,9 @@ export function addSession(
     ...heard.figures,
     endedAt,
     durationMs,
-    audioBytes: WAV_HEADER_BYTES + totalLength(kept) * BYTES_PER_MS,
+    audioBytes: wavBytesOf(kept),
     clipsOnly: reviewed,
-    state: endReason === 'stopped' ? 'saved' : 'interrupted',
+    state: stateAfter(endReason),
     endReason,
     calibrationOffsetDb,
     offsetSource: calibrationOffsetDb ? settings.offsetSource : 'none',
@@ -91,7 +92,7 @@ export function addSession(
   // One statement a session: row by row, a year takes minutes.
   sql.execute(
     `INSERT INTO levelSamples
-     SELECT (SELECT serial FROM sessions WHERE id = ?), key * 1000, value FROM json_each(?)`,
+     SELECT ${SERIAL_OF_SESSION}, key * 1000, value FROM json_each(?)`,
     [session.id, `[${heard.tenthsBySecond.join()}]`],
   );
   for (const clip of moved) {

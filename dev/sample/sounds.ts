@@ -5,11 +5,14 @@ import { createRandom } from './random';
 const LOOP_READS = 16;
 const SAMPLE_SECONDS = 1 / SAMPLE_RATE;
 const FADE_SAMPLES = 32;
-const FULL_SCALE = { db: 100, amplitude: 32768 };
+
 const BASS_LINE_HZ = [110, 110, 131, 110, 98, 98, 147, 131];
 const VOWEL_FORMANTS_HZ = [700, 400, 550, 320, 620, 480, 760];
 
-const sine = (hz: number, seconds: number) => Math.sin(2 * Math.PI * hz * seconds);
+/** The RMS of samples that meter at that level. */
+export const amplitudeOf = (db: number) => 32768 * 10 ** ((db - 100) / 20);
+
+export const sine = (hz: number, seconds: number) => Math.sin(2 * Math.PI * hz * seconds);
 const decay = (seconds: number, period: number, rate: number) =>
   Math.exp(-(seconds % period) * rate);
 const swell = (seconds: number) => Math.abs(sine(2, seconds));
@@ -86,7 +89,7 @@ export function synthesise(
   reads.forEach(({ timbre, db }, read) => {
     const wave = (loops[timbre] ??= loopOf(timbre))[read % LOOP_READS];
     const tenths = Math.round(db * 10);
-    const gain = FULL_SCALE.amplitude * 10 ** ((tenths / 10 - FULL_SCALE.db) / 20);
+    const gain = amplitudeOf(tenths / 10);
     const samples = pcm.subarray(read * wave.length, (read + 1) * wave.length);
     const key = `${timbre} ${read % LOOP_READS} ${tenths}`;
     const known = scaled.get(key);

@@ -1,5 +1,6 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { totalBytesOf } from '../../../src/domain/storage/room';
 import { formatBytes } from '../../../src/domain/text/format';
 import { type SharedFile, type Sharing, useSharing } from '../device/sharer';
 import { usePhone } from '../phoneState';
@@ -61,7 +62,7 @@ const SCROLLING_LIST: CSSProperties = {
 const SeveralFiles = ({ files }: { files: SharedFile[] }) => (
   <>
     <small>
-      {files.length} files · {formatBytes(files.reduce((sum, { bytes }) => sum + bytes, 0))}
+      {files.length} files · {formatBytes(totalBytesOf(files))}
     </small>
     <div style={SCROLLING_LIST}>
       {files.map(file => (

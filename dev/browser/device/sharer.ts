@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { fileNameOf } from '../../../src/domain/storage/folders';
 import type { Sharer } from '../../../src/types';
 import type { Store } from './store';
 
@@ -22,7 +23,7 @@ export function createSharer(store: Store): Sharer {
     if (bytes === null) {
       throw new Error(`There is no file at ${path}.`);
     }
-    return { name: path.slice(path.lastIndexOf('/') + 1), url: store.urlOf(path), bytes };
+    return { name: fileNameOf(path), url: store.urlOf(path), bytes };
   }
 
   return {
