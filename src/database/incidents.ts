@@ -1,3 +1,4 @@
+import { isMeasured } from '../domain/diary/incidents';
 import { dayOf, epochMsOf, WEEK_MS } from '../domain/time/timestamps';
 import type { Account, DateRange, Day, Incident, Span, Sql, SqlValue, Timestamp } from '../types';
 import { type IncidentFilter, WEIGHTING, whereOf } from './incidentFilter';
@@ -65,6 +66,9 @@ export function createIncidentRepository(sql: Sql) {
 
     find: (id: string): Incident | undefined => all({ pickedIds: [id], setAside: 'too' })[0],
     all,
+
+    /** Oldest first, with those that are set aside. */
+    ofSession: (sessionId: string) => all({ sessionId, setAside: 'too' }).filter(isMeasured),
 
     count: (filter: IncidentFilter) =>
       select<{ count: number }>('count(*) AS count', filter)[0].count,

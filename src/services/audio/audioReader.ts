@@ -1,6 +1,5 @@
 import { findAmongClips } from '../../domain/audio/clips';
 import type { AudioPart } from '../../domain/audio/parts';
-import { isMeasured } from '../../domain/diary/incidents';
 import type { Span } from '../../types';
 import type { Core } from '../core';
 import { blocksOf, type FileBlock, inspectWav } from './wavFiles';
@@ -17,9 +16,7 @@ export function createAudioReader({ device: { files }, database }: Core) {
     if (!session) {
       return { sessionId, locate: () => [] };
     }
-    const clips =
-      session.clipsOnly &&
-      database.incidents.all({ sessionId, setAside: 'too' }).filter(isMeasured);
+    const clips = session.clipsOnly && database.incidents.ofSession(sessionId);
     const wav = await inspectWav(files, session.audioUri);
     const locate = (span: Span) =>
       blocksOf(wav, clips ? findAmongClips(span, clips) : [span], BLOCK_BYTES);

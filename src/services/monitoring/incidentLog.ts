@@ -1,5 +1,5 @@
 import { clipAround } from '../../domain/audio/clips';
-import { isMeasured, newMeasuredIncident } from '../../domain/diary/incidents';
+import { newMeasuredIncident } from '../../domain/diary/incidents';
 import { isInQuietHours } from '../../domain/hours/quietHours';
 import { periodInSession } from '../../domain/sessions/timeline';
 import { stamp } from '../../domain/time/timestamps';
@@ -62,8 +62,8 @@ export function createIncidentLog(core: Core, session: Session) {
         return;
       }
       const { quietHours } = stores.settings.getState();
-      for (const incident of database.incidents.all({ sessionId: session.id, setAside: 'too' })) {
-        if (isMeasured(incident) && incident.endMs > audioMs) {
+      for (const incident of database.incidents.ofSession(session.id)) {
+        if (incident.endMs > audioMs) {
           const period = periodInSession(session, incident);
           const inQuietHours = isInQuietHours(period.startedAt, quietHours);
           database.incidents.update(incident.id, { ...period, inQuietHours });

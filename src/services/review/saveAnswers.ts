@@ -1,6 +1,6 @@
 import { BYTES_PER_MS } from '../../domain/audio/pcm';
 import { WAV_HEADER_BYTES } from '../../domain/audio/wav';
-import { isMeasured, newMeasuredIncident } from '../../domain/diary/incidents';
+import { newMeasuredIncident } from '../../domain/diary/incidents';
 import { withAnswers } from '../../domain/review/answeredReads';
 import { soundsOf } from '../../domain/review/groups';
 import { outcomeOf } from '../../domain/review/outcome';
@@ -22,7 +22,7 @@ function settleIncidents(
   const sessionId = session.id;
   const { quietHours, endGapSec } = stores.settings.getState();
   const now = stamp(device.clock);
-  const before = database.incidents.all({ sessionId, setAside: 'too' }).filter(isMeasured);
+  const before = database.incidents.ofSession(sessionId);
   const { incidents, changedFindings, removedIds } = outcomeOf(
     withAnswers(heard, groups),
     {
