@@ -9,6 +9,9 @@ export const FOLDERS = {
   replacement: 'replacement',
 } as const;
 
+/** Holds the file of an export, or the case's copy of a sent letter. */
+export const exportFolderOf = (id: string) => `${FOLDERS.exports}/${id}`;
+
 export const DATABASE_FILE = 'earwitness.sqlite';
 
 /** SQLite keeps the latest commits, and an index of them, beside the database. */

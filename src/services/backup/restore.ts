@@ -4,7 +4,7 @@ import { isIntact } from '../../database/storage';
 import { isAudioOrExport, RECORDS_FILE } from '../../domain/backup/layout';
 import { BackupRefusal } from '../../domain/backup/refusals';
 import { settingsOfThisPhone } from '../../domain/backup/settings';
-import { FOLDERS, parentFolderOf } from '../../domain/storage/folders';
+import { exportFolderOf, FOLDERS, parentFolderOf } from '../../domain/storage/folders';
 import type { CopySql, Device, Settings } from '../../types';
 import { type Jobs, progressBetween } from '../storage/jobs';
 import { emptyStaging, staged } from './staging';
@@ -23,8 +23,7 @@ interface Host {
 }
 
 function assertSafePaths({ storage }: Database) {
-  // An export's folder is named by its id.
-  const paths = storage.pathsInRows().flatMap(({ id, path }) => [path, `${FOLDERS.exports}/${id}`]);
+  const paths = storage.pathsInRows().flatMap(({ id, path }) => [path, exportFolderOf(id)]);
   if (!paths.every(isAudioOrExport)) {
     throw new BackupRefusal('unsafePath');
   }

@@ -1,12 +1,10 @@
-import { fileNameOf, FOLDERS } from '../../domain/storage/folders';
+import { exportFolderOf, fileNameOf } from '../../domain/storage/folders';
 import { dayOf, stamp } from '../../domain/time/timestamps';
 import type { CaseEvent, SentLetter, UnsentLetter } from '../../types';
 import type { Core } from '../core';
 import type { Jobs } from '../storage/jobs';
 import { removeWithFiles, writeAtomically } from '../storage/looseFiles';
 import type { Contacts } from './contacts';
-
-const folderOf = (eventId: string) => `${FOLDERS.exports}/${eventId}`;
 
 /** Keeps what the resident says has happened in the case. */
 export function createTimeline(core: Core, contacts: Contacts, jobs: Jobs) {
@@ -30,18 +28,18 @@ export function createTimeline(core: Core, contacts: Contacts, jobs: Jobs) {
     async markSent(letter: UnsentLetter, sending: Pick<SentLetter, 'day' | 'delivery'>) {
       const { id: exportId, fileUri: exportUri, incidentCount, ...facts } = letter;
       const id = database.newId();
-      const fileUri = `${folderOf(id)}/${fileNameOf(exportUri)}`;
+      const fileUri = `${exportFolderOf(id)}/${fileNameOf(exportUri)}`;
 
       async function copy() {
         if (!(await files.size(exportUri))) {
           return undefined;
         }
-        await files.makeFolder(folderOf(id));
+        await files.makeFolder(exportFolderOf(id));
         await files.copy(exportUri, fileUri);
         return { fileUri, incidentCount };
       }
 
-      await writeAtomically(core, folderOf(id), copy, made => {
+      await writeAtomically(core, exportFolderOf(id), copy, made => {
         caseEvents.insert({ ...facts, ...sending, id, kind: 'letter', note: '', copy: made });
         database.unsentLetters.remove(exportId);
         database.drafts.markSent({ role: facts.contact.role, stage: facts.stage });
@@ -50,7 +48,9 @@ export function createTimeline(core: Core, contacts: Contacts, jobs: Jobs) {
     },
 
     remove: (id: string) =>
-      jobs.runDeletion(() => removeWithFiles(core, [folderOf(id)], () => caseEvents.remove(id))),
+      jobs.runDeletion(() =>
+        removeWithFiles(core, [exportFolderOf(id)], () => caseEvents.remove(id)),
+      ),
 
     resolve: () => caseMarks.save({ resolvedOn: dayOf(stamp(clock)) }),
     reopen: () => caseMarks.save({ resolvedOn: null }),

@@ -1,5 +1,5 @@
 import { buildCsv, buildLetter, reportSteps } from '../../documents';
-import { FOLDERS } from '../../domain/storage/folders';
+import { exportFolderOf } from '../../domain/storage/folders';
 import { stamp } from '../../domain/time/timestamps';
 import type {
   CsvStyle,
@@ -21,8 +21,6 @@ type Built = { fileName: string } & ({ job: PrintJob } | { text: string });
 /** The part of the progress bar that comes before printing, which reports none of its own. */
 const BUILT = 0.5;
 
-const folderOf = (id: string) => `${FOLDERS.exports}/${id}`;
-
 /** Makes documents and lists them in Exports. */
 export function createExporting(core: Core, jobs: Jobs) {
   const { database } = core;
@@ -30,10 +28,10 @@ export function createExporting(core: Core, jobs: Jobs) {
 
   function save(kind: ExportKind, { range, incidents, recipient }: Evidence, built: Built) {
     const id = database.newId();
-    const fileUri = `${folderOf(id)}/${built.fileName}`;
+    const fileUri = `${exportFolderOf(id)}/${built.fileName}`;
 
     async function write(): Promise<Export> {
-      await files.makeFolder(folderOf(id));
+      await files.makeFolder(exportFolderOf(id));
       await ('job' in built
         ? printer.print(built.job, fileUri)
         : files.writeText(fileUri, built.text));
@@ -53,7 +51,7 @@ export function createExporting(core: Core, jobs: Jobs) {
         createdAt: stamp(clock),
       };
     }
-    return writeAtomically(core, folderOf(id), write, database.exports.insert);
+    return writeAtomically(core, exportFolderOf(id), write, database.exports.insert);
   }
 
   async function saveReport(
@@ -99,7 +97,7 @@ export function createExporting(core: Core, jobs: Jobs) {
 
     remove: (id: string) =>
       jobs.runDeletion(() =>
-        removeWithFiles(core, [folderOf(id)], () => database.exports.remove(id)),
+        removeWithFiles(core, [exportFolderOf(id)], () => database.exports.remove(id)),
       ),
   };
 }
