@@ -38,7 +38,6 @@ export async function startRuntime(device: Device) {
   const microphone = createMicrophoneOwner(device.microphone);
   const monitoring = createMonitoring(core, microphone, permissions);
   const jobs = createJobs(core);
-  const evidence = createEvidence(core);
   const exporting = createExporting(core, jobs);
 
   return {
@@ -46,15 +45,15 @@ export async function startRuntime(device: Device) {
     permissions,
     monitoring,
     jobs,
-    evidence,
     exporting,
+    evidence: createEvidence(core),
     liveMeter: createLiveMeter(core, microphone),
     playback: createPlayback(core, microphone),
     preferences: createPreferences(core),
     incidents: createIncidents(core),
     sessionAudio: createSessionAudio(core, jobs),
     ...createCaseServices(core, exporting, jobs),
-    sending: createSending(core, evidence, exporting, jobs),
+    sending: createSending(core, exporting, jobs),
     backup: createBackup(core, jobs),
     review: createReview(core),
     deletion: createDeletion(core, monitoring, jobs),

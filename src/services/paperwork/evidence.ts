@@ -57,5 +57,3 @@ export async function gatherEvidence(core: Core, selection: Selection): Promise<
 export const createEvidence = (core: Core) => ({
   gather: (selection: Selection) => gatherEvidence(core, selection),
 });
-
-export type EvidenceService = ReturnType<typeof createEvidence>;

@@ -15,7 +15,7 @@ import { stamp } from '../../domain/time/timestamps';
 import type { EnclosedRecording, Export, OnProgress, Selection } from '../../types';
 import { AUDIO_COPIES_FOLDER } from '../audio/audioCopies';
 import type { Core } from '../core';
-import { type EvidenceService, incidentsInSteps } from '../paperwork/evidence';
+import { gatherEvidence, incidentsInSteps } from '../paperwork/evidence';
 import type { Exporting } from '../paperwork/exporting';
 import { type Jobs, progressBetween } from '../storage/jobs';
 import { runInSlices } from '../work/runInSlices';
@@ -33,7 +33,7 @@ const PRINTED = 0.85;
 /** Gathers the letter, the report, the CSV and recordings for one share sheet. */
 export function createSending(
   core: Core,
-  evidenceService: EvidenceService,
+
   exporting: Exporting,
   jobs: Jobs,
 ) {
@@ -135,7 +135,7 @@ export function createSending(
   return {
     /** Without `letterId`, the letter is the latest that waits to be sent, unless to a neighbour. */
     async prepare(selection: Selection, letterId?: string): Promise<PackContents> {
-      const gathered = await evidenceService.gather(selection);
+      const gathered = await gatherEvidence(core, selection);
       const unsent = database.unsentLetters
         .all()
         .find(({ id, contact }) => (letterId ? id === letterId : contact.role !== 'neighbour'));
