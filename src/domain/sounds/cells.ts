@@ -18,7 +18,7 @@ function* cellOf(sounds: Sound[]) {
     scatter += distance;
     farthest = distance > farthest.distance ? { print, distance } : farthest;
   });
-  return { sounds, centre, farthest: farthest.print, urge: scatter / Math.sqrt(sounds.length) };
+  return { sounds, centre, farthest: farthest.print, spread: scatter / Math.sqrt(sounds.length) };
 }
 
 function nearerTo(a: Print, b: Print) {
@@ -34,9 +34,9 @@ function nearerTo(a: Print, b: Print) {
 export function* cellsOf(all: Sound[], count: number): Steps<Sound[][]> {
   const cells = [yield* cellOf(all)];
   while (cells.length < count) {
-    const widest = highest(cells, ({ urge }) => urge);
-    const { sounds, centre, farthest, urge } = widest;
-    if (urge === 0) {
+    const widest = highest(cells, ({ spread }) => spread);
+    const { sounds, centre, farthest, spread } = widest;
+    if (spread === 0) {
       break;
     }
     const sample = [farthest, ...evenSample(sounds, SAMPLE).map(({ print }) => print)];
@@ -50,7 +50,7 @@ export function* cellsOf(all: Sound[], count: number): Steps<Sound[][]> {
     if (odd.length > 0 && usual.length > 0) {
       cells.splice(cells.indexOf(widest), 1, yield* cellOf(odd), yield* cellOf(usual));
     } else {
-      widest.urge = 0;
+      widest.spread = 0;
     }
   }
   return cells.map(({ sounds }) => sounds);

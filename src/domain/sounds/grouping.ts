@@ -15,7 +15,7 @@ const COMPANY_SLOT_MS = 10_000;
 /** A resident who says "It's a mix" has mostly heard a few odd sounds among many. */
 const MOST_IN_A_SPLIT = 5;
 
-const tidy = (groups: Sound[][]) =>
+const largestFirst = (groups: Sound[][]) =>
   groups
     .filter(sounds => sounds.length > 0)
     .map(sounds => [...sounds].sort((a, b) => a.key - b.key))
@@ -28,8 +28,8 @@ const mergerCost = (mostSounds: number) => (a: TimedCluster, b: TimedCluster) =>
   return wardCost(a, b, mostSounds) / Math.exp(2 * overlap + 1.5 * touching);
 };
 
-/** A faint scrap at the edge of a louder sound is its start or its echo, whatever it sounds like. */
-function withScrapsMoved(groups: Sound[][], all: Sound[]) {
+/** A faint read at the edge of a louder sound is its start or its echo, whatever it sounds like. */
+function withFaintEdgesMoved(groups: Sound[][], all: Sound[]) {
   const groupOf = new Map<Sound, number>();
   groups.forEach((sounds, group) => sounds.forEach(sound => groupOf.set(sound, group)));
   const moved = groups.map((): Sound[] => []);
@@ -75,7 +75,7 @@ export function* groupSounds(all: Sound[]): Steps<Sound[][]> {
   const kinds = yield* kindsOf(MOST_SOUNDS);
   // One snorer may have filled all twelve places, and crowded a rare sound out.
   const groups = kinds.length <= FEW_KINDS ? yield* kindsOf(MOST_WHEN_SEEKING_RARE) : kinds;
-  return tidy(withScrapsMoved(groups, all));
+  return largestFirst(withFaintEdgesMoved(groups, all));
 }
 
 /** Parts a mixed group in two by its prints alone, since keeping company may be what mixed it. */
@@ -88,7 +88,7 @@ export function* splitSounds(all: Sound[]): Steps<Sound[][]> {
     joinClusters,
   );
   if (halves.length === 2) {
-    return tidy(halves.map(({ sounds }) => sounds));
+    return largestFirst(halves.map(({ sounds }) => sounds));
   }
   // Their prints are all the same, so only time can part them.
   const middle = Math.ceil(all.length / 2);

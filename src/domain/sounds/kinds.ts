@@ -22,7 +22,7 @@ const costUpTo = (limit: number) => (a: TimedCluster, b: TimedCluster) => {
 };
 
 /** The loudest part of the snore, bark or thud that a sound belongs to. A long din has none. */
-function heartOf(sound: Sound, shortSounds: Sound[]) {
+function loudestPartOf(sound: Sound, shortSounds: Sound[]) {
   const goesOnAt = (at: number) =>
     shortSounds[at]?.startMs - shortSounds[at - 1]?.endMs <= EVENT_PAUSE_MS;
   let first = shortSounds.indexOf(sound);
@@ -40,14 +40,16 @@ function heartOf(sound: Sound, shortSounds: Sound[]) {
 }
 
 /**
- * Spares the resident twelve questions about one snorer. Judging by hearts, and more loosely, would
- * mix a busy night's sources, so it counts only where it leaves very few groups.
+ * Spares the resident twelve questions about one snorer. The looser merge, by loudest parts,
+ * would mix a busy night's sources, so it counts only where it leaves very few groups.
  */
 export function* mergeSameKinds(groups: Sound[][], all: Sound[]): Steps<Sound[][]> {
-  function* merge(parts: Sound[][], limit: number, standInFor: (sound: Sound) => Sound) {
+  function* merge(parts: Sound[][], limit: number, representativeOf: (sound: Sound) => Sound) {
     const clusters = [];
     for (const sounds of parts) {
-      const outlines = evenSample(sounds, SAMPLE).map(sound => outlineOf(standInFor(sound).print));
+      const outlines = evenSample(sounds, SAMPLE).map(sound =>
+        outlineOf(representativeOf(sound).print),
+      );
       clusters.push({ sounds, centre: wholeMeanOf(outlines) });
       yield;
     }
@@ -62,6 +64,6 @@ export function* mergeSameKinds(groups: Sound[][], all: Sound[]): Steps<Sound[][
 
   const shortSounds = all.filter(({ steady }) => !steady);
   const sure = yield* merge(groups, SURELY_SAME, sound => sound);
-  const likely = yield* merge(sure, LIKELY_SAME, sound => heartOf(sound, shortSounds));
+  const likely = yield* merge(sure, LIKELY_SAME, sound => loudestPartOf(sound, shortSounds));
   return likely.length <= FEW_KINDS ? likely : sure;
 }
