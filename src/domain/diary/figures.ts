@@ -14,7 +14,7 @@ import type {
 import { type Hours, quietSpansOf } from '../hours/quietHours';
 import { groupedBy } from '../lists/grouping';
 import { epochSpanOf } from '../time/periods';
-import { lengthOf, mergeSpans, totalLength } from '../time/spans';
+import { lengthOf, mergeSpans, shiftSpans, totalLength } from '../time/spans';
 import { dayOf, nightOf, shiftDay, wallMsOf } from '../time/timestamps';
 import { cutToRange, dayCountOf } from './coverage';
 import { loudestOf } from './incidents';
@@ -83,13 +83,9 @@ const timeOf = (entries: Entry[]) => totalLength(mergeSpans(entries.map(({ span 
 export const coveredMsOf = (periods: Period[]) => totalLength(mergeSpans(periods.map(epochSpanOf)));
 
 function quietFigures(entries: Entry[], quietHours: QuietWindow[]) {
-  const spans = entries.map(({ period, span }) => {
-    const origin = span.startMs;
-    return quietSpansOf(period, quietHours).map(({ startMs, endMs }) => ({
-      startMs: origin + startMs,
-      endMs: origin + endMs,
-    }));
-  });
+  const spans = entries.map(({ period, span }) =>
+    shiftSpans(quietSpansOf(period, quietHours), span.startMs),
+  );
   return {
     quietMs: totalLength(mergeSpans(spans.flat())),
     quietCount: spans.filter(own => own.length > 0).length,
