@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { Chip, type Option, OptionSheet } from '../../components/ui';
+import { Chip, OptionSheet } from '../../components/ui';
 import type { CountedSession } from '../../database/sessions';
 import { countOf, formatDayAndClock } from '../../domain/text/format';
 import { type RangeChoice, RECENT_DAYS } from '../../domain/time/ranges';
 import { lastDays } from '../../domain/time/timestamps';
 import { usePagedQuery, useRuntime, useToday } from '../../hooks';
 import type { Session } from '../../types';
+import { dateOptions } from '../forms/dateOptions';
 
 export function DateFilter({
   value,
@@ -16,14 +17,7 @@ export function DateFilter({
 }) {
   const [open, setOpen] = useState(false);
   const today = useToday();
-  const options: Option<RangeChoice>[] = [
-    { value: 'all', label: 'All dates' },
-    ...RECENT_DAYS.map(days => ({ value: days, label: `Last ${days} days` })),
-    {
-      value: typeof value === 'object' ? value : lastDays(today, RECENT_DAYS[0]),
-      label: 'Other dates',
-    },
-  ];
+  const options = dateOptions(typeof value === 'object' ? value : lastDays(today, RECENT_DAYS[0]));
   const chosen = options.find(option => option.value === value) ?? options[0];
 
   return (
