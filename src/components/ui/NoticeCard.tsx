@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import { type ColorRole, RADIUS, SPACE, themedStyles, usePalette } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { type ColorRole, SPACE } from '../../theme';
+import { EdgedCard } from './EdgedCard';
 import { type Action, LinkButton } from './LinkButton';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
@@ -19,10 +20,8 @@ export function NoticeCard({
   actions,
   children,
 }: PropsWithChildren<Props>) {
-  const styles = useStyles();
   return (
-    <View role="alert" style={styles.card}>
-      <View style={[styles.edge, { backgroundColor: usePalette()[edge] }]} />
+    <EdgedCard role="alert" edge={edge}>
       <Fill style={[styles.content, actions && styles.aboveActions]}>
         <Text weight="semibold">{title}</Text>
         {children}
@@ -35,19 +34,12 @@ export function NoticeCard({
           </Row>
         )}
       </Fill>
-    </View>
+    </EdgedCard>
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  card: {
-    flexDirection: 'row',
-    overflow: 'hidden',
-    borderRadius: RADIUS.row,
-    backgroundColor: palette.tile,
-  },
-  edge: { width: 4 },
+const styles = StyleSheet.create({
   content: { gap: 2, padding: SPACE.md },
   aboveActions: { paddingBottom: 2 },
   actions: { columnGap: SPACE.xl },
-}));
+});

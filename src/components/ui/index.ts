@@ -4,6 +4,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ChipChoice';
 export * from './ConfirmDialog';
+export * from './EdgedCard';
 export * from './EmptyState';
 export * from './Facts';
 export { Field } from './Field';

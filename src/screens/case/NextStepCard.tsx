@@ -1,11 +1,11 @@
-import { View } from 'react-native';
-import { Caption, Fill, Text } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Caption, EdgedCard, Fill, Text } from '../../components/ui';
 import type { Outcome } from '../../domain/case/nextStep';
 import { countOf } from '../../domain/text/format';
 import { useQuery, useRuntime } from '../../hooks';
 import { disturbedAfter } from '../../services/case/periods';
 import type { Standing } from '../../services/case/standing';
-import { RADIUS, SPACE, themedStyles } from '../../theme';
+import { SPACE } from '../../theme';
 import type { Day } from '../../types';
 import { StepActions } from './StepActions';
 import { stepWordingOf } from './stepWording';
@@ -22,13 +22,11 @@ function DisturbedSince({ outcome: { sent, repliedOn }, today }: { outcome: Outc
 }
 
 export function NextStepCard({ standing }: { standing: Standing }) {
-  const styles = useStyles();
   const { step, unsent, resolvedOn, today } = standing;
   const { title, reason, isDue } = stepWordingOf(standing);
 
   return (
-    <View style={styles.card}>
-      <View style={[styles.edge, isDue && styles.due]} />
+    <EdgedCard edge={isDue ? 'near' : 'accent'}>
       <Fill style={styles.content}>
         <View>
           {!resolvedOn && <Caption>Next step</Caption>}
@@ -44,18 +42,10 @@ export function NextStepCard({ standing }: { standing: Standing }) {
         </View>
         <StepActions standing={standing} />
       </Fill>
-    </View>
+    </EdgedCard>
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  card: {
-    flexDirection: 'row',
-    overflow: 'hidden',
-    borderRadius: RADIUS.row,
-    backgroundColor: palette.tile,
-  },
-  edge: { width: 4, backgroundColor: palette.accent },
-  due: { backgroundColor: palette.near },
+const styles = StyleSheet.create({
   content: { gap: SPACE.sm, padding: SPACE.md },
-}));
+});
