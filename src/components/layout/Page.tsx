@@ -1,5 +1,12 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, usePalette } from '../../theme';
 import { TapGuard } from '../ui';
@@ -35,6 +42,11 @@ export const Content = ({ children }: PropsWithChildren) => (
   <ScrollView tabIndex={0} {...SCROLLS_WITH_KEYBOARD} contentContainerStyle={styles.content}>
     {children}
   </ScrollView>
+);
+
+/** Stands in for content that is not ready yet. */
+export const Loading = ({ label }: { label: string }) => (
+  <ActivityIndicator aria-label={label} color={usePalette().accent} style={styles.fill} />
 );
 
 /** The main actions, which stay in reach under the scrolling content. Key it when they change. */

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Loading } from '../../components/layout';
 import { Caption, Card, IconButton } from '../../components/ui';
 import { lettersOf } from '../../documents';
 import { placeOf } from '../../domain/profile/countries';
@@ -8,7 +8,6 @@ import { formatRange } from '../../domain/text/format';
 import { useProfile, useRuntime } from '../../hooks';
 import { recipientRoleOf } from '../../services/case/contacts';
 import { letterInHand } from '../../services/case/standing';
-import { usePalette } from '../../theme';
 import type { LetterKey, Profile } from '../../types';
 import { StackPage } from '../pages/StackPage';
 import { CountryFields, lacksRegion } from '../profile/CountryFields';
@@ -31,7 +30,6 @@ function kindOf({ role, stage }: LetterKey, profile: Profile) {
 export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Letter'>) {
   const { database } = useRuntime();
   const profile = useProfile();
-  const palette = usePalette();
   const [chosen, setChosen] = useState(() => params.letter ?? letterInHand(database, profile));
   const [asksPlace] = useState(lacksRegion(profile));
   const kind = useMemo(() => kindOf(chosen, profile), [chosen, profile]);
@@ -71,15 +69,7 @@ export function LetterScreen({ route: { params }, navigation }: ScreenProps<'Let
         </LetterEditor>
       )}
       {letter === null && <NoLetter lacksState={lacksState(profile)}>{choices}</NoLetter>}
-      {letter === undefined && (
-        <ActivityIndicator
-          aria-label="Writing the letter"
-          color={palette.accent}
-          style={styles.waiting}
-        />
-      )}
+      {letter === undefined && <Loading label="Writing the letter" />}
     </StackPage>
   );
 }
-
-const styles = StyleSheet.create({ waiting: { flex: 1 } });

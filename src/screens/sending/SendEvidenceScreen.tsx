@@ -1,11 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Loading } from '../../components/layout';
 import { attempt, EmptyState } from '../../components/ui';
 import type { PackContents } from '../../domain/sending/pack';
 import { formatRange } from '../../domain/text/format';
 import { useRuntime } from '../../hooks';
-import { usePalette } from '../../theme';
 import { StackPage } from '../pages/StackPage';
 import type { ScreenProps } from '../routes';
 import { PackChooser } from './PackChooser';
@@ -13,7 +12,6 @@ import { PackChooser } from './PackChooser';
 export function SendEvidenceScreen({ route, navigation }: ScreenProps<'SendEvidence'>) {
   const { selection, letterExportId } = route.params;
   const { sending } = useRuntime();
-  const palette = usePalette();
   const [contents, setContents] = useState<PackContents | null>(null);
 
   // Again on return, since making room may have freed or deleted audio.
@@ -28,11 +26,7 @@ export function SendEvidenceScreen({ route, navigation }: ScreenProps<'SendEvide
   return (
     <StackPage kind={formatRange(selection.range)} title="Send evidence">
       {!contents ? (
-        <ActivityIndicator
-          aria-label="Gathering the evidence"
-          color={palette.accent}
-          style={styles.waiting}
-        />
+        <Loading label="Gathering the evidence" />
       ) : contents.evidence.incidents.length > 0 ? (
         <PackChooser contents={contents} />
       ) : (
@@ -46,5 +40,3 @@ export function SendEvidenceScreen({ route, navigation }: ScreenProps<'SendEvide
     </StackPage>
   );
 }
-
-const styles = StyleSheet.create({ waiting: { flex: 1 } });
