@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Caption, CardBand, CardSlice, type Option, Segmented } from '../../components/ui';
+import { toggled } from '../../domain/diary/selection';
 import type { Candidate } from '../../domain/sending/candidates';
 import {
   type PackChoice,
@@ -29,9 +30,6 @@ const ABOUT_KINDS: Record<PackKind, string> = {
 };
 
 const idOf = ({ disturbance }: Candidate) => disturbance.id;
-
-const toggled = <Item,>(items: Item[], item: Item) =>
-  items.includes(item) ? items.filter(other => other !== item) : [...items, item];
 
 export function PackChooser({ contents }: { contents: PackContents }) {
   const { candidates } = contents;
@@ -68,12 +66,12 @@ export function PackChooser({ contents }: { contents: PackContents }) {
 
   const toggle = (candidate: Candidate) =>
     changeWithCare(candidate.mayHoldSpeech && !ticked.has(idOf(candidate)), {
-      recordingIds: toggled(choice.recordingIds, idOf(candidate)),
+      recordingIds: toggled(choice.recordingIds, [idOf(candidate)]),
     });
 
   const toggleUncut = (candidate: Candidate) =>
     changeWithCare(candidate.uncutAddsSpeech && !choice.uncutIds.includes(idOf(candidate)), {
-      uncutIds: toggled(choice.uncutIds, idOf(candidate)),
+      uncutIds: toggled(choice.uncutIds, [idOf(candidate)]),
     });
 
   function listAction() {
@@ -110,7 +108,7 @@ export function PackChooser({ contents }: { contents: PackContents }) {
             <DocumentsCard
               contents={contents}
               ticked={choice.documents}
-              onToggle={document => change({ documents: toggled(choice.documents, document) })}
+              onToggle={document => change({ documents: toggled(choice.documents, [document]) })}
             />
             {hasAudio && (
               <CardBand
