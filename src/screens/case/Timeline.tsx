@@ -8,19 +8,19 @@ import type { Standing } from '../../services/case/standing';
 import { SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
 import type { Day } from '../../types';
 import { useAppNavigation } from '../routes';
-import { type EventWording, wordingOf } from './eventWording';
+import { type EventWording, eventWordingOf } from './eventWording';
 
 const DISC_SIZE = 36;
 /** Last December needs no year in January. */
 const DAYS_WITHOUT_YEAR = 300;
 
-interface Entry extends EventWording {
+interface TimelineEntry extends EventWording {
   id: string;
   day: Day;
   onPress?(): void;
 }
 
-function useFirstNoise(): Entry[] {
+function useFirstNoise(): TimelineEntry[] {
   const first = useQuery(({ incidents }) => {
     const day = incidents.extent()?.from;
     return day ? incidents.all({ day })[0] : undefined;
@@ -38,7 +38,15 @@ function useFirstNoise(): Entry[] {
     : [];
 }
 
-function TimelineRow({ entry, today, isLast }: { entry: Entry; today: Day; isLast: boolean }) {
+function TimelineRow({
+  entry,
+  today,
+  isLast,
+}: {
+  entry: TimelineEntry;
+  today: Day;
+  isLast: boolean;
+}) {
   const styles = useStyles();
   const { icon, title, detail, day, onPress } = entry;
   const Surface = onPress ? Touchable : View;
@@ -65,7 +73,7 @@ function TimelineRow({ entry, today, isLast }: { entry: Entry; today: Day; isLas
 export function Timeline({ standing: { history, letters, today } }: { standing: Standing }) {
   const navigation = useAppNavigation();
   const events = history.map(event => ({
-    ...wordingOf(event, letters),
+    ...eventWordingOf(event, letters),
     id: event.id,
     day: event.day,
     onPress: () => navigation.navigate('CaseEvent', { id: event.id }),

@@ -59,7 +59,7 @@ export interface EventWording {
   detail: string;
 }
 
-export function wordingOf(event: FiledEvent, letters: LetterKind[]): EventWording {
+export function eventWordingOf(event: FiledEvent, letters: LetterKind[]): EventWording {
   const { contact, copy, note } = event;
   const details = [
     event.kind === 'letter' && deliveryOf(event),
