@@ -1,3 +1,4 @@
+import { placeOf } from '../../domain/profile/countries';
 import type { Addressee, Country, Evidence, LetterChoice, Place, Profile } from '../../types';
 import { conventionsOf } from '../language/conventions';
 import auRegions from '../templates/au-regions.json';
@@ -37,6 +38,14 @@ export const placedAt = ({ country, region }: Place, evidence: Evidence): Eviden
 
 export const regionsOf = (country: Country) =>
   EDITIONS[country].regions.map(({ code, name }) => ({ code, name }));
+
+/** Whether asking for English changes the documents' language, as it does in Québec. */
+export const offersEnglish = (profile: Profile) =>
+  conventionsOf({ ...profile, prefersEnglish: true }).language !==
+  conventionsOf({ ...profile, prefersEnglish: false }).language;
+
+export const lacksRegion = (profile: Profile) =>
+  !placeOf(profile).region && regionsOf(profile.country).length > 0;
 
 /** An unknown region counts as none. */
 export const regionIn = ({ regions }: Edition, code: string | null) =>

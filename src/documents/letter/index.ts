@@ -1,6 +1,6 @@
 export { datelineNeedsTown, envelopeOf, homeOf } from '../parties';
 export { buildLetter } from './build';
-export { isFriendlyNote, regionsOf } from './catalogue';
+export { isFriendlyNote, lacksRegion, offersEnglish, regionsOf } from './catalogue';
 export { draftLetter, type LetterDraft } from './draft';
 export { disturbancesAfter } from './impact';
 export {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Caption, Card, Text } from '../../components/ui';
+import { lacksRegion } from '../../documents';
 import {
   buildingHoursOf,
   followsBuildingHours,
@@ -11,7 +12,7 @@ import { formatQuietHours } from '../../domain/text/format';
 import { useProfile, useSettings } from '../../hooks';
 import type { QuietWindow } from '../../types';
 import { useConfirm } from '../forms/useConfirm';
-import { CountryFields, lacksRegion } from '../profile/CountryFields';
+import { CountryFields } from '../profile/CountryFields';
 
 const STATUS = { law: 'Law', guidance: 'Guidance' };
 

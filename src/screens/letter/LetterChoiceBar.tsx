@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Caption, Chip, OptionSheet, Row } from '../../components/ui';
-import { lettersOf } from '../../documents';
+import { lettersOf, offersEnglish } from '../../documents';
 import { sentLetters } from '../../domain/case/history';
 import { placeOf } from '../../domain/profile/countries';
 import { formatLongDay, formatShortDay } from '../../domain/text/format';
@@ -10,7 +10,6 @@ import { letterInHand } from '../../services/case/standing';
 import type { LetterKey, LetterKind, LetterStage } from '../../types';
 import { roleLabelOf, roleOptionsOf } from '../contacts/roles';
 import { useSaveProfile } from '../forms/useSave';
-import { offersEnglish } from '../profile/CountryFields';
 
 interface Props {
   kind: LetterKind;

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Loading } from '../../components/layout';
 import { Caption, Card, IconButton } from '../../components/ui';
-import { lettersOf } from '../../documents';
+import { lacksRegion, lettersOf } from '../../documents';
 import { placeOf } from '../../domain/profile/countries';
 import { lacksState } from '../../domain/profile/formRules';
 import { formatRange } from '../../domain/text/format';
@@ -10,7 +10,7 @@ import { recipientRoleOf } from '../../services/case/contacts';
 import { letterInHand } from '../../services/case/standing';
 import type { LetterKey, Profile } from '../../types';
 import { StackPage } from '../pages/StackPage';
-import { CountryFields, lacksRegion } from '../profile/CountryFields';
+import { CountryFields } from '../profile/CountryFields';
 import type { ScreenProps } from '../routes';
 import { LetterChoiceBar } from './LetterChoiceBar';
 import { LetterEditor } from './LetterEditor';

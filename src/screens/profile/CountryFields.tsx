@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Row, SelectField } from '../../components/ui';
-import { localeOf, regionsOf } from '../../documents';
+import { regionsOf } from '../../documents';
 import {
   COUNTRIES,
   COUNTRY_CODES,
@@ -11,7 +11,7 @@ import {
 import { lacksState } from '../../domain/profile/formRules';
 import { useProfile } from '../../hooks';
 import { SPACE } from '../../theme';
-import type { Country, Profile } from '../../types';
+import type { Country } from '../../types';
 import { useSaveProfile } from '../forms/useSave';
 
 const COUNTRY_OPTIONS = COUNTRY_CODES.map(value => ({ value, label: COUNTRIES[value].name }));
@@ -22,14 +22,6 @@ const REGION_LABELS: Partial<Record<Country, string>> = {
   GB: 'Nation',
   US: 'State',
 };
-
-/** Whether asking for English changes the documents' language, as it does in Québec. */
-export const offersEnglish = (profile: Profile) =>
-  localeOf({ ...profile, prefersEnglish: true }).language !==
-  localeOf({ ...profile, prefersEnglish: false }).language;
-
-export const lacksRegion = (profile: Profile) =>
-  !placeOf(profile).region && regionsOf(profile.country).length > 0;
 
 /** For a letter, a missing US state is marked. */
 export function CountryFields({ isForLetter }: { isForLetter?: boolean }) {
