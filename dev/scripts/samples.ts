@@ -31,8 +31,14 @@ async function appIn(country: Country, { nights = SAMPLE_NIGHTS, withAudio = fal
   const sql = await device.openDatabase();
   const writeAudio = withAudio ? files.appendBytes : undefined;
   seedSample(sql, { clock, nights, profile: PROFILES[country], writeAudio });
+  // Documents only ask whether the audio is there, so for them none is synthesised.
+  const size = async (path: string) =>
+    sql.execute<{ audioBytes: number }>('SELECT audioBytes FROM sessions WHERE audioUri = ?', [
+      path,
+    ])[0]?.audioBytes ?? null;
   return startRuntime({
     ...device,
+    files: withAudio ? files : { ...files, size },
     clock,
     openDatabase: async () => sql,
     printer: { print: async (job, path) => files.appendBytes(path, await printPdf(job)) },
