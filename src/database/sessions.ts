@@ -1,6 +1,6 @@
 import { shiftDay } from '../domain/time/timestamps';
 import type { ClockMark, DateRange, Session, Span, Sql, SqlValue } from '../types';
-import { insertRow, type Stored, updateRow } from './statements';
+import { insertRow, SERIAL_OF_SESSION, type Stored, updateRow } from './statements';
 
 export interface CountedSession extends Session {
   /** Without those that are set aside. */
@@ -20,7 +20,6 @@ const COLUMNS = `id, startedAt, endedAt, durationMs, audioUri, audioBytes, clips
    FROM silences WHERE sessionSerial = serial) AS silences,
   (SELECT json_group_array(json_object('audioMs', audioMs, 'at', at) ORDER BY audioMs)
    FROM clockMarks WHERE sessionSerial = serial) AS clockMarks`;
-const SERIAL = '(SELECT serial FROM sessions WHERE id = ?)';
 
 export function createSessionRepository(sql: Sql) {
   const select = (clauses: string, params?: SqlValue[]): CountedSession[] =>
@@ -37,11 +36,11 @@ export function createSessionRepository(sql: Sql) {
 
   /** Adds a silence, or lengthens the one that starts there. */
   function saveSilence(id: string, { startMs, endMs }: Span) {
-    sql.execute(`REPLACE INTO silences VALUES (${SERIAL}, ?, ?)`, [id, startMs, endMs]);
+    sql.execute(`REPLACE INTO silences VALUES (${SERIAL_OF_SESSION}, ?, ?)`, [id, startMs, endMs]);
   }
 
   function addClockMark(id: string, { audioMs, at }: ClockMark) {
-    sql.execute(`INSERT INTO clockMarks VALUES (${SERIAL}, ?, ?)`, [id, audioMs, at]);
+    sql.execute(`INSERT INTO clockMarks VALUES (${SERIAL_OF_SESSION}, ?, ?)`, [id, audioMs, at]);
   }
 
   return {
@@ -58,10 +57,10 @@ export function createSessionRepository(sql: Sql) {
 
     /** The marks from that audio time on give way to this one, or to none. */
     replaceClockMarks(id: string, audioMs: number, mark: ClockMark | null) {
-      sql.execute(`DELETE FROM clockMarks WHERE sessionSerial = ${SERIAL} AND audioMs >= ?`, [
-        id,
-        audioMs,
-      ]);
+      sql.execute(
+        `DELETE FROM clockMarks WHERE sessionSerial = ${SERIAL_OF_SESSION} AND audioMs >= ?`,
+        [id, audioMs],
+      );
       if (mark) {
         addClockMark(id, mark);
       }
@@ -88,12 +87,6 @@ export function createSessionRepository(sql: Sql) {
         [dayBefore, dayAfter, from, from, dayAfter, from, to],
       );
     },
-
-    countIncidents: (id: string) =>
-      sql.execute<{ count: number }>(
-        'SELECT count(*) AS count FROM incidents WHERE sessionId = ? AND NOT setAside',
-        [id],
-      )[0].count,
 
     totals: () =>
       sql.execute<{ count: number; bytes: number }>(

@@ -31,7 +31,7 @@ export function createReadLog(core: Core, started: Session, listener: ReadLogLis
 
   function announce() {
     // Counted anew, since the resident may delete incidents meanwhile.
-    monitoring.setState({ incidentCount: database.sessions.countIncidents(session.id) });
+    monitoring.setState({ incidentCount: database.incidents.count({ sessionId: session.id }) });
     listener.onStatus();
   }
 
