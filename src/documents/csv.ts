@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { durationOf, shownEndOf } from '../domain/time/periods';
 import { secondsOf } from '../domain/time/timestamps';
 import type { CsvStyle, Evidence, Incident, Timestamp } from '../types';
-import { fileNameOf } from './fileName';
+import { documentNameOf } from './fileName';
 import { conventionsOf, type LocaleChoice } from './language/conventions';
 
 /** Without it, Excel reads the file in a legacy encoding. */
@@ -51,7 +51,7 @@ export function buildCsv({ incidents, range, weighting }: Evidence, style: CsvSt
     { delimiter, newline: NEWLINE, quotes: fields.map(field => field === 'note') },
   );
   return {
-    fileName: fileNameOf(weighting === 'A' ? `${name}-dBA` : name, range, 'csv'),
+    fileName: documentNameOf(weighting === 'A' ? `${name}-dBA` : name, range, 'csv'),
     text: BYTE_ORDER_MARK + fields.join(delimiter) + NEWLINE + rows + NEWLINE,
   };
 }

@@ -1,6 +1,6 @@
 import type { DateRange } from '../types';
 
-export const fileNameOf = (
+export const documentNameOf = (
   kind: string,
   { from, to }: DateRange,
   extension: 'pdf' | 'csv' | 'zip',

@@ -1,5 +1,5 @@
 export { buildCsv, spreadsheetStyleOf } from './csv';
-export { fileNameOf as documentNameOf } from './fileName';
+export { documentNameOf } from './fileName';
 export { localeOf } from './language/locale';
 export * from './letter';
 export { buildReport, reportSteps } from './report/build';

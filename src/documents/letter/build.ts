@@ -1,7 +1,7 @@
 import { endsInName, hasOwnLabel } from '../../domain/case/drafts';
 import type { Evidence, LetterChoice, LetterText } from '../../types';
 import { enclosureOf } from '../diary/enclosure';
-import { fileNameOf } from '../fileName';
+import { documentNameOf } from '../fileName';
 import { fill } from '../language/fill';
 import { type Block, heightOfBlocks, keptWithNext, paragraph, space } from '../paper/blocks';
 import { printJobOf, type Sheet, sheetOf } from '../paper/sheet';
@@ -90,7 +90,7 @@ export function buildLetter(gathered: Evidence, choice: LetterChoice, typed: Let
   const letter = layOut(evidence, choice, tidied(typed, evidence.profile.fullName, wording), sheet);
   const date = wording.locale.date(evidence.madeAt);
   return {
-    fileName: fileNameOf(letterNameOf({ ...choice, region: null }), evidence.range, 'pdf'),
+    fileName: documentNameOf(letterNameOf({ ...choice, region: null }), evidence.range, 'pdf'),
     job: isFriendlyNote(choice)
       ? printJobOf(sheet, date, [letter])
       : printJobOf(sheet, `${wording.words.name} · ${date}`, [

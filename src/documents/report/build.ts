@@ -7,7 +7,7 @@ import type { Evidence, ReportEvidence } from '../../types';
 import { buildingDays } from '../diary/buildingDays';
 import { diaryTable } from '../diary/diaryTable';
 import { cutNoticeOf, diaryEntriesOf } from '../diary/entries';
-import { fileNameOf } from '../fileName';
+import { documentNameOf } from '../fileName';
 import { localeOf } from '../language/locale';
 import { sessionsUsed } from '../measurement';
 import { type Block, introduction, unbrokenUpTo } from '../paper/blocks';
@@ -62,7 +62,7 @@ export function* reportSteps(gathered: ReportEvidence) {
     blocks.push(...unbrokenUpTo(sheet.height / 2, part()));
   }
   return {
-    fileName: fileNameOf('report', range, 'pdf'),
+    fileName: documentNameOf('report', range, 'pdf'),
     job: printJobOf(sheet, `${words.report.title} · ${locale.period(range)}`, [blocks]),
   };
 }
