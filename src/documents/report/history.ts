@@ -1,3 +1,4 @@
+import { isNote } from '../../domain/case/nextStep';
 import { dayOf } from '../../domain/time/timestamps';
 import type { CaseEvent, Evidence, SentLetter } from '../../types';
 import { quotedNote } from '../diary/entryText';
@@ -13,8 +14,7 @@ function stepOf(event: CaseEvent, { words: { history: words } }: Locale) {
   if (event.kind !== 'letter') {
     return words.steps[event.kind];
   }
-  const isNote = event.stage === 'first' && event.contact.role === 'neighbour';
-  return words.steps[isNote ? 'note' : event.stage];
+  return words.steps[isNote(event) ? 'note' : event.stage];
 }
 
 /** How a letter went, and whether its date for a reply has passed with none noted. */
