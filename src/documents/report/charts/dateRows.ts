@@ -22,10 +22,10 @@ export const MARKS = {
   recorded: { fill: INK.accent },
 };
 
-type Piece = Span & { offsetMs: number };
+type WallSpan = Span & { offsetMs: number };
 
 /** Real time, so that an hour which the clocks repeat counts twice. */
-const coveredMs = (pieces: Piece[]) =>
+const coveredMs = (pieces: WallSpan[]) =>
   totalLength(
     mergeSpans(
       pieces.map(({ startMs, endMs, offsetMs }) => ({
@@ -45,7 +45,7 @@ export function dateRowsOf(
   const partingMs = unit === 'night' ? 12 * HOUR_MS : 0;
 
   function piecesByRow(periods: Period[]) {
-    const rows = new Map<number, Piece[]>();
+    const rows = new Map<number, WallSpan[]>();
     const spans = periods.flatMap(each => cutToRange(each, range) ?? []).flatMap(wallSpansOf);
     for (const { startMs, endMs, offsetMs } of spans) {
       let row = Math.floor((startMs - firstMidnight - partingMs) / DAY_MS);
@@ -71,7 +71,7 @@ export function dateRowsOf(
 
   return Array.from({ length: last - first + 1 }, (_, index) => {
     const row = first + index;
-    const own = (rows: Map<number, Piece[]>) => rows.get(row) ?? [];
+    const own = (rows: Map<number, WallSpan[]>) => rows.get(row) ?? [];
     return {
       date: shiftDay(dates.from, row),
       recorded: mergeSpans(own(recorded)),
