@@ -1,7 +1,7 @@
 import { burstsOf } from '../../domain/diary/incidents';
 import { patternOf } from '../../domain/diary/pattern';
 import { clockSpanText, exactDuration, shortDuration } from '../../domain/diary/timeText';
-import { countOf } from '../../domain/text/format';
+import { countOf, unbroken } from '../../domain/text/format';
 import { durationOf } from '../../domain/time/periods';
 import type { Disturbance, Incident, NoiseType, Period } from '../../types';
 import type { IconName, Option } from '../ui';
@@ -21,8 +21,6 @@ export const NOISE_TYPE_OPTIONS = Object.entries(NOISE_TYPES).map(([value, look]
   value,
   ...look,
 })) as Option<NoiseType>[];
-
-const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
 
 export function describeBursts(incident: Incident) {
   const pauses = burstsOf(incident);

@@ -104,3 +104,6 @@ export const formatCount = (count: number, thousandsMark = ',') =>
 
 export const countOf = (count: number, noun: string) =>
   `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** With spaces at which no line breaks. */
+export const unbroken = (text: string) => text.replace(/ /g, '\u00a0');

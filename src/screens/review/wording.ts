@@ -1,7 +1,7 @@
 import { describeLength, describeTimes, NOISE_TYPES } from '../../components/incidents';
 import type { IconName } from '../../components/ui';
 import { periodInSession, periodOf } from '../../domain/sessions/timeline';
-import { countOf, formatClock, formatDay, formatPeak } from '../../domain/text/format';
+import { countOf, formatClock, formatDay, formatPeak, unbroken } from '../../domain/text/format';
 import { dayOf, nightOf } from '../../domain/time/timestamps';
 import type { Answer, Day, GroupSummary, Session } from '../../types';
 
@@ -20,7 +20,7 @@ export function describeAmount({ steady, times, heardMs }: GroupSummary) {
 export function describeWhenAndLevel(summary: GroupSummary, session: Session) {
   const { peakDb, clipped } = summary;
   const level = `${clipped ? '' : 'up to '}${formatPeak(peakDb, session.weighting, clipped)}`;
-  return `${describeTimes(periodInSession(session, summary))} · ${level.replace(/ /g, '\u00a0')}`;
+  return `${describeTimes(periodInSession(session, summary))} · ${unbroken(level)}`;
 }
 
 /** Whether a session reached into the hours from 22:00 to 05:00. */

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Caption, Fill, Row, Text, Tick, Tile, Touchable } from '../../components/ui';
+import { unbroken } from '../../domain/text/format';
 import { SPACE, TOUCH_SIZE } from '../../theme';
 
 interface Props {
@@ -37,7 +38,7 @@ export const TickRow = ({
         >
           <Fill>
             <Text weight="medium">{title}</Text>
-            <Caption>{details.map(detail => detail.replace(/ /g, '\u00a0')).join(' · ')}</Caption>
+            <Caption>{details.map(unbroken).join(' · ')}</Caption>
             {caution && <Caption color="nearText">{caution}</Caption>}
           </Fill>
           <Tick checked={ticked} />
