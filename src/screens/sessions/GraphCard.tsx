@@ -14,7 +14,7 @@ import type { MeasuredIncident, Session } from '../../types';
 import { ListeningControls } from './ListeningControls';
 import { SessionGraph } from './SessionGraph';
 import { StretchControls } from './StretchControls';
-import { useListening } from './useListening';
+import { usePlayhead } from './usePlayhead';
 import { clockFormatFor } from './useSessionGraph';
 
 interface Props {
@@ -33,11 +33,11 @@ export function GraphCard({ session, incidents, canListen }: Props) {
     [session, quietHours],
   );
   const incidentsMs = useMemo(() => coveredMsOf(incidents), [incidents]);
-  const listening = useListening(session);
+  const playhead = usePlayhead(session);
   const [markMs, setMarkMs] = useState<number | null>(null);
-  const { closeUp, hasBegun, atMs = 0 } = listening;
+  const { closeUp, hasBegun, atMs = 0 } = playhead;
   const marked = markMs === null || !canListen ? null : stretchBetween(markMs, atMs);
-  const graph = { session, incidents, marked, listening: canListen ? listening : undefined };
+  const graph = { session, incidents, marked, playhead: canListen ? playhead : undefined };
   const formatTime = clockFormatFor(durationMs);
 
   return (
@@ -71,7 +71,7 @@ export function GraphCard({ session, incidents, canListen }: Props) {
           {hasBegun && lengthOf(closeUp) < durationMs && (
             <SessionGraph {...graph} label="Close-up of these minutes" span={closeUp} height={84} />
           )}
-          <ListeningControls session={session} listening={listening} />
+          <ListeningControls session={session} playhead={playhead} />
           {hasBegun && (
             <StretchControls
               session={session}

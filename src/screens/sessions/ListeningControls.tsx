@@ -8,17 +8,17 @@ import type { Session } from '../../types';
 import { HeadphonesHint } from '../playback/HeadphonesHint';
 import { PlayButton } from '../playback/PlayButton';
 import { describeGain, NOT_WHILE_MONITORING } from '../playback/wording';
-import type { Listening } from './useListening';
+import type { Playhead } from './usePlayhead';
 
 const SKIP_MS = 10_000;
 
 interface Props {
   session: Session;
-  listening: Listening;
+  playhead: Playhead;
 }
 
-export function ListeningControls({ session, listening }: Props) {
-  const { parts, atMs, loudness, play, moveTo } = listening;
+export function ListeningControls({ session, playhead }: Props) {
+  const { parts, atMs, loudness, play, moveTo } = playhead;
   const isMonitoring = useIsMonitoring();
 
   return (

@@ -6,7 +6,7 @@ import { timeInSession } from '../../domain/sessions/timeline';
 import { formatClockSeconds, formatLevel } from '../../domain/text/format';
 import { lengthOf } from '../../domain/time/spans';
 import type { Session, Span } from '../../types';
-import type { Listening } from './useListening';
+import type { Playhead } from './usePlayhead';
 import { useSessionGraph } from './useSessionGraph';
 
 const SCREEN_READER_STEPS = 60;
@@ -20,13 +20,13 @@ interface Props extends Drawn {
   session: Session;
   span: Span;
   /** Without this, the graph is only a picture. */
-  listening?: Listening;
+  playhead?: Playhead;
 }
 
-export function SessionGraph({ session, span, listening, ...drawn }: Props) {
+export function SessionGraph({ session, span, playhead, ...drawn }: Props) {
   const graph = useSessionGraph(session, span);
   const stepMs = bucketMsFor(lengthOf(span), SCREEN_READER_STEPS);
-  const atMs = listening?.atMs ?? 0;
+  const atMs = playhead?.atMs ?? 0;
   // It tells of all until the next step, so that a screen reader passes over no peak.
   const ahead = graph.samples.filter(({ t }) => t >= atMs && t <= atMs + stepMs);
   const peakDb = ahead.length > 0 ? Math.max(...ahead.map(({ db }) => db)) : null;
@@ -36,16 +36,16 @@ export function SessionGraph({ session, span, listening, ...drawn }: Props) {
       {...graph}
       {...drawn}
       unmonitored={session.silences}
-      playheadMs={listening?.atMs}
+      playheadMs={playhead?.atMs}
       scrubbing={
-        listening && {
+        playhead && {
           label: drawn.label,
           valueText: `${formatClockSeconds(timeInSession(session, atMs))}, up to ${formatLevel(peakDb, session.weighting)}`,
           stepMs,
-          onStep: listening.moveTo,
-          onTap: (ms, near) => listening.listenAt(momentMeant(ms, near, graph.samples)),
-          onDrag: listening.dragTo,
-          onDrop: listening.listenAt,
+          onStep: playhead.moveTo,
+          onTap: (ms, near) => playhead.listenAt(momentMeant(ms, near, graph.samples)),
+          onDrag: playhead.dragTo,
+          onDrop: playhead.listenAt,
         }
       }
     />

@@ -9,7 +9,7 @@ import { usePlayer } from '../playback/usePlayer';
 const MIN_AHEAD_MS = 20_000;
 
 /** A playhead that can be put anywhere in a session. What plays is the close-up around it. */
-export function useListening({ id: sessionId, durationMs }: Session) {
+export function usePlayhead({ id: sessionId, durationMs }: Session) {
   const { playback } = useRuntime();
   const [chosen, setChosen] = useState<{ closeUp: Span; ms: number } | null>(null);
   const [draggedMs, dragTo] = useState<number | null>(null);
@@ -45,4 +45,4 @@ export function useListening({ id: sessionId, durationMs }: Session) {
   };
 }
 
-export type Listening = ReturnType<typeof useListening>;
+export type Playhead = ReturnType<typeof usePlayhead>;
