@@ -12,6 +12,7 @@ import Svg, {
 } from 'react-native-svg';
 import { createPlot, type LevelScale, levelScaleOf } from '../../domain/charts/plot';
 import { NEAR_THRESHOLD_DB } from '../../domain/metering/level';
+import { overlaps } from '../../domain/time/spans';
 import { FONTS, TEXT_SIZES, usePalette } from '../../theme';
 import type { LevelSample, Span } from '../../types';
 
@@ -67,7 +68,7 @@ function Drawing({
   // One path for all, since a night can hold a thousand.
   const bandsOf = <Each extends Span>(spans: Each[], topOf: (span: Each) => number = () => top) =>
     spans
-      .filter(({ startMs, endMs }) => startMs < time.endMs && time.startMs < endMs)
+      .filter(span => overlaps(span, time))
       .map(span => ({ ...plot.band(span, 2), y: topOf(span) }))
       .map(band => `M${band.x} ${band.y}h${band.width}V${height}H${band.x}Z`)
       .join('');
