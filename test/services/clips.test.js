@@ -14,7 +14,7 @@ describe('Keep only the clips', () => {
   test.each([44, 4096])('keeps each clip byte for byte (header of %d bytes)', async headerBytes => {
     const { phone, app, session } = await recordNight({ headerBytes });
     const clips = clipsOf(phone, app);
-    const promisedBytes = app.sessionAudio.bytesOfClips(session.id);
+    const promisedBytes = session.audioBytes - app.sessionAudio.spareBytesOf(session);
 
     await app.sessionAudio.keepOnlyClips(session.id);
 

@@ -20,10 +20,7 @@ export function useFinishing(night: SessionInReview[]) {
       const sessions = night.filter(({ review }) => review === 'finished');
       return {
         reviewed: sessions,
-        spareBytes: sessions.reduce(
-          (sum, { id, audioBytes }) => sum + audioBytes - sessionAudio.bytesOfClips(id),
-          0,
-        ),
+        spareBytes: sessions.reduce((sum, session) => sum + sessionAudio.spareBytesOf(session), 0),
         unanswered: sessions
           .flatMap(({ id }) => database.soundGroups.of(id))
           .filter(({ answer }) => !answer).length,

@@ -33,10 +33,7 @@ export function AudioCard({ session, hasAudio, waitsForReview }: Props) {
   const progress = useJobProgress('keepClips', id);
   const [spareBytes, setSpareBytes] = useState(0);
 
-  useEffect(
-    () => setSpareBytes(session.audioBytes - sessionAudio.bytesOfClips(session.id)),
-    [sessionAudio, session],
-  );
+  useEffect(() => setSpareBytes(sessionAudio.spareBytesOf(session)), [sessionAudio, session]);
 
   async function keepOnlyClips() {
     playback.pause();

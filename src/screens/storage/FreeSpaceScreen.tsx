@@ -32,7 +32,7 @@ export function FreeSpaceScreen({ route, navigation }: ScreenProps<'FreeSpace'>)
         .slice(0, SESSIONS_OFFERED)
         .map(session => ({
           ...session,
-          spareBytes: session.audioBytes - sessionAudio.bytesOfClips(session.id),
+          spareBytes: sessionAudio.spareBytesOf(session),
         }))
         .sort((a, b) => b.spareBytes - a.spareBytes),
     [sessionAudio],

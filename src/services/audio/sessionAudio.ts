@@ -2,7 +2,7 @@ import { loudestPartsOf, MAX_SHARED_CLIP_MS } from '../../domain/audio/clips';
 import { wavBytesOf } from '../../domain/audio/wav';
 import { FOLDERS } from '../../domain/storage/folders';
 import { formatForFileName } from '../../domain/text/format';
-import type { MeasuredIncident, Span } from '../../types';
+import type { MeasuredIncident, Session, Span } from '../../types';
 import type { Core } from '../core';
 import type { Jobs } from '../storage/jobs';
 import { removeLoose, writeAtomically } from '../storage/looseFiles';
@@ -25,7 +25,9 @@ export function createSessionAudio(core: Core, jobs: Jobs) {
   }
 
   return {
-    bytesOfClips: (sessionId: string) => bytesOfClips(core, sessionId),
+    /** What keeping only the clips would free. */
+    spareBytesOf: ({ id, audioBytes }: Pick<Session, 'id' | 'audioBytes'>) =>
+      audioBytes - bytesOfClips(core, id),
 
     keepOnlyClips: (sessionId: string) =>
       jobs.run({ kind: 'keepClips', subjectId: sessionId }, async (onProgress, ensureRoom) => {
