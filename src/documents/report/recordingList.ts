@@ -1,6 +1,4 @@
-import { exactDuration } from '../../domain/diary/timeText';
-import { formatClockSeconds } from '../../domain/text/format';
-import { shownEndOf } from '../../domain/time/periods';
+import { exactDuration, exactSpanText } from '../../domain/diary/timeText';
 import type { EnclosedRecording, ReportEvidence } from '../../types';
 import { clockChangeRemark } from '../diary/entryText';
 import { type Block, introduction } from '../paper/blocks';
@@ -19,7 +17,7 @@ export function recordingList({ recordings }: ReportEvidence, { locale, width }:
       relativeWidth: 138,
       cell: each =>
         withRemark(
-          `${locale.tableDate(each.startedAt)}, ${formatClockSeconds(each.startedAt)} – ${formatClockSeconds(shownEndOf(each))}`,
+          `${locale.tableDate(each.startedAt)}, ${exactSpanText(each)}`,
           clockChangeRemark(each, undefined, locale),
         ),
     },

@@ -1,6 +1,6 @@
 import type { Period } from '../../types';
-import { formatClock, formatDuration, formatMinutes } from '../text/format';
-import { durationOf } from '../time/periods';
+import { formatClock, formatClockSeconds, formatDuration, formatMinutes } from '../text/format';
+import { durationOf, shownEndOf } from '../time/periods';
 import { MINUTE_MS, secondsOf } from '../time/timestamps';
 
 /** From here on, seconds are dropped and never rounded up, on screen and on paper alike. */
@@ -21,3 +21,7 @@ export function clockSpanText(period: Period, dash: string) {
   const [start, end] = [formatClock(period.startedAt), formatClock(period.endedAt)];
   return start === end && durationOf(period) < MINUTE_MS ? start : start + dash + end;
 }
+
+/** "01:10:05 – 01:10:19". */
+export const exactSpanText = (period: Period) =>
+  `${formatClockSeconds(period.startedAt)} – ${formatClockSeconds(shownEndOf(period))}`;

@@ -1,14 +1,8 @@
 import { describeBursts, ORIGINS } from '../../components/incidents';
 import { Card, Facts } from '../../components/ui';
-import { exactDuration } from '../../domain/diary/timeText';
+import { exactDuration, exactSpanText } from '../../domain/diary/timeText';
 import { quietMsOf } from '../../domain/hours/quietHours';
-import {
-  formatClockSeconds,
-  formatDate,
-  formatOffset,
-  formatThreshold,
-} from '../../domain/text/format';
-import { shownEndOf } from '../../domain/time/periods';
+import { formatDate, formatOffset, formatThreshold } from '../../domain/text/format';
 import { useQuery, useStore } from '../../hooks';
 import type { Incident, MeasuredIncident } from '../../types';
 import { useAppNavigation } from '../routes';
@@ -39,7 +33,7 @@ export function IncidentFacts({ incident }: { incident: MeasuredIncident }) {
       <Facts
         facts={{
           Date: formatDate(incident.startedAt),
-          'Start – end': `${formatClockSeconds(incident.startedAt)} – ${formatClockSeconds(shownEndOf(incident))}`,
+          'Start – end': exactSpanText(incident),
           Logged: ORIGINS[incident.origin],
           Pattern: describeBursts(incident) ?? (incident.origin === 'threshold' && 'Continuous'),
           'In quiet hours': quietMs > 0 ? exactDuration(quietMs) : 'No',

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Button, ButtonRow, Caption, showToast, Text } from '../../components/ui';
 import { MIN_STRETCH_MS } from '../../domain/audio/stretch';
+import { exactSpanText } from '../../domain/diary/timeText';
 import { periodInSession } from '../../domain/sessions/timeline';
 import { formatClockSeconds, formatDuration } from '../../domain/text/format';
-import { shownEndOf } from '../../domain/time/periods';
 import { lengthOf } from '../../domain/time/spans';
 import { useJobProgress, useRuntime } from '../../hooks';
 import type { Session, Span } from '../../types';
@@ -51,7 +51,7 @@ export function StretchControls({ session, stretch, onMark, onClear }: Props) {
       <View>
         <Text weight="medium" color="accent">
           {hasEnd
-            ? `${formatClockSeconds(period.startedAt)} – ${formatClockSeconds(shownEndOf(period))} · ${formatDuration(lengthOf(stretch))}`
+            ? `${exactSpanText(period)} · ${formatDuration(lengthOf(stretch))}`
             : `From ${formatClockSeconds(period.startedAt)}`}
         </Text>
         <Caption>Play on, or move to where the noise ends.</Caption>
