@@ -2,7 +2,7 @@ import { burstsOf, isMeasured } from '../../domain/diary/incidents';
 import { exactDuration } from '../../domain/diary/timeText';
 import { quietMsOf } from '../../domain/hours/quietHours';
 import { UNITS } from '../../domain/metering/level';
-import { formatClockSeconds } from '../../domain/text/format';
+import { formatClockSeconds, formatCoordinates } from '../../domain/text/format';
 import { durationOf, shownEndOf } from '../../domain/time/periods';
 import type { Evidence, MeasuredIncident } from '../../types';
 import type { DiaryEntry } from '../diary/entries';
@@ -14,7 +14,7 @@ import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
 import { type Column, NOTHING, table, withRemark } from '../paper/table';
 import { joinedBy, sentences } from '../paper/text';
-import { commonLocationOf, coordinatesOf, SAME_PLACE_M } from './location';
+import { commonLocationOf, SAME_PLACE_M } from './location';
 
 /** Past this, the log gives only each disturbance's loudest. */
 const MAX_IN_FULL = 100;
@@ -115,7 +115,7 @@ export function incidentLog(entries: DiaryEntry[], evidence: Evidence, sheet: Sh
   const locationColumn: Column<Row> = {
     heading: words.location,
     relativeWidth: 60,
-    cell: row => (!location && coordinatesOf(row)) || NOTHING,
+    cell: row => (!location && formatCoordinates(row)) || NOTHING,
   };
   function noteBeyondDiary({ note, entry }: Row) {
     const text = note.trim();

@@ -1,11 +1,9 @@
+import { formatCoordinates } from '../../domain/text/format';
 import type { Incident } from '../../types';
 
 /** Fixes taken indoors wander by this much while the phone lies still. */
 export const SAME_PLACE_M = 100;
 const METRES_PER_DEGREE = 111_320;
-
-export const coordinatesOf = ({ lat, lon }: Pick<Incident, 'lat' | 'lon'>) =>
-  lat === null || lon === null ? '' : `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
 /** The most accurate fix, where all the others agree with it, and how many there are. */
 export function commonLocationOf(incidents: Incident[]) {
@@ -21,5 +19,5 @@ export function commonLocationOf(incidents: Incident[]) {
     ({ lat, lon }) =>
       Math.hypot(lat - best.lat, (lon - best.lon) * eastward) * METRES_PER_DEGREE <= SAME_PLACE_M,
   );
-  return agree ? { coordinates: coordinatesOf(best), count: fixes.length } : null;
+  return agree ? { coordinates: formatCoordinates(best), count: fixes.length } : null;
 }

@@ -1,5 +1,13 @@
 import { format } from 'date-fns/format';
-import type { DateRange, Day, QuietWindow, SessionRules, Timestamp, Weighting } from '../../types';
+import type {
+  DateRange,
+  Day,
+  Incident,
+  QuietWindow,
+  SessionRules,
+  Timestamp,
+  Weighting,
+} from '../../types';
 import { type Hours } from '../hours/quietHours';
 import { type QuietRule, quietRulesOf, weekdayRunsOf } from '../hours/quietRules';
 import { UNITS } from '../metering/level';
@@ -107,3 +115,7 @@ export const countOf = (count: number, noun: string) =>
 
 /** With spaces at which no line breaks. */
 export const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
+
+/** Empty without a location. */
+export const formatCoordinates = ({ lat, lon }: Pick<Incident, 'lat' | 'lon'>) =>
+  lat === null || lon === null ? '' : `${lat.toFixed(5)}, ${lon.toFixed(5)}`;

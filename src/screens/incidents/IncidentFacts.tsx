@@ -2,7 +2,12 @@ import { describeBursts, ORIGINS } from '../../components/incidents';
 import { Card, Facts } from '../../components/ui';
 import { exactDuration, exactSpanText } from '../../domain/diary/timeText';
 import { quietMsOf } from '../../domain/hours/quietHours';
-import { formatDate, formatOffset, formatThreshold } from '../../domain/text/format';
+import {
+  formatCoordinates,
+  formatDate,
+  formatOffset,
+  formatThreshold,
+} from '../../domain/text/format';
 import { useQuery, useStore } from '../../hooks';
 import type { Incident, MeasuredIncident } from '../../types';
 import { useAppNavigation } from '../routes';
@@ -12,7 +17,7 @@ function describeLocation({ lat, lon, accuracyM }: Incident) {
     return 'no location';
   }
   const accuracy = accuracyM === null ? '' : ` (±${Math.round(accuracyM)}\u00a0m)`;
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}${accuracy}`;
+  return formatCoordinates({ lat, lon }) + accuracy;
 }
 
 export function IncidentFacts({ incident }: { incident: MeasuredIncident }) {
