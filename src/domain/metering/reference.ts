@@ -6,6 +6,8 @@ import { displayedLevel, energyMean, energyOf, MAX_DB } from './level';
 import type { Read } from './reads';
 
 export const REFERENCE_MS = 5000;
+export const GAVE_NO_SOUND =
+  'The microphone gave no sound. Check that nothing blocks it, and try again.';
 /** How far a steady sound's reads, and their mean, may lie from its median. */
 const STEADY_READ_DB = 6;
 const STEADY_MEAN_DB = 1;
@@ -35,9 +37,7 @@ export function compareWithReference(
   reads: Pick<Read, 'meteringDbFS' | 'blocked' | 'clipped'>[],
 ): { rawDb: number; offsetDb: number } | { refusal: string } {
   if (reads.some(read => read.blocked)) {
-    return {
-      refusal: 'The microphone gave no sound. Check that nothing blocks it, and try again.',
-    };
+    return { refusal: GAVE_NO_SOUND };
   }
   const levels = reads.map(read => displayedLevel(read.meteringDbFS, 0)).sort((a, b) => a - b);
   const medianDb = levels[Math.floor(levels.length / 2)];

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Caption, NoticeCard, Progress } from '../../components/ui';
+import { GAVE_NO_SOUND } from '../../domain/metering/reference';
 import { FIT_MARGIN_DB, FIT_MS, fitThreshold } from '../../domain/metering/roomFit';
 import { formatLevel, formatThreshold } from '../../domain/text/format';
 import { useSettings, useStore } from '../../hooks';
@@ -53,7 +54,7 @@ export function FitToRoom({ onAccept }: { onAccept(thresholdDb: number): void })
       {isListening && (
         <Caption centered color={fit === null ? 'over' : 'muted'}>
           {fit === null
-            ? 'The microphone gave no sound. Check that nothing blocks it, and try again.'
+            ? GAVE_NO_SOUND
             : `Listens for ${FIT_MS / 1000} seconds, and suggests ${FIT_MARGIN_DB} dB above the quiet.`}
         </Caption>
       )}

@@ -9,6 +9,7 @@ import {
   Row,
   showToast,
 } from '../../components/ui';
+import { NOTICES } from '../../domain/sessions/notices';
 import { recordableMs } from '../../domain/storage/limits';
 import { formatMinutes } from '../../domain/text/format';
 import { HOUR_MS } from '../../domain/time/timestamps';
@@ -32,7 +33,7 @@ function StartControls({ busy }: { busy: boolean }) {
             <Caption color="nearText" weight="medium">
               {roomMs > 0
                 ? `Storage has room for about ${formatMinutes(roomMs)} of audio.`
-                : 'Monitoring needs more than 50 MB free.'}
+                : NOTICES.noRoomToStart.body}
             </Caption>
           </Fill>
           <LinkButton label="Make room" onPress={() => navigation.navigate('FreeSpace')} />
