@@ -10,15 +10,23 @@ import type { Day } from '../../types';
 import { StepActions } from './StepActions';
 import { stepWordingOf } from './stepWording';
 
-function DisturbedSince({ outcome: { sent, repliedOn }, today }: { outcome: Outcome; today: Day }) {
+function DisturbedSince({
+  outcome: { kind, sent, repliedOn },
+  today,
+}: {
+  outcome: Outcome;
+  today: Day;
+}) {
   const runtime = useRuntime();
-  const since = repliedOn ?? sent.datedOn;
+  const since = kind === 'overdue' ? sent.datedOn : (repliedOn ?? sent.day);
   const { unit, count, isAtLeast } = useQuery(
     () => disturbedAfter(runtime, since, today),
     [runtime, since, today],
   );
   const more = `${isAtLeast ? 'at least ' : ''}${countOf(count, `more disturbed ${unit}`)}`;
-  return count > 0 && ` You have logged ${more} since ${repliedOn ? 'then' : 'you wrote'}.`;
+  return (
+    count > 0 && ` You have logged ${more} since ${kind === 'overdue' ? 'you wrote' : 'then'}.`
+  );
 }
 
 export function NextStepCard({ standing }: { standing: Standing }) {
