@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useRef, useState } from 'react';
 import { attempt, IconButton } from '../../components/ui';
 import { useRuntime } from '../../hooks';
 import { useConfirm } from '../forms/useConfirm';
@@ -15,14 +15,14 @@ export function CaseEventScreen({ route: { params }, navigation }: ScreenProps<'
       : undefined,
   );
   const [ask, dialog] = useConfirm();
-  const [isDone, setIsDone] = useState(false);
+  const isFinished = useRef(false);
 
-  // Only now has the form stopped asking about unsaved text.
-  useEffect(() => {
-    if (isDone) {
+  function finish() {
+    isFinished.current = true;
+    if (navigation.isFocused()) {
       navigation.goBack();
     }
-  }, [isDone, navigation]);
+  }
 
   const askToRemove = (id: string) =>
     ask({
@@ -30,7 +30,7 @@ export function CaseEventScreen({ route: { params }, navigation }: ScreenProps<'
       body: `Letters and reports will no longer mention it${event?.copy ? ', and the case’s copy is deleted' : ''}.`,
       confirmLabel: 'Delete',
       onConfirm: async () =>
-        setIsDone(await attempt('Could not delete it', () => caseTimeline.remove(id))),
+        (await attempt('Could not delete it', () => caseTimeline.remove(id))) && finish(),
     });
 
   return (
@@ -53,8 +53,8 @@ export function CaseEventScreen({ route: { params }, navigation }: ScreenProps<'
         <EventForm
           event={event}
           start={params && 'kind' in params ? params : undefined}
-          isDone={isDone}
-          onSaved={() => setIsDone(true)}
+          isFinished={isFinished}
+          onSaved={finish}
         />
       )}
       {dialog}

@@ -1,5 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { type RefObject, useState } from 'react';
 import { Content, Footer } from '../../components/layout';
 import { attempt, Button, Row } from '../../components/ui';
 import { lettersOf } from '../../documents';
@@ -12,16 +11,15 @@ import { ReferenceField } from '../contacts/ReferenceField';
 import { roleOptionsOf } from '../contacts/roles';
 import { ChipField } from '../forms/ChipField';
 import { LimitedTextField } from '../forms/LimitedTextField';
-import { useConfirm } from '../forms/useConfirm';
+import { useDiscardQuestion } from '../forms/useDiscardQuestion';
 import { WheelField } from '../forms/WheelField';
-import { useAppNavigation } from '../routes';
 import { DELIVERIES, EVENT_KINDS } from './eventWording';
 
 interface Props {
   event?: CaseEvent;
   /** What a new event starts with. */
   start?: { kind: CaseEvent['kind']; role: ContactRole };
-  isDone: boolean;
+  isFinished: RefObject<boolean>;
   onSaved(): void;
 }
 
@@ -39,12 +37,10 @@ function answersOf({ event, start }: Props, today: Day) {
 }
 
 export function EventForm(props: Props) {
-  const { event, isDone, onSaved } = props;
+  const { event, isFinished, onSaved } = props;
   const { caseTimeline, database } = useRuntime();
-  const navigation = useAppNavigation();
   const profile = useProfile();
   const today = useToday();
-  const [ask, dialog] = useConfirm();
   const [first] = useState(answersOf(props, today));
   const [answers, setAnswers] = useState(first);
   const { kind, role, day, note, reference, delivery } = answers;
@@ -55,14 +51,11 @@ export function EventForm(props: Props) {
     .map(letter => ({ value: letter.stage, label: letter.label }));
   const stage = stages.find(({ value }) => value === answers.stage)?.value ?? 'first';
 
-  usePreventRemove(!isDone && (note !== first.note || reference !== first.reference), ({ data }) =>
-    ask({
-      title: 'Discard what you typed?',
-      body: 'It has not been saved.',
-      confirmLabel: 'Discard',
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
-  );
+  const isTypedIn = note !== first.note || reference !== first.reference;
+  const dialog = useDiscardQuestion(isTypedIn, isFinished, {
+    title: 'Discard what you typed?',
+    body: 'It has not been saved.',
+  });
 
   const save = () =>
     attempt('Could not save the event', () => {

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { NOISE_TYPE_OPTIONS } from '../../components/incidents';
@@ -19,6 +18,7 @@ import { formatDayAndClock } from '../../domain/text/format';
 import { useQuery, useRuntime } from '../../hooks';
 import type { Clock, Incident } from '../../types';
 import { useConfirm } from '../forms/useConfirm';
+import { useDiscardQuestion } from '../forms/useDiscardQuestion';
 import { SetAsideNotice } from '../incidents/SetAside';
 import { StackPage } from '../pages/StackPage';
 import type { ScreenProps } from '../routes';
@@ -59,17 +59,9 @@ export function DiaryEntryScreen({ route, navigation }: ScreenProps<'DiaryEntry'
   const { errors, isDirty } = formState;
   const isFinished = useRef(false);
 
-  usePreventRemove(isDirty, ({ data }) => {
-    const leave = () => navigation.dispatch(data.action);
-    if (isFinished.current) {
-      return leave();
-    }
-    ask({
-      title: id ? 'Discard your changes?' : 'Discard this entry?',
-      body: 'What you entered has not been saved.',
-      confirmLabel: 'Discard',
-      onConfirm: leave,
-    });
+  const discardDialog = useDiscardQuestion(isDirty, isFinished, {
+    title: id ? 'Discard your changes?' : 'Discard this entry?',
+    body: 'What you entered has not been saved.',
   });
 
   function finish(message: string) {
@@ -157,6 +149,7 @@ export function DiaryEntryScreen({ route, navigation }: ScreenProps<'DiaryEntry'
         <Button label="Save" icon="check" onPress={save} />
       </Footer>
       {dialog}
+      {discardDialog}
     </StackPage>
   );
 }
