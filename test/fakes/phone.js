@@ -112,4 +112,6 @@ export async function record(phone, app, ...sounds) {
   return app.monitoring.stop();
 }
 
+export const statusOf = app => app.stores.monitoring.getState().status;
+
 export const noticesOf = app => app.stores.shell.getState().notices.map(({ kind }) => kind);

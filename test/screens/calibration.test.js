@@ -1,8 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DEFAULT_SETTINGS } from '../../src/domain/settings/defaults';
+import { settingsOf } from './openings';
 import { button, ONE_INCIDENT, openApp, openTab, slide, tap, type } from './resident';
-
-const settingsOf = app => app.database.settings.load(DEFAULT_SETTINGS);
 
 async function openCalibration() {
   await openTab('Settings');

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { incidentIn, sessionAt, storeRecords } from '../records';
 import { openReports } from './openings';
-import { openTab, press } from './resident';
+import { openTab } from './resident';
 
 export const MINUTE = 60_000;
 
@@ -31,4 +31,3 @@ export async function openDiary(
 export const rows = () =>
   screen.queryAllByRole('button', { name: /^(Incident|Disturbance|Written entry) at/ });
 export const checkbox = name => screen.getByRole('checkbox', { name });
-export const tick = name => press(checkbox(name));

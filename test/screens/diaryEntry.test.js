@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { writtenAt } from '../records';
-import { MINUTE, openDiary, rows, tick } from './diaries';
-import { button, choose, openTab, tap, turnWheel, type } from './resident';
+import { MINUTE, openDiary, rows } from './diaries';
+import { button, choose, openTab, tap, tick, turnWheel, type } from './resident';
 
 const openEmpty = options => openDiary([], { sessions: [], ...options });
 

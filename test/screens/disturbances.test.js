@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { bout, checkbox, openDiary, rows, tick } from './diaries';
-import { button, choose, openTab, pick, press, tap, type } from './resident';
+import { bout, checkbox, openDiary, rows } from './diaries';
+import { button, choose, openTab, pick, press, tap, tick, type } from './resident';
 
 test('three bouts of barking are three rows, and midnight cuts none', async () => {
   await openDiary([...bout(0, 20), ...bout(110, 20), ...bout(468, 20)]);

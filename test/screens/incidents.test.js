@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { record } from '../fakes/phone';
 import { sessionAt } from '../records';
-import { bout, MINUTE, openDiary, rows, tick } from './diaries';
+import { bout, MINUTE, openDiary, rows } from './diaries';
 import { openIncident } from './openings';
 import {
   button,
@@ -15,6 +15,7 @@ import {
   setAppState,
   tap,
   THREE_INCIDENTS,
+  tick,
   type,
 } from './resident';
 

@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings/defaults';
 import { incidentRows, ONE_INCIDENT, openApp, openTab, press, THREE_INCIDENTS } from './resident';
 
 export const PROFILE = {
@@ -27,3 +28,5 @@ export async function openIncident(options) {
   await press(incidentRows()[0]);
   return opened;
 }
+
+export const settingsOf = app => app.database.settings.load(DEFAULT_SETTINGS);

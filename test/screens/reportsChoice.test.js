@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { sessionAt, storeRecords } from '../records';
-import { bout, checkbox, MINUTE, NIGHT, openDiary, rows, tick } from './diaries';
+import { bout, checkbox, MINUTE, NIGHT, openDiary, rows } from './diaries';
 import { openReports } from './openings';
-import { button, choose, openTab, tap, THREE_INCIDENTS } from './resident';
+import { button, choose, openTab, tap, THREE_INCIDENTS, tick } from './resident';
 
 const EARLIER = sessionAt('2026-12-20T20:00:00.000+01:00', 120 * MINUTE);
 

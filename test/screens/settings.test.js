@@ -1,8 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DEFAULT_SETTINGS } from '../../src/domain/settings/defaults';
+import { settingsOf } from './openings';
 import { choose, flip, ONE_INCIDENT, openApp, openTab, tap, tick, turnWheel } from './resident';
-
-const settingsOf = app => app.database.settings.load(DEFAULT_SETTINGS);
 
 test('each setting is saved at once, and a failed save is shown', async () => {
   const { phone, app } = await openApp({ refused: ['location'] });

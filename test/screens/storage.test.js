@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/defaults';
 import { createPhone } from '../fakes/phone';
-import { show, choose, ONE_INCIDENT, openApp, openTab, tap, tapAtOnce } from './resident';
-
-const settingsOf = app => app.database.settings.load(DEFAULT_SETTINGS);
+import { settingsOf } from './openings';
+import { choose, ONE_INCIDENT, openApp, openTab, show, tap, tapAtOnce } from './resident';
 
 test('Acceptance check 12, delete all data', async () => {
   const profile = { fullName: 'Secret Name', address: 'Secret Street' };

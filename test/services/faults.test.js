@@ -1,10 +1,9 @@
 import { NOTICES } from '../../src/domain/sessions/notices';
-import { createPhone, noticesOf, record, startMonitoring } from '../fakes/phone';
+import { createPhone, noticesOf, record, startMonitoring, statusOf } from '../fakes/phone';
 import { pcmOf, script } from '../fakes/signals';
 import { msIn } from '../fakes/wavBytes';
 
 const setFreeSpace = (phone, bytes) => (phone.files.freeBytes = async () => bytes);
-const statusOf = app => app.stores.monitoring.getState().status;
 
 test.each([
   ['audioWriteFailed', 'saved', phone => phone.microphone.fail('write_failed')],

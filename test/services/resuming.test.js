@@ -1,9 +1,9 @@
 import { NOTICES } from '../../src/domain/sessions/notices';
-import { noticesOf, startMonitoring } from '../fakes/phone';
+import { noticesOf, startMonitoring, statusOf } from '../fakes/phone';
 import { msIn } from '../fakes/wavBytes';
 
 const MINUTE = 60_000;
-const statusOf = app => app.stores.monitoring.getState().status;
+
 const sessionsOf = app => app.database.sessions.newest(99).reverse();
 
 async function takeCall() {

@@ -1,14 +1,13 @@
-import { createHash } from 'node:crypto';
 import { everythingIn } from '../../src/domain/diary/selection';
 import { suggestedChoice } from '../../src/domain/sending/pack';
 import { unpack } from '../fakes/archives';
 import { createPhone, record } from '../fakes/phone';
 import { gainBetween, pcmIn, storedPcm } from '../fakes/wavBytes';
+import { sha256 } from '../storedData';
 
 const SELECTION = everythingIn({ from: '2027-01-07', to: '2027-01-07' }, 'flat');
 const NAMES = ['no-1-2027-01-07-23-30-07-gain-24dB.wav', 'no-2-2027-01-07-23-31-01-gain-14dB.wav'];
 
-const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');
 const nameOf = path => path.split('/').pop();
 
 /** Two bangs with a pause between them, then 35 s of music that peaks 76 s into the session. */
