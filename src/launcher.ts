@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { watchForDamage } from './database/errors';
+import { STOP_FIRST } from './domain/sessions/notices';
 import { type Runtime, startRuntime } from './runtime';
 import { commitReplacement, finishReplacement } from './services/backup/replacement';
 import { createRestore } from './services/backup/restore';
@@ -55,7 +56,7 @@ export function createLauncher(device: Device) {
   function assertIdle() {
     const monitoring = stores()?.monitoring.getState();
     if (monitoring && isMonitoring(monitoring)) {
-      throw new Error('Stop and save the session first.');
+      throw new Error(STOP_FIRST);
     }
   }
 

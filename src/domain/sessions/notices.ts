@@ -11,6 +11,8 @@ import { MINUTE_MS } from '../time/timestamps';
 
 export const RESUME_LIMIT_MS = 30 * MINUTE_MS;
 
+export const STOP_FIRST = 'Stop and save the session first.';
+
 const KEPT = 'Everything up to then is kept.';
 
 export const NOTICES: Record<NoticeKind, Message> = {

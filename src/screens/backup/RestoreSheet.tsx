@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Button, Point, Sheet, showToast } from '../../components/ui';
 import { holdsNothing, type RecordCounts } from '../../domain/backup/manifest';
+import { STOP_FIRST } from '../../domain/sessions/notices';
 import { useLauncher } from '../../hooks';
 import type { InspectedBackup } from '../../services/backup/unpack';
 import { CancellableProgress } from '../storage/JobProgress';
@@ -67,7 +68,7 @@ export function RestoreSheet({ present, isMonitoring, onFreeSpace, onClose }: Pr
     <Button
       label="Choose the file"
       icon="folder-open"
-      whyDisabled={isMonitoring && 'Stop and save the session first.'}
+      whyDisabled={isMonitoring && STOP_FIRST}
       onPress={choose}
     />
   );

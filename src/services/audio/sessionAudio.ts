@@ -1,5 +1,6 @@
 import { loudestPartsOf, MAX_SHARED_CLIP_MS } from '../../domain/audio/clips';
 import { wavBytesOf } from '../../domain/audio/wav';
+import { STOP_FIRST } from '../../domain/sessions/notices';
 import { FOLDERS } from '../../domain/storage/folders';
 import { formatForFileName } from '../../domain/text/format';
 import type { MeasuredIncident, Session, Span } from '../../types';
@@ -19,7 +20,7 @@ export function createSessionAudio(core: Core, jobs: Jobs) {
   function savedSession(id: string) {
     const session = database.sessions.find(id);
     if (!session || session.state === 'recording') {
-      throw new Error('Stop and save the session first.');
+      throw new Error(STOP_FIRST);
     }
     return session;
   }

@@ -1,5 +1,6 @@
 import { countryOfLocale } from '../../domain/profile/countries';
 import { emptyProfile } from '../../domain/profile/emptyProfile';
+import { STOP_FIRST } from '../../domain/sessions/notices';
 import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import { FOLDERS } from '../../domain/storage/folders';
 import { totalBytesOf } from '../../domain/storage/room';
@@ -20,7 +21,7 @@ export function createDeletion(core: Core, monitoring: Monitoring, jobs: Jobs) {
       return;
     }
     if (session.state === 'recording' && isMonitoring(stores.monitoring.getState())) {
-      throw new Error('Stop and save the session first.');
+      throw new Error(STOP_FIRST);
     }
     await removeWithFiles(core, [session.audioUri, AUDIO_COPIES_FOLDER], () =>
       database.sessions.remove(id),
