@@ -1,3 +1,4 @@
+import { disturbancesAfter } from '../../domain/case/history';
 import { figuresOf } from '../../domain/diary/figures';
 import { dayOf, shiftDay } from '../../domain/time/timestamps';
 import type { Caution, Day, Evidence, LetterChoice, LetterText, Profile } from '../../types';
@@ -6,14 +7,7 @@ import { inOneLine, partyValuesOf } from '../parties';
 import { accountOf, examplesOf, kindsHeardIn, quietHoursOf } from './account';
 import { type FoundLetter, isFriendlyNote, lookUp, placedAt } from './catalogue';
 import { earlierLettersOf, historyValuesOf } from './history';
-import {
-  dateRangeOf,
-  type Diary,
-  disturbancesAfter,
-  effectOf,
-  homeWordsOf,
-  impactOf,
-} from './impact';
+import { dateRangeOf, type Diary, effectOf, homeWordsOf, impactOf } from './impact';
 import { legalBasisOf } from './legalBasis';
 import { pageOf, type PagePart } from './page';
 import { cautionOf, remarksOf, type Wording, wordingOf } from './wording';

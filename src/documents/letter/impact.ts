@@ -1,5 +1,6 @@
+import { disturbancesAfter } from '../../domain/case/history';
 import { type DiaryFigures, figuresOf } from '../../domain/diary/figures';
-import { dayOf, shiftDay } from '../../domain/time/timestamps';
+import { shiftDay } from '../../domain/time/timestamps';
 import type { Day, Evidence } from '../../types';
 import { fill } from '../language/fill';
 import { linesOf, sentences } from '../paper/text';
@@ -26,10 +27,6 @@ export function effectOf({ figures }: Diary, { words, locale }: Wording) {
   const effects = locale.list(figures.effects.map(({ effect }) => words.impact.effects[effect]));
   return effects && fill(words.impact.effect, { effects });
 }
-
-/** The letter's own day is left out, since its noise may have come before it. */
-export const disturbancesAfter = (day: Day, { disturbances }: Pick<Evidence, 'disturbances'>) =>
-  disturbances.filter(({ startedAt }) => dayOf(startedAt) > day);
 
 function sinceSentence(day: Day, diary: Diary, { words, locale }: Wording) {
   const { sinceLetter } = words.impact;

@@ -2,7 +2,6 @@ export { datelineNeedsTown, envelopeOf, homeOf } from '../parties';
 export { buildLetter } from './build';
 export { isFriendlyNote, lacksRegion, offersEnglish, regionsOf } from './catalogue';
 export { draftLetter, type LetterDraft } from './draft';
-export { disturbancesAfter } from './impact';
 export {
   addresseesOf,
   allLetterChoices,

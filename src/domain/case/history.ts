@@ -1,4 +1,5 @@
-import type { CaseEvent, ContactRole, LetterKind, SentLetter } from '../../types';
+import type { CaseEvent, ContactRole, Day, Evidence, LetterKind, SentLetter } from '../../types';
+import { dayOf } from '../time/timestamps';
 
 /** Oldest first, as the history is. */
 export const sentLetters = (history: CaseEvent[], role?: ContactRole) =>
@@ -20,3 +21,7 @@ export function nextLetterTo(role: ContactRole, letters: LetterKind[], history: 
   const own = letters.filter(letter => letter.role === role);
   return own.at(own.map(({ stage }) => sentStages.includes(stage)).lastIndexOf(true) + 1);
 }
+
+/** A letter's own day is left out, since its noise may have come before it. */
+export const disturbancesAfter = (day: Day, { disturbances }: Pick<Evidence, 'disturbances'>) =>
+  disturbances.filter(({ startedAt }) => dayOf(startedAt) > day);

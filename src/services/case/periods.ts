@@ -1,5 +1,4 @@
-import { disturbancesAfter } from '../../documents';
-import { sentLetters } from '../../domain/case/history';
+import { disturbancesAfter, sentLetters } from '../../domain/case/history';
 import { figuresOf } from '../../domain/diary/figures';
 import { everythingIn } from '../../domain/diary/selection';
 import { dayOf, lastDays, shiftDay, stamp } from '../../domain/time/timestamps';
