@@ -84,6 +84,7 @@ export function LetterActions({ letter, text, isStale, onStale, onOutdated }: Pr
   return (
     <>
       {progress !== null && <Progress label="Making the letter" fraction={progress} />}
+      {whyDisabled && <Caption centered>{whyDisabled}</Caption>}
       {isFriendlyNote(letter.choice) ? (
         <Button label="Export letter" disabled={disabled} onPress={exportLetter} />
       ) : (
@@ -97,7 +98,6 @@ export function LetterActions({ letter, text, isStale, onStale, onOutdated }: Pr
           <Button label="Export letter" disabled={disabled} onPress={exportLetter} />
         </ButtonRow>
       )}
-      {whyDisabled && <Caption centered>{whyDisabled}</Caption>}
       {sentSheet}
     </>
   );

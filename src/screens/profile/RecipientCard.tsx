@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
-import { attempt, Card } from '../../components/ui';
+import { attempt, Caption, Card } from '../../components/ui';
 import type { ProfileText } from '../../domain/profile/formRules';
 import { useProfile, useRuntime } from '../../hooks';
 import { recipientRoleOf } from '../../services/case/contacts';
@@ -42,12 +42,9 @@ export function RecipientCard({ control, thenLetter }: Props) {
           }
         />
       )}
-      <ProfileField
-        control={control}
-        name="recipientName"
-        label="Recipient name"
-        hint={ROLES[role].nameHint}
-      />
+      {/* Not the field's hint, which gives way to the error just when it is needed. */}
+      <Caption>{ROLES[role].nameHint}</Caption>
+      <ProfileField control={control} name="recipientName" label="Recipient name" />
       <ProfileField
         control={control}
         name="recipientAddress"
