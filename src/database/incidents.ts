@@ -102,10 +102,11 @@ export function createIncidentRepository(sql: Sql) {
 
     /** From the day on which the first incident began to the day on which the last ended. */
     extent(): DateRange | null {
-      const [{ from, to }] = select<Record<keyof DateRange, Day | null>>(
-        'min(day) AS "from", max(max(day, substr(endedAt, 1, 10))) AS "to"',
-        {},
-      );
+      // Apart, each of these reads one end of an index. Together they would read every row.
+      const dayBy = (expression: string, filter: IncidentFilter = {}) =>
+        select<{ found: Day | null }>(`${expression} AS found`, filter)[0].found;
+      const [from, last] = [dayBy('min(day)'), dayBy('max(day)')];
+      const to = last && dayBy('max(max(day, substr(endedAt, 1, 10)))', { day: last });
       return from && to ? { from, to } : null;
     },
 

@@ -1,6 +1,7 @@
 import type { Database } from '../../database';
 import type { IncidentFilter } from '../../database/incidentFilter';
 import { disturbancesInSteps } from '../../domain/diary/disturbances';
+import { FOLDERS } from '../../domain/storage/folders';
 import { stamp } from '../../domain/time/timestamps';
 import type { Steps } from '../../domain/work/steps';
 import type { Evidence, Incident, Selection } from '../../types';
@@ -45,12 +46,12 @@ export function* evidenceInSteps(core: Core, selection: Selection): Steps<Eviden
 export async function gatherEvidence(core: Core, selection: Selection): Promise<Evidence> {
   const evidence = await runInSlices(evidenceInSteps(core, selection));
   // A session's row can outlive its file, and a document may offer only the audio that is there.
-  const sessions = await Promise.all(
-    evidence.sessions.map(async session => ({
-      ...session,
-      audioBytes: (await core.device.files.size(session.audioUri)) ?? 0,
-    })),
-  );
+  const files = await core.device.files.list(FOLDERS.audio);
+  const bytesByPath = new Map(files.map(({ path, bytes }) => [path, bytes]));
+  const sessions = evidence.sessions.map(session => ({
+    ...session,
+    audioBytes: bytesByPath.get(session.audioUri) ?? 0,
+  }));
   return { ...evidence, sessions };
 }
 
