@@ -52,3 +52,17 @@ test.each(['flat', 'A'])('nothing of the other weighting enters a %s report', as
     setAsideCount: 1,
   });
 });
+
+test('all dates run to the day on which the last noise ended, without what is set aside', async () => {
+  const app = await (await createPhone()).launch();
+  expect(app.database.incidents.extent()).toBeNull();
+  const entries = [
+    writtenAt('2027-01-01T12:00:00.000+01:00', HOUR, { setAside: true }),
+    writtenAt('2027-01-02T12:00:00.000+01:00', HOUR),
+    writtenAt('2027-01-04T20:00:00.000+01:00', 5 * HOUR),
+    writtenAt('2027-01-04T21:00:00.000+01:00', HOUR),
+    writtenAt('2027-01-06T12:00:00.000+01:00', HOUR, { setAside: true }),
+  ];
+  storeRecords(app, [], entries);
+  expect(app.database.incidents.extent()).toEqual({ from: '2027-01-02', to: '2027-01-05' });
+});
