@@ -1,5 +1,5 @@
 import { READ_SAMPLES, SAMPLE_RATE } from '../../src/domain/audio/pcm';
-import { clamp } from '../../src/domain/metering/level';
+import { clamp } from '../../src/domain/numbers/clamp';
 
 export const QUIET_DB = 35;
 

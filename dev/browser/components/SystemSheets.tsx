@@ -1,6 +1,6 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { Modal } from 'react-native';
-import { totalBytesOf } from '../../../src/domain/storage/room';
+import { totalBytesOf } from '../../../src/domain/storage/freeSpace';
 import { formatBytes } from '../../../src/domain/text/format';
 import { type SharedFile, type Sharing, useSharing } from '../device/sharer';
 import { usePhone } from '../phoneState';

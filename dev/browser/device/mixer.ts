@@ -1,5 +1,5 @@
 import { READ_SAMPLES } from '../../../src/domain/audio/pcm';
-import { clamp } from '../../../src/domain/metering/level';
+import { clamp } from '../../../src/domain/numbers/clamp';
 
 export const toSample = (value: number) => clamp(Math.round(value), -32768, 32767);
 

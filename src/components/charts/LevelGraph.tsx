@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { type DimensionValue, View } from 'react-native';
-import { clamp } from '../../domain/metering/level';
+import { clamp } from '../../domain/numbers/clamp';
 import { lengthOf, overlaps } from '../../domain/time/spans';
 import { SPACE, themedStyles } from '../../theme';
 import type { Span } from '../../types';

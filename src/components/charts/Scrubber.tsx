@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { clamp } from '../../domain/metering/level';
+import { clamp } from '../../domain/numbers/clamp';
 import { lengthOf } from '../../domain/time/spans';
 import type { Span } from '../../types';
 

@@ -1,4 +1,4 @@
-import { clamp } from '../../domain/metering/level';
+import { clamp } from '../../domain/numbers/clamp';
 import type { SoundNote, Span, Spectrum, Sql } from '../../types';
 import type { Stored } from '../statements';
 import { SERIAL_OF_SESSION } from '../statements';

@@ -1,6 +1,6 @@
 import type { DiaryFigures } from '../../domain/diary/figures';
 import type { BuildingDay } from '../../domain/hours/buildingDays';
-import { clamp } from '../../domain/metering/level';
+import { clamp } from '../../domain/numbers/clamp';
 import type { Evidence, Profile, ReportEvidence } from '../../types';
 import { fill } from '../language/fill';
 import { disclaimerOf } from '../measurement';

@@ -1,6 +1,6 @@
 import type { MeasuredIncident, Span } from '../../types';
 import { highest } from '../lists/picking';
-import { clamp } from '../metering/level';
+import { clamp } from '../numbers/clamp';
 import { lengthOf, mergeSpans, totalLength } from '../time/spans';
 import { MINUTE_MS } from '../time/timestamps';
 import { type AudioPart, sliceParts } from './parts';

@@ -1,5 +1,5 @@
 /* eslint-disable no-bitwise -- PCM is decoded in the loops: a call for each sample doubles the cost. */
-import { clamp } from '../metering/level';
+import { clamp } from '../numbers/clamp';
 import { BYTES_PER_SAMPLE } from './pcm';
 
 // PCM comes as `atob` gives it, a byte to a character.

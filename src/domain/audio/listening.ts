@@ -1,5 +1,5 @@
 import type { LevelSample, Span } from '../../types';
-import { clamp } from '../metering/level';
+import { clamp } from '../numbers/clamp';
 import { MINUTE_MS } from '../time/timestamps';
 
 /** Short enough that one bang elsewhere in the night does not set the gain for all of it. */

@@ -1,5 +1,5 @@
 import type { LevelSample, Span } from '../../types';
-import { clamp } from '../metering/level';
+import { clamp } from '../numbers/clamp';
 import { lengthOf } from '../time/spans';
 
 export interface Frame {

@@ -74,8 +74,6 @@ export const newWrittenIncident = (
 export const isMeasured = (incident: Incident): incident is MeasuredIncident =>
   incident.origin !== 'written';
 
-export const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
-
 /** Null when none was measured. */
 export const loudestOf = (incidents: Incident[]) =>
   incidents

@@ -5,11 +5,3 @@ export const everythingIn = (range: DateRange, weighting: Weighting): Selection 
   weighting,
   pickedIds: null,
 });
-
-/** Unticks these if all of them are ticked, and otherwise ticks them. No other tick changes. */
-export function toggled<Id>(tickedIds: Iterable<Id>, ids: Id[]) {
-  const ticked = new Set(tickedIds);
-  const areTicked = ids.every(id => ticked.has(id));
-  ids.forEach(id => (areTicked ? ticked.delete(id) : ticked.add(id)));
-  return [...ticked];
-}

@@ -8,9 +8,6 @@ export type Zone = 'calm' | 'near' | 'over';
 
 export const UNITS: Record<Weighting, string> = { flat: 'dB', A: 'dB(A)' };
 
-export const clamp = (value: number, min: number, max: number) =>
-  Math.min(max, Math.max(min, value));
-
 const toTenths = (db: number) => Math.round(db * 10) / 10;
 
 /** The level that is shown, stored and compared with the threshold. */

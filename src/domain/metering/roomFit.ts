@@ -1,6 +1,6 @@
 import type { Level } from '../../types';
+import { clamp } from '../numbers/clamp';
 import { THRESHOLD_LIMITS } from '../settings/defaults';
-import { clamp } from './level';
 import { createLevelStats } from './levelStats';
 
 export const FIT_MS = 10_000;

@@ -2,7 +2,7 @@
 import FFT from 'fft.js';
 import type { Spectrum } from '../../types';
 import { BYTES_PER_SAMPLE, READ_SAMPLES, SAMPLE_RATE } from '../audio/pcm';
-import { clamp } from '../metering/level';
+import { clamp } from '../numbers/clamp';
 import { addTo, squaredDistance, sumOf } from './vectors';
 
 const POINTS = 512;

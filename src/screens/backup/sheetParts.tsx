@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Figures, NoticeCard } from '../../components/ui';
 import type { RecordCounts } from '../../domain/backup/manifest';
-import { NoRoomError } from '../../domain/storage/room';
+import { NoRoomError } from '../../domain/storage/freeSpace';
 import { formatCount } from '../../domain/text/format';
 import { SPACE } from '../../theme';
 

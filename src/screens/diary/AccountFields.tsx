@@ -1,7 +1,7 @@
 import { EFFECTS, ROOMS } from '../../components/incidents';
 import { Chip, Field, Row } from '../../components/ui';
 import { roomChoice } from '../../domain/diary/account';
-import { idsOf } from '../../domain/diary/incidents';
+import { idsOf } from '../../domain/lists/ids';
 import { useQuery } from '../../hooks';
 import type { Account, Effect, Room } from '../../types';
 import type { AccountProps } from './accountProps';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { MAX_WITNESS_LENGTH } from '../../domain/diary/account';
-import { idsOf } from '../../domain/diary/incidents';
 import { groupedBy } from '../../domain/lists/grouping';
+import { idsOf } from '../../domain/lists/ids';
 import { LimitedTextField } from '../forms/LimitedTextField';
 import type { AccountProps } from './accountProps';
 

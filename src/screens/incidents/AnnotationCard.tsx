@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { describeType, NOISE_TYPE_OPTIONS } from '../../components/incidents';
 import { attempt, Card, SelectField } from '../../components/ui';
-import { idsOf } from '../../domain/diary/incidents';
+import { idsOf } from '../../domain/lists/ids';
 import { useRuntime } from '../../hooks';
 import type { Incident } from '../../types';
 import { NoteField } from '../diary/NoteField';

@@ -11,8 +11,9 @@ import {
   Text,
   Tile,
 } from '../../components/ui';
-import { idsOf, isMeasured } from '../../domain/diary/incidents';
+import { isMeasured } from '../../domain/diary/incidents';
 import { exactDuration } from '../../domain/diary/timeText';
+import { idsOf } from '../../domain/lists/ids';
 import { countOf, formatClockSeconds, formatDay, formatPeak } from '../../domain/text/format';
 import { durationOf } from '../../domain/time/periods';
 import { dayOf } from '../../domain/time/timestamps';

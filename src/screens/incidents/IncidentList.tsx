@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { DiaryRow } from '../../components/incidents';
 import { CardBand, CardSlice } from '../../components/ui';
 import type { IncidentFilter } from '../../database/incidentFilter';
-import { idsOf } from '../../domain/diary/incidents';
+import { idsOf } from '../../domain/lists/ids';
 import { countOf, formatDay } from '../../domain/text/format';
 import { useQuery, useRuntime, useToday } from '../../hooks';
 import { createDiaryReader } from '../../services/diary/diaryReader';

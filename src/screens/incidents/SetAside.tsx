@@ -1,5 +1,5 @@
 import { Button, Caption, NoticeCard } from '../../components/ui';
-import { idsOf } from '../../domain/diary/incidents';
+import { idsOf } from '../../domain/lists/ids';
 import type { Incident } from '../../types';
 import { useAppNavigation } from '../routes';
 import { useSetAside } from './useSetAside';

@@ -1,7 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { IncidentFilter } from '../../database/incidentFilter';
-import { toggled } from '../../domain/diary/selection';
+import { toggled } from '../../domain/lists/ids';
 import { type RangeChoice, rangeOf } from '../../domain/time/ranges';
 import { useQuery, useToday } from '../../hooks';
 import type { ListOpening } from '../routes';

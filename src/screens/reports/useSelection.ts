@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { toggled } from '../../domain/diary/selection';
+import { toggled } from '../../domain/lists/ids';
 import { type RangeChoice, rangeOf, RECENT_DAYS, spanning } from '../../domain/time/ranges';
 import { lastDays } from '../../domain/time/timestamps';
 import { useQuery, useRuntime, useStore, useToday } from '../../hooks';

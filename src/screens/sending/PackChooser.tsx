@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Caption, CardBand, CardSlice, type Option, Segmented } from '../../components/ui';
-import { toggled } from '../../domain/diary/selection';
+import { toggled } from '../../domain/lists/ids';
 import type { Candidate } from '../../domain/sending/candidates';
 import {
   type PackChoice,

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { closeUpAround } from '../../domain/audio/listening';
-import { clamp } from '../../domain/metering/level';
+import { clamp } from '../../domain/numbers/clamp';
 import { useRuntime } from '../../hooks';
 import type { Session, Span } from '../../types';
 import { usePlayer } from '../playback/usePlayer';

@@ -1,5 +1,5 @@
 import { attempt } from '../../components/ui';
-import { NoRoomError } from '../../domain/storage/room';
+import { NoRoomError } from '../../domain/storage/freeSpace';
 import { useAppNavigation } from '../routes';
 
 /** Like `attempt`, but work that lacks room leads to what can be freed. */

@@ -6,7 +6,7 @@ import {
   wavHeader,
   withDataLength,
 } from '../../domain/audio/wav';
-import { clamp } from '../../domain/metering/level';
+import { clamp } from '../../domain/numbers/clamp';
 import type { Files, OnProgress, Span } from '../../types';
 
 const COPY_BLOCK_BYTES = 960_000;

@@ -4,7 +4,7 @@ import { backupFileName, MANIFEST_FILE, RECORDS_FILE } from '../../domain/backup
 import { BACKUP_FORMAT, type Manifest } from '../../domain/backup/manifest';
 import { CHECKSUMS_FILE, formatChecksums } from '../../domain/storage/checksums';
 import { FOLDERS, parentFolderOf } from '../../domain/storage/folders';
-import { totalBytesOf } from '../../domain/storage/room';
+import { totalBytesOf } from '../../domain/storage/freeSpace';
 import { stamp } from '../../domain/time/timestamps';
 import type { Files, OnProgress, Timestamp } from '../../types';
 import { bytesOfClips, copyClips } from '../audio/clipsOnly';

@@ -4,7 +4,7 @@ import { parseManifest } from '../../domain/backup/manifest';
 import { BackupRefusal } from '../../domain/backup/refusals';
 import { CHECKSUMS_FILE, formatChecksums } from '../../domain/storage/checksums';
 import { FOLDERS } from '../../domain/storage/folders';
-import { assertRoom, totalBytesOf } from '../../domain/storage/room';
+import { assertRoom, totalBytesOf } from '../../domain/storage/freeSpace';
 import type { Device, Files, OnProgress } from '../../types';
 import { progressBetween } from '../storage/jobs';
 import { checksumsOfStaging, emptyStaging, staged } from './staging';

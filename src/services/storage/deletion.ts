@@ -3,7 +3,7 @@ import { emptyProfile } from '../../domain/profile/emptyProfile';
 import { STOP_FIRST } from '../../domain/sessions/notices';
 import { DEFAULT_SETTINGS } from '../../domain/settings/defaults';
 import { FOLDERS } from '../../domain/storage/folders';
-import { totalBytesOf } from '../../domain/storage/room';
+import { totalBytesOf } from '../../domain/storage/freeSpace';
 import { isMonitoring } from '../../store/monitoring';
 import { AUDIO_COPIES_FOLDER } from '../audio/audioCopies';
 import type { Core } from '../core';

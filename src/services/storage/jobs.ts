@@ -1,4 +1,4 @@
-import { assertRoom, type RoomClaim } from '../../domain/storage/room';
+import { assertRoom, type RoomClaim } from '../../domain/storage/freeSpace';
 import type { Stores } from '../../store';
 import { type JobKind, NO_JOB } from '../../store/job';
 import { isMonitoring } from '../../store/monitoring';

@@ -1,5 +1,5 @@
 import { DATABASE_FILES, FOLDERS } from '../../domain/storage/folders';
-import { totalBytesOf } from '../../domain/storage/room';
+import { totalBytesOf } from '../../domain/storage/freeSpace';
 import { stamp } from '../../domain/time/timestamps';
 import type { Device, Timestamp } from '../../types';
 import type { Jobs } from './jobs';

@@ -1,4 +1,4 @@
-import { clamp } from '../../../domain/metering/level';
+import { clamp } from '../../../domain/numbers/clamp';
 import {
   dayOf,
   epochMsOf,

@@ -1,7 +1,7 @@
 import type { Frame } from '../../../domain/charts/plot';
 import { shortDuration } from '../../../domain/diary/timeText';
 import { runsOf } from '../../../domain/lists/grouping';
-import { clamp } from '../../../domain/metering/level';
+import { clamp } from '../../../domain/numbers/clamp';
 import { MINUTE_MS } from '../../../domain/time/timestamps';
 import type { Sheet } from '../../paper/sheet';
 import { INK } from '../../paper/styles';

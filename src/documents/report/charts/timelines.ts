@@ -3,7 +3,7 @@ import type { DiaryFigures } from '../../../domain/diary/figures';
 import { shortDuration } from '../../../domain/diary/timeText';
 import { quietSpansOf, uniformHours } from '../../../domain/hours/quietHours';
 import { runsOf } from '../../../domain/lists/grouping';
-import { clamp } from '../../../domain/metering/level';
+import { clamp } from '../../../domain/numbers/clamp';
 import { HOUR_MS, shiftDay, twoDigits } from '../../../domain/time/timestamps';
 import type { Day, QuietWindow, Span } from '../../../types';
 import type { Locale } from '../../language/locale';
