@@ -1,4 +1,5 @@
-import type { GroupWithSounds, KnownSound, Sound } from '../../types';
+import type { GroupWithSounds, KnownSound, Sound, SoundGroup } from '../../types';
+import type { AudioPart } from '../audio/parts';
 import type { Heard } from '../sounds/heard';
 import type { Steps } from '../work/steps';
 import { suggestionFor } from './suggestions';
@@ -44,3 +45,6 @@ export const hasOpenSuggestion = ({
   answer,
   suggestion,
 }: Pick<GroupWithSounds, 'answer' | 'suggestion'>) => !answer && !!suggestion;
+
+export const examplePartsOf = ({ summary }: SoundGroup, sessionId: string): AudioPart[] =>
+  summary.examples.map(span => ({ sessionId, ...span }));

@@ -3,10 +3,10 @@ import { letterBeyond } from '../../domain/case/nextStep';
 import { useRuntime } from '../../hooks';
 import { contactOf } from '../../services/case/contacts';
 import type { Standing } from '../../services/case/standing';
+import { lastResortAfter } from '../../services/case/standing';
 import { ROLES } from '../contacts/roles';
 import { useOpenLetter } from '../letter/useOpenLetter';
 import { letterTitleOf } from './eventWording';
-import { lastResortAfter } from './Suggestion';
 
 /** Whom to turn to after the contact that the next step is about. */
 export function FallbackCard({ standing }: { standing: Standing }) {

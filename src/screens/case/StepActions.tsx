@@ -4,12 +4,13 @@ import { useJobProgress, useRuntime } from '../../hooks';
 import { contactOf } from '../../services/case/contacts';
 import { wholeCase } from '../../services/case/periods';
 import type { Standing } from '../../services/case/standing';
+import { lastResortAfter } from '../../services/case/standing';
 import type { LetterKind, SentLetter, UnsentLetter } from '../../types';
 import { useOpenLetter } from '../letter/useOpenLetter';
 import { useMakeAndShare } from '../reports/useMakeAndShare';
 import { useAppNavigation } from '../routes';
 import { letterTitleOf } from './eventWording';
-import { lastResortAfter, Risks, Suggestion } from './Suggestion';
+import { Risks, Suggestion } from './Suggestion';
 import { useSentQuestion } from './useSentQuestion';
 
 const change = (work: () => void) => () => attempt('Could not change your case', work);

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import { Caption, Chip, Row, Text, Touchable } from '../../components/ui';
-import type { AudioPart } from '../../domain/audio/parts';
+import { examplePartsOf } from '../../domain/review/groups';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../theme';
-import type { Session, SoundGroup } from '../../types';
+import type { Session } from '../../types';
 import { HeadphonesHint } from '../playback/HeadphonesHint';
 import { PlayButton } from '../playback/PlayButton';
 import { usePlayer } from '../playback/usePlayer';
@@ -20,9 +20,6 @@ interface Props extends AnswerProps {
   onLayout(event: LayoutChangeEvent): void;
 }
 
-export const examplesOf = ({ summary }: SoundGroup, sessionId: string): AudioPart[] =>
-  summary.examples.map(span => ({ sessionId, ...span }));
-
 /** One group of sounds: a row with its answer or suggestion, or opened for an answer. */
 export function GroupTile({
   session,
@@ -35,7 +32,7 @@ export function GroupTile({
   const styles = useStyles();
   const { group, onAnswer } = answering;
   const { summary, answer, suggestion } = group;
-  const examples = useMemo(() => examplesOf(group, session.id), [group, session.id]);
+  const examples = useMemo(() => examplePartsOf(group, session.id), [group, session.id]);
   const { playing, partIndex, loudness } = usePlayer(examples);
   const amount = describeAmount(summary);
   const detail = describeWhenAndLevel(summary, session);

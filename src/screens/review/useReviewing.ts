@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { attempt } from '../../components/ui';
+import { examplePartsOf } from '../../domain/review/groups';
 import { useIsMonitoring, useRuntime } from '../../hooks';
 import type { Answer, SoundGroup } from '../../types';
-import { examplesOf } from './GroupTile';
 import { describeAmount } from './wording';
 
 /** A new kind of sound comes before those that one tap can accept. */
@@ -29,7 +29,7 @@ export function useReviewing(sessionId: string, groups: SoundGroup[]) {
   function moveTo(group: SoundGroup | undefined) {
     setPickedId(group?.id);
     if (group && hasPressedPlay.current && !isMonitoring) {
-      playback.play(examplesOf(group, sessionId));
+      playback.play(examplePartsOf(group, sessionId));
     } else {
       playback.pause();
     }

@@ -1,5 +1,5 @@
 import type { Database } from '../../database';
-import { lettersOf } from '../../documents';
+import { lastResortOf, lettersOf } from '../../documents';
 import { nextLetterTo } from '../../domain/case/history';
 import { type CaseState, nextStepOf } from '../../domain/case/nextStep';
 import { routeOf } from '../../domain/case/route';
@@ -59,4 +59,10 @@ export function letterInHand(database: Database, profile: Profile, to?: ContactR
   const role = to ?? recipientRoleOf(profile);
   const next = nextLetterTo(role, lettersOf(placeOf(profile)), database.caseEvents.all());
   return draft ?? { role, stage: next?.stage ?? 'formal' };
+}
+
+/** The ombudsman, tribunal or court that follows the formal letter to a contact. */
+export function lastResortAfter(role: ContactRole, { profile, letters }: Standing) {
+  const { addressee } = letters.find(letter => letter.role === role)!;
+  return lastResortOf(placeOf(profile), addressee, profile.tenure);
 }
