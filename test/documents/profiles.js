@@ -1,5 +1,5 @@
 import { emptyProfile } from '../../src/domain/profile/emptyProfile';
-export const TYPED_FIELDS = [
+const TYPED_FIELDS = [
   'fullName',
   'address',
   'unit',

@@ -25,7 +25,7 @@ export interface Law {
   night?: Hours;
 }
 
-export interface LetterTemplate {
+interface LetterTemplate {
   id: string;
   country: string;
   /** Null: one body serves every state. */
@@ -67,7 +67,7 @@ interface Rules {
   lastResorts?: ByKey<LastResort>;
 }
 
-export interface Region extends Rules {
+interface Region extends Rules {
   code: string;
   name: string;
   /** Where the body that enforces is not the country's usual one. */

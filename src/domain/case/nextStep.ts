@@ -26,7 +26,7 @@ export interface Outcome {
   letter: LetterKind | undefined;
 }
 
-export type NextStep = Outcome | { kind: 'begin'; letter: LetterKind };
+type NextStep = Outcome | { kind: 'begin'; letter: LetterKind };
 
 /** The friendly note asks for no answer, so none is ever overdue. */
 export const isNote = ({ contact, stage }: Pick<SentLetter, 'contact' | 'stage'>) =>

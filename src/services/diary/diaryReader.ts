@@ -7,7 +7,7 @@ import type { Day, Disturbance, Incident, Period } from '../../types';
 /** A page is whole days, until they hold this many incidents. */
 const PAGE_INCIDENTS = 100;
 
-export interface DiaryDay {
+interface DiaryDay {
   day: Day;
   /** Those that began on it, whole. */
   disturbances: Disturbance[];
