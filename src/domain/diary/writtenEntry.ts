@@ -9,7 +9,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   shiftDay,
-  stamp,
+  todayOn,
   wallMsOf,
 } from '../time/timestamps';
 
@@ -75,7 +75,7 @@ const SLIP_MS = 3 * HOUR_MS;
 
 /** The day that a start time means by itself: in the morning, 23:30 is last night. */
 export function dayMeantBy(clock: Clock, start: string): Day {
-  const today = dayOf(stamp(clock));
+  const today = todayOn(clock);
   const aheadMs = epochMsAt(clock, wallMsOf(`${today}T${start}`)) - clock.now();
   return aheadMs > SLIP_MS ? shiftDay(today, -1) : today;
 }

@@ -43,6 +43,8 @@ export const wallTimeOf = (time: string): Date => parseISO(`2024-01-15T${time}`)
 
 export const dayOf = (at: Timestamp): Day => at.slice(0, 10);
 
+export const todayOn = (clock: Clock) => dayOf(stamp(clock));
+
 export const shiftDay = (day: Day, days: number): Day =>
   dayOf(new Date(wallMsOf(day) + days * DAY_MS).toISOString());
 

@@ -1,7 +1,7 @@
 import { disturbancesAfter, sentLetters } from '../../domain/case/history';
 import { figuresOf } from '../../domain/diary/figures';
 import { everythingIn } from '../../domain/diary/selection';
-import { dayOf, lastDays, shiftDay, stamp } from '../../domain/time/timestamps';
+import { lastDays, shiftDay, todayOn } from '../../domain/time/timestamps';
 import { runAtOnce } from '../../domain/work/steps';
 import type { Day, LetterKey } from '../../types';
 import type { Core } from '../core';
@@ -12,7 +12,7 @@ const MAX_COUNTED_DAYS = 45;
 
 /** Everything from a day until today, in the weighting that most of it has. */
 function everythingFrom({ database, device, stores }: Core, from: Day | undefined) {
-  const today = dayOf(stamp(device.clock));
+  const today = todayOn(device.clock);
   const range = { from: from ?? today, to: today };
   const commonest = database.commonest('weighting', range);
   return everythingIn(range, commonest ?? stores.settings.getState().weighting);

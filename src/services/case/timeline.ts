@@ -1,5 +1,5 @@
 import { exportFolderOf, fileNameOf } from '../../domain/storage/folders';
-import { dayOf, stamp } from '../../domain/time/timestamps';
+import { todayOn } from '../../domain/time/timestamps';
 import type { CaseEvent, SentLetter, UnsentLetter } from '../../types';
 import type { Core } from '../core';
 import type { Jobs } from '../storage/jobs';
@@ -52,7 +52,7 @@ export function createTimeline(core: Core, contacts: Contacts, jobs: Jobs) {
         removeWithFiles(core, [exportFolderOf(id)], () => caseEvents.remove(id)),
       ),
 
-    resolve: () => caseMarks.save({ resolvedOn: dayOf(stamp(clock)) }),
+    resolve: () => caseMarks.save({ resolvedOn: todayOn(clock) }),
     reopen: () => caseMarks.save({ resolvedOn: null }),
     dismissOverdue: (dismissedLetterId: string) => caseMarks.save({ dismissedLetterId }),
     forgetUnsent: database.unsentLetters.remove,
