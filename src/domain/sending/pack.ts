@@ -11,7 +11,7 @@ export const EMAIL_BYTES = 18e6;
 const EMAIL_RECORDING_MS = 30_000;
 const EMAIL_RECORDINGS = 12;
 
-/** An iPhone holds a whole file in memory to work out its checksum. */
+/** An iPhone maps a whole file into memory to work out its checksum. */
 const MAX_RECORDING_MS = 30 * MINUTE_MS;
 
 export type PackKind = 'email' | 'everything';
