@@ -1,4 +1,5 @@
 import type { Weighting } from '../../types';
+import { clamp } from '../numbers/clamp';
 
 export const MAX_DB = 130;
 const FULL_SCALE_DB = 100;
