@@ -46,7 +46,7 @@ export function whatText(disturbance: Disturbance, { words, plural, whole }: Loc
   }
 }
 
-const asSentence = (text: string) => text && `${capitalised(text)}.`;
+const phraseAsSentence = (text: string) => text && `${capitalised(text)}.`;
 
 /** What was said of only a part of a disturbance is not claimed for the whole. */
 function claimText<Value>({ onlyFor }: Claim<Value>, name: string, { words }: Locale) {
@@ -63,8 +63,8 @@ export function accountTexts({ incidents }: Disturbance, locale: Locale) {
   const { rooms, effects, witnesses } = claimsOf(incidents);
   return {
     roomAndEffect: joinedBy(' ', [
-      asSentence(list(rooms.map(each => claimText(each, words.rooms[each.value], locale)))),
-      asSentence(
+      phraseAsSentence(list(rooms.map(each => claimText(each, words.rooms[each.value], locale)))),
+      phraseAsSentence(
         effects.map(each => claimText(each, words.effects[each.value], locale)).join('; '),
       ),
     ]),

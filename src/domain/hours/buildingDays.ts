@@ -33,9 +33,9 @@ function cutAtMidnights(period: Period) {
   return pieces;
 }
 
-type Piece = ReturnType<typeof cutAtMidnights>[number];
+type DayPart = ReturnType<typeof cutAtMidnights>[number];
 
-const timeIn = ({ period, midnight, wallOriginMs }: Piece, ms: number) =>
+const timeIn = ({ period, midnight, wallOriginMs }: DayPart, ms: number) =>
   timeWithin(period, midnight + ms - wallOriginMs);
 
 /**
