@@ -23,3 +23,6 @@ export function Icon({ name, size = 16, color = 'text' }: Props) {
     />
   );
 }
+
+/** Ends a row that leads to another screen. */
+export const Chevron = () => <Icon name="chevron-right" size={12} color="muted" />;

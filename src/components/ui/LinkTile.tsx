@@ -1,4 +1,4 @@
-import { Icon } from './Icon';
+import { Chevron } from './Icon';
 import { Point, type PointProps } from './Point';
 import { Fill } from './Row';
 import { Tile } from './Tile';
@@ -9,6 +9,6 @@ export const LinkTile = ({ onPress, ...point }: PointProps & { onPress(): void }
     <Fill>
       <Point {...point} />
     </Fill>
-    <Icon name="chevron-right" size={12} color="muted" />
+    <Chevron />
   </Tile>
 );

@@ -18,6 +18,7 @@ const dayAs = (pattern: string) => (at: Timestamp | Day) => format(wallDateOf(at
 export const formatClock = (at: Timestamp) => at.slice(11, 16);
 export const formatClockSeconds = (at: Timestamp) => at.slice(11, 19);
 export const formatDate = dayAs('d MMM yyyy');
+export const formatDateAndClock = (at: Timestamp) => `${formatDate(at)}, ${formatClock(at)}`;
 export const formatDayAndClock = (at: Timestamp) => `${dayAs('EEE d MMM')(at)}, ${formatClock(at)}`;
 export const formatForFileName = (at: Timestamp) => at.slice(0, 19).replace(/[T:]/g, '-');
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, ButtonRow, Caption, Card, Facts } from '../../components/ui';
-import { formatClock, formatDate } from '../../domain/text/format';
+import { formatDateAndClock } from '../../domain/text/format';
 import { useIsMonitoring, useQuery, useStore } from '../../hooks';
 import { useAppNavigation } from '../routes';
 import { BackupSheet } from './BackupSheet';
@@ -18,9 +18,7 @@ export function BackupCard() {
     <Card title="Backup">
       <Facts
         facts={{
-          'Last backup': lastBackupAt
-            ? `${formatDate(lastBackupAt)}, ${formatClock(lastBackupAt)}`
-            : 'None yet',
+          'Last backup': lastBackupAt ? formatDateAndClock(lastBackupAt) : 'None yet',
         }}
       />
       <Caption>

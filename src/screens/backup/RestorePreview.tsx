@@ -1,12 +1,6 @@
 import { Facts, NoticeCard, Point } from '../../components/ui';
 import { holdsNothing, type RecordCounts } from '../../domain/backup/manifest';
-import {
-  countOf,
-  formatBytes,
-  formatClock,
-  formatDate,
-  formatRange,
-} from '../../domain/text/format';
+import { countOf, formatBytes, formatDateAndClock, formatRange } from '../../domain/text/format';
 import type { InspectedBackup } from '../../services/backup/unpack';
 import { CountFigures } from './sheetParts';
 
@@ -35,7 +29,7 @@ export function RestorePreview({ backup, present }: Props) {
       <CountFigures counts={counts} />
       <Facts
         facts={{
-          'Backed up': `${formatDate(createdAt)}, ${formatClock(createdAt)}`,
+          'Backed up': formatDateAndClock(createdAt),
           Diary: !!from && !!to && formatRange({ from, to }),
           Phone: backup.phoneModel,
           Size: formatBytes(backup.bytes),

@@ -1,4 +1,4 @@
-import { Caption, Fill, Icon, IconDisc, Text, Tile } from '../../components/ui';
+import { Caption, Chevron, Fill, IconDisc, Text, Tile } from '../../components/ui';
 import { useAppNavigation } from '../routes';
 import { stepWordingOf } from './stepWording';
 import { useStanding } from './useStanding';
@@ -14,7 +14,7 @@ export function CaseCard() {
         <Text weight="semibold">Your case</Text>
         <Caption color={isDue ? 'nearText' : 'muted'}>{title}</Caption>
       </Fill>
-      <Icon name="chevron-right" size={12} color="muted" />
+      <Chevron />
     </Tile>
   );
 }

@@ -5,8 +5,8 @@ import {
   Caption,
   CardBand,
   CardSlice,
+  Chevron,
   Fill,
-  Icon,
   IconButton,
   Text,
   Tile,
@@ -43,7 +43,7 @@ function MemberRow({ incident, onPress }: { incident: MeasuredIncident; onPress(
         {!!incident.note && <Caption numberOfLines={2}>{incident.note}</Caption>}
       </Fill>
       <Text weight="medium">{peak}</Text>
-      <Icon name="chevron-right" size={12} color="muted" />
+      <Chevron />
     </Tile>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Caption, Fill, Icon, Row, Tag, type TagProps, Text, Tile } from '../../components/ui';
+import { Caption, Chevron, Fill, Row, Tag, type TagProps, Text, Tile } from '../../components/ui';
 import type { CountedSession } from '../../database/sessions';
 import { WAV_HEADER_BYTES } from '../../domain/audio/wav';
 import { periodOf } from '../../domain/sessions/timeline';
@@ -79,7 +79,7 @@ export function SessionRow({ session, today, waitsForReview, onPress }: Props) {
           {` · ${describeAudio(session, hasAudio)}`}
         </Caption>
       </Fill>
-      <Icon name="chevron-right" size={12} color="muted" />
+      <Chevron />
     </Tile>
   );
 }
