@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { writtenAt } from '../records';
 import { MINUTE, openDiary } from './diaries';
 import { openReports } from './openings';
-import { button, choose, openTab, tap, tick, wait } from './resident';
+import { button, choose, openTab, tap, tick, type, wait } from './resident';
 
 const row = name => screen.getByRole('checkbox', { name });
 
@@ -48,6 +48,24 @@ test('a recording is heard as it will be sent', async () => {
   await tap('Include it');
   expect(phone.player.playing).toBeNull();
   expect(row(/Dog.*4.2\sMB/)).toBeChecked();
+});
+
+test('a report without its sender says so, and takes the name that is then added', async () => {
+  const { phone } = await openReports({ profile: {} });
+  expect(screen.getByText('The report does not give your name or address yet.')).toBeVisible();
+  await tap('Send evidence');
+  await tap('Add them');
+  await type('Full name', 'Ana Ruiz');
+  await tap('Save');
+  expect(screen.getByText('The report does not give your address yet.')).toBeVisible();
+  await tap('Add it');
+  await type('Address', '12 Mill Lane');
+  await tap('Save');
+  expect(screen.queryByText(/does not give your/)).toBeNull();
+  await tap(/^Share \d files/);
+  await wait(100);
+  const [report] = phone.sharer.share.mock.lastCall[0];
+  expect(phone.files.bytesOf(report).toString()).toContain('Ana Ruiz');
 });
 
 test('with nothing ticked there is nothing to share', async () => {

@@ -1,7 +1,7 @@
-import { Caption, Fill, Icon, LinkButton, Row } from '../../components/ui';
 import { countOf } from '../../domain/text/format';
 import { useQuery } from '../../hooks';
 import { useAppNavigation } from '../routes';
+import { Hint } from './Hint';
 import type { SelectionState } from './useSelection';
 
 const counted = (count: number, noun: string) =>
@@ -17,7 +17,7 @@ export function LooseEnd({ selection, types }: SelectionState) {
   if (waiting.length === 0 && unnamedCount === 0) {
     return null;
   }
-  const { text, ...link } =
+  const hint =
     waiting.length > 0
       ? {
           text: `${counted(waiting.length, 'session')} not reviewed yet, so some noise may be missing.`,
@@ -34,13 +34,5 @@ export function LooseEnd({ selection, types }: SelectionState) {
             }),
         };
 
-  return (
-    <Row>
-      <Icon name="circle-info" size={14} color="near" />
-      <Fill>
-        <Caption color="text">{text}</Caption>
-      </Fill>
-      <LinkButton {...link} />
-    </Row>
-  );
+  return <Hint {...hint} />;
 }

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../routes';
 import { ExportCsvButton } from './ExportCsvButton';
 import { EXPORT_NAMES } from './ExportList';
 import { LooseEnd } from './LooseEnd';
+import { MissingSender } from './MissingSender';
 import { useMakeAndShare } from './useMakeAndShare';
 import type { SelectionState } from './useSelection';
 
@@ -23,6 +24,7 @@ export function MakeCard(state: SelectionState) {
       action={{ label: 'Edit profile', onPress: () => navigation.navigate('Profile') }}
     >
       <LooseEnd {...state} />
+      {state.chosenCount > 0 && <MissingSender />}
       <Button
         label="Make PDF"
         icon="file-pdf"

@@ -8,6 +8,7 @@ import {
 } from '../../domain/sending/pack';
 import { countOf, formatBytes, formatDayAndClock } from '../../domain/text/format';
 import { TOUCH_SIZE } from '../../theme';
+import { MissingSender } from '../reports/MissingSender';
 import { TickRow } from './TickRow';
 
 interface Props {
@@ -54,6 +55,7 @@ export function DocumentsCard({ contents, ticked, onToggle }: Props) {
           `about ${formatBytes(bytes.csv)}`,
         ]}
       />
+      {ticked.includes('report') && <MissingSender />}
     </Card>
   );
 }
