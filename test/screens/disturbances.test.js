@@ -17,6 +17,7 @@ test('three bouts of barking are three rows, and midnight cuts none', async () =
 test('four incidents keep their own rows, and share one account', async () => {
   const { stored } = await openDiary([...bout(0, 4), ...bout(60, 5)]);
   expect(rows()).toHaveLength(5);
+  expect(screen.getByText('9 incidents')).toBeVisible();
   await tap(/^Incident at 22:02/);
   await tick('Woke me');
   await choose('Bedroom');

@@ -23,6 +23,12 @@ interface Props {
 
 const SteadyRow = memo(DiaryRow);
 
+/** A count that the rows add up to: a small disturbance shows as its incidents. */
+const summaryOf = (rows: Disturbance[], disturbances: Disturbance[]) =>
+  rows.length === disturbances.length
+    ? countOf(rows.length, 'disturbance')
+    : countOf(rows.flatMap(row => row.incidents).length, 'incident');
+
 /** The diary, newest first, in a card for each day. */
 export function IncidentList({ filter, header, empty, tickedIds, onToggle }: Props) {
   const { database } = useRuntime();
@@ -55,7 +61,7 @@ export function IncidentList({ filter, header, empty, tickedIds, onToggle }: Pro
             {isFirst && (
               <CardBand
                 title={formatDay(day.day, today)}
-                summary={countOf(day.disturbances.length, 'disturbance')}
+                summary={summaryOf(day.rows, day.disturbances)}
               />
             )}
             <CardSlice first={isFirst} last={row === day.rows[day.rows.length - 1]}>
