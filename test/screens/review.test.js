@@ -42,6 +42,16 @@ test('the morning goes from the Meter through each group to one account and the 
   expect(screen.queryByText('Last night')).toBeNull();
 });
 
+test('a short session’s strip gives seconds, and Done says where the noise went', async () => {
+  await wakeAfter(NIGHT);
+  expect(screen.getAllByText(/^\d\d:\d\d:\d\d$/, { includeHiddenElements: true })).toHaveLength(3);
+  for (const name of ['Review', IGNORE, 'Dog', 'Go on', 'Done']) {
+    await tap(name);
+  }
+  expect(screen.getByText('1 disturbance in your diary')).toBeOnTheScreen();
+  expect(button('Start monitoring')).toBeOnTheScreen();
+});
+
 test('a split and an answer can be undone, and the next group plays once one has', async () => {
   const { app, logged } = await wakeAfter(NIGHT);
   const groups = () => screen.getAllByRole('button', { name: /examples/ });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Content, Footer } from '../../components/layout';
-import { Button, ButtonRow, Caption, Card, Text } from '../../components/ui';
+import { Button, ButtonRow, Caption, Card, showToast, Text } from '../../components/ui';
 import { disturbancesOf } from '../../domain/diary/disturbances';
 import { countOf, formatBytes } from '../../domain/text/format';
 import { epochMsOf } from '../../domain/time/timestamps';
@@ -48,19 +48,27 @@ function Result({ night }: { night: SessionInReview[] }) {
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const spare = formatBytes(spareBytes);
 
+  function finish() {
+    if (count > 0) {
+      const title = `${countOf(count, 'disturbance')} in your diary`;
+      showToast('done', title, 'When you are ready, send it from Reports.');
+    }
+    leave();
+  }
+
   function ending() {
     if (freeing !== null) {
       return <JobProgress label="Copying the clips" fraction={freeing} />;
     }
     if (spareBytes <= 0) {
-      return <Button label="Done" onPress={leave} />;
+      return <Button label="Done" onPress={finish} />;
     }
     return freeAudioAfterReview ? (
       <Button label={`Done, and free ${spare}`} onPress={freeAndLeave} />
     ) : (
       <ButtonRow>
         <Button label={`Free ${spare}`} kind="outlined" onPress={freeAndLeave} />
-        <Button label="Done" onPress={leave} />
+        <Button label="Done" onPress={finish} />
       </ButtonRow>
     );
   }

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Caption, Divider, Row } from '../../components/ui';
 import { timeInSession } from '../../domain/sessions/timeline';
-import { formatClock } from '../../domain/text/format';
 import { usePalette } from '../../theme';
 import type { Session } from '../../types';
+import { clockFormatFor } from '../sessions/useSessionGraph';
 
 const HEIGHT = 40;
 /** The faintest bar still stands this far above the foot. */
@@ -12,6 +12,7 @@ const FOOT_DB = 8;
 
 /** When in a session some sounds were heard. The words beside it say the same to a screen reader. */
 export function SoundStrip({ strip, session }: { strip: number[]; session: Session }) {
+  const formatTime = clockFormatFor(session.durationMs);
   const footDb = Math.min(...strip.filter(Boolean)) - FOOT_DB;
   const scale = HEIGHT / (Math.max(...strip) - footDb);
   const bars = strip.map((db, part) =>
@@ -32,7 +33,7 @@ export function SoundStrip({ strip, session }: { strip: number[]; session: Sessi
       <Row spread>
         {[0, 0.5, 1].map(fraction => (
           <Caption key={fraction}>
-            {formatClock(timeInSession(session, Math.floor(fraction * session.durationMs)))}
+            {formatTime(timeInSession(session, Math.floor(fraction * session.durationMs)))}
           </Caption>
         ))}
       </Row>
