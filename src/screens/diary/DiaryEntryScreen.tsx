@@ -143,7 +143,7 @@ export function DiaryEntryScreen({ route, navigation }: ScreenProps<'DiaryEntry'
         {/* The field at fault may have scrolled out of sight. */}
         {(errors.noiseType ?? errors.period) && (
           <Caption centered color="over">
-            Not saved yet. Check {errors.noiseType ? 'what' : 'when'} it was.
+            Not saved yet. {errors.noiseType ? 'Choose what' : 'Check when'} it was.
           </Caption>
         )}
         <Button label="Save" icon="check" onPress={save} />

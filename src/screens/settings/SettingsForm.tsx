@@ -67,7 +67,7 @@ export function SettingsForm() {
         <Stepper
           {...minDuration}
           label="Minimum duration"
-          help="Shorter sounds, such as a cough, are ignored."
+          help="Shorter sounds, such as a bark, wait for the morning review."
           limits={MIN_DURATION_LIMITS}
           format={seconds => `${seconds} s`}
         />
