@@ -1,3 +1,4 @@
+import { replyTo } from '../../domain/case/history';
 import { isNote } from '../../domain/case/nextStep';
 import { dayOf } from '../../domain/time/timestamps';
 import type { CaseEvent, Evidence, SentLetter } from '../../types';
@@ -19,16 +20,13 @@ function stepOf(event: CaseEvent, { words: { history: words } }: Locale) {
 
 /** How a letter went, and whether its date for a reply has passed with none noted. */
 function fateOf(letter: SentLetter, evidence: Evidence, { words, tableDate }: Locale) {
-  const { contact, day, datedOn, delivery, replyBy } = letter;
+  const { day, datedOn, delivery, replyBy } = letter;
   const today = dayOf(evidence.madeAt);
-  const isAnswered = evidence.history.some(
-    event => event.kind === 'replied' && event.contact.role === contact.role && event.day >= day,
-  );
   return joinedBy('; ', [
     words.history.deliveries[delivery],
     datedOn !== day && fill(words.history.dated, { date: tableDate(datedOn) }),
     replyBy && fill(words.history.replyBy, { date: tableDate(replyBy) }),
-    replyBy && replyBy < today && !isAnswered && words.history.noReply,
+    replyBy && replyBy < today && !replyTo(letter, evidence.history) && words.history.noReply,
   ]);
 }
 
