@@ -20,7 +20,7 @@ describe('page one', () => {
       '7 January 2027 · for Harrowgill · your reference HL-2291',
       'From\nAlex Example, tenant\nFlat 3B, 12 Sample Road, Leeds, LS1 4AB\n07700 900123 · resident@example.org',
       'Reported source\nFlat 4B, directly above\nSince November 2026',
-      'I was disturbed on 1 of 6 nights, mostly by music and footsteps. Most of it came between 22:00 and 01:00. It kept me from sleeping on one night. It was also heard by Sam on one night. Recordings are available on request.',
+      'I was disturbed on 1 of 6 nights, mostly by music and footsteps. Most of it came between 22:00 and 01:00. It kept me from sleeping on one night. It was also heard by Sam on one night. For 5 other nights this report has no measurements. Recordings are available on request.',
       'Disturbances\n3\n3 recorded\nfrom 3 of the period’s 5 incidents',
       'Time, pauses included\n4 h 10 min\n4 h 00 min in quiet hours',
       'Highest level\n81.2 dB\n47.7 dB above a background of 33.5 dB',
@@ -45,6 +45,13 @@ describe('page one', () => {
     expect(diaryOf(html).map(row => row.includes('on request'))).toEqual([true, false]);
     expect(textOf(html)).toContain('A recording is available on request.');
     expect(wordsOf(evidenceOf([night], [cutOff]))).not.toContain('on request');
+  });
+
+  test('tells nights that were not monitored from calm ones, unless nothing was measured', () => {
+    expect(wordsOf(evidenceOf([night], [steps]))).toContain(
+      'For 5 other nights this report has no measurements.',
+    );
+    expect(wordsOf(DISPUTES['written entries alone'](RESIDENTS.en))).not.toContain('other nights');
   });
 
   test('does not put the daytime’s kinds of noise into the nights', () =>

@@ -20,6 +20,7 @@ import { FONTS } from '../paper/styles';
 import { capitalised, inline, joinedBy } from '../paper/text';
 import { envelopeOf, homeOf } from '../parties';
 import { dateChart } from './charts/dateChart';
+import { dateRowsOf } from './charts/dateRows';
 import { levelGraph } from './charts/levelGraph';
 import { headlineFigures } from './headlineFigures';
 import { statement } from './statement';
@@ -76,12 +77,13 @@ export function overview(
   sheet: Sheet,
 ): Block[] {
   const { locale, width } = sheet;
+  const rows = dateRowsOf(evidence, figures);
   const above = [
     title(locale.words.report.title),
     subtitle(evidence, sheet),
     ...parties(evidence, sheet),
     space(3),
-    ...statement(evidence, figures, workDays, sheet),
+    ...statement(evidence, figures, rows, workDays, sheet),
     headlineFigures(evidence, figures, sheet),
   ];
   const below = [space(6), paragraph(disclaimerOf(evidence.sessions, locale), FONTS.aside, width)];
@@ -89,7 +91,7 @@ export function overview(
   const headingHeight = heightOfBlocks([heading('')]);
 
   const forGraph = figures.loudest ? headingHeight + GRAPH_HEIGHT.min : 0;
-  const chart = dateChart(evidence, figures, sheet, room - headingHeight - forGraph);
+  const chart = dateChart(evidence, figures, rows, sheet, room - headingHeight - forGraph);
   const left = Math.floor(room - heightOfBlocks(chart) - headingHeight);
   const graphHeight = clamp(left, GRAPH_HEIGHT.min, GRAPH_HEIGHT.max);
   return [...above, ...chart, ...levelGraph(evidence, sheet, graphHeight), ...below];

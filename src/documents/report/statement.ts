@@ -10,6 +10,7 @@ import { type Block, paragraph } from '../paper/blocks';
 import type { Sheet } from '../paper/sheet';
 import { FONTS } from '../paper/styles';
 import { inline, sentences } from '../paper/text';
+import { type DateRow, unmonitoredRowsOf } from './charts/dateRows';
 
 /** A sentence names no more kinds, effects or witnesses than this. The diary has them all. */
 const MAX_NAMED = 3;
@@ -63,6 +64,12 @@ function accountSentences({ unit, dateCount, effects, witnesses }: DiaryFigures,
   ];
 }
 
+/** Or "1 of 7 nights" would tell of six calm nights, when nothing is known of them. */
+function unmonitoredSentence({ unit }: DiaryFigures, rows: DateRow[], { words, plural }: Locale) {
+  const { length } = unmonitoredRowsOf(rows);
+  return length > 0 && plural(words.statement[unit].unmonitored, length);
+}
+
 function recordingsSentence(evidence: ReportEvidence, { words, plural }: Locale) {
   if (evidence.recordings.length > 0) {
     return plural(words.statement.recordings, evidence.recordings.length);
@@ -75,6 +82,7 @@ function recordingsSentence(evidence: ReportEvidence, { words, plural }: Locale)
 export function statement(
   evidence: ReportEvidence,
   figures: DiaryFigures,
+  rows: DateRow[],
   workDays: BuildingDay[],
   { locale, width }: Sheet,
 ): Block[] {
@@ -89,6 +97,7 @@ export function statement(
     daysOutside > 0 &&
       buildingHoursOf(evidence.profile) &&
       locale.plural(words.outsideHours, daysOutside),
+    unmonitoredSentence(figures, rows, locale),
     recordingsSentence(evidence, locale),
   ]);
   const household = inline(evidence.profile.householdEffect);

@@ -4,7 +4,7 @@ import { type Block, heading } from '../../paper/blocks';
 import type { Sheet } from '../../paper/sheet';
 import { joinedBy } from '../../paper/text';
 import { calendar } from './calendar';
-import { dateRowsOf } from './dateRows';
+import type { DateRow } from './dateRows';
 import { drawing } from './svg';
 import { timelines } from './timelines';
 
@@ -15,6 +15,7 @@ const MAX_TIMELINES = 71;
 export function dateChart(
   evidence: Evidence,
   figures: DiaryFigures,
+  rows: DateRow[],
   sheet: Sheet,
   room: number,
 ): Block[] {
@@ -24,7 +25,6 @@ export function dateChart(
     figures.unit === 'night' && words.byEvening,
     figures.loudest && words.withPauses,
   ]);
-  const rows = dateRowsOf(evidence, figures);
   const { height, shapes } =
     rows.length > MAX_TIMELINES
       ? calendar(rows, sheet, room)

@@ -82,4 +82,10 @@ export function dateRowsOf(
   });
 }
 
+/** A diary with no measurement at all does not call its other nights unmonitored. */
+export const unmonitoredRowsOf = (rows: DateRow[]) =>
+  rows.some(row => row.monitored.length > 0)
+    ? rows.filter(row => row.monitored.length === 0 && row.totalMs === 0)
+    : [];
+
 export const totalMsOf = (rows: DateRow[]) => rows.reduce((sum, row) => sum + row.totalMs, 0);

@@ -9,7 +9,7 @@ import type { Day, QuietWindow, Span } from '../../../types';
 import type { Locale } from '../../language/locale';
 import type { Sheet } from '../../paper/sheet';
 import { FONTS, INK } from '../../paper/styles';
-import { type DateRow, MARKS, totalMsOf } from './dateRows';
+import { type DateRow, MARKS, totalMsOf, unmonitoredRowsOf } from './dateRows';
 import {
   box,
   GRID,
@@ -60,18 +60,17 @@ const quietSpansFrom = (date: Day, quietHours: QuietWindow[]) =>
     quietHours,
   );
 
-/** A diary with no measurement at all does not call its other nights unmonitored. */
-function totalText(rows: DateRow[], wasEverMonitored: boolean, { words }: Locale) {
+function totalText(rows: DateRow[], unmonitored: DateRow[], { words }: Locale) {
   if (totalMsOf(rows) > 0) {
     return shortDuration(totalMsOf(rows));
   }
-  const isUnmonitored = wasEverMonitored && rows.every(row => row.monitored.length === 0);
+  const isUnmonitored = rows.every(row => unmonitored.includes(row));
   return isUnmonitored ? words.chart.unmonitored : words.chart.noEntry;
 }
 
 function namesAndTotals(rows: DateRow[], rowHeight: number, { locale, width }: Sheet) {
   const rowsPerName = rowHeight < NAMED_ROW.min ? 7 : 1;
-  const wasEverMonitored = rows.some(row => row.monitored.length > 0);
+  const unmonitored = unmonitoredRowsOf(rows);
   // A day or two left over join the last week.
   const lastGroup = Math.round(rows.length / rowsPerName) - 1;
   const groupOf = (row: DateRow) =>
@@ -87,7 +86,7 @@ function namesAndTotals(rows: DateRow[], rowHeight: number, { locale, width }: S
     return [
       first === last ? '' : rule(0, top, width, GRID),
       label(name, 0, y, { fill: INK.text }),
-      label(totalText(items, wasEverMonitored, locale), width, y, { anchor: 'end', fill }),
+      label(totalText(items, unmonitored, locale), width, y, { anchor: 'end', fill }),
     ];
   });
 }
