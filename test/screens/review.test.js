@@ -48,7 +48,7 @@ test('a short session’s strip gives seconds, and Done says where the noise wen
   for (const name of ['Review', IGNORE, 'Dog', 'Go on', 'Done']) {
     await tap(name);
   }
-  expect(screen.getByText('1 disturbance in your diary')).toBeOnTheScreen();
+  expect(screen.getByText('1 disturbance logged')).toBeOnTheScreen();
   expect(button('Start monitoring')).toBeOnTheScreen();
 });
 

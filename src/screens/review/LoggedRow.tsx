@@ -1,10 +1,10 @@
 import { memo, useMemo } from 'react';
 import { describeDisturbance, describeTimes } from '../../components/incidents';
-import { Caption, Chip, Fill, Text, Tile } from '../../components/ui';
+import { Caption, Chip, Fill, Row, Text, Tile } from '../../components/ui';
 import { clipPartsOf } from '../../domain/audio/clips';
 import { isMeasured } from '../../domain/diary/incidents';
 import { idsOf } from '../../domain/lists/ids';
-import { formatPeak } from '../../domain/text/format';
+import { formatPeak, unbroken } from '../../domain/text/format';
 import type { Disturbance } from '../../types';
 import { useSetAside } from '../incidents/useSetAside';
 import { PlayButton } from '../playback/PlayButton';
@@ -21,24 +21,25 @@ export const LoggedRow = memo(({ disturbance }: { disturbance: Disturbance }) =>
   const { label, onPress } = useSetAside(idsOf(incidents), setAside);
   const times = describeTimes(disturbance);
   const peak = loudest && formatPeak(loudest.peakDb, loudest.weighting, loudest.clipped);
+  const atRest = setAside ? 'Set aside' : `Peak ${peak}`;
+  const state = playing && loudness ? `Playing, ${describeGain(loudness)}` : atRest;
 
   return (
     <Tile>
       <PlayButton parts={parts} name={`${times}, ${what}`} />
       <Fill>
-        <Text weight="semibold" color={setAside ? 'muted' : 'text'}>
-          {times}
-        </Text>
-        <Caption>{what}</Caption>
+        <Row>
+          <Fill>
+            <Text weight="semibold" color={setAside ? 'muted' : 'text'}>
+              {times}
+            </Text>
+          </Fill>
+          <Chip label={label} spokenLabel={`${label} ${times}, ${what}`} onPress={onPress} />
+        </Row>
         <Caption>
-          {playing && loudness
-            ? `Playing, ${describeGain(loudness)}`
-            : setAside
-              ? 'Set aside'
-              : `Peak ${peak}`}
+          {what} · {unbroken(state)}
         </Caption>
       </Fill>
-      <Chip label={label} spokenLabel={`${label} ${times}, ${what}`} onPress={onPress} />
     </Tile>
   );
 });

@@ -50,8 +50,8 @@ function Result({ night }: { night: SessionInReview[] }) {
 
   function finish() {
     if (count > 0) {
-      const title = `${countOf(count, 'disturbance')} in your diary`;
-      showToast('done', title, 'When you are ready, send it from Reports.');
+      const title = `${countOf(count, 'disturbance')} logged`;
+      showToast('done', title, 'Send evidence from Reports.');
     }
     leave();
   }
