@@ -31,7 +31,7 @@ test('Acceptance check 9, PDF report', async ({ page, openApp, shareSheet }) => 
   expect(text).toContain('for reference only');
   expect(text).toContain('+1.5 dB');
   await confirm('Cancel');
-  await expect(button('Share PDF report')).toBeVisible();
+  await expect(button('Share Report')).toBeVisible();
 });
 
 test('Acceptance check 11, CSV quoting', async ({ page, openApp, shareSheet }) => {

@@ -62,7 +62,7 @@ test('a sound under the threshold that stands above the room gets no green tick'
   await hear([42, 10], [46, 1]);
   expect(screen.getByText('Below threshold')).toBeVisible();
   await hear([48, 1]);
-  expect(screen.getByText('6 dB above this room’s quiet')).toBeVisible();
+  expect(screen.getByText('6 dB above the background')).toBeVisible();
 });
 
 test('Fit to this room suggests 10 dB above its quiet, and changes nothing until it is accepted', async () => {

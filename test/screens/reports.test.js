@@ -52,9 +52,9 @@ test('a failed share keeps the file, which can be shared again or deleted', asyn
   phone.sharer.share.mockRejectedValueOnce(new Error('No app'));
   await tap('Make PDF');
   expect(screen.getByText('Saved to Exports, but not shared')).toBeOnTheScreen();
-  await tap('Share PDF report');
+  await tap('Share Report');
   expect(phone.sharer.share.mock.calls[1]).toEqual([phone.files.paths()[1], 'application/pdf']);
-  await tap('Delete PDF report');
+  await tap('Delete Report');
   await tap('Delete');
   expect(phone.files.paths()).toHaveLength(1);
 });

@@ -33,7 +33,7 @@ export function FitToRoom({ onAccept }: { onAccept(thresholdDb: number): void })
         <NoticeCard
           edge="accent"
           title={`${suggestion} suits this room`}
-          body={`Its quiet is ${formatLevel(fit.quietDb, weighting)}. If the noise was going on just now, listen again when it stops.`}
+          body={`Its background is ${formatLevel(fit.quietDb, weighting)}. If the noise was going on just now, listen again when it stops.`}
           actions={[{ label: 'Listen again', onPress: listen }]}
         />
         <Button label={`Use ${suggestion}`} small onPress={() => onAccept(fit.thresholdDb)} />
@@ -55,7 +55,7 @@ export function FitToRoom({ onAccept }: { onAccept(thresholdDb: number): void })
         <Caption centered color={fit === null ? 'over' : 'muted'}>
           {fit === null
             ? GAVE_NO_SOUND
-            : `Listens for ${FIT_MS / 1000} seconds, and suggests ${FIT_MARGIN_DB} dB above the quiet.`}
+            : `Listens for ${FIT_MS / 1000} seconds, and suggests ${FIT_MARGIN_DB} dB above the background.`}
         </Caption>
       )}
     </>

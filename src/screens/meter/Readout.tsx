@@ -29,7 +29,7 @@ function statusOf(live: LiveState, thresholdDb: number): TagProps {
   }
   const aboveDb = zone === 'calm' && dbAboveQuiet(read.db, figures.backgroundDb);
   return aboveDb
-    ? { label: `${aboveDb} dB above this room’s quiet`, icon: 'wave-square', color: 'nearText' }
+    ? { label: `${aboveDb} dB above the background`, icon: 'wave-square', color: 'nearText' }
     : STATUS[zone];
 }
 

@@ -14,7 +14,7 @@ import {
   Tile,
 } from '../../components/ui';
 import type { ListedExport } from '../../database/exports';
-import { countOf, formatDayAndClock, formatRange } from '../../domain/text/format';
+import { countOf, formatDayAndClock, formatRange, unbroken } from '../../domain/text/format';
 import { usePagedQuery, useRuntime } from '../../hooks';
 import { SPACE } from '../../theme';
 import type { ExportKind } from '../../types';
@@ -22,9 +22,9 @@ import { useSentQuestion } from '../case/useSentQuestion';
 import { useConfirm } from '../forms/useConfirm';
 
 export const EXPORT_NAMES: Record<ExportKind, string> = {
-  pdfReport: 'PDF report',
+  pdfReport: 'Report',
   letter: 'Letter',
-  csv: 'CSV file',
+  csv: 'Spreadsheet',
 };
 
 function ExportRow({ record }: { record: ListedExport }) {
@@ -52,7 +52,7 @@ function ExportRow({ record }: { record: ListedExport }) {
     <Tile stripe="accent">
       <Fill>
         <Text weight="semibold">
-          {name} <Caption>· {countOf(record.incidentCount, 'incident')}</Caption>
+          {name} <Caption>{unbroken(`· ${countOf(record.incidentCount, 'incident')}`)}</Caption>
         </Text>
         {!!record.recipientName && <Caption numberOfLines={1}>To {record.recipientName}</Caption>}
         <Caption>{range}</Caption>

@@ -29,7 +29,7 @@ export async function tourLists(page, look) {
   await openTab('Reports');
   await tap('Export CSV');
   await confirm('Cancel');
-  await button(/^Share CSV/).scrollIntoViewIfNeeded();
+  await button(/^Share Spreadsheet/).scrollIntoViewIfNeeded();
   await look('exports');
   await openTab('Settings');
   await tap('Delete all data');
