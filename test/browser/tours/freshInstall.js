@@ -31,6 +31,11 @@ export async function tourFreshInstall(page, look) {
   await look('session-saved');
   await tap('Back');
   await openTab('Reports');
+  await look('reports-without-sender');
+  await tap('Send evidence');
+  await button(/^Share \d files/).waitFor();
+  await look('send-without-sender');
+  await tap('Back');
   await tap('Make letter');
   await look('profile-missing');
   await field('Full name').fill('Maximiliane Größe-Łukasiewicz von und zu Hohenschönhausen');
