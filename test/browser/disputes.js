@@ -7,6 +7,7 @@ import { connectSqlJs } from '../../dev/standIns/sqlJs';
 import { createDatabase } from '../../src/database';
 import { HOUR_MS, MINUTE_MS, shiftDay } from '../../src/domain/time/timestamps';
 import { incidentIn, sessionAt, storeRecords } from '../records';
+import { setClock } from './clock';
 import { expect, storeNamed } from './fixtures';
 import { textOfPdf } from './sharedFiles';
 import { stepsIn } from './steps';
@@ -29,18 +30,12 @@ async function seed(store, { country, profile, noiseType = 'music', at = '23:30:
   writeFileSync(store.pathOf(DATABASE_ON_DISK), sql.snapshot());
 }
 
-/** Runs in the page. Playwright's own clock breaks subclasses of Date, which the app formats with. */
-function setClock(day) {
-  const offsetMs = Date.parse(`${day}T12:00Z`) - performance.now();
-  Date.now = () => Math.round(offsetMs + performance.now());
-}
-
 /** Opens the app on 10 May 2027, for a resident who has a diary and contacts but has written nothing. */
 export async function openDispute(page, dispute) {
   const { tap, choose } = stepsIn(page);
   const store = storeNamed(randomUUID());
   await seed(store, dispute);
-  await page.addInitScript(setClock, '2027-05-10');
+  await setClock(page, '2027-05-10T12:00Z');
   await page.goto(`/?store=${store.name}&refuse=microphone`);
 
   /** Taps a button that shares a PDF, and gives the PDF's text. */
@@ -56,7 +51,7 @@ export async function openDispute(page, dispute) {
 
   return {
     share,
-    moveClockTo: day => page.evaluate(setClock, day),
+    moveClockTo: day => setClock(page, `${day}T12:00Z`),
 
     /** Exports the open letter, checks that it goes to that contact alone and says all this, and sends it. */
     async send(role, ...parts) {

@@ -1,11 +1,15 @@
+import { test as base, expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { test as base, expect } from '@playwright/test';
 import { readsIn } from '../../dev/sample/levels';
 import { wavOf } from '../../dev/sample/sounds';
+import { setClock } from './clock';
 
 const dataFolder = process.env.EARWITNESS_DATA;
+
+/** The sample's nights depend on the weekday, so tests always meet it at the same moment. */
+const SAMPLE_TIME = '2027-01-07T22:00Z';
 
 const leavesLoopback = ({ protocol, hostname }) =>
   /^(http|ws)s?:$/.test(protocol) && hostname !== '127.0.0.1';
@@ -67,6 +71,9 @@ export const test = base.extend({
     const ownStore = randomUUID();
     await provide(async ({ sample = false, refuse = [] } = {}) => {
       const refusals = refuse.map(kind => `&refuse=${kind}`).join('');
+      if (sample) {
+        await setClock(page, SAMPLE_TIME);
+      }
       await page.goto(`/?${sample ? 'sample' : `store=${ownStore}`}${refusals}`);
       return storeNamed(await page.locator('html[data-store]').getAttribute('data-store'));
     });

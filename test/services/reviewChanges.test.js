@@ -84,7 +84,7 @@ describe('changing an answer', () => {
       await app.review.answer(sessionId, id, answer);
       expect(new Set(['', ...incidents('too').map(({ note }) => note)])).toEqual(notes);
     }
-  }, 30_000);
+  });
 
   test('is refused once the audio is freed, which drops the sounds and keeps the log', async () => {
     const { phone, app, sessionId, groupAt, answer, log } = await morningAfter(NIGHT);

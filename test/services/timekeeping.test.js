@@ -216,4 +216,4 @@ test('whatever is lost, queued or set, each incident is within 2 s of the clock'
     }),
     { seed: 10, numRuns: 40 },
   );
-}, 60_000);
+});
