@@ -3,6 +3,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, themedStyles } from '../../theme';
 import { TapGuard } from './TapGuard';
+import { TapShield } from './TapShield';
 
 export interface OverlayProps {
   title: string;
@@ -53,6 +54,7 @@ export function Overlay({
           {children}
         </View>
       </TapGuard>
+      <TapShield />
     </Modal>
   );
 }
