@@ -7,7 +7,7 @@ import { FOLDERS } from '../../src/domain/storage/folders';
 import { lastDays } from '../../src/domain/time/timestamps';
 import { type Runtime, startRuntime } from '../../src/runtime';
 import { withLevels } from '../../src/services/paperwork/reportLevels';
-import type { Country } from '../../src/types';
+import type { Country, Files } from '../../src/types';
 import { latestMorning, SAMPLE_NIGHTS, seedSample } from '../sample';
 import { PROFILES } from '../sample/people';
 import { clockIn } from '../sample/places';
@@ -32,13 +32,14 @@ async function appIn(country: Country, { nights = SAMPLE_NIGHTS, withAudio = fal
   const writeAudio = withAudio ? files.appendBytes : undefined;
   seedSample(sql, { clock, nights, profile: PROFILES[country], writeAudio });
   // Documents only ask whether the audio is there, so for them none is synthesised.
-  const size = async (path: string) =>
-    sql.execute<{ audioBytes: number }>('SELECT audioBytes FROM sessions WHERE audioUri = ?', [
-      path,
-    ])[0]?.audioBytes ?? null;
+  const list: Files['list'] = async folder =>
+    sql.execute(
+      'SELECT audioUri AS path, audioBytes AS bytes, 0 AS modifiedAtMs FROM sessions WHERE audioUri LIKE ?',
+      [`${folder}/%`],
+    );
   return startRuntime({
     ...device,
-    files: withAudio ? files : { ...files, size },
+    files: withAudio ? files : { ...files, list },
     clock,
     openDatabase: async () => sql,
     printer: { print: async (job, path) => files.appendBytes(path, await printPdf(job)) },
